@@ -1,0 +1,56 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@dev/(.*)$': '<rootDir>/dev/$1',
+  '^@tests/(.*)$': '<rootDir>/tests/$1',
+};
+
+// Name prefixes of the packages that publish only ES modules or uncompiled source.
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@maplibre',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@exodus/bytes',
+  'ensure-string',
+  'magvar',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
+];
+
+const sharedOptions = {
+  moduleNameMapper,
+  transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
+};
+
+function createNativeProject(operatingSystem) {
+  return {
+    ...sharedOptions,
+    displayName: operatingSystem,
+    preset: `jest-expo/${operatingSystem}`,
+    testMatch: [
+      '<rootDir>/{src,dev,tests}/**/*.test.tsx',
+      '<rootDir>/src/platform/native/**/*.test.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,tests/integration}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/native/'],
+    },
+    createNativeProject('android'),
+    createNativeProject('ios'),
+  ],
+};
