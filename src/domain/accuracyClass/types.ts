@@ -1,0 +1,5 @@
+export interface AccuracyClassSettings {
+  detectionUncertaintyM: number;
+  classALimitM: number;
+  classBLimitM: number;
+}

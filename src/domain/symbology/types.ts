@@ -1,0 +1,3 @@
+export interface Symbology {
+  labelFieldKey: string | null;
+}

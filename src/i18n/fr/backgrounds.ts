@@ -1,0 +1,3 @@
+import type { backgroundsTexts as englishTexts } from '@/i18n/en/backgrounds';
+
+export const backgroundsTexts: typeof englishTexts = {};

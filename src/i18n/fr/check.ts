@@ -1,0 +1,3 @@
+import type { checkTexts as englishTexts } from '@/i18n/en/check';
+
+export const checkTexts: typeof englishTexts = {};

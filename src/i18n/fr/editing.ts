@@ -1,0 +1,3 @@
+import type { editingTexts as englishTexts } from '@/i18n/en/editing';
+
+export const editingTexts: typeof englishTexts = {};

@@ -1,0 +1,3 @@
+import type { exportTexts as englishTexts } from '@/i18n/en/export';
+
+export const exportTexts: typeof englishTexts = {};

@@ -1,0 +1,3 @@
+import type { formatsTexts as englishTexts } from '@/i18n/en/formats';
+
+export const formatsTexts: typeof englishTexts = {};

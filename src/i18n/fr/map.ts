@@ -1,0 +1,3 @@
+import type { mapTexts as englishTexts } from '@/i18n/en/map';
+
+export const mapTexts: typeof englishTexts = {};

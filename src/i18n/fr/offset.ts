@@ -1,0 +1,3 @@
+import type { offsetTexts as englishTexts } from '@/i18n/en/offset';
+
+export const offsetTexts: typeof englishTexts = {};

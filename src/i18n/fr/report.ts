@@ -1,0 +1,3 @@
+import type { reportTexts as englishTexts } from '@/i18n/en/report';
+
+export const reportTexts: typeof englishTexts = {};

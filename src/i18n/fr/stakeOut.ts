@@ -1,0 +1,3 @@
+import type { stakeOutTexts as englishTexts } from '@/i18n/en/stakeOut';
+
+export const stakeOutTexts: typeof englishTexts = {};

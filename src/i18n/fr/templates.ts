@@ -1,0 +1,3 @@
+import type { templatesTexts as englishTexts } from '@/i18n/en/templates';
+
+export const templatesTexts: typeof englishTexts = {};

@@ -1,0 +1,3 @@
+import type { tracksTexts as englishTexts } from '@/i18n/en/tracks';
+
+export const tracksTexts: typeof englishTexts = {};
