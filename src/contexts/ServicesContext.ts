@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import type { Services } from '@/services/Services';
+
+export const ServicesContext = createContext<Services | null>(null);

@@ -1,0 +1,123 @@
+CREATE TABLE `detector_readings` (
+	`feature_id` integer NOT NULL,
+	`vertex_index` integer NOT NULL,
+	`depth_m` real,
+	`current_ma` real,
+	`frequency_hz` real,
+	`raw` text,
+	PRIMARY KEY(`feature_id`, `vertex_index`),
+	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `features` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`layer_id` text NOT NULL,
+	`status` text NOT NULL,
+	`west` real NOT NULL,
+	`south` real NOT NULL,
+	`east` real NOT NULL,
+	`north` real NOT NULL,
+	`mean_accuracy_m` real,
+	`fix_type` text,
+	`color` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`attributes` text NOT NULL,
+	`geometry` text NOT NULL,
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `features_layer` ON `features` (`layer_id`,`status`);--> statement-breakpoint
+CREATE INDEX `features_bounds` ON `features` (`layer_id`,`status`,`west`,`east`,`south`,`north`);--> statement-breakpoint
+CREATE TABLE `vertex_metadata` (
+	`feature_id` integer NOT NULL,
+	`vertex_index` integer NOT NULL,
+	`origin` text NOT NULL,
+	`height_reference` text,
+	`ellipsoidal_height_m` real,
+	`measurement` text,
+	PRIMARY KEY(`feature_id`, `vertex_index`),
+	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `layers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`geometry_type` text,
+	`template_id` text,
+	`source_type` text,
+	`source_uri` text,
+	`wms_layer` text,
+	`visible` integer DEFAULT true NOT NULL,
+	`order` integer NOT NULL,
+	`opacity` real DEFAULT 1 NOT NULL,
+	`color` text NOT NULL,
+	`editable` integer NOT NULL,
+	`columns` text DEFAULT '[]' NOT NULL,
+	`symbology` text,
+	`wms_settings` text,
+	`raster_summary` text,
+	`accuracy_class_settings` text,
+	`is_published` integer DEFAULT true NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`template_id`) REFERENCES `templates`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `layers_project` ON `layers` (`project_id`);--> statement-breakpoint
+CREATE TABLE `media` (
+	`id` text PRIMARY KEY NOT NULL,
+	`feature_id` integer NOT NULL,
+	`field_key` text NOT NULL,
+	`kind` text NOT NULL,
+	`file_path` text NOT NULL,
+	`taken_at` text NOT NULL,
+	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `media_feature` ON `media` (`feature_id`);--> statement-breakpoint
+CREATE TABLE `preferences` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`crs_code` text NOT NULL,
+	`geoid_id` text,
+	`precision_threshold_m` real NOT NULL,
+	`requires_rtk_fixed` integer NOT NULL,
+	`avg_min_samples` integer NOT NULL,
+	`avg_max_seconds` integer NOT NULL,
+	`active_layer_id` text,
+	`stake_tolerance_m` real DEFAULT 0.1 NOT NULL,
+	`job_details` text,
+	`last_backup_at` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`is_published` integer DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `feature_changes` (
+	`layer_id` text NOT NULL,
+	`feature_id` integer NOT NULL,
+	`revision` integer NOT NULL,
+	PRIMARY KEY(`layer_id`, `feature_id`),
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `layer_revisions` (
+	`layer_id` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL,
+	`base_revision` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`geometry_type` text,
+	`fields` text NOT NULL
+);
