@@ -40,6 +40,21 @@ CREATE TABLE `vertex_metadata` (
 	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `form_drafts` (
+	`feature_id` integer PRIMARY KEY NOT NULL,
+	`input_values` text DEFAULT '{}' NOT NULL,
+	`pending_photo_field_key` text,
+	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `last_field_values` (
+	`layer_id` text NOT NULL,
+	`field_key` text NOT NULL,
+	`value` text,
+	PRIMARY KEY(`layer_id`, `field_key`),
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
@@ -71,8 +86,14 @@ CREATE TABLE `media` (
 	`feature_id` integer NOT NULL,
 	`field_key` text NOT NULL,
 	`kind` text NOT NULL,
+	`state` text NOT NULL,
 	`file_path` text NOT NULL,
+	`thumbnail_path` text NOT NULL,
+	`background_path` text,
+	`width_px` integer NOT NULL,
+	`height_px` integer NOT NULL,
 	`taken_at` text NOT NULL,
+	`strokes` text,
 	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -100,6 +121,16 @@ CREATE TABLE `projects` (
 	`is_published` integer DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `saved_queries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`layer_id` text NOT NULL,
+	`name` text NOT NULL,
+	`conditions` text NOT NULL,
+	`joiner` text NOT NULL,
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `saved_queries_layer` ON `saved_queries` (`layer_id`);--> statement-breakpoint
 CREATE TABLE `feature_changes` (
 	`layer_id` text NOT NULL,
 	`feature_id` integer NOT NULL,

@@ -1,0 +1,49 @@
+import type { FieldDefinition } from '@/domain/forms/types';
+import { normalizeSearchText } from '@/domain/text/searchText';
+
+import type { AttributeValue, Feature } from './types';
+
+/** Attribute names that identify a feature in English and French data, best first. */
+const TITLE_ATTRIBUTE_NAMES = [
+  'name',
+  'nom',
+  'matricule',
+  'label',
+  'libelle',
+  'reference',
+  'number',
+  'numero',
+  'identifier',
+  'identifiant',
+  'id',
+  'code',
+];
+
+function toTitle(value: AttributeValue | undefined): string {
+  const isPrintable = typeof value === 'string' || typeof value === 'number';
+  return isPrintable ? String(value).replace(/\s+/g, ' ').trim() : '';
+}
+
+/** Returns the keys that can name a feature, best first. `fields` may be empty. */
+function listTitleKeys(attributeNames: string[], fields: FieldDefinition[]): string[] {
+  const normalizedNames = attributeNames.map(normalizeSearchText);
+  const descriptiveFields = fields.filter(
+    (field) => ['text', 'choice', 'barcode'].includes(field.type) && !field.isMultiline,
+  );
+  return [
+    ...fields.filter((field) => field.isAutoNumbered).map((field) => field.key),
+    ...TITLE_ATTRIBUTE_NAMES.flatMap((name) => attributeNames[normalizedNames.indexOf(name)] ?? []),
+    ...descriptiveFields.map((field) => field.key),
+  ];
+}
+
+/** Returns the auto-number of a feature, else its name, else its first short text, else `#id`. */
+export function getFeatureTitle(
+  { id, attributes }: Pick<Feature, 'id' | 'attributes'>,
+  fields: FieldDefinition[],
+): string {
+  const titles = listTitleKeys(Object.keys(attributes), fields).map((key) =>
+    toTitle(attributes[key]),
+  );
+  return titles.find((title) => title !== '') ?? `#${id}`;
+}
