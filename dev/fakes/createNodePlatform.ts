@@ -1,0 +1,50 @@
+import { join } from 'node:path';
+
+import type { Platform } from '@/platform/Platform';
+
+import { createFakeFeedback, type FakeFeedback } from './createFakeFeedback';
+import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
+import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretStore';
+import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from './createFakeSystem';
+import { createNodeFileDialogs, type NodeFileDialogs } from './createNodeFileDialogs';
+import { createNodeFileStore } from './createNodeFileStore';
+import { createNodeSqlEngine } from './createNodeSqlEngine';
+import { fetchFromLoopback } from './fetchFromLoopback';
+import {
+  createWriteFaults,
+  injectFileFaults,
+  injectSqlFaults,
+  type WriteFaults,
+} from './writeFaults';
+
+/** Narrows each member to its fake, so that a test can drive and observe it. */
+export interface NodePlatform extends Platform {
+  writeFaults: WriteFaults;
+  fileDialogs: NodeFileDialogs;
+  feedback: FakeFeedback;
+  network: FakeNetwork;
+  secrets: FakeSecretStore;
+  system: FakeSystem;
+}
+
+/**
+ * The platform of the tests and command-line tools: real SQLite and files under `rootDirectory`,
+ * and fakes for the rest. It runs under plain Node, so it must not import react-native.
+ */
+export function createNodePlatform(
+  rootDirectory: string,
+  systemOptions: FakeSystemOptions = {},
+): NodePlatform {
+  const writeFaults = createWriteFaults();
+  const files = injectFileFaults(createNodeFileStore(rootDirectory), writeFaults);
+  return {
+    writeFaults,
+    sql: injectSqlFaults(createNodeSqlEngine(rootDirectory), writeFaults),
+    files,
+    fileDialogs: createNodeFileDialogs(files, join(rootDirectory, 'picker-cache')),
+    feedback: createFakeFeedback(),
+    network: createFakeNetwork(fetchFromLoopback),
+    secrets: createFakeSecretStore(),
+    system: createFakeSystem(systemOptions),
+  };
+}
