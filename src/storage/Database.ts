@@ -65,6 +65,8 @@ function createSession(connection: SqlConnection): SqlSession {
       // For `get`, Drizzle expects the first row itself, or undefined.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // This driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
   return { orm, query: (sql, parameters) => connection.query(sql, parameters) };
