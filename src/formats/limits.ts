@@ -1,0 +1,8 @@
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** For GeoJSON, CSV, DXF, KML and GPX. */
+export const MAX_TEXT_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
+
+export const MAX_LAYER_FEATURE_COUNT = 1_000_000;
+
+export const MAX_NESTING_DEPTH = 64;

@@ -1,0 +1,21 @@
+/**
+ * Returns a function that makes each name unique, ignoring case, by appending `_2`, `_3` and so on.
+ * `joinName` can shorten the name to make room for the suffix.
+ */
+export function createNameAllocator(
+  joinName = (name: string, suffix: string): string => name + suffix,
+): (name: string) => string {
+  const usedNames = new Set<string>();
+  const lastNumberByName = new Map<string, number>();
+  return (name) => {
+    let number = lastNumberByName.get(name) ?? 1;
+    let uniqueName = joinName(name, '');
+    while (usedNames.has(uniqueName.toLowerCase())) {
+      number += 1;
+      uniqueName = joinName(name, `_${number}`);
+    }
+    lastNumberByName.set(name, number);
+    usedNames.add(uniqueName.toLowerCase());
+    return uniqueName;
+  };
+}
