@@ -9,7 +9,7 @@ import { features } from '@/storage/schema/features';
 
 import { requireFeature } from './featureQueries';
 import { recordFeatureChange } from './revisionRepository';
-import { replaceVertexMetadata } from './vertexRepository';
+import { replaceVertexMetadata, spliceVertexMetadata } from './vertexRepository';
 
 /** A geometry and the metadata of its vertices, in vertex index order. */
 export interface MeasuredGeometry {
@@ -81,20 +81,19 @@ export async function insertFeature(
   return row.id;
 }
 
-/** The metadata of the vertices before `firstChangedVertexIndex` is not written again. */
+/** With `storedVertices`, only the metadata that differs from it is written. */
 export async function updateFeatureGeometry(
   transaction: Transaction,
   featureId: FeatureId,
   measuredGeometry: MeasuredGeometry,
-  firstChangedVertexIndex = 0,
+  storedVertices?: VertexMetadata[],
 ): Promise<void> {
   await updateFeatureRow(transaction, featureId, deriveGeometryColumns(measuredGeometry));
-  await replaceVertexMetadata(
-    transaction,
-    featureId,
-    measuredGeometry.vertices,
-    firstChangedVertexIndex,
-  );
+  if (storedVertices) {
+    await spliceVertexMetadata(transaction, featureId, measuredGeometry.vertices, storedVertices);
+  } else {
+    await replaceVertexMetadata(transaction, featureId, measuredGeometry.vertices);
+  }
 }
 
 /** Replaces the attributes. A draft becomes a saved feature. */

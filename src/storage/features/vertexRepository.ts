@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 
 import type {
   Feature,
@@ -12,26 +12,95 @@ import type { SqlSession, Transaction } from '@/storage/Database';
 import { insertRows } from '@/storage/insertRows';
 import { detectorReadings, vertexMetadata } from '@/storage/schema/features';
 
-/** Replaces the stored metadata and readings from `firstVertexIndex` to the end of `vertices`. */
-export async function replaceVertexMetadata(
+interface VertexSplice {
+  startIndex: number;
+  deleteCount: number;
+  insertedVertices: VertexMetadata[];
+}
+
+const VERTEX_TABLES = [vertexMetadata, detectorReadings];
+
+async function insertVertexRows(
   transaction: Transaction,
   featureId: FeatureId,
   vertices: VertexMetadata[],
-  firstVertexIndex = 0,
+  startIndex: number,
 ): Promise<void> {
-  for (const table of [vertexMetadata, detectorReadings]) {
-    await transaction.orm
-      .delete(table)
-      .where(and(eq(table.featureId, featureId), gte(table.vertexIndex, firstVertexIndex)));
-  }
-  const metadataRows = vertices
-    .slice(firstVertexIndex)
-    .map((vertex, index) => ({ ...vertex, featureId, vertexIndex: firstVertexIndex + index }));
+  const metadataRows = vertices.map((vertex, index) => ({
+    ...vertex,
+    featureId,
+    vertexIndex: startIndex + index,
+  }));
   const readingRows = metadataRows.flatMap(({ reading, vertexIndex }) =>
     reading ? { ...reading, featureId, vertexIndex } : [],
   );
   await insertRows(transaction, vertexMetadata, metadataRows);
   await insertRows(transaction, detectorReadings, readingRows);
+}
+
+/** Replaces all the stored metadata and readings of the feature. */
+export async function replaceVertexMetadata(
+  transaction: Transaction,
+  featureId: FeatureId,
+  vertices: VertexMetadata[],
+): Promise<void> {
+  for (const table of VERTEX_TABLES) {
+    await transaction.orm.delete(table).where(eq(table.featureId, featureId));
+  }
+  await insertVertexRows(transaction, featureId, vertices, 0);
+}
+
+/** Returns what is left after the common prefix and suffix. Vertices are compared by identity. */
+function computeSplice(previous: VertexMetadata[], next: VertexMetadata[]): VertexSplice {
+  const maxCommonCount = Math.min(previous.length, next.length);
+  let prefixCount = 0;
+  while (prefixCount < maxCommonCount && previous[prefixCount] === next[prefixCount]) {
+    prefixCount++;
+  }
+  let suffixCount = 0;
+  while (
+    prefixCount + suffixCount < maxCommonCount &&
+    previous.at(-1 - suffixCount) === next.at(-1 - suffixCount)
+  ) {
+    suffixCount++;
+  }
+  return {
+    startIndex: prefixCount,
+    deleteCount: previous.length - prefixCount - suffixCount,
+    insertedVertices: next.slice(prefixCount, next.length - suffixCount),
+  };
+}
+
+/** Writes only the range in which `vertices` differs from `storedVertices`. */
+export async function spliceVertexMetadata(
+  transaction: Transaction,
+  featureId: FeatureId,
+  vertices: VertexMetadata[],
+  storedVertices: VertexMetadata[],
+): Promise<void> {
+  const { startIndex, deleteCount, insertedVertices } = computeSplice(storedVertices, vertices);
+  const indexShift = insertedVertices.length - deleteCount;
+  const hasSuffix = startIndex + deleteCount < storedVertices.length;
+  for (const table of VERTEX_TABLES) {
+    const isFromStart = and(eq(table.featureId, featureId), gte(table.vertexIndex, startIndex));
+    if (deleteCount > 0) {
+      await transaction.orm
+        .delete(table)
+        .where(and(isFromStart, lt(table.vertexIndex, startIndex + deleteCount)));
+    }
+    if (hasSuffix && indexShift !== 0) {
+      // SQLite checks the primary key row by row, so the new indexes pass through negative values.
+      await transaction.orm
+        .update(table)
+        .set({ vertexIndex: sql`-1 - (${table.vertexIndex} + ${indexShift})` })
+        .where(isFromStart);
+      await transaction.orm
+        .update(table)
+        .set({ vertexIndex: sql`-1 - ${table.vertexIndex}` })
+        .where(and(eq(table.featureId, featureId), lt(table.vertexIndex, 0)));
+    }
+  }
+  await insertVertexRows(transaction, featureId, insertedVertices, startIndex);
 }
 
 /** Loads the vertex metadata and readings of one page of features. */

@@ -1,3 +1,19 @@
+CREATE TABLE `draft_states` (
+	`feature_id` integer PRIMARY KEY NOT NULL,
+	`source_feature_id` integer,
+	`tool_state` text NOT NULL,
+	`split_off_path_indexes` text NOT NULL,
+	FOREIGN KEY (`feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`source_feature_id`) REFERENCES `features`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `draft_states_source` ON `draft_states` (`source_feature_id`);--> statement-breakpoint
+CREATE TABLE `layer_uses` (
+	`layer_id` text PRIMARY KEY NOT NULL,
+	`used_at` text NOT NULL,
+	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `detector_readings` (
 	`feature_id` integer NOT NULL,
 	`vertex_index` integer NOT NULL,

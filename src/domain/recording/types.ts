@@ -1,0 +1,21 @@
+import type { FeatureId } from '@/domain/features/types';
+import type { GeometryType } from '@/domain/geometry/types';
+
+import type { LineEnd } from './draft';
+
+/** Where the live end of a draft is: at the GNSS position, or under the crosshair. */
+export type InputMode = 'gnss' | 'digitize';
+
+/** What reopens the tool of a draft. A draft without it only waits for its form. */
+export type DraftToolState =
+  | { tool: 'record'; inputMode: InputMode; openEnd: LineEnd; initialVertexCount: number }
+  | { tool: 'edit' };
+
+/** A draft, as the Resume or Discard offer lists it. */
+export interface DraftSummary {
+  featureId: FeatureId;
+  layerName: string;
+  geometryType: GeometryType;
+  vertexCount: number;
+  stage: 'record' | 'continue' | 'edit' | 'form';
+}
