@@ -6,6 +6,7 @@ import { createInstance, type i18n } from 'i18next';
 import type { Language } from '@/domain/settings/types';
 
 import { en } from './en';
+import { separateThousands } from './formatters';
 import { fr } from './fr';
 
 declare module 'i18next' {
@@ -34,5 +35,11 @@ export function createI18n(language: Language): i18n {
     interpolation: { escapeValue: false },
     initAsync: false,
   });
+  // `{{count, integer}}` in a text.
+  instance.services.formatter?.add('integer', (value) => separateThousands(String(value)));
   return instance;
+}
+
+export function getLanguage(instance: i18n): Language {
+  return instance.language === 'fr' ? 'fr' : 'en';
 }

@@ -1,4 +1,15 @@
 export const storageTexts = {
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your measurements are saved. Open the project again to resume where you stopped.',
+    restart: 'Back to projects',
+  },
+  recovery: {
+    title: 'Your data could not be opened',
+    keepApp: 'Do not uninstall Jalon or clear its storage: that would delete your projects.',
+    share: 'Share the data file',
+    shareFailed: 'The file could not be shared. Check the free space, then try again.',
+  },
   errors: {
     damaged: 'Jalon cannot read its data file. The file has not been changed.',
     newerVersion: 'Your data was saved by a newer version of Jalon. Update the app to open it.',

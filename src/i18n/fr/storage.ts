@@ -1,6 +1,18 @@
 import type { storageTexts as englishTexts } from '@/i18n/en/storage';
 
 export const storageTexts: typeof englishTexts = {
+  crash: {
+    title: 'Une erreur est survenue',
+    message: 'Vos mesures sont enregistrées. Rouvrez le projet pour reprendre où vous en étiez.',
+    restart: 'Revenir aux projets',
+  },
+  recovery: {
+    title: 'Impossible d’ouvrir vos données',
+    keepApp:
+      'Ne désinstallez pas Jalon et n’effacez pas son stockage : vos projets seraient supprimés.',
+    share: 'Partager le fichier de données',
+    shareFailed: 'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre, puis réessayez.',
+  },
   errors: {
     damaged: 'Jalon ne peut pas lire son fichier de données. Le fichier n’a pas été modifié.',
     newerVersion:
