@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from './Chip';
+import { Row } from './Row';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChoiceChipsProps<Value> {
+  choices: readonly Choice<Value>[];
+  selectedValue: Value | null;
+  onSelect: (value: Value) => void;
+}
+
+export function ChoiceChips<const Value>({
+  choices,
+  selectedValue,
+  onSelect,
+}: ChoiceChipsProps<Value>): ReactElement {
+  return (
+    <Row>
+      {choices.map(({ value, label }) => (
+        <Chip
+          key={String(value)}
+          label={label}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </Row>
+  );
+}

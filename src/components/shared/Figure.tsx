@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  unit?: string;
+  color?: string;
+}
+
+/** A labelled number. In a `Row`, figures get equal widths, so a changing value moves nothing. */
+export function Figure({ label, value, unit, color }: FigureProps): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${value} ${unit ?? ''}`.trim()} style={styles.figure}>
+      <AppText variant="caption" isMuted numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </AppText>
+      <AppText
+        variant="figure"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
+        {value}
+        {unit ? <AppText variant="captionStrong" isMuted>{` ${unit}`}</AppText> : null}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+export interface PanelContentProps {
+  /** Set it when `children` holds its own list: the content then fills the panel and does not scroll. */
+  hasList?: boolean;
+  /** Stays visible under the content. Usually a `Row` of buttons. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function PanelContent({
+  hasList = false,
+  isCollapsed = false,
+  footer,
+  children,
+}: PanelContentProps & { isCollapsed?: boolean }): ReactElement {
+  return (
+    <>
+      {hasList ? (
+        <View style={[styles.content, styles.list, isCollapsed && styles.collapsed]}>
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={isCollapsed && styles.collapsed}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.content}>{footer}</View> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // A virtualized list has no height of its own. This one shrinks to the available height.
+  list: { height: 640, flexGrow: 1, flexShrink: 1, paddingBottom: 0 },
+  collapsed: { display: 'none' },
+});

@@ -1,0 +1,15 @@
+import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
+import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
+import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
+import { RobotoSlab_500Medium } from '@expo-google-fonts/roboto-slab/500Medium';
+import { RobotoSlab_700Bold } from '@expo-google-fonts/roboto-slab/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+export const fontAssets = {
+  Roboto_400Regular,
+  Roboto_500Medium,
+  Roboto_700Bold,
+  RobotoSlab_500Medium,
+  RobotoSlab_700Bold,
+  ...MaterialCommunityIcons.font,
+};
