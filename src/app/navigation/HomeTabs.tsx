@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
+import { SettingsScreen } from '@/app/screens/SettingsScreen';
+
+import { TabBar } from './TabBar';
+
+export const HomeTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (tabBarProps) => <TabBar {...tabBarProps} />,
+  screens: {
+    ProjectsTab: ProjectsScreen,
+    SettingsTab: SettingsScreen,
+  },
+});

@@ -1,0 +1,26 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AboutScreen } from '@/app/screens/AboutScreen';
+import { OverlayHost } from '@/components/shared/OverlayHost';
+
+import { HomeTabs } from './HomeTabs';
+
+const RootStack = createNativeStackNavigator({
+  // On iOS 26, a back swipe would otherwise start anywhere, on the map and on a sketch too.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
+  screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
+  screens: {
+    Home: HomeTabs,
+    About: AboutScreen,
+  },
+});
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges with the library's interface.
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}
+
+export const Navigation = createStaticNavigation(RootStack);

@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Layer } from '@/domain/layers/types';
+import type { Project, ProjectSummary } from '@/domain/projects/types';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { listLayers } from '@/storage/layers/layerRepository';
+import { getProject, listProjectSummaries } from '@/storage/projects/projectRepository';
+
+export function useProjectSummariesQuery({
+  isEnabled,
+}: {
+  isEnabled: boolean;
+}): UseQueryResult<ProjectSummary[]> {
+  return useServiceQuery({
+    queryKey: ['projectSummaries'],
+    topics: ['projects', 'drafts'],
+    loadData: ({ database }) => database.read(listProjectSummaries),
+    isEnabled,
+  });
+}
+
+export function useProjectQuery(projectId: string): UseQueryResult<Project> {
+  return useServiceQuery({
+    queryKey: ['project', projectId],
+    topics: ['projects'],
+    loadData: ({ database }) => database.read((session) => getProject(session, projectId)),
+  });
+}
+
+export function useLayersQuery(projectId: string): UseQueryResult<Layer[]> {
+  return useServiceQuery({
+    queryKey: ['layers', projectId],
+    topics: ['layers'],
+    loadData: ({ database }) => database.read((session) => listLayers(session, projectId)),
+  });
+}
