@@ -1,3 +1,18 @@
 import type { geodesyTexts as englishTexts } from '@/i18n/en/geodesy';
 
-export const geodesyTexts: typeof englishTexts = {};
+export const geodesyTexts: typeof englishTexts = {
+  defaultLayers: { point: 'Points', line: 'Lignes', polygon: 'Surfaces' },
+  defaultForm: {
+    title: 'Levé général',
+    name: 'Nom',
+    condition: 'État',
+    good: 'Bon',
+    fair: 'Moyen',
+    poor: 'Mauvais',
+    height: 'Hauteur (m)',
+    comment: 'Commentaire',
+  },
+  errors: {
+    invalidGtx: 'Ce fichier n’est pas une grille de géoïde au format GTX, ou il est endommagé.',
+  },
+};
