@@ -7,7 +7,7 @@ export const geodesyTexts = {
     good: 'Good',
     fair: 'Fair',
     poor: 'Poor',
-    height: 'Height (m)',
+    width: 'Width',
     comment: 'Comment',
   },
   errors: {

@@ -9,8 +9,8 @@ export const geodesyTexts: typeof englishTexts = {
     good: 'Bon',
     fair: 'Moyen',
     poor: 'Mauvais',
-    height: 'Hauteur (m)',
-    comment: 'Commentaire',
+    width: 'Largeur',
+    comment: 'Remarque',
   },
   errors: {
     invalidGtx: 'Ce fichier n’est pas une grille de géoïde au format GTX, ou il est endommagé.',
