@@ -8,6 +8,7 @@ import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretS
 import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from './createFakeSystem';
 import { createNodeFileDialogs, type NodeFileDialogs } from './createNodeFileDialogs';
 import { createNodeFileStore } from './createNodeFileStore';
+import { createNodeGeoidAssets } from './createNodeGeoidAssets';
 import { createNodeSqlEngine } from './createNodeSqlEngine';
 import { fetchFromLoopback } from './fetchFromLoopback';
 import {
@@ -42,6 +43,7 @@ export function createNodePlatform(
     sql: injectSqlFaults(createNodeSqlEngine(rootDirectory), writeFaults),
     files,
     fileDialogs: createNodeFileDialogs(files, join(rootDirectory, 'picker-cache')),
+    geoidAssets: createNodeGeoidAssets(),
     feedback: createFakeFeedback(),
     network: createFakeNetwork(fetchFromLoopback),
     secrets: createFakeSecretStore(),

@@ -61,7 +61,8 @@ function convertGeoid(geoidId: string, geoTiffPath: string): void {
 /** Reads a little-endian NTv2 file with one subgrid: arc seconds, longitudes positive westwards. */
 function convertNtfGrid(ntv2Path: string): void {
   const bytes = readFileSync(ntv2Path);
-  const readHeaderDeg = (name: string): number => bytes.readDoubleLE(bytes.indexOf(name) + 8) / 3600;
+  const readHeaderDeg = (name: string): number =>
+    bytes.readDoubleLE(bytes.indexOf(name) + 8) / 3600;
   const countNodes = (first: string, last: string, step: string): number =>
     Math.round((readHeaderDeg(last) - readHeaderDeg(first)) / readHeaderDeg(step)) + 1;
   const extent: GridExtent = {
@@ -73,9 +74,15 @@ function convertNtfGrid(ntv2Path: string): void {
     rowCount: countNodes('S_LAT', 'N_LAT', 'LAT_INC'),
   };
   const recordOffsets = range(extent.rowCount).flatMap((row) =>
-    range(extent.columnCount).reverse().map((column) => (NTV2_HEADER_RECORD_COUNT + row * extent.columnCount + column) * NTV2_RECORD_BYTES),
+    range(extent.columnCount)
+      .reverse()
+      .map(
+        (column) =>
+          (NTV2_HEADER_RECORD_COUNT + row * extent.columnCount + column) * NTV2_RECORD_BYTES,
+      ),
   );
-  const readShift = (byteOffset: number): number => Math.round(bytes.readFloatLE(byteOffset) / 3600 / NTF_DEGREES_PER_UNIT);
+  const readShift = (byteOffset: number): number =>
+    Math.round(bytes.readFloatLE(byteOffset) / 3600 / NTF_DEGREES_PER_UNIT);
   const grid = {
     extent,
     degreesPerUnit: NTF_DEGREES_PER_UNIT,

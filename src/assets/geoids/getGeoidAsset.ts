@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset from a static require. */
 import { Asset } from 'expo-asset';
 
 import type { BundledGeoidId } from '@/domain/geodesy/geoidCatalogue';

@@ -15,7 +15,9 @@ const EPSG_ALIASES = new Map<number, number>([
   ...[9793, 9794, 5698, 5699].map((alias) => [alias, 2154] as const),
   ...range(9).map((zoneIndex) => [9822 + zoneIndex, 3942 + zoneIndex] as const),
   ...range(9).map((zoneIndex) => [9842 + zoneIndex, 3942 + zoneIndex] as const),
-  ...[4979, 4171, 4965, 9777, 9782, 4258, 4937, 5489, 4624, 4627, 4470, 4463, 4749, 4687, 8900].map((alias) => [alias, 4326] as const),
+  ...[4979, 4171, 4965, 9777, 9782, 4258, 4937, 5489, 4624, 4627, 4470, 4463, 4749, 4687, 8900].map(
+    (alias) => [alias, 4326] as const,
+  ),
   ...[3785, 900913, 102100].map((alias) => [alias, 3857] as const),
 ]);
 
@@ -25,7 +27,15 @@ const AREA_OF_USE_MARGIN_DEG = 0.5;
 const getCustomCrs = memoize((crsCode: string): Crs => {
   const { title, ...definition } = parseCrsDefinition(crsCode);
   const name = title ?? crsCode;
-  return { ...definition, code: crsCode, epsgCode: null, shortName: name, name, isGeographic: definition.projection === null, areaOfUse: null };
+  return {
+    ...definition,
+    code: crsCode,
+    epsgCode: null,
+    shortName: name,
+    name,
+    isGeographic: definition.projection === null,
+    areaOfUse: null,
+  };
 });
 
 export function findCrsByEpsgCode(epsgCode: number): BundledCrs | null {
@@ -36,7 +46,9 @@ export function findCrsByEpsgCode(epsgCode: number): BundledCrs | null {
 export function getCrs(crsCode: string): Crs {
   const crs = crsCode.startsWith('+') ? getCustomCrs(crsCode) : CRS_BY_CODE.get(crsCode);
   if (!crs) {
-    throw new AppError('crs.errors.unknownCode', `No bundled CRS has crsCode=${crsCode}`, { crsCode });
+    throw new AppError('crs.errors.unknownCode', `No bundled CRS has crsCode=${crsCode}`, {
+      crsCode,
+    });
   }
   return crs;
 }
@@ -48,7 +60,9 @@ export function isInArea(area: Bounds, wgs84Coordinate: Coordinate, marginDeg = 
   const isWestOfEastEdge = longitudeDeg <= area[2] + marginDeg;
   const crossesAntimeridian = area[0] > area[2];
   return (
-    (crossesAntimeridian ? isEastOfWestEdge || isWestOfEastEdge : isEastOfWestEdge && isWestOfEastEdge) &&
+    (crossesAntimeridian
+      ? isEastOfWestEdge || isWestOfEastEdge
+      : isEastOfWestEdge && isWestOfEastEdge) &&
     latitudeDeg >= Math.max(area[1] - marginDeg, -90) &&
     latitudeDeg <= Math.min(area[3] + marginDeg, 90)
   );

@@ -45,12 +45,50 @@ export const NTF: Datum = {
 };
 
 export const RGF93 = createGrs80Datum('RGF93', 'Reseau_Geodesique_Francais_1993_v1', 'RGF_1993');
-export const ETRS89 = createGrs80Datum('ETRS89', 'European_Terrestrial_Reference_System_1989', 'ETRS_1989');
-export const RGAF09 = createGrs80Datum('RGAF09', 'Reseau_Geodesique_des_Antilles_Francaises_2009', 'RGAF09', 'Reseau_Geodesique_des_Antilles_Francaises_2009');
-export const RGFG95 = createGrs80Datum('RGFG95', 'Reseau_Geodesique_Francais_Guyane_1995', 'RGFG_1995');
+export const ETRS89 = createGrs80Datum(
+  'ETRS89',
+  'European_Terrestrial_Reference_System_1989',
+  'ETRS_1989',
+);
+export const RGAF09 = createGrs80Datum(
+  'RGAF09',
+  'Reseau_Geodesique_des_Antilles_Francaises_2009',
+  'RGAF09',
+  'Reseau_Geodesique_des_Antilles_Francaises_2009',
+);
+export const RGFG95 = createGrs80Datum(
+  'RGFG95',
+  'Reseau_Geodesique_Francais_Guyane_1995',
+  'RGFG_1995',
+);
 export const RGR92 = createGrs80Datum('RGR92', 'Reseau_Geodesique_de_la_Reunion_1992', 'RGR_1992');
-export const RGM04 = createGrs80Datum('RGM04', 'Reseau_Geodesique_de_Mayotte_2004', 'RGM_2004', 'Reseau_Geodesique_de_Mayotte_2004');
-export const RGSPM06 = createGrs80Datum('RGSPM06', 'Reseau_Geodesique_de_Saint_Pierre_et_Miquelon_2006', 'RGSPM_2006', 'Reseau_Geodesique_de_St_Pierre_et_Miquelon_2006');
-export const RGNC = createGrs80Datum('RGNC91-93', 'Reseau_Geodesique_de_Nouvelle_Caledonie_91-93', 'RGNC_1991-93', 'Reseau_Geodesique_de_Nouvelle_Caledonie_1991-93');
-export const RGPF = createGrs80Datum('RGPF', 'Reseau_Geodesique_de_la_Polynesie_Francaise', 'RGPF', 'Reseau_Geodesique_de_la_Polynesie_Francaise');
-export const RGWF96 = createGrs80Datum('RGWF96', 'Reseau_Geodesique_de_Wallis_et_Futuna_1996', 'RGWF96', 'Reseau_Geodesique_de_Wallis_et_Futuna_1996');
+export const RGM04 = createGrs80Datum(
+  'RGM04',
+  'Reseau_Geodesique_de_Mayotte_2004',
+  'RGM_2004',
+  'Reseau_Geodesique_de_Mayotte_2004',
+);
+export const RGSPM06 = createGrs80Datum(
+  'RGSPM06',
+  'Reseau_Geodesique_de_Saint_Pierre_et_Miquelon_2006',
+  'RGSPM_2006',
+  'Reseau_Geodesique_de_St_Pierre_et_Miquelon_2006',
+);
+export const RGNC = createGrs80Datum(
+  'RGNC91-93',
+  'Reseau_Geodesique_de_Nouvelle_Caledonie_91-93',
+  'RGNC_1991-93',
+  'Reseau_Geodesique_de_Nouvelle_Caledonie_1991-93',
+);
+export const RGPF = createGrs80Datum(
+  'RGPF',
+  'Reseau_Geodesique_de_la_Polynesie_Francaise',
+  'RGPF',
+  'Reseau_Geodesique_de_la_Polynesie_Francaise',
+);
+export const RGWF96 = createGrs80Datum(
+  'RGWF96',
+  'Reseau_Geodesique_de_Wallis_et_Futuna_1996',
+  'RGWF96',
+  'Reseau_Geodesique_de_Wallis_et_Futuna_1996',
+);

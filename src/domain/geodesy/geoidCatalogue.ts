@@ -1,6 +1,20 @@
 import type { Bounds } from '@/domain/geometry/types';
 
-export type BundledGeoidId = 'RAF20' | 'RAC23' | 'RAGTBT2016' | 'RALD2016' | 'RALS2016' | 'RAMG2016' | 'RAMART2016' | 'GG10_SB' | 'GG10_SM' | 'GGGUY15' | 'RAR07' | 'GGM04' | 'RASPM2018' | 'EGM96';
+export type BundledGeoidId =
+  | 'RAF20'
+  | 'RAC23'
+  | 'RAGTBT2016'
+  | 'RALD2016'
+  | 'RALS2016'
+  | 'RAMG2016'
+  | 'RAMART2016'
+  | 'GG10_SB'
+  | 'GG10_SM'
+  | 'GGGUY15'
+  | 'RAR07'
+  | 'GGM04'
+  | 'RASPM2018'
+  | 'EGM96';
 
 export interface BundledGeoid {
   /** Also the name that users know the grid by. */
@@ -11,7 +25,11 @@ export interface BundledGeoid {
   areaOfUse: Bounds;
 }
 
-function createIgnGeoid(id: BundledGeoidId, verticalDatum: string, areaOfUse: Bounds): BundledGeoid {
+function createIgnGeoid(
+  id: BundledGeoidId,
+  verticalDatum: string,
+  areaOfUse: Bounds,
+): BundledGeoid {
   return { id, verticalDatum, areaOfUse, credit: `Source : IGN, grille ${id}` };
 }
 
@@ -29,7 +47,12 @@ export const BUNDLED_GEOIDS: BundledGeoid[] = [
   createIgnGeoid('RAR07', 'IGN89', [55.16, -21.42, 55.91, -20.81]),
   createIgnGeoid('GGM04', 'SHOM53', [44.98, -13.05, 45.35, -12.61]),
   createIgnGeoid('RASPM2018', 'Danger 1950', [-56.48, 46.69, -56.07, 47.19]),
-  { id: 'EGM96', verticalDatum: 'EGM96', credit: 'EGM96: US National Geospatial-Intelligence Agency', areaOfUse: [-180, -90, 180, 90] },
+  {
+    id: 'EGM96',
+    verticalDatum: 'EGM96',
+    credit: 'EGM96: US National Geospatial-Intelligence Agency',
+    areaOfUse: [-180, -90, 180, 90],
+  },
 ];
 
 export function findBundledGeoid(geoidId: string): BundledGeoid | null {

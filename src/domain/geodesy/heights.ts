@@ -16,10 +16,19 @@ export function computeUndulationM(geoid: GeoidGrid, wgs84Position: Coordinate):
  * Z = ellipsoidal height − antenna height − geoid undulation. Without a geoid, or outside its grid,
  * Z is ellipsoidal. The Z of `wgs84Position` is ignored.
  */
-export function computeGroundHeight(wgs84Position: Coordinate, ellipsoidalHeightM: number | null, antennaHeightM: number, geoid: GeoidGrid | null): GroundHeight {
+export function computeGroundHeight(
+  wgs84Position: Coordinate,
+  ellipsoidalHeightM: number | null,
+  antennaHeightM: number,
+  geoid: GeoidGrid | null,
+): GroundHeight {
   const [longitudeDeg, latitudeDeg] = wgs84Position;
   if (ellipsoidalHeightM === null) {
-    return { coordinate: [longitudeDeg, latitudeDeg], heightReference: null, ellipsoidalHeightM: null };
+    return {
+      coordinate: [longitudeDeg, latitudeDeg],
+      heightReference: null,
+      ellipsoidalHeightM: null,
+    };
   }
   const groundEllipsoidalHeightM = ellipsoidalHeightM - antennaHeightM;
   const undulationM = geoid && computeUndulationM(geoid, wgs84Position);

@@ -29,7 +29,11 @@ export function interpolateGrid(grid: NodeGrid, longitudeDeg: number, latitudeDe
   const southIndex = southRow * columnCount;
   const northIndex = southIndex + columnCount;
   const eastWeight = column - westColumn;
-  const southValue = grid.getNodeValue(southIndex + westColumn) * (1 - eastWeight) + grid.getNodeValue(southIndex + eastColumn) * eastWeight;
-  const northValue = grid.getNodeValue(northIndex + westColumn) * (1 - eastWeight) + grid.getNodeValue(northIndex + eastColumn) * eastWeight;
+  const southValue =
+    grid.getNodeValue(southIndex + westColumn) * (1 - eastWeight) +
+    grid.getNodeValue(southIndex + eastColumn) * eastWeight;
+  const northValue =
+    grid.getNodeValue(northIndex + westColumn) * (1 - eastWeight) +
+    grid.getNodeValue(northIndex + eastColumn) * eastWeight;
   return southValue + (northValue - southValue) * (row - southRow);
 }

@@ -5,7 +5,14 @@ import { AppError } from '@/domain/errors/AppError';
 import { toDegrees } from '@/domain/geometry/angles';
 
 import { GRS80_ELLIPSOID, NTF, WGS84 } from './datums';
-import type { CrsDefinition, Datum, DatumShift, Ellipsoid, Projection, ProjectionMethod } from './types';
+import type {
+  CrsDefinition,
+  Datum,
+  DatumShift,
+  Ellipsoid,
+  Projection,
+  ProjectionMethod,
+} from './types';
 
 /** The members of a proj4 projection that are read here. Angles are in radians. */
 interface ParsedProjection {
@@ -44,7 +51,15 @@ const MAX_DEFINITION_LENGTH = 20_000;
 
 /** Keyed by one of the names under which proj4 registers the method. */
 const METHOD_BY_PROJ4_NAME: Record<string, ProjectionMethod> = {
-  tmerc: 'tmerc', etmerc: 'tmerc', utm: 'tmerc', lcc: 'lcc', sterea: 'sterea', somerc: 'somerc', laea: 'laea', aea: 'aea', cass: 'cass',
+  tmerc: 'tmerc',
+  etmerc: 'tmerc',
+  utm: 'tmerc',
+  lcc: 'lcc',
+  sterea: 'sterea',
+  somerc: 'somerc',
+  laea: 'laea',
+  aea: 'aea',
+  cass: 'cass',
 };
 
 const NTF_NAME_PATTERN = /(^|[^a-z])ntf|nouvelle.triangulation/i;
@@ -76,7 +91,9 @@ function toRoundedDegrees(angleRad: number): number {
 function readEllipsoid({ a, b, ellps }: ParsedProjection): Ellipsoid {
   const inverseFlattening = round(a / (a - b), 9);
   const knownEllipsoid = [GRS80_ELLIPSOID, WGS84.ellipsoid, NTF.ellipsoid].find(
-    (ellipsoid) => ellipsoid.semiMajorAxisM === a && Math.abs(ellipsoid.inverseFlattening - inverseFlattening) < 5e-7,
+    (ellipsoid) =>
+      ellipsoid.semiMajorAxisM === a &&
+      Math.abs(ellipsoid.inverseFlattening - inverseFlattening) < 5e-7,
   );
   return knownEllipsoid ?? { name: ellps, semiMajorAxisM: a, inverseFlattening };
 }
@@ -85,15 +102,25 @@ function readDatumShift(parsed: ParsedProjection, text: string, datumName: strin
   const parameters = (parsed.datum_params ?? []).map(Number);
   const hasShift = parameters.some((value) => value !== 0);
   // proj4 also supplies shifts for datums that it knows by name, but they are wrong by metres.
-  const isShiftStated = /towgs84|abridgedtransformation/i.test(text) && [3, 7].includes(parameters.length) && parameters.every(Number.isFinite);
+  const isShiftStated =
+    /towgs84|abridgedtransformation/i.test(text) &&
+    [3, 7].includes(parameters.length) &&
+    parameters.every(Number.isFinite);
   if (hasShift && isShiftStated) {
     return { type: 'helmert', parameters };
   }
   const hasWgs84Ellipsoid = parsed.a === 6378137 && Math.abs(parsed.b - 6356752.314) < 0.05;
-  if (hasWgs84Ellipsoid && !hasShift && !parsed.nadgrids && !SHIFTED_GRS80_DATUM_PATTERN.test(datumName)) {
+  if (
+    hasWgs84Ellipsoid &&
+    !hasShift &&
+    !parsed.nadgrids &&
+    !SHIFTED_GRS80_DATUM_PATTERN.test(datumName)
+  ) {
     return { type: 'none' };
   }
-  throw new AppError('crs.errors.unknownDatum', `No shift to WGS84 for datumName=${datumName}`, { datumName });
+  throw new AppError('crs.errors.unknownDatum', `No shift to WGS84 for datumName=${datumName}`, {
+    datumName,
+  });
 }
 
 function readDatum(parsed: ParsedProjection, text: string): Datum {
@@ -101,7 +128,10 @@ function readDatum(parsed: ParsedProjection, text: string): Datum {
   const ellipsoid = readEllipsoid(parsed);
   const primeMeridianDeg = toRoundedDegrees(parsed.from_greenwich ?? 0);
   const hasParisMeridian = Math.abs(primeMeridianDeg - NTF.primeMeridianDeg) < 1e-6;
-  if (NTF_NAME_PATTERN.test(`${statedName} ${parsed.nadgrids}`) || (hasParisMeridian && ellipsoid === NTF.ellipsoid)) {
+  if (
+    NTF_NAME_PATTERN.test(`${statedName} ${parsed.nadgrids}`) ||
+    (hasParisMeridian && ellipsoid === NTF.ellipsoid)
+  ) {
     return NTF;
   }
   if (/^wgs.?(19)?84$/i.test(statedName ?? '') && primeMeridianDeg === 0) {
@@ -128,7 +158,11 @@ function readMethod({ names, projName, alpha, axis }: ParsedProjection): Project
   const method = names.map((name) => METHOD_BY_PROJ4_NAME[name]).find(Boolean);
   const hasReversedAxis = /[ws]/.test(axis) || /orientated/i.test(projName);
   if (!method || hasReversedAxis) {
-    throw new AppError('crs.errors.unsupportedProjection', `Unsupported projName=${projName} with axis=${axis}`, { projectionName: projName.replace(/_/g, ' ') });
+    throw new AppError(
+      'crs.errors.unsupportedProjection',
+      `Unsupported projName=${projName} with axis=${axis}`,
+      { projectionName: projName.replace(/_/g, ' ') },
+    );
   }
   return method;
 }
@@ -165,7 +199,10 @@ function isWebMercator(parsed: ParsedProjection): boolean {
 /** Reads WKT or a PROJ string. Throws an `AppError` that names whatever the app cannot convert. */
 export function parseCrsDefinition(text: string): ParsedCrsDefinition {
   const parsed = parseWithProj4(text);
-  const title = /^\w+\s*\[\s*"([^"]+)"/.exec(text)?.[1]?.replace(/_/g, ' ') ?? /\+title=([^+]+)/.exec(text)?.[1]?.trim() ?? null;
+  const title =
+    /^\w+\s*\[\s*"([^"]+)"/.exec(text)?.[1]?.replace(/_/g, ' ') ??
+    /\+title=([^+]+)/.exec(text)?.[1]?.trim() ??
+    null;
   if (isWebMercator(parsed)) {
     const projection: Projection = { method: 'webmerc', parameters: {} };
     return { title, datum: WGS84, projection, metresPerUnit: 1 };
@@ -179,7 +216,10 @@ export function parseCrsDefinition(text: string): ParsedCrsDefinition {
     return { title, datum, projection, metresPerUnit: parsed.to_meter ?? 1 };
   }
   if (datum.primeMeridianDeg !== 0 || !/^(deg|decimal|m$)/i.test(parsed.units ?? 'degree')) {
-    throw new AppError('crs.errors.unsupportedAngles', `Unsupported units=${parsed.units} or primeMeridianDeg=${datum.primeMeridianDeg}`);
+    throw new AppError(
+      'crs.errors.unsupportedAngles',
+      `Unsupported units=${parsed.units} or primeMeridianDeg=${datum.primeMeridianDeg}`,
+    );
   }
   return { title, datum, projection: null, metresPerUnit: 1 };
 }

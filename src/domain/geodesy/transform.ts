@@ -20,7 +20,10 @@ export interface CrsTransform {
 
 type Proj4Projection = InstanceType<typeof proj4.Proj>;
 
-function createCoordinateTransform(source: Proj4Projection, target: Proj4Projection): CoordinateTransform {
+function createCoordinateTransform(
+  source: Proj4Projection,
+  target: Proj4Projection,
+): CoordinateTransform {
   return (coordinate) => {
     const x = coordinate[0];
     const y = coordinate[1];
@@ -47,12 +50,18 @@ export function createCrsTransform(definition: CrsDefinition): CrsTransform {
   return { fromWgs84: project, toWgs84: unproject };
 }
 
-export const getCrsTransform = memoize((crsCode: string): CrsTransform => createCrsTransform(getCrs(crsCode)));
+export const getCrsTransform = memoize((crsCode: string): CrsTransform =>
+  createCrsTransform(getCrs(crsCode)),
+);
 
 export function transformGeometryFromWgs84(geometry: Geometry, crsCode: string): Geometry {
-  return crsCode === WGS84_CRS_CODE ? geometry : mapVertices(geometry, getCrsTransform(crsCode).fromWgs84);
+  return crsCode === WGS84_CRS_CODE
+    ? geometry
+    : mapVertices(geometry, getCrsTransform(crsCode).fromWgs84);
 }
 
 export function transformGeometryToWgs84(geometry: Geometry, crsCode: string): Geometry {
-  return crsCode === WGS84_CRS_CODE ? geometry : mapVertices(geometry, getCrsTransform(crsCode).toWgs84);
+  return crsCode === WGS84_CRS_CODE
+    ? geometry
+    : mapVertices(geometry, getCrsTransform(crsCode).toWgs84);
 }

@@ -10,7 +10,10 @@ const METHOD_NAMES: Record<ProjectionMethod, Record<Dialect, string>> = {
   tmerc: { esri: 'Transverse_Mercator', ogc: 'Transverse_Mercator' },
   lcc: { esri: 'Lambert_Conformal_Conic', ogc: 'Lambert_Conformal_Conic_2SP' },
   sterea: { esri: 'Double_Stereographic', ogc: 'Oblique_Stereographic' },
-  somerc: { esri: 'Hotine_Oblique_Mercator_Azimuth_Center', ogc: 'Hotine_Oblique_Mercator_Azimuth_Center' },
+  somerc: {
+    esri: 'Hotine_Oblique_Mercator_Azimuth_Center',
+    ogc: 'Hotine_Oblique_Mercator_Azimuth_Center',
+  },
   laea: { esri: 'Lambert_Azimuthal_Equal_Area', ogc: 'Lambert_Azimuthal_Equal_Area' },
   aea: { esri: 'Albers', ogc: 'Albers_Conic_Equal_Area' },
   cass: { esri: 'Cassini', ogc: 'Cassini_Soldner' },
@@ -30,7 +33,10 @@ const ESRI_PARAMETER_NAMES: Record<ProjectionParameter, string> = {
 
 const CENTER_PARAMETER_NAMES = { lon_0: 'Longitude_Of_Center', lat_0: 'Latitude_Of_Center' };
 
-const CENTERED_METHODS: Record<Dialect, ProjectionMethod[]> = { esri: ['somerc'], ogc: ['somerc', 'laea', 'aea'] };
+const CENTERED_METHODS: Record<Dialect, ProjectionMethod[]> = {
+  esri: ['somerc'],
+  ogc: ['somerc', 'laea', 'aea'],
+};
 
 const SCALED_METHODS: ProjectionMethod[] = ['tmerc', 'sterea', 'somerc'];
 
@@ -70,7 +76,11 @@ function getPrimeMeridianName({ primeMeridianDeg, shift }: Datum): string {
   return primeMeridianDeg === 0 ? 'Greenwich' : 'Reference_Meridian';
 }
 
-function listProjectionNodes({ method, parameters }: Projection, metresPerUnit: number, dialect: Dialect): string[] {
+function listProjectionNodes(
+  { method, parameters }: Projection,
+  metresPerUnit: number,
+  dialect: Dialect,
+): string[] {
   const isTangentCone = method === 'lcc' && parameters.lat_2 === undefined;
   const isOgcTangentCone = isTangentCone && dialect === 'ogc';
   const values: Projection['parameters'] = {
@@ -80,12 +90,22 @@ function listProjectionNodes({ method, parameters }: Projection, metresPerUnit: 
     x_0: round((parameters.x_0 ?? 0) / metresPerUnit, 6),
     y_0: round((parameters.y_0 ?? 0) / metresPerUnit, 6),
   };
-  const names = CENTERED_METHODS[dialect].includes(method) ? { ...ESRI_PARAMETER_NAMES, ...CENTER_PARAMETER_NAMES } : ESRI_PARAMETER_NAMES;
-  const valuesByName = { ...mapKeys(values, (_, parameter) => names[parameter as ProjectionParameter]), ...FIXED_PARAMETERS[method] };
+  const names = CENTERED_METHODS[dialect].includes(method)
+    ? { ...ESRI_PARAMETER_NAMES, ...CENTER_PARAMETER_NAMES }
+    : ESRI_PARAMETER_NAMES;
+  const valuesByName = {
+    ...mapKeys(values, (_, parameter) => names[parameter as ProjectionParameter]),
+    ...FIXED_PARAMETERS[method],
+  };
   return [
-    formatNode('PROJECTION', isOgcTangentCone ? 'Lambert_Conformal_Conic_1SP' : METHOD_NAMES[method][dialect]),
+    formatNode(
+      'PROJECTION',
+      isOgcTangentCone ? 'Lambert_Conformal_Conic_1SP' : METHOD_NAMES[method][dialect],
+    ),
     ...Object.entries(valuesByName).flatMap(([name, value]) =>
-      value === undefined ? [] : formatNode('PARAMETER', dialect === 'esri' ? name : name.toLowerCase(), value),
+      value === undefined
+        ? []
+        : formatNode('PARAMETER', dialect === 'esri' ? name : name.toLowerCase(), value),
     ),
   ];
 }
@@ -93,7 +113,9 @@ function listProjectionNodes({ method, parameters }: Projection, metresPerUnit: 
 /** GDAL and ArcGIS identify a `.prj` file's EPSG code more surely under ESRI's own name for it. */
 function getEsriCrsName(crs: Crs): string {
   const esriDatumPrefix = crs.datum.esriGeographicName.replace(/^GCS_/, '');
-  return toEsriName(crs.name.replace(`${crs.datum.name} /`, esriDatumPrefix).replace(' zone ', ' Zone '));
+  return toEsriName(
+    crs.name.replace(`${crs.datum.name} /`, esriDatumPrefix).replace(' zone ', ' Zone '),
+  );
 }
 
 function formatWkt(crs: Crs, dialect: Dialect): string {

@@ -19,11 +19,18 @@ export function getWorkingPlane(crsCode: string, wgs84Origin: Coordinate): Worki
     return getCrsTransform(crsCode);
   }
   const parameters = { lon_0: wgs84Origin[0], lat_0: wgs84Origin[1], k_0: 1, x_0: 0, y_0: 0 };
-  return createCrsTransform({ datum: WGS84, projection: { method: 'tmerc', parameters }, metresPerUnit: 1 });
+  return createCrsTransform({
+    datum: WGS84,
+    projection: { method: 'tmerc', parameters },
+    metresPerUnit: 1,
+  });
 }
 
 /** Returns the bearing of grid north from true north: grid bearing = true azimuth − convergence. */
-export function computeConvergenceDeg(plane: WorkingPlane, [longitudeDeg, latitudeDeg]: Coordinate): number {
+export function computeConvergenceDeg(
+  plane: WorkingPlane,
+  [longitudeDeg, latitudeDeg]: Coordinate,
+): number {
   const south = plane.fromWgs84([longitudeDeg, latitudeDeg - MERIDIAN_HALF_STEP_DEG]);
   const north = plane.fromWgs84([longitudeDeg, latitudeDeg + MERIDIAN_HALF_STEP_DEG]);
   return -toDegrees(Math.atan2(north[0] - south[0], north[1] - south[1]));

@@ -22,7 +22,10 @@ function projectToLocalPlane(geometry: Geometry, crsCode: string): Geometry {
   });
 }
 
-function sumOverSegments(path: Coordinate[], measureSegment: (start: Coordinate, end: Coordinate) => number): number {
+function sumOverSegments(
+  path: Coordinate[],
+  measureSegment: (start: Coordinate, end: Coordinate) => number,
+): number {
   return path.reduce((total, end, index) => total + measureSegment(path[index - 1] ?? end, end), 0);
 }
 
@@ -68,12 +71,19 @@ export function computeGridVector(start: Coordinate, end: Coordinate, crsCode: s
   const endPoint = plane.fromWgs84(end);
   const eastM = endPoint[0] - startPoint[0];
   const northM = endPoint[1] - startPoint[1];
-  return { eastM, northM, distanceM: Math.hypot(eastM, northM), bearingDeg: normalizeAzimuthDeg(toDegrees(Math.atan2(eastM, northM))) };
+  return {
+    eastM,
+    northM,
+    distanceM: Math.hypot(eastM, northM),
+    bearingDeg: normalizeAzimuthDeg(toDegrees(Math.atan2(eastM, northM))),
+  };
 }
 
 /** Turf reports a vertex that is recorded twice in a row as an intersection. */
 function removeRepeatedVertices(path: Coordinate[]): Coordinate[] {
-  return path.filter((vertex, index) => vertex[0] !== path[index - 1]?.[0] || vertex[1] !== path[index - 1]?.[1]);
+  return path.filter(
+    (vertex, index) => vertex[0] !== path[index - 1]?.[0] || vertex[1] !== path[index - 1]?.[1],
+  );
 }
 
 /** Tells whether a line or a ring crosses itself. The time is quadratic in its vertex count. */
@@ -82,6 +92,7 @@ export function hasSelfIntersection(geometry: Geometry, crsCode: string): boolea
     return false;
   }
   return listPaths(projectToLocalPlane(geometry, crsCode)).some(
-    (path) => kinks({ type: 'LineString', coordinates: removeRepeatedVertices(path) }).features.length > 0,
+    (path) =>
+      kinks({ type: 'LineString', coordinates: removeRepeatedVertices(path) }).features.length > 0,
   );
 }

@@ -35,7 +35,10 @@ export function readGtx(bytes: Uint8Array): NodeGrid {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const extent = bytes.length >= GTX_HEADER_BYTES ? readGtxHeader(view) : null;
   if (!extent || !isValidExtent(extent, bytes.length)) {
-    throw new AppError('geodesy.errors.invalidGtx', `Invalid GTX header=${JSON.stringify(extent)} for sizeBytes=${bytes.length}`);
+    throw new AppError(
+      'geodesy.errors.invalidGtx',
+      `Invalid GTX header=${JSON.stringify(extent)} for sizeBytes=${bytes.length}`,
+    );
   }
   return {
     ...extent,

@@ -28,7 +28,9 @@ export function readPackedGrid(bytes: Uint8Array): NodeGrid {
     getNodeValue(nodeIndex) {
       const blockOffset = getBlockOffset(nodeIndex);
       const stepCount = view.getUint16(getNodeOffset(nodeIndex));
-      return stepCount === NODATA_STEP_COUNT ? NaN : view.getFloat32(blockOffset) + stepCount * view.getFloat32(blockOffset + 4);
+      return stepCount === NODATA_STEP_COUNT
+        ? NaN
+        : view.getFloat32(blockOffset) + stepCount * view.getFloat32(blockOffset + 4);
     },
   };
 }
@@ -50,7 +52,9 @@ export function packGtx(gtxBytes: Uint8Array): Uint8Array {
     view.setFloat32(getBlockOffset(firstIndex), minimumM);
     view.setFloat32(getBlockOffset(firstIndex) + 4, stepM);
     values.forEach((value, index) => {
-      const stepCount = Number.isNaN(value) ? NODATA_STEP_COUNT : Math.round((value - minimumM) / stepM);
+      const stepCount = Number.isNaN(value)
+        ? NODATA_STEP_COUNT
+        : Math.round((value - minimumM) / stepM);
       view.setUint16(getNodeOffset(firstIndex + index), stepCount);
     });
   }

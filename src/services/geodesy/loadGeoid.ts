@@ -15,7 +15,10 @@ const cacheByPlatform = new WeakMap<Platform, GeoidCache>();
 async function readGeoid(platform: Platform, geoidId: string): Promise<GeoidGrid | null> {
   const bundledGeoid = findBundledGeoid(geoidId);
   if (bundledGeoid) {
-    return { id: geoidId, ...readPackedGrid(await platform.geoidAssets.readBytes(bundledGeoid.id)) };
+    return {
+      id: geoidId,
+      ...readPackedGrid(await platform.geoidAssets.readBytes(bundledGeoid.id)),
+    };
   }
   // `geoidId` may come from an archive, so it is matched against the files and never used as a path.
   const files = await platform.files.listDirectory(GEOIDS_DIRECTORY);
@@ -27,7 +30,10 @@ async function readGeoid(platform: Platform, geoidId: string): Promise<GeoidGrid
  * Reads a grid once and keeps it. Returns `null` for a grid that is missing or unreadable: heights
  * are then ellipsoidal and labelled so, and the next call tries again.
  */
-export async function loadGeoid({ platform }: Pick<ServiceContext, 'platform'>, geoidId: string | null): Promise<GeoidGrid | null> {
+export async function loadGeoid(
+  { platform }: Pick<ServiceContext, 'platform'>,
+  geoidId: string | null,
+): Promise<GeoidGrid | null> {
   if (geoidId === null) {
     return null;
   }

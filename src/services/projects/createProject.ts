@@ -13,7 +13,10 @@ import { getProject, insertProject, updateProject } from '@/storage/projects/pro
 import { insertTemplate, listTemplates } from '@/storage/templates/templateRepository';
 
 /** New projects share one default template, with the changes that the user has made to it. */
-async function findOrInsertDefaultTemplate(transaction: Transaction, t: TFunction): Promise<FormTemplate> {
+async function findOrInsertDefaultTemplate(
+  transaction: Transaction,
+  t: TFunction,
+): Promise<FormTemplate> {
   const name = t('geodesy.defaultForm.title');
   const existingTemplate = (await listTemplates(transaction)).find(
     (template) => template.name === name && template.geometryType === null,
@@ -21,18 +24,27 @@ async function findOrInsertDefaultTemplate(transaction: Transaction, t: TFunctio
   if (existingTemplate) {
     return existingTemplate;
   }
-  const options = [t('geodesy.defaultForm.good'), t('geodesy.defaultForm.fair'), t('geodesy.defaultForm.poor')];
-  const fields = ([
-    { label: t('geodesy.defaultForm.name'), type: 'text' },
-    { label: t('geodesy.defaultForm.condition'), type: 'choice', options },
-    { label: t('geodesy.defaultForm.width'), type: 'number', unit: 'm', min: 0 },
-    { label: t('geodesy.defaultForm.comment'), type: 'text', isMultiline: true },
-  ] as const).map((field) => createField({ ...field, key: createFieldKey(field.label, []) }));
+  const options = [
+    t('geodesy.defaultForm.good'),
+    t('geodesy.defaultForm.fair'),
+    t('geodesy.defaultForm.poor'),
+  ];
+  const fields = (
+    [
+      { label: t('geodesy.defaultForm.name'), type: 'text' },
+      { label: t('geodesy.defaultForm.condition'), type: 'choice', options },
+      { label: t('geodesy.defaultForm.width'), type: 'number', unit: 'm', min: 0 },
+      { label: t('geodesy.defaultForm.comment'), type: 'text', isMultiline: true },
+    ] as const
+  ).map((field) => createField({ ...field, key: createFieldKey(field.label, []) }));
   return insertTemplate(transaction, { name, geometryType: null, fields });
 }
 
 /** Creates a project that can record at once: three capture layers over OpenStreetMap. */
-export function createProject({ database, i18n }: ServiceContext, settings: ProjectSettings): Promise<Project> {
+export function createProject(
+  { database, i18n }: ServiceContext,
+  settings: ProjectSettings,
+): Promise<Project> {
   return database.write(async (transaction) => {
     const { id: projectId } = await insertProject(transaction, settings);
     const template = await findOrInsertDefaultTemplate(transaction, i18n.t);
@@ -47,7 +59,13 @@ export function createProject({ database, i18n }: ServiceContext, settings: Proj
       });
 
     // Each layer goes on top of the previous one, so that a surface never hides a point.
-    await insertLayer(transaction, { projectId, name: 'OpenStreetMap', kind: 'background', sourceType: 'osm', color: LAYER_COLORS[0] });
+    await insertLayer(transaction, {
+      projectId,
+      name: 'OpenStreetMap',
+      kind: 'background',
+      sourceType: 'osm',
+      color: LAYER_COLORS[0],
+    });
     await insertCaptureLayer('polygon', LAYER_COLORS[2]);
     await insertCaptureLayer('line', LAYER_COLORS[1]);
     const pointLayer = await insertCaptureLayer('point', LAYER_COLORS[0]);
