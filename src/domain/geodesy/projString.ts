@@ -24,6 +24,7 @@ export function formatProjString({ datum, projection, metresPerUnit }: CrsDefini
 
 /** Returns the self-contained `crsCode` of a CRS that is not bundled. */
 export function formatCustomCrsCode(definition: CrsDefinition, title: string): string {
+  const gridTerm = definition.datum.shift.type === 'ntfGrid' ? ' +nadgrids=ntf_r93.gsb' : '';
   // `+` and `=` delimit the terms of a PROJ string.
-  return `${formatProjString(definition)} +title=${title.replace(/[+=\s]+/g, ' ').trim()}`;
+  return `${formatProjString(definition)}${gridTerm} +title=${title.replace(/[+=\s]+/g, ' ').trim()}`;
 }

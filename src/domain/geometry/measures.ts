@@ -1,5 +1,4 @@
 // Every function takes WGS84 coordinates, and measures horizontally in the working plane of `crsCode`.
-import { kinks } from '@turf/kinks';
 import sumBy from 'lodash/sumBy';
 
 import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
@@ -77,22 +76,4 @@ export function computeGridVector(start: Coordinate, end: Coordinate, crsCode: s
     distanceM: Math.hypot(eastM, northM),
     bearingDeg: normalizeAzimuthDeg(toDegrees(Math.atan2(eastM, northM))),
   };
-}
-
-/** Turf reports a vertex that is recorded twice in a row as an intersection. */
-function removeRepeatedVertices(path: Coordinate[]): Coordinate[] {
-  return path.filter(
-    (vertex, index) => vertex[0] !== path[index - 1]?.[0] || vertex[1] !== path[index - 1]?.[1],
-  );
-}
-
-/** Tells whether a line or a ring crosses itself. The time is quadratic in its vertex count. */
-export function hasSelfIntersection(geometry: Geometry, crsCode: string): boolean {
-  if (getGeometryType(geometry) === 'point') {
-    return false;
-  }
-  return listPaths(projectToLocalPlane(geometry, crsCode)).some(
-    (path) =>
-      kinks({ type: 'LineString', coordinates: removeRepeatedVertices(path) }).features.length > 0,
-  );
 }

@@ -162,6 +162,28 @@ CREATE TABLE `layer_revisions` (
 	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `stake_targets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`order` integer NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`z` real,
+	`height_reference` text,
+	`staked` integer DEFAULT false NOT NULL,
+	`measured_x` real,
+	`measured_y` real,
+	`measured_z` real,
+	`measured_height_reference` text,
+	`measured_ellipsoidal_height_m` real,
+	`measurement` text,
+	`residual_m` real,
+	`staked_at` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `stake_targets_project` ON `stake_targets` (`project_id`,`order`);--> statement-breakpoint
 CREATE TABLE `templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
