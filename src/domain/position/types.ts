@@ -42,3 +42,57 @@ export interface GroundPosition {
   instrumentName: string;
   validation: SampleValidation;
 }
+
+export type Constellation = 'GPS' | 'GLONASS' | 'Galileo' | 'BeiDou' | 'QZSS' | 'NavIC' | 'SBAS';
+
+export interface Satellite {
+  constellation: Constellation;
+  id: number;
+  elevationDeg: number | null;
+  azimuthDeg: number | null;
+  /** Carrier-to-noise density of its strongest signal. */
+  signalDbHz: number | null;
+  isUsed: boolean;
+}
+
+/** What a receiver reports besides the position. The phone's GPS reports none of it. */
+export interface SignalReport {
+  satellites: Satellite[];
+  hdop: number | null;
+  vdop: number | null;
+  pdop: number | null;
+  correctionAgeS: number | null;
+  baseStationId: string | null;
+}
+
+export interface GnssEpoch {
+  /** `null` without a fix. */
+  sample: PositionSample | null;
+  signal: SignalReport | null;
+  /** True when another app supplies the phone's location. */
+  isMocked?: boolean;
+}
+
+export const PHONE_SOURCE_ID = 'phone';
+
+export interface PositionSource {
+  /** `PHONE_SOURCE_ID`, or the id of a device. */
+  id: string;
+  name: string;
+  isReceiver: boolean;
+  isMocked: boolean;
+  /** The height that the app subtracts: 0 for a receiver that subtracts it itself. */
+  antennaHeightM: number;
+}
+
+/** Why there is no position to record. */
+export type PositionProblem =
+  | 'permissionNeeded'
+  | 'locationDenied'
+  | 'locationApproximate'
+  | 'locationServicesOff'
+  | 'noFix'
+  | 'stale'
+  | 'receiverConnecting'
+  | 'receiverDisconnected'
+  | 'receiverLost';

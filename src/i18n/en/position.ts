@@ -1,1 +1,4 @@
-export const positionTexts = {};
+export const positionTexts = {
+  source: { phone: 'Phone GPS', mocked: 'Mock location' },
+  fixType: { none: 'No fix', autonomous: 'Autonomous', dgnss: 'DGNSS', rtkFloat: 'RTK float', rtkFixed: 'RTK fixed' },
+};

@@ -1,0 +1,52 @@
+export const DEVICE_KINDS = ['gnss', 'rangefinder', 'detector', 'gasTracker'] as const;
+
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
+
+/** `serialServer`: the instrument connects to the phone. `catalyst`: Trimble Mobile Manager. */
+export type TransportKind = 'serial' | 'serialServer' | 'ble' | 'tcp' | 'catalyst';
+
+export interface DeviceSettings {
+  antennaHeightM: number;
+  /** The receiver sends the height of the ground mark. */
+  isAntennaHeightApplied: boolean;
+  /** The receiver sends ITRF coordinates, as PPP services do. */
+  isItrf: boolean;
+}
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  antennaHeightM: 0,
+  isAntennaHeightApplied: false,
+  isItrf: false,
+};
+
+export interface DeviceEndpoint {
+  name: string;
+  transport: TransportKind;
+  /** A Bluetooth address or identifier, or `host:port`. Empty for `serialServer` and `catalyst`. */
+  address: string;
+}
+
+export interface NewDevice extends DeviceEndpoint {
+  kind: DeviceKind;
+}
+
+export interface Device extends NewDevice {
+  id: string;
+  /** False after the user disconnects it. An enabled device connects at launch. */
+  isEnabled: boolean;
+  lastConnectedAt: string | null;
+  settings: DeviceSettings;
+}
+
+/** `listening` waits for the instrument to connect. `lost` is `connecting` after a connection. */
+export type ConnectionState = 'disconnected' | 'connecting' | 'listening' | 'connected' | 'lost';
+
+export interface ConnectionStatus {
+  state: ConnectionState;
+  /** The failure of the latest attempt, or `null`. */
+  error: unknown;
+}
+
+export interface KnownDevice extends Device {
+  status: ConnectionStatus;
+}
