@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { LocationAccess, LocationProvider, PhoneLocation } from '@/platform/location';
+import type { LocationAccess, PhoneGps, PhoneLocation } from '@/platform/location';
 
 import type { SimulatedEpoch, SimulatedOperator } from './createSimulatedOperator';
 
@@ -12,7 +12,7 @@ interface FakeLocationState {
   isMocked: boolean;
 }
 
-export interface FakeLocation extends LocationProvider {
+export interface FakeLocation extends PhoneGps {
   store: StoreApi<FakeLocationState>;
   setAccess(access: LocationAccess): void;
 }

@@ -41,7 +41,10 @@ function createFakeBluetooth(instruments: FakeInstrument[]): FakeBluetooth {
       assertBluetoothOn(store.getState().state);
       for (const instrument of instruments) {
         const { name, transport, address } = instrument.endpoint;
-        if (instrument.store.getState().isPowered && (transport === 'serial' || transport === 'ble')) {
+        if (
+          instrument.store.getState().isPowered &&
+          (transport === 'serial' || transport === 'ble')
+        ) {
           const needsPairing = transport === 'serial' && !pairedAddresses.has(address);
           onDevice({ name, transport, address, needsPairing });
         }

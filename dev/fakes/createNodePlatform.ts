@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Platform } from '@/platform/Platform';
 
 import { createFakeFeedback, type FakeFeedback } from './createFakeFeedback';
+import { createFakeInstruments, type FakeInstruments } from './createFakeInstruments';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretStore';
 import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from './createFakeSystem';
@@ -19,7 +20,7 @@ import {
 } from './writeFaults';
 
 /** Narrows each member to its fake, so that a test can drive and observe it. */
-export interface NodePlatform extends Platform {
+export interface NodePlatform extends Omit<Platform, keyof FakeInstruments>, FakeInstruments {
   writeFaults: WriteFaults;
   fileDialogs: NodeFileDialogs;
   feedback: FakeFeedback;
@@ -39,6 +40,7 @@ export function createNodePlatform(
   const writeFaults = createWriteFaults();
   const files = injectFileFaults(createNodeFileStore(rootDirectory), writeFaults);
   return {
+    ...createFakeInstruments(),
     writeFaults,
     sql: injectSqlFaults(createNodeSqlEngine(rootDirectory), writeFaults),
     files,

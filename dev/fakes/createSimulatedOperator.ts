@@ -49,14 +49,21 @@ function createSeededRandom(seed: number): () => number {
   };
 }
 
-function computeStep({ coordinate, destination, speedMPerS }: OperatorState): Partial<OperatorState> {
+function computeStep({
+  coordinate,
+  destination,
+  speedMPerS,
+}: OperatorState): Partial<OperatorState> {
   if (!destination) {
     return { courseDeg: null };
   }
   const { distanceM, azimuthDeg } = solveGeodesicInverse(coordinate, destination);
   return distanceM <= speedMPerS
     ? { coordinate: destination, destination: null, courseDeg: azimuthDeg }
-    : { coordinate: solveGeodesicDirect(coordinate, azimuthDeg, speedMPerS), courseDeg: azimuthDeg };
+    : {
+        coordinate: solveGeodesicDirect(coordinate, azimuthDeg, speedMPerS),
+        courseDeg: azimuthDeg,
+      };
 }
 
 function addNoise(state: OperatorState, getRandom: () => number): OperatorState {

@@ -1,7 +1,9 @@
 import type { Feedback, Network, SecretStore, System } from './device';
 import type { FileDialogs, FileStore } from './files';
 import type { GeoidAssets } from './geoidAssets';
+import type { PhoneGps } from './location';
 import type { SqlEngine } from './sql';
+import type { Bluetooth, Transports } from './transports';
 
 /** Everything that the app needs from the device. An entry point hands in an implementation. */
 export interface Platform {
@@ -9,6 +11,9 @@ export interface Platform {
   files: FileStore;
   fileDialogs: FileDialogs;
   geoidAssets: GeoidAssets;
+  location: PhoneGps;
+  transports: Transports;
+  bluetooth: Bluetooth;
   feedback: Feedback;
   network: Network;
   secrets: SecretStore;

@@ -15,7 +15,7 @@ export interface PhoneLocation {
   isMocked: boolean;
 }
 
-export interface LocationProvider {
+export interface PhoneGps {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system prompt, if the system still allows one. */
   requestAccess(): Promise<LocationAccess>;

@@ -24,5 +24,8 @@ export function formatTcpAddress({ host, port }: TcpAddress): string {
 
 export function parseTcpAddress(address: string): TcpAddress {
   const separatorIndex = address.lastIndexOf(':');
-  return { host: address.slice(0, separatorIndex), port: Number(address.slice(separatorIndex + 1)) };
+  return {
+    host: address.slice(0, separatorIndex),
+    port: Number(address.slice(separatorIndex + 1)),
+  };
 }

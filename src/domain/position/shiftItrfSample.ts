@@ -5,7 +5,10 @@ import type { PositionSample } from './types';
 /** Converts a sample from ITRF at `epochMs` to ETRF2000. Outside Europe it is unchanged. */
 export function shiftItrfSample(sample: PositionSample, epochMs: number): PositionSample {
   const { longitudeDeg, latitudeDeg, ellipsoidalHeightM } = sample;
-  const shifted = transformItrfToEtrf([longitudeDeg, latitudeDeg, ellipsoidalHeightM ?? 0], epochMs);
+  const shifted = transformItrfToEtrf(
+    [longitudeDeg, latitudeDeg, ellipsoidalHeightM ?? 0],
+    epochMs,
+  );
   return {
     ...sample,
     longitudeDeg: shifted[0],

@@ -1,3 +1,5 @@
+import { PHONE_SOURCE_ID } from '@/domain/position/types';
+
 export type Language = 'en' | 'fr';
 
 export type LengthUnit = 'metres' | 'feet';
@@ -11,6 +13,9 @@ export interface Preferences {
   defaultPrecisionThresholdM: number;
   /** `null` follows the language of the device. */
   language: Language | null;
+  /** The phone's GPS, or the id of a receiver. Only the user changes it. */
+  positionSourceId: string;
+  phoneAntennaHeightM: number;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -19,4 +24,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isSoundEnabled: true,
   defaultPrecisionThresholdM: 10,
   language: null,
+  positionSourceId: PHONE_SOURCE_ID,
+  phoneAntennaHeightM: 0,
 };

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { keepPositive } from '@/domain/position/accuracy';
-import type { LocationAccess, LocationProvider, PhoneLocation } from '@/platform/location';
+import type { LocationAccess, PhoneGps, PhoneLocation } from '@/platform/location';
 
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -60,7 +60,7 @@ async function resolveAccess(
   return isApproximate ? 'approximate' : 'granted';
 }
 
-export function createNativeLocation(): LocationProvider {
+export function createNativeLocation(): PhoneGps {
   return {
     getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
     requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),

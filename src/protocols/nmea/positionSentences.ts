@@ -51,7 +51,11 @@ export function parseDateMs(field = ''): number | null {
     return null;
   }
   const year = 1900 + Number(match[3]);
-  return Date.UTC(year < GPS_FIRST_YEAR ? year + 100 : year, Number(match[2]) - 1, Number(match[1]));
+  return Date.UTC(
+    year < GPS_FIRST_YEAR ? year + 100 : year,
+    Number(match[2]) - 1,
+    Number(match[1]),
+  );
 }
 
 /** Reads `dddmm.mmm` followed by its hemisphere letter. */
@@ -70,8 +74,16 @@ function parseAngleDeg(text: string, pattern: RegExp, maxAngleDeg: number): numb
 /** Returns `null` without a measured fix. */
 export function parseGga(fields: string[]): GgaFix | null {
   const fixType = getFixTypeOfQuality(parseNumberField(fields[6]));
-  const latitudeDeg = parseAngleDeg(`${fields[2]}${fields[3]}`, /^(\d*)([0-5]\d(?:\.\d*)?)([NS])$/, 90);
-  const longitudeDeg = parseAngleDeg(`${fields[4]}${fields[5]}`, /^(\d*)([0-5]\d(?:\.\d*)?)([EW])$/, 180);
+  const latitudeDeg = parseAngleDeg(
+    `${fields[2]}${fields[3]}`,
+    /^(\d*)([0-5]\d(?:\.\d*)?)([NS])$/,
+    90,
+  );
+  const longitudeDeg = parseAngleDeg(
+    `${fields[4]}${fields[5]}`,
+    /^(\d*)([0-5]\d(?:\.\d*)?)([EW])$/,
+    180,
+  );
   if (fixType === null || latitudeDeg === null || longitudeDeg === null) {
     return null;
   }

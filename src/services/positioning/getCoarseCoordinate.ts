@@ -1,8 +1,8 @@
 import type { Coordinate } from '@/domain/geometry/types';
-import type { LocationProvider, PhoneLocation } from '@/platform/location';
+import type { PhoneGps, PhoneLocation } from '@/platform/location';
 import type { Services } from '@/services/Services';
 
-async function readCachedLocation(location: LocationProvider): Promise<PhoneLocation | null> {
+async function readCachedLocation(location: PhoneGps): Promise<PhoneLocation | null> {
   const access = await location.getAccess();
   return access === 'granted' || access === 'approximate' ? location.getLastKnownLocation() : null;
 }

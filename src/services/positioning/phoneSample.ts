@@ -3,7 +3,10 @@ import type { GeoidGrid } from '@/domain/geodesy/types';
 import type { PositionSample } from '@/domain/position/types';
 import type { PhoneLocation } from '@/platform/location';
 
-function computeEllipsoidalHeightM(location: PhoneLocation, egm96: GeoidGrid | null): number | null {
+function computeEllipsoidalHeightM(
+  location: PhoneLocation,
+  egm96: GeoidGrid | null,
+): number | null {
   if (location.altitudeM === null || location.altitudeReference === 'ellipsoid') {
     return location.altitudeM;
   }

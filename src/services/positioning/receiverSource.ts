@@ -33,7 +33,10 @@ export function createReceiverSource(devices: DeviceService, deviceId: string): 
       return createCatalystDecoder(onEpoch, isItrf);
     }
     return createNmeaDecoder(({ sample, signal }) =>
-      onEpoch({ sample: sample && isItrf() ? shiftItrfSample(sample, sample.timeMs) : sample, signal }),
+      onEpoch({
+        sample: sample && isItrf() ? shiftItrfSample(sample, sample.timeMs) : sample,
+        signal,
+      }),
     );
   }
 

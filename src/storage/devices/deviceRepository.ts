@@ -11,8 +11,9 @@ import { AppError } from '@/domain/errors/AppError';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { devices } from '@/storage/schema/devices';
 
-export interface DeviceChanges
-  extends Partial<Pick<Device, 'name' | 'isEnabled' | 'lastConnectedAt'>> {
+export interface DeviceChanges extends Partial<
+  Pick<Device, 'name' | 'isEnabled' | 'lastConnectedAt'>
+> {
   settings?: Partial<DeviceSettings>;
 }
 
@@ -24,7 +25,10 @@ function toDevice(row: typeof devices.$inferSelect | undefined): Device {
 }
 
 export async function listDevices(session: SqlSession): Promise<Device[]> {
-  const rows = await session.orm.select().from(devices).orderBy(sql`rowid`);
+  const rows = await session.orm
+    .select()
+    .from(devices)
+    .orderBy(sql`rowid`);
   return rows.map(toDevice);
 }
 

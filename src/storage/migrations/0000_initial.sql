@@ -1,3 +1,15 @@
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`transport` text NOT NULL,
+	`address` text NOT NULL,
+	`is_enabled` integer NOT NULL,
+	`last_connected_at` text,
+	`settings` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `devices_transport_address_unique` ON `devices` (`transport`,`address`);--> statement-breakpoint
 CREATE TABLE `draft_states` (
 	`feature_id` integer PRIMARY KEY NOT NULL,
 	`source_feature_id` integer,
