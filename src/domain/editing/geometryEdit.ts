@@ -2,7 +2,6 @@ import { AppError } from '@/domain/errors/AppError';
 import type { Vertex } from '@/domain/features/types';
 import { createCoordinate } from '@/domain/geometry/coordinates';
 import {
-  countShapeVertices,
   locateVertex,
   MIN_VERTEX_COUNTS,
   replacePathVertices,

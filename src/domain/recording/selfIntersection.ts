@@ -6,6 +6,7 @@ interface Segment {
   end: Coordinate;
   minX: number;
   maxX: number;
+  ring: Coordinate[];
   /** The following segment of the same ring. */
   next: Segment | null;
 }
@@ -17,7 +18,7 @@ function listRingSegments(ring: Coordinate[]): Segment[] {
   for (const end of ring) {
     if (start && (start[0] !== end[0] || start[1] !== end[1])) {
       const minX = Math.min(start[0], end[0]);
-      segments.push({ start, end, minX, maxX: Math.max(start[0], end[0]), next: null });
+      segments.push({ start, end, minX, maxX: Math.max(start[0], end[0]), ring, next: null });
     }
     start = end;
   }
@@ -41,7 +42,9 @@ function intersectSegments(first: Segment, second: Segment): Coordinate | null {
   const offsetY = second.start[1] - first.start[1];
   const firstRatio = (offsetX * secondY - offsetY * secondX) / determinant;
   const secondRatio = (offsetX * firstY - offsetY * firstX) / determinant;
-  if (firstRatio < 0 || firstRatio > 1 || secondRatio < 0 || secondRatio > 1) {
+  const margin = Math.min(firstRatio, 1 - firstRatio, secondRatio, 1 - secondRatio);
+  // Two rings may touch at a point (OGC Simple Features), but a ring may not touch itself.
+  if (margin < 0 || (margin === 0 && first.ring !== second.ring)) {
     return null;
   }
   return [first.start[0] + firstRatio * firstX, first.start[1] + firstRatio * firstY];
