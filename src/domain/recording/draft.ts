@@ -77,8 +77,10 @@ function replaceOpenPath(draft: Draft, vertices: Vertex[]): Draft {
 export function reduceDraft(draft: Draft, action: DraftAction): Draft {
   const vertices = listOpenPathVertices(draft);
   switch (action.type) {
-    case 'append':
-      return replaceOpenPath(draft, [...vertices, action.vertex]);
+    case 'append': {
+      const isCompletePoint = draft.shape.geometryType === 'point' && vertices.length > 0;
+      return isCompletePoint ? draft : replaceOpenPath(draft, [...vertices, action.vertex]);
+    }
     case 'undo':
       return countAddedVertices(draft) > 0 ? replaceOpenPath(draft, vertices.slice(0, -1)) : draft;
   }

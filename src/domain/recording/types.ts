@@ -11,11 +11,11 @@ export type DraftToolState =
   | { tool: 'record'; inputMode: InputMode; openEnd: LineEnd; initialVertexCount: number }
   | { tool: 'edit' };
 
-/** A draft, as the Resume or Discard offer lists it. */
-export interface DraftSummary {
+/** A draft or an unsaved attribute edit, which the map offers to resume or discard. */
+export interface UnfinishedWork {
   featureId: FeatureId;
   layerName: string;
   geometryType: GeometryType;
   vertexCount: number;
-  stage: 'record' | 'continue' | 'edit' | 'form';
+  stage: 'record' | 'continue' | 'edit' | 'form' | 'attributes';
 }

@@ -1,0 +1,97 @@
+import type { FeatureId } from '@/domain/features/types';
+import type { Layer } from '@/domain/layers/types';
+import type { Project } from '@/domain/projects/types';
+import { countShapeVertices, type Shape } from '@/domain/recording/shape';
+import type { DraftToolState } from '@/domain/recording/types';
+import { deleteFeature } from '@/services/features/deleteFeature';
+import type { ServiceContext } from '@/services/ServiceContext';
+import type { SqlSession } from '@/storage/Database';
+import {
+  findWorkingCopyId,
+  getStoredShape,
+  insertDraft,
+  recordLayerUse,
+  updateDraft,
+} from '@/storage/drafts/draftRepository';
+import { findFormDraft } from '@/storage/forms/formDraftRepository';
+import { getLayer, updateLayer } from '@/storage/layers/layerRepository';
+import { getProject } from '@/storage/projects/projectRepository';
+
+/** Where a tool stores its work. */
+export interface DraftTarget {
+  project: Project;
+  layer: Layer;
+  /** The saved feature that the tool continues or edits. */
+  sourceFeatureId: FeatureId | null;
+  /** The draft row. `null` until the first commit. */
+  stored: { featureId: FeatureId; shape: Shape } | null;
+}
+
+export interface DraftContent {
+  shape: Shape;
+  /** `null` for a finished geometry. */
+  toolState: DraftToolState | null;
+}
+
+export async function readProjectAndLayer(
+  session: SqlSession,
+  layerId: string,
+): Promise<Pick<DraftTarget, 'project' | 'layer'>> {
+  const layer = await getLayer(session, layerId);
+  return { layer, project: await getProject(session, layer.projectId) };
+}
+
+/**
+ * Loads an unfinished draft or a saved feature. A saved feature has at most one working copy, which
+ * is loaded instead, so that one tool never overwrites the vertices of another.
+ */
+export function loadDraft(
+  { database }: ServiceContext,
+  requestedFeatureId: FeatureId,
+): Promise<DraftContent & { target: DraftTarget }> {
+  return database.read(async (session) => {
+    const featureId = (await findWorkingCopyId(session, requestedFeatureId)) ?? requestedFeatureId;
+    const { layerId, shape, state } = await getStoredShape(session, featureId);
+    const target = {
+      ...(await readProjectAndLayer(session, layerId)),
+      sourceFeatureId: state ? state.sourceFeatureId : featureId,
+      stored: state && { featureId, shape },
+    };
+    return { target, shape, toolState: state?.toolState ?? null };
+  });
+}
+
+/** A row needs a vertex. One whose form is filled in stays, until the next vertex overwrites it. */
+async function deleteEmptyDraft(
+  context: ServiceContext,
+  stored: NonNullable<DraftTarget['stored']>,
+): Promise<DraftTarget['stored']> {
+  if (await context.database.read((session) => findFormDraft(session, stored.featureId))) {
+    return stored;
+  }
+  await deleteFeature(context, stored.featureId);
+  return null;
+}
+
+/** Commits `content`, and returns the new value of `target.stored`. */
+export async function writeDraft(
+  context: ServiceContext,
+  { layer, sourceFeatureId, stored }: DraftTarget,
+  { shape, toolState }: DraftContent,
+): Promise<DraftTarget['stored']> {
+  if (countShapeVertices(shape) === 0) {
+    return stored && deleteEmptyDraft(context, stored);
+  }
+  return context.database.write(async (transaction) => {
+    if (stored && toolState) {
+      await updateDraft(transaction, stored.featureId, { shape, toolState }, stored.shape);
+      return { featureId: stored.featureId, shape };
+    }
+    await recordLayerUse(transaction, layer.id);
+    if (!layer.visible) {
+      await updateLayer(transaction, layer.id, { visible: true });
+    }
+    const newDraft = { layerId: layer.id, shape, sourceFeatureId, toolState };
+    return { featureId: await insertDraft(transaction, newDraft), shape };
+  });
+}

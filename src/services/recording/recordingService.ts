@@ -1,0 +1,216 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { averagePositions } from '@/domain/averaging/averagePositions';
+import { AppError } from '@/domain/errors/AppError';
+import type { FeatureId, Vertex } from '@/domain/features/types';
+import type { GroundPosition } from '@/domain/position/types';
+import { type AutomaticInterval, isAutomaticVertexDue } from '@/domain/recording/automaticVertices';
+import {
+  countMissingVertices,
+  type DraftAction,
+  getLastVertex,
+  isRepeatedVertex,
+  type LineEnd,
+  reduceDraft,
+} from '@/domain/recording/draft';
+import type { InputMode } from '@/domain/recording/types';
+import type { Unsubscribe } from '@/platform/device';
+import type { AveragingService } from '@/services/averaging/averagingService';
+import { playConfirmation } from '@/services/feedback/playOutcome';
+import type { PositioningService } from '@/services/positioning/positioningService';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { deleteDraftState } from '@/storage/drafts/draftRepository';
+
+import {
+  createRecordingSession,
+  getRecordingContent,
+  loadRecordingSession,
+  type NewRecording,
+  type Recording,
+  type RecordingSession,
+} from './recordingSession';
+import { saveWorkingCopy } from './saveWorkingCopy';
+import { createSessionController, type SessionState } from './sessionController';
+
+export interface RecordingOptions {
+  /** Whether Add vertex averages, or takes a single position. */
+  averagesVertices: boolean;
+  /** Whether a vertex placed by hand snaps to a nearby vertex. */
+  snapsToVertices: boolean;
+  automaticInterval: AutomaticInterval | null;
+  /** Automatic vertices wait while a form is open. */
+  isFormOpen: boolean;
+}
+
+export interface RecordingService {
+  store: StoreApi<SessionState<Recording>>;
+  optionStore: StoreApi<RecordingOptions>;
+  /** A point interrupts the open line or surface, which reopens when the point ends. */
+  startDraft(newRecording: NewRecording): Promise<void>;
+  /** Reopens an unfinished draft, or continues a saved line from `end`. */
+  resumeDraft(featureId: FeatureId, end?: LineEnd): Promise<void>;
+  /**
+   * Commits a vertex of any origin, and then confirms it. It finishes a point. After a failed write,
+   * the vertex stays in `failedWrite`.
+   */
+  appendVertex(vertex: Vertex): Promise<void>;
+  retryWrite(): Promise<void>;
+  undoVertex(): Promise<void>;
+  setInputMode(inputMode: InputMode): Promise<void>;
+  finishDraft(): Promise<void>;
+  /** Closes the tool and keeps the draft. */
+  pauseDraft(): Promise<void>;
+  discardDraft(): Promise<void>;
+  /** Calls `listener` when a new feature is ready for its form. */
+  subscribeToFinishedDrafts(listener: (featureId: FeatureId) => void): Unsubscribe;
+  dispose(): void;
+}
+
+function applyAction(recording: Recording, action: DraftAction): Recording {
+  return { ...recording, draft: reduceDraft(recording.draft, action) };
+}
+
+function isPoint(session: RecordingSession | null): boolean {
+  return session?.value.draft.shape.geometryType === 'point';
+}
+
+export function createRecordingService(
+  context: ServiceContext,
+  positioning: PositioningService,
+  averaging: AveragingService,
+): RecordingService {
+  const controller = createSessionController(context, getRecordingContent);
+  const { store, commitChange, replaceSession } = controller;
+  const optionStore = createStore<RecordingOptions>(() => ({
+    averagesVertices: true,
+    snapsToVertices: true,
+    automaticInterval: null,
+    isFormOpen: false,
+  }));
+  const finishListeners = new Set<(featureId: FeatureId) => void>();
+  let interruptedDraftId: FeatureId | null = null;
+
+  async function takeInterruptedSession(): Promise<RecordingSession | null> {
+    const featureId = interruptedDraftId;
+    interruptedDraftId = null;
+    return featureId === null ? null : loadRecordingSession(context, featureId);
+  }
+
+  /** A point is averaged as soon as its panel opens. A vertex waits for Add vertex. */
+  function resetAverage(): void {
+    const { session } = store.getState();
+    if (isPoint(session) && session?.value.inputMode === 'gnss') {
+      averaging.startAverage(session.project);
+    } else {
+      averaging.clearAverage();
+    }
+  }
+
+  async function finishDraft(): Promise<void> {
+    await replaceSession(async (session) => {
+      if (!session?.stored || countMissingVertices(session.value.draft) > 0) {
+        return session;
+      }
+      const { sourceFeatureId, stored } = session;
+      if (sourceFeatureId !== null) {
+        await saveWorkingCopy(context, sourceFeatureId, stored);
+        return null;
+      }
+      if (!isPoint(session)) {
+        await context.database.write((transaction) =>
+          deleteDraftState(transaction, stored.featureId),
+        );
+      }
+      finishListeners.forEach((listener) => listener(stored.featureId));
+      return takeInterruptedSession();
+    });
+    resetAverage();
+  }
+
+  async function commitVertices(reduce: Parameters<typeof commitChange>[0]): Promise<void> {
+    if (await commitChange(reduce)) {
+      playConfirmation(context);
+      if (isPoint(store.getState().session)) {
+        await finishDraft();
+      }
+    }
+  }
+
+  function handlePosition(position: GroundPosition): void {
+    const { automaticInterval, isFormOpen } = optionStore.getState();
+    const { session, failedWrite } = store.getState();
+    const isWaiting = isFormOpen || averaging.store.getState().average !== null;
+    if (!automaticInterval || isWaiting || isPoint(session) || session?.value.inputMode !== 'gnss') {
+      return;
+    }
+    const { crsCode } = session.project;
+    const isDue = ({ draft }: Recording): boolean =>
+      isAutomaticVertexDue(automaticInterval, getLastVertex(draft), position, crsCode);
+    if (!isDue(failedWrite?.value ?? session.value)) {
+      return;
+    }
+    const vertex = averagePositions([position], crsCode);
+    // An earlier vertex may still be in the queue, so the condition is tested again there.
+    void commitVertices((recording) =>
+      isDue(recording) && !isRepeatedVertex(recording.draft, vertex.coordinate)
+        ? applyAction(recording, { type: 'append', vertex })
+        : recording,
+    );
+  }
+
+  const unsubscribeFromPositions = positioning.subscribeToPositions(handlePosition);
+  store.subscribe((state, previousState) => {
+    if (previousState.session && !state.session) {
+      interruptedDraftId = null;
+      optionStore.setState({ automaticInterval: null });
+      averaging.clearAverage();
+    }
+  });
+
+  return {
+    store,
+    optionStore,
+    async startDraft(newRecording) {
+      await replaceSession(async (current) => {
+        const session = await createRecordingSession(context, newRecording);
+        if (current?.project.id === session.project.id && !isPoint(current) && isPoint(session)) {
+          interruptedDraftId = current.stored?.featureId ?? null;
+        }
+        return session;
+      });
+      resetAverage();
+    },
+    resumeDraft: (featureId, end) =>
+      replaceSession(() => loadRecordingSession(context, featureId, end)),
+    appendVertex: (vertex) =>
+      commitVertices((recording) => {
+        if (isRepeatedVertex(recording.draft, vertex.coordinate)) {
+          const message = `coordinate=${String(vertex.coordinate)} repeats an adjacent vertex`;
+          throw new AppError('recording.errors.repeatedVertex', message);
+        }
+        return applyAction(recording, { type: 'append', vertex });
+      }),
+    retryWrite: () => commitVertices((recording) => recording),
+    async undoVertex() {
+      await commitChange((recording) => applyAction(recording, { type: 'undo' }));
+    },
+    async setInputMode(inputMode) {
+      await commitChange((recording) => ({ ...recording, inputMode }));
+      resetAverage();
+    },
+    finishDraft,
+    pauseDraft: () => replaceSession(async () => null),
+    async discardDraft() {
+      await controller.discardSession(await takeInterruptedSession());
+      resetAverage();
+    },
+    subscribeToFinishedDrafts(listener) {
+      finishListeners.add(listener);
+      return () => finishListeners.delete(listener);
+    },
+    dispose() {
+      unsubscribeFromPositions();
+      controller.dispose();
+    },
+  };
+}
