@@ -1,10 +1,19 @@
 import type { Platform } from '@/platform/Platform';
+import {
+  type AveragingService,
+  createAveragingService,
+} from '@/services/averaging/averagingService';
 import { deleteInterruptedWork } from '@/services/cleanup/deleteInterruptedWork';
 import { createDeviceService, type DeviceService } from '@/services/devices/deviceService';
+import { createEditingService, type EditingService } from '@/services/editing/editingService';
 import {
   createPositioningService,
   type PositioningService,
 } from '@/services/positioning/positioningService';
+import {
+  createRecordingService,
+  type RecordingService,
+} from '@/services/recording/recordingService';
 
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
@@ -12,6 +21,9 @@ import { createServiceContext, type ServiceContext } from './ServiceContext';
 export interface Services extends ServiceContext {
   devices: DeviceService;
   positioning: PositioningService;
+  averaging: AveragingService;
+  recording: RecordingService;
+  editing: EditingService;
   /** Stops every timer and connection, and closes the database. */
   dispose(): Promise<void>;
 }
@@ -21,12 +33,21 @@ export async function createServices(platform: Platform): Promise<Services> {
   await deleteInterruptedWork(context);
   const devices = await createDeviceService(context);
   const positioning = createPositioningService(context, devices);
+  const averaging = createAveragingService(context, positioning);
+  const recording = createRecordingService(context, positioning, averaging);
+  const editing = createEditingService(context, averaging);
 
   return {
     ...context,
     devices,
     positioning,
+    averaging,
+    recording,
+    editing,
     async dispose() {
+      editing.dispose();
+      recording.dispose();
+      averaging.clearAverage();
       positioning.dispose();
       devices.dispose();
       await context.database.close();

@@ -57,8 +57,11 @@ export function averagePositions(positions: GroundPosition[], crsCode: string): 
   return {
     coordinate: createCoordinate(longitudeDeg, latitudeDeg, z),
     origin: 'gnss',
-    heightReference: positions.find((position) => position.heightReference)?.heightReference ?? null,
-    ellipsoidalHeightM: averageKnownValues(positions.map((position) => position.ellipsoidalHeightM)),
+    heightReference:
+      positions.find((position) => position.heightReference)?.heightReference ?? null,
+    ellipsoidalHeightM: averageKnownValues(
+      positions.map((position) => position.ellipsoidalHeightM),
+    ),
     reading: null,
     measurement: {
       measuredAt: new Date(lastPosition.sample.timeMs).toISOString(),

@@ -21,6 +21,7 @@ import type { PositioningService } from '@/services/positioning/positioningServi
 import type { ServiceContext } from '@/services/ServiceContext';
 import { deleteDraftState } from '@/storage/drafts/draftRepository';
 
+import { createDoubleTapGuard, type DoubleTapGuard } from './doubleTapGuard';
 import {
   createRecordingSession,
   getRecordingContent,
@@ -54,6 +55,7 @@ export interface RecordingService {
    * the vertex stays in `failedWrite`.
    */
   appendVertex(vertex: Vertex): Promise<void>;
+  isDoubleTap: DoubleTapGuard['isDoubleTap'];
   retryWrite(): Promise<void>;
   undoVertex(): Promise<void>;
   setInputMode(inputMode: InputMode): Promise<void>;
@@ -88,6 +90,7 @@ export function createRecordingService(
     isFormOpen: false,
   }));
   const finishListeners = new Set<(featureId: FeatureId) => void>();
+  const tapGuard = createDoubleTapGuard();
   let interruptedDraftId: FeatureId | null = null;
 
   async function takeInterruptedSession(): Promise<RecordingSession | null> {
@@ -136,11 +139,30 @@ export function createRecordingService(
     }
   }
 
+  async function appendVertex(vertex: Vertex): Promise<void> {
+    if (!vertex.reading && tapGuard.isDoubleTap(vertex.coordinate, 0)) {
+      return;
+    }
+    tapGuard.recordTap(vertex.coordinate);
+    await commitVertices((recording) => {
+      if (isRepeatedVertex(recording.draft, vertex.coordinate)) {
+        const message = `coordinate=${String(vertex.coordinate)} repeats an adjacent vertex`;
+        throw new AppError('recording.errors.repeatedVertex', message);
+      }
+      return applyAction(recording, { type: 'append', vertex });
+    });
+  }
+
   function handlePosition(position: GroundPosition): void {
     const { automaticInterval, isFormOpen } = optionStore.getState();
     const { session, failedWrite } = store.getState();
     const isWaiting = isFormOpen || averaging.store.getState().average !== null;
-    if (!automaticInterval || isWaiting || isPoint(session) || session?.value.inputMode !== 'gnss') {
+    if (
+      !automaticInterval ||
+      isWaiting ||
+      isPoint(session) ||
+      session?.value.inputMode !== 'gnss'
+    ) {
       return;
     }
     const { crsCode } = session.project;
@@ -171,6 +193,7 @@ export function createRecordingService(
     store,
     optionStore,
     async startDraft(newRecording) {
+      tapGuard.clearTap();
       await replaceSession(async (current) => {
         const session = await createRecordingSession(context, newRecording);
         if (current?.project.id === session.project.id && !isPoint(current) && isPoint(session)) {
@@ -182,16 +205,11 @@ export function createRecordingService(
     },
     resumeDraft: (featureId, end) =>
       replaceSession(() => loadRecordingSession(context, featureId, end)),
-    appendVertex: (vertex) =>
-      commitVertices((recording) => {
-        if (isRepeatedVertex(recording.draft, vertex.coordinate)) {
-          const message = `coordinate=${String(vertex.coordinate)} repeats an adjacent vertex`;
-          throw new AppError('recording.errors.repeatedVertex', message);
-        }
-        return applyAction(recording, { type: 'append', vertex });
-      }),
+    appendVertex,
+    isDoubleTap: tapGuard.isDoubleTap,
     retryWrite: () => commitVertices((recording) => recording),
     async undoVertex() {
+      tapGuard.clearTap();
       await commitChange((recording) => applyAction(recording, { type: 'undo' }));
     },
     async setInputMode(inputMode) {

@@ -61,7 +61,8 @@ export function createSessionController<Value>(
   async function commitValue(session: ToolSession<Value>, value: Value): Promise<boolean> {
     const previous = getContent(session.value);
     const next = getContent(value);
-    const hasChanged = next.shape !== previous.shape || !isEqual(next.toolState, previous.toolState);
+    const hasChanged =
+      next.shape !== previous.shape || !isEqual(next.toolState, previous.toolState);
     const stored = hasChanged ? await writeDraft(context, session, next) : session.stored;
     setSession({ ...session, stored, value });
     return hasChanged;

@@ -10,6 +10,9 @@ import type { Services } from '@/services/Services';
 import { findSnapVertex } from './findSnapVertex';
 import type { RecordingSession } from './recordingSession';
 
+/** A new sample may arrive between the two taps of a user who is walking. */
+const DOUBLE_TAP_DISTANCE_M = 2;
+
 /** Returns the open session, with the vertices that a failed write has not stored yet. */
 function getLatestSession({ recording }: Services): RecordingSession {
   const { session, failedWrite } = recording.store.getState();
@@ -23,11 +26,15 @@ function getLatestSession({ recording }: Services): RecordingSession {
 export async function measureVertex(services: Services): Promise<void> {
   const { recording, averaging, positioning } = services;
   const { project } = getLatestSession(services);
+  const position = positioning.getFreshPosition();
+  const toleranceM = Math.max(DOUBLE_TAP_DISTANCE_M, position?.sample.horizontalAccuracyM ?? 0);
+  if (position && recording.isDoubleTap(position.coordinate, toleranceM)) {
+    return;
+  }
   if (recording.optionStore.getState().averagesVertices) {
     averaging.startAverage(project);
     return;
   }
-  const position = positioning.getFreshPosition();
   if (!position?.validation.isAccepted) {
     throw new AppError('recording.errors.noPosition', 'The position is stale or rejected');
   }
