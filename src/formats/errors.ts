@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors/AppError';
 
-import { BYTES_PER_MEGABYTE, MAX_NESTING_DEPTH } from './limits';
+import { BYTES_PER_MEGABYTE, MAX_LAYER_FEATURE_COUNT, MAX_NESTING_DEPTH } from './limits';
 import { getFileName } from './shared/fileNames';
 
 /** `detail` tells a programmer what is wrong, such as `recordLength=0 at byteOffset=10`. */
@@ -22,5 +22,12 @@ export function assertFreeSpace(requiredBytes: number, freeBytes: number): void 
       requiredMb: Math.ceil(requiredBytes / BYTES_PER_MEGABYTE),
       freeMb: Math.floor(freeBytes / BYTES_PER_MEGABYTE),
     });
+  }
+}
+
+export function assertFeatureLimit(path: string, featureCount: number): void {
+  if (featureCount > MAX_LAYER_FEATURE_COUNT) {
+    const message = `featureCount=${featureCount} exceeds ${MAX_LAYER_FEATURE_COUNT}`;
+    throw new AppError('formats.errors.tooManyFeatures', message, { fileName: getFileName(path) });
   }
 }

@@ -1,12 +1,23 @@
-import { geojsonWriter } from './geojson/geojsonWriter';
-import { getExtension } from './shared/fileNames';
-import type { FormatReader, FormatWriter } from './types';
+import { AppError } from '@/domain/errors/AppError';
 
-export const FORMAT_READERS: FormatReader[] = [];
+import { csvReader } from './csv/csvReader';
+import { csvWriter } from './csv/csvWriter';
+import { geojsonReader } from './geojson/geojsonReader';
+import { geojsonWriter } from './geojson/geojsonWriter';
+import { getExtension, getFileName } from './shared/fileNames';
+import { shpReader } from './shp/shpReader';
+import { shpWriter } from './shp/shpWriter';
+import type { FormatReader, FormatWriter, OutputCrs } from './types';
+
+const FORMAT_READERS: FormatReader[] = [shpReader, geojsonReader, csvReader];
+
+export const READABLE_FORMAT_NAMES = FORMAT_READERS.map((reader) => reader.name).join(', ');
 
 /** In the order of the Export screen. Each id has a text in `formats.descriptions`. */
 export const FORMAT_WRITERS = {
   geojson: geojsonWriter,
+  shp: shpWriter,
+  csv: csvWriter,
 } satisfies Record<string, FormatWriter>;
 
 export type ExportFormatId = keyof typeof FORMAT_WRITERS;
@@ -14,4 +25,22 @@ export type ExportFormatId = keyof typeof FORMAT_WRITERS;
 export function findReader(path: string): FormatReader | undefined {
   const extension = getExtension(path);
   return FORMAT_READERS.find((reader) => reader.extensions.includes(extension));
+}
+
+export function createUnsupportedFileError(path: string): AppError {
+  return new AppError('import.errors.unsupported', `No reader for path=${path}`, {
+    fileName: getFileName(path),
+    formats: READABLE_FORMAT_NAMES,
+  });
+}
+
+export function getReader(path: string): FormatReader {
+  const reader = findReader(path);
+  if (!reader) throw createUnsupportedFileError(path);
+  return reader;
+}
+
+/** Returns `requestedCrs` if the format offers it, and its default otherwise. */
+export function resolveOutputCrs(writer: FormatWriter, requestedCrs: OutputCrs | null): OutputCrs {
+  return writer.crsChoices.find((choice) => choice === requestedCrs) ?? writer.crsChoices[0];
 }

@@ -15,14 +15,11 @@ export interface FileFeature {
   color?: string | null;
 }
 
-/** `code` has the form `EPSG:2154`. `wkt` is the text of a `.prj` file. */
-export type DeclaredCrs = { code: string } | { wkt: string };
-
 /** A reader passes the same object with every batch of a layer. */
 export interface SourceLayer {
   name: string;
-  /** `null` makes the preview ask for the CRS. */
-  declaredCrs: DeclaredCrs | null;
+  /** An identifier such as `EPSG:2154`, WKT or a PROJ string. `null` makes the preview ask. */
+  declaredCrs: string | null;
   /** Without it, the import derives the columns from the attribute values. */
   columns?: AttributeColumn[];
   color?: string;
@@ -95,6 +92,8 @@ export interface WriteRequest {
   options: WriteOptions;
   /** Receives whatever the format cannot hold. */
   losses: NoticeLog;
+  /** Yields to the event loop and throws on cancellation. Await it in long work of the writer. */
+  onChunk: () => Promise<void>;
 }
 
 export type OutputCrs = 'project' | 'wgs84';

@@ -25,7 +25,7 @@ function toTitle(value: AttributeValue | undefined): string {
 }
 
 /** Returns the keys that can name a feature, best first. `fields` may be empty. */
-function listTitleKeys(attributeNames: string[], fields: FieldDefinition[]): string[] {
+export function listTitleKeys(attributeNames: string[], fields: FieldDefinition[]): string[] {
   const normalizedNames = attributeNames.map(normalizeSearchText);
   const descriptiveFields = fields.filter(
     (field) => ['text', 'choice', 'barcode'].includes(field.type) && !field.isMultiline,

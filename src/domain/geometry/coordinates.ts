@@ -9,7 +9,7 @@ const GEOMETRY_TYPE_BY_GEOJSON_TYPE: Record<Geometry['type'], GeometryType> = {
   MultiPolygon: 'polygon',
 };
 
-export function getGeometryType(geometry: Geometry): GeometryType {
+export function getGeometryType(geometry: Pick<Geometry, 'type'>): GeometryType {
   return GEOMETRY_TYPE_BY_GEOJSON_TYPE[geometry.type];
 }
 

@@ -1,3 +1,4 @@
+import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import type { Geometry } from '@/domain/geometry/types';
 import { writeText } from '@/formats/shared/bytes';
 import { orientRings } from '@/formats/shared/rings';
@@ -46,7 +47,7 @@ function toGeoJsonFeature(feature: FileFeature): object {
 /** The `crs` member of the 2008 specification. RFC 7946 has none, because it allows only WGS84. */
 function createCrsMember(crsCode: string): object | undefined {
   const name = crsCode.replace(/^EPSG:/, 'urn:ogc:def:crs:EPSG::');
-  return crsCode === 'EPSG:4326' ? undefined : { type: 'name', properties: { name } };
+  return crsCode === WGS84_CRS_CODE ? undefined : { type: 'name', properties: { name } };
 }
 
 export const geojsonWriter: FormatWriter = {

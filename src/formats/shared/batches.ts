@@ -1,0 +1,21 @@
+import { listPaths } from '@/domain/geometry/coordinates';
+import type { FileFeature } from '@/formats/types';
+
+/** Reprojecting and serialising this many vertices fits in one time slice on Hermes. */
+const MAX_BATCH_VERTEX_COUNT = 1000;
+
+/** Splits a batch so that the work on each part is bounded. A feature is never split. */
+export function splitByVertexCount(features: FileFeature[]): FileFeature[][] {
+  const batches: FileFeature[][] = [];
+  let startIndex = 0;
+  let vertexCount = 0;
+  features.forEach((feature, index) => {
+    for (const path of listPaths(feature.geometry)) vertexCount += path.length;
+    if (vertexCount >= MAX_BATCH_VERTEX_COUNT || index === features.length - 1) {
+      batches.push(features.slice(startIndex, index + 1));
+      startIndex = index + 1;
+      vertexCount = 0;
+    }
+  });
+  return batches;
+}

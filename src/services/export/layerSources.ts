@@ -1,0 +1,159 @@
+import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
+
+import { listTitleKeys } from '@/domain/features/featureTitle';
+import type { AttributeColumn, Attributes, FeatureId, FeatureWithVertices } from '@/domain/features/types';
+import { isMediaField } from '@/domain/forms/fields';
+import type { FieldDefinition, FieldType } from '@/domain/forms/types';
+import type { Layer } from '@/domain/layers/types';
+import type { NoticeLog } from '@/formats/notices';
+import { mergeColumnTypes } from '@/formats/shared/attributeValues';
+import { createNameAllocator } from '@/formats/shared/uniqueNames';
+import type { FileFeature } from '@/formats/types';
+import type { ServiceContext } from '@/services/ServiceContext';
+import {
+  type FeatureScope,
+  listStoredValueTypes,
+  type StoredValueType,
+  summarizeGeometries,
+} from '@/storage/features/featureStatistics';
+
+import { getDepthM, hasDepth, toNetworkGeometry } from './networkLevel';
+import {
+  computeAttributes,
+  type ComputedColumn,
+  QUALITY_COLUMNS,
+  VERTEX_COLUMNS,
+  Z_LEVEL_COLUMN,
+} from './surveyColumns';
+import type { ExportSettings, ExportSource } from './types';
+import { visitScopePages, visitScopePagesWithVertices } from './visitScopePages';
+
+const VERTEX_BATCH_SIZE = 500;
+
+const COLUMN_TYPE_BY_FIELD_TYPE: Partial<Record<FieldType, AttributeColumn['type']>> = {
+  number: 'real',
+  boolean: 'boolean',
+  date: 'date',
+};
+
+interface LayerSourceRequest {
+  layer: Layer;
+  scope: FeatureScope;
+  fields: FieldDefinition[];
+  mediaColumns: ComputedColumn<FeatureWithVertices>[];
+  settings: ExportSettings;
+  losses: NoticeLog;
+}
+
+/**
+ * Returns the fields of the form, then the stored attributes that the form no longer lists. A type
+ * widens to hold the values that were stored before the field changed type.
+ */
+function deriveColumns(fields: FieldDefinition[], storedTypes: StoredValueType[]): AttributeColumn[] {
+  const typeByName = new Map<string, AttributeColumn['type']>(
+    fields
+      .filter((field) => !isMediaField(field))
+      .map((field) => [field.key, COLUMN_TYPE_BY_FIELD_TYPE[field.type] ?? 'text']),
+  );
+  for (const { name, type } of storedTypes) {
+    if (type !== 'null') {
+      typeByName.set(name, mergeColumnTypes(typeByName.get(name), type === 'array' ? 'text' : type));
+    }
+  }
+  return [...typeByName].map(([name, type]) => ({ name, type }));
+}
+
+/** Returns the columns and batches of a layer that carries survey quality. */
+function addComputedColumns(
+  context: ServiceContext,
+  { layer, scope, mediaColumns, settings: { zLevel }, losses }: LayerSourceRequest,
+  attributeColumns: AttributeColumn[],
+): Pick<ExportSource, 'columns' | 'visitBatches'> {
+  // The user's own columns keep their names.
+  const allocateName = createNameAllocator();
+  attributeColumns.forEach((column) => allocateName(column.name));
+  const levelColumns = zLevel === 'network' ? [Z_LEVEL_COLUMN] : [];
+  const computedColumns = [...mediaColumns, ...QUALITY_COLUMNS, ...levelColumns].map((column) => ({
+    ...column,
+    name: allocateName(column.name),
+  }));
+  // A writer may visit a feature twice.
+  const reportMissingDepth = memoize((_featureId: FeatureId) =>
+    losses.addNotice('missingDepth', { text: layer.name }),
+  );
+
+  function toFileFeature(feature: FeatureWithVertices): FileFeature {
+    const attributes: Attributes = {};
+    for (const column of attributeColumns) attributes[column.name] = null;
+    Object.assign(attributes, feature.attributes, computeAttributes(computedColumns, feature));
+
+    const isNetwork = zLevel === 'network' && hasDepth(feature);
+    if (isNetwork && feature.vertices.some((vertex) => getDepthM(vertex) === null)) {
+      reportMissingDepth(feature.id);
+    }
+    const geometry = isNetwork ? toNetworkGeometry(feature) : feature.geometry;
+    return { geometry, attributes, color: feature.color };
+  }
+
+  return {
+    columns: [...attributeColumns, ...computedColumns.map(({ name, type }) => ({ name, type }))],
+    visitBatches: (visitBatch) =>
+      visitScopePagesWithVertices(context, scope, (page) => visitBatch(page.map(toFileFeature))),
+  };
+}
+
+export async function createLayerSource(
+  context: ServiceContext,
+  request: LayerSourceRequest,
+): Promise<ExportSource> {
+  const { layer, scope, fields, mediaColumns, settings } = request;
+  const { database } = context;
+  const summary = await database.read((session) => summarizeGeometries(session, scope));
+  // A read-only import that holds no measurement has no quality to report, and no other columns.
+  const isPlainImport = !layer.editable && !summary.hasMeasurements && mediaColumns.length === 0 && !settings.includesVertexTable;
+  const columns =
+    isPlainImport && layer.columns.length > 0
+      ? layer.columns
+      : deriveColumns(fields, await database.read((session) => listStoredValueTypes(session, scope)));
+  const columnNames = columns.map((column) => column.name);
+
+  const source: ExportSource = {
+    name: layer.name,
+    color: layer.color,
+    featureCount: summary.featureCount,
+    geometryTypes: summary.geometryTypes,
+    columns,
+    labelColumnName: layer.symbology?.labelFieldKey ?? listTitleKeys(columnNames, fields)[0] ?? null,
+    visitBatches: (visitBatch) => visitScopePages(context, scope, visitBatch),
+  };
+  return isPlainImport ? source : { ...source, ...addComputedColumns(context, request, columns) };
+}
+
+/** Returns a point for each vertex of `layerSource`. Its `feature_id` column joins the two. */
+export function createVertexSource(
+  context: ServiceContext,
+  scope: FeatureScope,
+  layerSource: ExportSource,
+): ExportSource {
+  return {
+    ...layerSource,
+    geometryTypes: ['Point'],
+    columns: VERTEX_COLUMNS.map(({ name, type }) => ({ name, type })),
+    labelColumnName: 'vertex',
+    visitBatches: (visitBatch) =>
+      visitScopePagesWithVertices(context, scope, async (page) => {
+        const rows = page.flatMap(({ id, vertices }) =>
+          vertices.map((vertex, index) => ({ ...vertex, featureId: id, vertexNumber: index + 1 })),
+        );
+        for (const batchRows of chunk(rows, VERTEX_BATCH_SIZE)) {
+          await visitBatch(
+            batchRows.map((row) => ({
+              geometry: { type: 'Point', coordinates: row.coordinate },
+              attributes: computeAttributes(VERTEX_COLUMNS, row),
+            })),
+          );
+        }
+      }),
+  };
+}

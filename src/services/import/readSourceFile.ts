@@ -1,0 +1,48 @@
+import { assertFeatureLimit } from '@/formats/errors';
+import type { NoticeLog } from '@/formats/notices';
+import { getReader } from '@/formats/registry';
+import { splitByVertexCount } from '@/formats/shared/batches';
+import type { FileFeature, ReadOptions, ReadQuestions, SourceLayer } from '@/formats/types';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
+
+interface LayerConsumer {
+  addFeatures(features: FileFeature[]): Promise<void> | void;
+}
+
+interface SourceRead<Consumer> {
+  path: string;
+  options: ReadOptions;
+  warnings: NoticeLog;
+  /** Called once for each layer, before its first feature. */
+  createConsumer: (layer: SourceLayer) => Consumer | Promise<Consumer>;
+}
+
+/** Streams each layer of a file to its own consumer, with progress and the feature limit. */
+export async function readSourceFile<Consumer extends LayerConsumer>(
+  { platform }: ServiceContext,
+  { path, options, warnings, createConsumer }: SourceRead<Consumer>,
+  control: TaskControl,
+): Promise<{ consumers: Consumer[]; questions: ReadQuestions }> {
+  const stateByLayer = new Map<SourceLayer, { consumer: Consumer; featureCount: number }>();
+  const questions = await getReader(path).read({
+    files: platform.files,
+    sql: platform.sql,
+    path,
+    options,
+    warnings,
+    async onBatch(layer, features, fraction) {
+      await reportProgress(control, fraction);
+      if (features.length === 0) return;
+      const state = stateByLayer.get(layer) ?? { consumer: await createConsumer(layer), featureCount: 0 };
+      stateByLayer.set(layer, state);
+      state.featureCount += features.length;
+      assertFeatureLimit(path, state.featureCount);
+      for (const batch of splitByVertexCount(features)) {
+        await state.consumer.addFeatures(batch);
+        await reportProgress(control, fraction);
+      }
+    },
+  });
+  return { consumers: [...stateByLayer.values()].map((state) => state.consumer), questions };
+}

@@ -1,0 +1,106 @@
+import sumBy from 'lodash/sumBy';
+
+import { AppError } from '@/domain/errors/AppError';
+import { toWriteError } from '@/domain/errors/writeError';
+import { assertFreeSpace } from '@/formats/errors';
+import { BYTES_PER_MEGABYTE } from '@/formats/limits';
+import { createUnsupportedFileError, findReader } from '@/formats/registry';
+import { getBaseName, getExtension, getFileName } from '@/formats/shared/fileNames';
+import { SIDECAR_EXTENSIONS } from '@/formats/shp/shpReader';
+import { extractZip } from '@/formats/zip/extractZip';
+import type { FileStore, PickedFile } from '@/platform/files';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
+import { createTemporaryPath } from '@/storage/paths';
+
+/** In an archive that also holds other supported files, these are its documentation. */
+const GENERIC_EXTENSIONS = ['txt', 'json'];
+
+/** Temporary copies of the files that the user chose. `discardSource` deletes them. */
+export interface ImportSource {
+  directory: string;
+  /** The files to import one by one: neither sidecar files nor the archives that held them. */
+  paths: string[];
+}
+
+export function isZipFile(path: string): boolean {
+  return getExtension(path) === 'zip';
+}
+
+function isSidecarFile(path: string): boolean {
+  return SIDECAR_EXTENSIONS.includes(getExtension(path));
+}
+
+export function isSidecarOf(mainName: string, name: string): boolean {
+  return isSidecarFile(name) && `${getBaseName(name)}.shp`.toLowerCase() === mainName.toLowerCase();
+}
+
+function assertSizeLimit({ name, sizeBytes }: Pick<PickedFile, 'name' | 'sizeBytes'>): void {
+  const maxSizeBytes = findReader(name)?.maxSizeBytes ?? Infinity;
+  if (sizeBytes !== null && sizeBytes > maxSizeBytes) {
+    throw new AppError('import.errors.tooLarge', `sizeBytes=${sizeBytes} exceeds ${maxSizeBytes}`, {
+      fileName: getFileName(name),
+      limitMb: maxSizeBytes / BYTES_PER_MEGABYTE,
+    });
+  }
+}
+
+function assertImportable(pickedFiles: PickedFile[]): void {
+  const names = pickedFiles.map((file) => file.name);
+  if (!names.some((name) => isZipFile(name) || findReader(name))) {
+    throw names.some(isSidecarFile)
+      ? new AppError('import.errors.shpMissing', `No .shp file among names=${names.join(',')}`)
+      : createUnsupportedFileError(names[0] ?? '');
+  }
+  pickedFiles.forEach(assertSizeLimit);
+}
+
+async function unpackArchive(files: FileStore, path: string, control: TaskControl): Promise<string[]> {
+  const outputDirectory = `${path}.content`;
+  const names = await extractZip(files, path, outputDirectory, {
+    // macOS adds a `._name` file of metadata for each file that it compresses.
+    isEntryIncluded: (name) =>
+      !getFileName(name).startsWith('._') && (isSidecarFile(name) || findReader(name) !== undefined),
+    validateEntry: assertSizeLimit,
+    onProgress: (fraction) => reportProgress(control, fraction),
+  });
+  const readableNames = names.filter((name) => findReader(name));
+  if (readableNames.length === 0) {
+    const values = { fileName: getFileName(path) };
+    throw new AppError('import.errors.emptyArchive', `No supported entry in path=${path}`, values);
+  }
+  const dataNames = readableNames.filter((name) => !GENERIC_EXTENSIONS.includes(getExtension(name)));
+  return (dataNames.length > 0 ? dataNames : readableNames).map((name) => `${outputDirectory}/${name}`);
+}
+
+export function discardSource(context: ServiceContext, source: ImportSource): Promise<void> {
+  return deleteUnusedFiles(context, [source.directory]);
+}
+
+/** Copies the files to one directory, so that the parts of a shapefile meet, and unpacks archives. */
+export async function stageFiles(
+  context: ServiceContext,
+  pickedFiles: PickedFile[],
+  control: TaskControl = {},
+): Promise<ImportSource> {
+  const { files } = context.platform;
+  assertImportable(pickedFiles);
+  assertFreeSpace(sumBy(pickedFiles, (file) => file.sizeBytes ?? 0), await files.getFreeBytes());
+  const source: ImportSource = { directory: createTemporaryPath(), paths: [] };
+  try {
+    for (const { name, uri } of pickedFiles) {
+      const path = `${source.directory}/${name.replace(/[/\\]|^\.+$/g, '_')}`;
+      await files.copyFromUri(uri, path);
+      // A document provider may not report the size beforehand.
+      assertSizeLimit({ name, sizeBytes: (await files.getEntry(path))?.sizeBytes ?? null });
+      await reportProgress(control, 0);
+      if (isZipFile(name)) source.paths.push(...(await unpackArchive(files, path, control)));
+      else if (findReader(name)) source.paths.push(path);
+    }
+    return source;
+  } catch (error) {
+    await discardSource(context, source);
+    throw toWriteError(error);
+  }
+}
