@@ -70,7 +70,10 @@ export function injectSqlFaults(engine: SqlEngine, faults: WriteFaults): SqlEngi
   };
 }
 
-export function injectFileFaults(files: FileStore, faults: WriteFaults): FileStore {
+export function injectFileFaults<Store extends FileStore>(
+  files: Store,
+  faults: WriteFaults,
+): Store {
   function guardTransfer(transfer: FileStore['copyFile']): FileStore['copyFile'] {
     return async (source, targetPath) => {
       faults.checkWrite('file', targetPath);

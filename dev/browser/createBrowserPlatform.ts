@@ -1,0 +1,54 @@
+import type { FakeFeedback } from '@dev/fakes/createFakeFeedback';
+import type { FakeInstruments } from '@dev/fakes/createFakeInstruments';
+import { createFakeNetwork, type FakeNetwork } from '@dev/fakes/createFakeNetwork';
+import { createFakeSecretStore } from '@dev/fakes/createFakeSecretStore';
+import { createFakeSystem, type FakeSystem } from '@dev/fakes/createFakeSystem';
+import {
+  createWriteFaults,
+  injectFileFaults,
+  injectSqlFaults,
+  type WriteFaults,
+} from '@dev/fakes/writeFaults';
+import { createSampleInstruments } from '@dev/scenarios/createSampleInstruments';
+
+import type { Platform } from '@/platform/Platform';
+
+import { createBrowserFeedback } from './createBrowserFeedback';
+import { type BrowserFileDialogs, createBrowserFileDialogs } from './createBrowserFileDialogs';
+import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFileStore';
+import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
+import { createBrowserSqlEngine } from './createBrowserSqlEngine';
+import type { PreviewOptions } from './previewOptions';
+
+/** Narrows each member to its stand-in, so that the simulator panel and Playwright can drive it. */
+export interface BrowserPlatform extends Omit<Platform, keyof FakeInstruments>, FakeInstruments {
+  writeFaults: WriteFaults;
+  files: BrowserFileStore;
+  fileDialogs: BrowserFileDialogs;
+  feedback: FakeFeedback;
+  network: FakeNetwork;
+  system: FakeSystem;
+}
+
+export async function createBrowserPlatform({
+  scenario,
+  language,
+}: PreviewOptions): Promise<BrowserPlatform> {
+  const storageName = `jalon-${scenario}`;
+  const writeFaults = createWriteFaults();
+  const files = injectFileFaults(await createBrowserFileStore(storageName), writeFaults);
+  const sql = injectSqlFaults(createBrowserSqlEngine(files, storageName), writeFaults);
+  const network = createFakeNetwork((url, options) => fetch(url, options));
+  return {
+    ...createSampleInstruments(),
+    writeFaults,
+    sql,
+    files,
+    fileDialogs: createBrowserFileDialogs(files),
+    geoidAssets: createBrowserGeoidAssets(),
+    feedback: createBrowserFeedback(),
+    network,
+    secrets: createFakeSecretStore(),
+    system: createFakeSystem({ languageTags: language ? [language] : [...navigator.languages] }),
+  };
+}
