@@ -1,3 +1,5 @@
+import isError from 'lodash/isError';
+
 import { AppError } from './AppError';
 
 // The wordings of SQLite, Android, iOS and Node.
@@ -5,8 +7,7 @@ const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out
 
 function isStorageFullError(error: unknown): boolean {
   return (
-    error instanceof Error &&
-    (STORAGE_FULL_PATTERN.test(error.message) || isStorageFullError(error.cause))
+    isError(error) && (STORAGE_FULL_PATTERN.test(error.message) || isStorageFullError(error.cause))
   );
 }
 

@@ -5,9 +5,20 @@ import type { GeometryType } from '@/domain/geometry/types';
 import type { RasterSummary } from '@/domain/rasters/types';
 import type { Symbology } from '@/domain/symbology/types';
 
-export type LayerKind = 'capture' | 'imported' | 'background';
+export const LAYER_KINDS = ['capture', 'imported', 'background'] as const;
 
-export type LayerSourceType = 'osm' | 'geoportal' | 'cadastre' | 'wms' | 'raster' | 'vector';
+export type LayerKind = (typeof LAYER_KINDS)[number];
+
+export const LAYER_SOURCE_TYPES = [
+  'osm',
+  'geoportal',
+  'cadastre',
+  'wms',
+  'raster',
+  'vector',
+] as const;
+
+export type LayerSourceType = (typeof LAYER_SOURCE_TYPES)[number];
 
 export interface Layer {
   id: string;

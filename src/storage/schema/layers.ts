@@ -4,7 +4,7 @@ import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { WmsSettings } from '@/domain/backgrounds/types';
 import type { AttributeColumn } from '@/domain/features/types';
 import { GEOMETRY_TYPES } from '@/domain/geometry/types';
-import type { LayerKind, LayerSourceType } from '@/domain/layers/types';
+import { LAYER_KINDS, LAYER_SOURCE_TYPES } from '@/domain/layers/types';
 import type { RasterSummary } from '@/domain/rasters/types';
 import type { Symbology } from '@/domain/symbology/types';
 
@@ -19,10 +19,10 @@ export const layers = sqliteTable(
       .notNull()
       .references(() => projects.id, { onDelete: 'cascade' }),
     name: text().notNull(),
-    kind: text().$type<LayerKind>().notNull(),
+    kind: text({ enum: LAYER_KINDS }).notNull(),
     geometryType: text({ enum: GEOMETRY_TYPES }),
     templateId: text().references(() => templates.id, { onDelete: 'set null' }),
-    sourceType: text().$type<LayerSourceType>(),
+    sourceType: text({ enum: LAYER_SOURCE_TYPES }),
     sourceUri: text(),
     wmsLayer: text(),
     visible: integer({ mode: 'boolean' }).notNull().default(true),
