@@ -12,6 +12,8 @@ export const projectsTexts = {
   draftCount_other: '{{count}} drafts',
   menu: 'Options for {{name}}',
   settings: 'Project settings',
+  duplicating: 'Duplicating the project…',
+  duplicated: 'Project duplicated',
   renameTitle: 'Rename project',
   delete: {
     title: 'Delete this project?',

@@ -14,6 +14,8 @@ export const projectsTexts: typeof englishTexts = {
   draftCount_other: '{{count}} brouillons',
   menu: 'Options de {{name}}',
   settings: 'Réglages du projet',
+  duplicating: 'Duplication du projet…',
+  duplicated: 'Projet dupliqué',
   renameTitle: 'Renommer le projet',
   delete: {
     title: 'Supprimer ce projet ?',

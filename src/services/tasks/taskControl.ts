@@ -7,6 +7,19 @@ export interface TaskControl {
   onProgress?: (fraction: number) => void;
 }
 
+/** Returns the control of a stage that covers one part of the task's progress. */
+export function createStageControl(
+  control: TaskControl,
+  startFraction: number,
+  endFraction: number,
+): TaskControl {
+  return {
+    signal: control.signal,
+    onProgress: (fraction) =>
+      control.onProgress?.(startFraction + fraction * (endFraction - startFraction)),
+  };
+}
+
 export function isCancellation(error: unknown): boolean {
   return error instanceof AppError && error.code === 'common.errors.cancelled';
 }
