@@ -8,10 +8,13 @@ import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
 import { Logo } from '@/components/shared/Logo';
+import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/SearchField';
+import { useOpenArchive } from '@/hooks/projects/useProjectArchive';
 import { useProjectSummariesQuery } from '@/hooks/projects/useProjectQueries';
+import { useNotifications } from '@/hooks/useNotifications';
 import { spacing } from '@/theme/metrics';
 
 export function ProjectsScreen(): ReactElement {
@@ -23,6 +26,13 @@ export function ProjectsScreen(): ReactElement {
   const hasProjects = (projectsQuery.data?.length ?? 0) > 0;
   const isSearching = hasProjects && searchText !== null;
 
+  const { showToast } = useNotifications();
+  const opening = useOpenArchive();
+
+  function handleOpenArchive(): void {
+    opening.run(undefined, (projectId) => projectId && showToast(t('archive.opened')));
+  }
+
   const handleCreate = (): void => navigation.dispatch(CommonActions.navigate('ProjectEditor', {}));
 
   return (
@@ -33,11 +43,18 @@ export function ProjectsScreen(): ReactElement {
       emblem={<Logo size={40} />}
       headerActions={
         hasProjects && (
-          <IconButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={isSearching ? t('projects.closeSearch') : t('common.search')}
-            onPress={() => setSearchText(isSearching ? null : '')}
-          />
+          <>
+            <IconButton
+              icon={isSearching ? 'close' : 'magnify'}
+              label={isSearching ? t('projects.closeSearch') : t('common.search')}
+              onPress={() => setSearchText(isSearching ? null : '')}
+            />
+            <IconButton
+              icon="tray-arrow-down"
+              label={t('archive.open')}
+              onPress={handleOpenArchive}
+            />
+          </>
         )
       }
       floatingAction={
@@ -86,10 +103,12 @@ export function ProjectsScreen(): ReactElement {
                 label={t('common.create')}
                 onPress={handleCreate}
               />
+              <Button variant="outline" label={t('archive.open')} onPress={handleOpenArchive} />
             </EmptyState>
           )
         }
       </QueryBoundary>
+      <ProgressDialog title={t('archive.opening')} task={opening} />
     </Screen>
   );
 }

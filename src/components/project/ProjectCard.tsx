@@ -8,10 +8,13 @@ import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { Row } from '@/components/shared/Row';
 import { Touchable } from '@/components/shared/Touchable';
+import { getCrs } from '@/domain/geodesy/crs';
 import type { ProjectSummary } from '@/domain/projects/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+
+import { ProjectThumbnail } from './ProjectThumbnail';
 
 interface ProjectCardProps {
   project: ProjectSummary;
@@ -31,6 +34,7 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
     <View>
       <Touchable aria-label={project.name} accessibilityHint={summary} onPress={onOpen}>
         <Card style={styles.card}>
+          <ProjectThumbnail project={project} />
           <View style={styles.texts}>
             <AppText variant="heading" numberOfLines={2} style={styles.name}>
               {project.name}
@@ -39,7 +43,7 @@ export function ProjectCard({ project, onOpen, onOpenMenu }: ProjectCardProps): 
               {summary}
             </AppText>
             <Row style={styles.badges}>
-              <Badge label={project.crsCode} />
+              <Badge label={getCrs(project.crsCode).shortName} />
               {project.draftCount > 0 && (
                 <Badge
                   intent="warning"

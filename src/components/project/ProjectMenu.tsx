@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { NameDialog } from '@/components/shared/NameDialog';
+import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { Sheet } from '@/components/shared/Sheet';
 import type { ProjectSummary } from '@/domain/projects/types';
-import { useRenameProject } from '@/hooks/projects/useProjectMutations';
+import { useBackupStatusText } from '@/hooks/projects/useProjectArchive';
+import { useDuplicateProject, useRenameProject } from '@/hooks/projects/useProjectMutations';
+import { useNotifications } from '@/hooks/useNotifications';
 
+import { BackupSheet } from './BackupSheet';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
 
 interface ProjectMenuProps {
@@ -18,8 +22,18 @@ interface ProjectMenuProps {
 
 export function ProjectMenu({ project, onEdit, onClose }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'rename' | 'backup' | 'delete'>('menu');
+  const { showToast } = useNotifications();
   const renaming = useRenameProject(project.id);
+  const duplication = useDuplicateProject();
+  const backupStatusText = useBackupStatusText(project);
+
+  function handleDuplicate(): void {
+    duplication.run(project.id, () => {
+      showToast(t('projects.duplicated'));
+      onClose();
+    });
+  }
 
   if (step === 'rename') {
     return (
@@ -32,6 +46,12 @@ export function ProjectMenu({ project, onEdit, onClose }: ProjectMenuProps): Rea
       />
     );
   }
+  if (duplication.isPending) {
+    return <ProgressDialog title={t('projects.duplicating')} task={duplication} />;
+  }
+  if (step === 'backup') {
+    return <BackupSheet project={project} onClose={onClose} />;
+  }
   if (step === 'delete') {
     return <DeleteProjectDialog project={project} onClose={onClose} />;
   }
@@ -43,6 +63,13 @@ export function ProjectMenu({ project, onEdit, onClose }: ProjectMenuProps): Rea
           icon="pencil-outline"
           title={t('common.rename')}
           onPress={() => setStep('rename')}
+        />
+        <ListRow icon="content-copy" title={t('common.duplicate')} onPress={handleDuplicate} />
+        <ListRow
+          icon="archive-arrow-down-outline"
+          title={t('archive.backUp')}
+          subtitle={backupStatusText}
+          onPress={() => setStep('backup')}
         />
         <ListRow
           icon="trash-can-outline"

@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Layer } from '@/domain/layers/types';
+import type { ThumbnailShape } from '@/domain/projects/thumbnail';
 import type { Project, ProjectSummary } from '@/domain/projects/types';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { loadProjectThumbnail } from '@/services/projects/loadProjectThumbnail';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject, listProjectSummaries } from '@/storage/projects/projectRepository';
 
@@ -32,5 +34,17 @@ export function useLayersQuery(projectId: string): UseQueryResult<Layer[]> {
     queryKey: ['layers', projectId],
     topics: ['layers'],
     loadData: ({ database }) => database.read((session) => listLayers(session, projectId)),
+  });
+}
+
+/** It follows the summary, and so does not reload while the list of projects is hidden. */
+export function useProjectThumbnailQuery(
+  project: ProjectSummary,
+): UseQueryResult<ThumbnailShape[]> {
+  return useServiceQuery({
+    queryKey: ['projectThumbnail', project.id, project.updatedAt, project.featureCount],
+    topics: [],
+    loadData: (services) => loadProjectThumbnail(services, project.id),
+    keepsPreviousData: true,
   });
 }
