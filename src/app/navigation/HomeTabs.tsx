@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DevicesScreen } from '@/app/screens/DevicesScreen';
 import { ProjectsScreen } from '@/app/screens/ProjectsScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
 
@@ -10,6 +11,7 @@ export const HomeTabs = createBottomTabNavigator({
   tabBar: (tabBarProps) => <TabBar {...tabBarProps} />,
   screens: {
     ProjectsTab: ProjectsScreen,
+    DevicesTab: DevicesScreen,
     SettingsTab: SettingsScreen,
   },
 });

@@ -2,6 +2,9 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '@/app/screens/AboutScreen';
+import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
+import { DeviceScreen } from '@/app/screens/DeviceScreen';
+import { DevicesScreen } from '@/app/screens/DevicesScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -13,6 +16,9 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     About: AboutScreen,
+    Devices: DevicesScreen,
+    AddDevice: AddDeviceScreen,
+    Device: DeviceScreen,
   },
 });
 

@@ -45,7 +45,15 @@ export interface ConnectionStatus {
   state: ConnectionState;
   /** The failure of the latest attempt, or `null`. */
   error: unknown;
+  /** The time of the next attempt, after a failure or a loss. */
+  retryAtMs: number | null;
 }
+
+export const DISCONNECTED_STATUS: ConnectionStatus = {
+  state: 'disconnected',
+  error: null,
+  retryAtMs: null,
+};
 
 export interface KnownDevice extends Device {
   status: ConnectionStatus;

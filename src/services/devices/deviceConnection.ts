@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors/AppError';
 import type { ByteConnection, Transports } from '@/platform/transports';
 import { waitForAbort } from '@/platform/waitForAbort';
 
-export const RETRY_INTERVAL_MS = 5000;
+const RETRY_INTERVAL_MS = 5000;
 
 /** A receiver sends at least once a second. Other instruments are silent between readings. */
 const RECEIVER_SILENCE_TIMEOUT_MS = 5000;
@@ -39,7 +39,8 @@ export function createDeviceConnection(
 
   function setStatus(nextState: ConnectionState, error: unknown = null): void {
     state = nextState;
-    events.onStatus({ state, error });
+    const willRetry = state === 'lost' || error !== null;
+    events.onStatus({ state, error, retryAtMs: willRetry ? nextAttemptAtMs : null });
   }
 
   function endSession(nextState: ConnectionState, error: unknown = null): void {

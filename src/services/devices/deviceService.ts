@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type {
-  ConnectionStatus,
-  Device,
-  DeviceKind,
-  KnownDevice,
-  NewDevice,
+import {
+  type ConnectionStatus,
+  type Device,
+  type DeviceKind,
+  DISCONNECTED_STATUS,
+  type KnownDevice,
+  type NewDevice,
 } from '@/domain/devices/types';
 import { AppError } from '@/domain/errors/AppError';
 import type { Unsubscribe } from '@/platform/device';
@@ -90,7 +91,7 @@ export async function createDeviceService({
 
   function registerDevice(device: Device): void {
     const entry: DeviceEntry = {
-      device: { ...device, status: { state: 'disconnected', error: null } },
+      device: { ...device, status: DISCONNECTED_STATUS },
       log: createDeviceLog(),
       connection: createDeviceConnection(platform.transports, device, {
         onData(bytes) {
