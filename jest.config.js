@@ -33,6 +33,11 @@ function createNativeProject(operatingSystem) {
     ...sharedOptions,
     displayName: operatingSystem,
     preset: `jest-expo/${operatingSystem}`,
+    setupFiles: ['<rootDir>/tests/support/setupNative.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/src/platform/installPolyfills.ts',
+      '<rootDir>/tests/support/setupTestingLibrary.js',
+    ],
     testMatch: [
       '<rootDir>/{src,dev,tests}/**/*.test.tsx',
       '<rootDir>/src/platform/native/**/*.test.ts',

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const EXPORT_PORT = 8090;
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumPath(): string {
+  const chromiumPath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => join(directory, command)))
+      .find((path) => existsSync(path));
+  if (!chromiumPath) {
+    throw new Error('Chromium is not on PATH: set CHROMIUM_PATH to its executable');
+  }
+  return chromiumPath;
+}
+
+const baseURL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${EXPORT_PORT}`;
+
+export default defineConfig({
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    timezoneId: 'Europe/Paris',
+    // The map needs WebGL, which a machine without a GPU provides only in software.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'tests/e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'tests/e2e/screenshots', testMatch: '*.ts' },
+  ],
+  webServer: process.env.PREVIEW_URL
+    ? undefined
+    : {
+        command: `npm run preview:export && http-server dev/browser/dist -a 127.0.0.1 -p ${EXPORT_PORT} --silent`,
+        url: baseURL,
+        timeout: 600_000,
+      },
+});

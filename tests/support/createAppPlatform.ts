@@ -1,0 +1,16 @@
+import { createNodePlatform, type NodePlatform } from '@dev/fakes/createNodePlatform';
+import { Platform } from 'react-native';
+
+import type { Language } from '@/domain/settings/types';
+
+import { createTemporaryDirectory } from './cleanup';
+
+/** The Node platform, with the views that need React Native. */
+export function createAppPlatform(language: Language = 'en'): NodePlatform {
+  return {
+    ...createNodePlatform(createTemporaryDirectory(), {
+      operatingSystem: Platform.OS === 'ios' ? 'ios' : 'android',
+      languageTags: [language],
+    }),
+  };
+}
