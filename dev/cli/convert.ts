@@ -22,6 +22,8 @@ async function runCommand(): Promise<void> {
 }
 
 runCommand().catch((error: Error) => {
-  console.error(error instanceof AppError ? describeError(createI18n('en').t, error) : error.message);
+  console.error(
+    error instanceof AppError ? describeError(createI18n('en').t, error) : error.message,
+  );
   process.exitCode = 1;
 });

@@ -43,7 +43,9 @@ function findFormatId(outputPath: string): ExportFormatId {
 
 function listInputFiles(inputPath: string): PickedFile[] {
   const inputName = basename(inputPath);
-  const sidecarNames = readdirSync(dirname(inputPath)).filter((name) => isSidecarOf(inputName, name));
+  const sidecarNames = readdirSync(dirname(inputPath)).filter((name) =>
+    isSidecarOf(inputName, name),
+  );
   return [inputName, ...sidecarNames].map((name) => {
     const path = join(dirname(inputPath), name);
     return { name, sizeBytes: statSync(path).size, uri: pathToFileURL(path).href };
@@ -51,14 +53,19 @@ function listInputFiles(inputPath: string): PickedFile[] {
 }
 
 /** States what the preview would ask the user to confirm. */
-function reportQuestions({ csvLayout, declaredUnit }: ReadQuestions, { onWarning }: Conversion): void {
+function reportQuestions(
+  { csvLayout, declaredUnit }: ReadQuestions,
+  { onWarning }: Conversion,
+): void {
   if (csvLayout && !isCompleteMapping(csvLayout.mapping)) {
     const columns = csvLayout.columnNames.join(', ');
     throw new AppError('import.errors.columnsRequired', `columnNames=${columns}`, { columns });
   }
   if (csvLayout?.isAmbiguous) {
     const { name: _name, ...mapping } = csvLayout.mapping;
-    const names = csvLayout.columnNames.filter((_, index) => Object.values(mapping).includes(index));
+    const names = csvLayout.columnNames.filter((_, index) =>
+      Object.values(mapping).includes(index),
+    );
     onWarning(`Several columns could hold the coordinates. Read from: ${names.join(', ')}`);
   }
   if (declaredUnit) {

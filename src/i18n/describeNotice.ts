@@ -6,7 +6,10 @@ export function describeNotice(t: TFunction, { code, count }: Notice): string {
   return t(`formats.notices.${code}`, { count });
 }
 
-export function describeNoticeItem(t: TFunction, { lineNumber, featureNumber, text }: NoticeItem): string {
+export function describeNoticeItem(
+  t: TFunction,
+  { lineNumber, featureNumber, text }: NoticeItem,
+): string {
   const parts = [
     lineNumber && t('formats.items.line', { number: lineNumber }),
     featureNumber && t('formats.items.feature', { number: featureNumber }),

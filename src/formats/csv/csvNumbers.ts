@@ -1,5 +1,6 @@
 const PLAIN_NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
-const GROUPED_NUMBER_PATTERN = /^([-+]?[1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+const GROUPED_NUMBER_PATTERN =
+  /^([-+]?[1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 /** `1,234` and `1.234`: the mark separates either the thousands or the decimals. */
 const AMBIGUOUS_NUMBER_PATTERN = /^[-+]?[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -9,9 +10,7 @@ export type NumberParser = (text: string) => number | null;
 function parseNumber(rawText: string, groupingMark: string | null): number | null {
   const text = rawText.trim().replace('−', '-');
   const isGrouped =
-    groupingMark !== null &&
-    text.includes(groupingMark) &&
-    AMBIGUOUS_NUMBER_PATTERN.test(text);
+    groupingMark !== null && text.includes(groupingMark) && AMBIGUOUS_NUMBER_PATTERN.test(text);
   const plainText = text.replace(',', '.');
   if (!isGrouped && PLAIN_NUMBER_PATTERN.test(plainText)) {
     const value = Number(plainText);

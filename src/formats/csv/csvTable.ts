@@ -88,7 +88,7 @@ function countLines(cells: string[]): number {
 
 /** Returns the index after the last line ending. A final CR may be the first half of a CRLF. */
 function findLinesEnd(text: string): number {
-  return (text.lastIndexOf('\n') + 1 || text.lastIndexOf('\r', text.length - 2) + 1);
+  return text.lastIndexOf('\n') + 1 || text.lastIndexOf('\r', text.length - 2) + 1;
 }
 
 async function visitRows(

@@ -23,7 +23,11 @@ function listHeaders(layer: OutputLayer, hasOnlyPoints: boolean, request: WriteR
   });
 }
 
-async function writeTable(sink: ByteSink, layer: OutputLayer, request: WriteRequest): Promise<void> {
+async function writeTable(
+  sink: ByteSink,
+  layer: OutputLayer,
+  request: WriteRequest,
+): Promise<void> {
   const { losses, options } = request;
   const hasOnlyPoints = layer.geometryTypes.every((type) => type === 'Point');
 

@@ -51,14 +51,26 @@ function computeLayout(geometry: Geometry, baseType: number, hasZ: boolean): Sha
   const pointsEndOffset = pointsOffset + 16 * pointCount;
   const zOffset = pointsEndOffset + getRangeBytes(baseType);
   const contentBytes = hasZ ? zOffset + 8 * pointCount : pointsEndOffset;
-  return { parts, bounds: computeBounds(geometry), pointCount, pointsOffset, zOffset, contentBytes };
+  return {
+    parts,
+    bounds: computeBounds(geometry),
+    pointCount,
+    pointsOffset,
+    zOffset,
+    contentBytes,
+  };
 }
 
 function writeDoubles(view: DataView, byteOffset: number, values: number[]): void {
   values.forEach((value, index) => view.setFloat64(byteOffset + 8 * index, value, true));
 }
 
-function writeCounts(view: DataView, byteOffset: number, baseType: number, layout: ShapeLayout): void {
+function writeCounts(
+  view: DataView,
+  byteOffset: number,
+  baseType: number,
+  layout: ShapeLayout,
+): void {
   if (baseType === MULTIPOINT) {
     view.setUint32(byteOffset + 36, layout.pointCount, true);
     return;

@@ -29,7 +29,11 @@ async function readSidecarText(request: ReadRequest, extension: string): Promise
   return ensureString((await readSidecar(request, extension)) ?? '').trim();
 }
 
-function decodeRecord(record: DataView, featureNumber: number, request: ReadRequest): Geometry | null {
+function decodeRecord(
+  record: DataView,
+  featureNumber: number,
+  request: ReadRequest,
+): Geometry | null {
   try {
     return decodeShape(record, featureNumber, request.warnings);
   } catch (error) {
@@ -69,7 +73,10 @@ async function readFeatures(request: ReadRequest, table: DbfTable | null): Promi
   if (!table) {
     warnings.addNotice('noAttributeTable', { text: getFileName(path) }, recordCount);
   } else if (table.recordCount !== recordCount) {
-    throw createDamagedFileError(path, `${recordCount} shapes for ${table.recordCount} DBF records`);
+    throw createDamagedFileError(
+      path,
+      `${recordCount} shapes for ${table.recordCount} DBF records`,
+    );
   }
 }
 

@@ -73,7 +73,8 @@ async function writeShapefile(
   const hasZ = partial + complete > 0;
   const { encoder, table } =
     hasZ === firstPass.encoder.hasZ ? firstPass : await writeRecordsFile(true);
-  if (hasZ && none + partial > 0) losses.addNotice('missingZ', { text: layer.name }, none + partial);
+  if (hasZ && none + partial > 0)
+    losses.addNotice('missingZ', { text: layer.name }, none + partial);
 
   const writerByExtension: Record<string, (sink: ByteSink) => Promise<void>> = {
     async shp(sink) {

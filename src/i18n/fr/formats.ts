@@ -1,71 +1,95 @@
 import type { formatsTexts as englishTexts } from '@/i18n/en/formats';
 
 export const formatsTexts: typeof englishTexts = {
-  "descriptions": {
-    "geojson": "Cartes web et SIG",
-    "shp": "QGIS, ArcGIS",
-    "csv": "Tableurs"
+  descriptions: {
+    geojson: 'Cartes web et SIG',
+    shp: 'QGIS, ArcGIS',
+    csv: 'Tableurs',
   },
-  "items": {
-    "line": "Ligne {{number}}",
-    "feature": "Objet {{number}}"
+  items: {
+    line: 'Ligne {{number}}',
+    feature: 'Objet {{number}}',
   },
-  "notices": {
-    "noGeometry_one": "{{count}} objet sans géométrie est ignoré",
-    "noGeometry_other": "{{count, integer}} objets sans géométrie sont ignorés",
-    "invalidGeometry_one": "{{count}} géométrie illisible ou incomplète est ignorée",
-    "invalidGeometry_other": "{{count, integer}} géométries illisibles ou incomplètes sont ignorées",
-    "unsupportedType_one": "{{count}} objet d’un type que Jalon ne dessine pas est ignoré",
-    "unsupportedType_other": "{{count, integer}} objets d’un type que Jalon ne dessine pas sont ignorés",
-    "collectionSplit_one": "{{count}} groupe de géométries est séparé en plusieurs objets",
-    "collectionSplit_other": "{{count, integer}} groupes de géométries sont séparés en plusieurs objets",
-    "deletedRecord_one": "{{count}} enregistrement marqué supprimé est ignoré",
-    "deletedRecord_other": "{{count, integer}} enregistrements marqués supprimés sont ignorés",
-    "measuresDropped_one": "Les valeurs M de {{count}} objet ne sont pas conservées",
-    "measuresDropped_other": "Les valeurs M de {{count, integer}} objets ne sont pas conservées",
-    "noAttributeTable_one": "{{count}} objet est sans attributs : son fichier .dbf manque",
-    "noAttributeTable_other": "{{count, integer}} objets sont sans attributs : leur fichier .dbf manque",
-    "unknownEncoding_one": "{{count}} fichier utilise un jeu de caractères inconnu de Jalon : vérifiez ses accents",
-    "unknownEncoding_other": "{{count, integer}} fichiers utilisent un jeu de caractères inconnu de Jalon : vérifiez leurs accents",
-    "missingCoordinates_one": "{{count}} ligne sans coordonnées est ignorée",
-    "missingCoordinates_other": "{{count, integer}} lignes sans coordonnées sont ignorées",
-    "invalidX_one": "{{count}} ligne est ignorée : X n’est pas un nombre",
-    "invalidX_other": "{{count, integer}} lignes sont ignorées : X n’est pas un nombre",
-    "invalidY_one": "{{count}} ligne est ignorée : Y n’est pas un nombre",
-    "invalidY_other": "{{count, integer}} lignes sont ignorées : Y n’est pas un nombre",
-    "invalidZ_one": "{{count}} ligne est ignorée : Z n’est pas un nombre",
-    "invalidZ_other": "{{count, integer}} lignes sont ignorées : Z n’est pas un nombre",
-    "extraCells_one": "{{count}} ligne a plus de valeurs que l’en-tête et est ignorée",
-    "extraCells_other": "{{count, integer}} lignes ont plus de valeurs que l’en-tête et sont ignorées",
-    "outsideCrsArea_one": "{{count}} objet est hors de la zone du système de coordonnées",
-    "outsideCrsArea_other": "{{count, integer}} objets sont hors de la zone du système de coordonnées",
-    "impossibleCoordinates_one": "{{count}} objet impossible à placer dans ce système de coordonnées est ignoré",
-    "impossibleCoordinates_other": "{{count, integer}} objets impossibles à placer dans ce système de coordonnées sont ignorés",
-    "nameShortened_one": "{{count}} nom de champ a été adapté au format",
-    "nameShortened_other": "{{count, integer}} noms de champ ont été adaptés au format",
-    "textTruncated_one": "{{count}} texte a été coupé à la longueur permise par le format",
-    "textTruncated_other": "{{count, integer}} textes ont été coupés à la longueur permise par le format",
-    "missingZ_one": "{{count}} objet a un sommet sans altitude, écrit avec Z = 0",
-    "missingZ_other": "{{count, integer}} objets ont un sommet sans altitude, écrit avec Z = 0",
-    "missingDepth_one": "{{count}} objet a un sommet sans profondeur, donc sans Z réseau",
-    "missingDepth_other": "{{count, integer}} objets ont un sommet sans profondeur, donc sans Z réseau",
-    "formulaEscaped_one": "{{count}} texte est précédé d’une apostrophe pour qu’un tableur ne l’exécute pas",
-    "formulaEscaped_other": "{{count, integer}} textes sont précédés d’une apostrophe pour qu’un tableur ne les exécute pas",
-    "missingMedia_one": "{{count}} photo ou croquis n’est plus sur cet appareil",
-    "missingMedia_other": "{{count, integer}} photos ou croquis ne sont plus sur cet appareil"
+  notices: {
+    noGeometry_one: '{{count}} objet sans géométrie est ignoré',
+    noGeometry_other: '{{count, integer}} objets sans géométrie sont ignorés',
+    invalidGeometry_one: '{{count}} géométrie illisible ou incomplète est ignorée',
+    invalidGeometry_other: '{{count, integer}} géométries illisibles ou incomplètes sont ignorées',
+    unsupportedType_one: '{{count}} objet d’un type que Jalon ne dessine pas est ignoré',
+    unsupportedType_other:
+      '{{count, integer}} objets d’un type que Jalon ne dessine pas sont ignorés',
+    collectionSplit_one: '{{count}} groupe de géométries est séparé en plusieurs objets',
+    collectionSplit_other:
+      '{{count, integer}} groupes de géométries sont séparés en plusieurs objets',
+    deletedRecord_one: '{{count}} enregistrement marqué supprimé est ignoré',
+    deletedRecord_other: '{{count, integer}} enregistrements marqués supprimés sont ignorés',
+    measuresDropped_one: 'Les valeurs M de {{count}} objet ne sont pas conservées',
+    measuresDropped_other: 'Les valeurs M de {{count, integer}} objets ne sont pas conservées',
+    noAttributeTable_one: '{{count}} objet est sans attributs : son fichier .dbf manque',
+    noAttributeTable_other:
+      '{{count, integer}} objets sont sans attributs : leur fichier .dbf manque',
+    unknownEncoding_one:
+      '{{count}} fichier utilise un jeu de caractères inconnu de Jalon : vérifiez ses accents',
+    unknownEncoding_other:
+      '{{count, integer}} fichiers utilisent un jeu de caractères inconnu de Jalon : vérifiez leurs accents',
+    missingCoordinates_one: '{{count}} ligne sans coordonnées est ignorée',
+    missingCoordinates_other: '{{count, integer}} lignes sans coordonnées sont ignorées',
+    invalidX_one: '{{count}} ligne est ignorée : X n’est pas un nombre',
+    invalidX_other: '{{count, integer}} lignes sont ignorées : X n’est pas un nombre',
+    invalidY_one: '{{count}} ligne est ignorée : Y n’est pas un nombre',
+    invalidY_other: '{{count, integer}} lignes sont ignorées : Y n’est pas un nombre',
+    invalidZ_one: '{{count}} ligne est ignorée : Z n’est pas un nombre',
+    invalidZ_other: '{{count, integer}} lignes sont ignorées : Z n’est pas un nombre',
+    extraCells_one: '{{count}} ligne a plus de valeurs que l’en-tête et est ignorée',
+    extraCells_other:
+      '{{count, integer}} lignes ont plus de valeurs que l’en-tête et sont ignorées',
+    outsideCrsArea_one: '{{count}} objet est hors de la zone du système de coordonnées',
+    outsideCrsArea_other:
+      '{{count, integer}} objets sont hors de la zone du système de coordonnées',
+    impossibleCoordinates_one:
+      '{{count}} objet impossible à placer dans ce système de coordonnées est ignoré',
+    impossibleCoordinates_other:
+      '{{count, integer}} objets impossibles à placer dans ce système de coordonnées sont ignorés',
+    nameShortened_one: '{{count}} nom de champ a été adapté au format',
+    nameShortened_other: '{{count, integer}} noms de champ ont été adaptés au format',
+    textTruncated_one: '{{count}} texte a été coupé à la longueur permise par le format',
+    textTruncated_other:
+      '{{count, integer}} textes ont été coupés à la longueur permise par le format',
+    missingZ_one: '{{count}} objet a un sommet sans altitude, écrit avec Z = 0',
+    missingZ_other: '{{count, integer}} objets ont un sommet sans altitude, écrit avec Z = 0',
+    missingDepth_one: '{{count}} objet a un sommet sans profondeur, donc sans Z réseau',
+    missingDepth_other:
+      '{{count, integer}} objets ont un sommet sans profondeur, donc sans Z réseau',
+    formulaEscaped_one:
+      '{{count}} texte est précédé d’une apostrophe pour qu’un tableur ne l’exécute pas',
+    formulaEscaped_other:
+      '{{count, integer}} textes sont précédés d’une apostrophe pour qu’un tableur ne les exécute pas',
+    missingMedia_one: '{{count}} photo ou croquis n’est plus sur cet appareil',
+    missingMedia_other: '{{count, integer}} photos ou croquis ne sont plus sur cet appareil',
   },
-  "errors": {
-    "damaged": "{{fileName}} est endommagé ou incomplet. Exportez-le ou copiez-le à nouveau, puis réessayez.",
-    "tooDeep": "{{fileName}} dépasse la limite de {{limit}} niveaux d’imbrication. Exportez-le à nouveau depuis votre SIG.",
-    "tooManyFeatures": "{{fileName}} dépasse la limite de 1 000 000 d’objets par couche. Découpez-le sur votre zone de travail dans votre SIG.",
-    "dbfTooWide": "Une couche a plus de champs qu’un shapefile ne peut en contenir. Choisissez un autre format.",
-    "notEnoughSpace": "Il faut {{requiredMb}} Mo et l’appareil n’a que {{freeMb}} Mo libres. Libérez de l’espace, puis réessayez.",
-    "zipTooLarge": "Une archive ne peut pas dépasser 4 Go. Exportez moins de couches à la fois, ou sans les photos ni les rasters.",
-    "zipTooManyEntries": "Une archive ne peut pas contenir plus de 65 535 fichiers. Exportez moins de couches à la fois, ou sans les photos.",
-    "zipUnsupported": "{{fileName}} a un mot de passe, dépasse 4 Go ou utilise une compression inhabituelle. Compressez à nouveau ses fichiers avec les réglages standard.",
-    "zipUnsafe": "{{fileName}} tente d’écrire hors de son propre dossier : Jalon ne l’a pas ouvert.",
-    "notGeoJson": "{{fileName}} n’est pas un fichier GeoJSON. Exportez-le en GeoJSON depuis votre SIG.",
-    "csvNoHeader": "{{fileName}} n’a pas de ligne d’en-tête. Ajoutez une première ligne qui nomme les colonnes, par exemple Nom, X, Y, Z.",
-    "csvUnclosedQuote": "{{fileName}} contient à la ligne {{lineNumber}} un guillemet jamais refermé. Corrigez cette ligne, puis réessayez."
-  }
+  errors: {
+    damaged:
+      '{{fileName}} est endommagé ou incomplet. Exportez-le ou copiez-le à nouveau, puis réessayez.',
+    tooDeep:
+      '{{fileName}} dépasse la limite de {{limit}} niveaux d’imbrication. Exportez-le à nouveau depuis votre SIG.',
+    tooManyFeatures:
+      '{{fileName}} dépasse la limite de 1 000 000 d’objets par couche. Découpez-le sur votre zone de travail dans votre SIG.',
+    dbfTooWide:
+      'Une couche a plus de champs qu’un shapefile ne peut en contenir. Choisissez un autre format.',
+    notEnoughSpace:
+      'Il faut {{requiredMb}} Mo et l’appareil n’a que {{freeMb}} Mo libres. Libérez de l’espace, puis réessayez.',
+    zipTooLarge:
+      'Une archive ne peut pas dépasser 4 Go. Exportez moins de couches à la fois, ou sans les photos ni les rasters.',
+    zipTooManyEntries:
+      'Une archive ne peut pas contenir plus de 65 535 fichiers. Exportez moins de couches à la fois, ou sans les photos.',
+    zipUnsupported:
+      '{{fileName}} a un mot de passe, dépasse 4 Go ou utilise une compression inhabituelle. Compressez à nouveau ses fichiers avec les réglages standard.',
+    zipUnsafe: '{{fileName}} tente d’écrire hors de son propre dossier : Jalon ne l’a pas ouvert.',
+    notGeoJson:
+      '{{fileName}} n’est pas un fichier GeoJSON. Exportez-le en GeoJSON depuis votre SIG.',
+    csvNoHeader:
+      '{{fileName}} n’a pas de ligne d’en-tête. Ajoutez une première ligne qui nomme les colonnes, par exemple Nom, X, Y, Z.',
+    csvUnclosedQuote:
+      '{{fileName}} contient à la ligne {{lineNumber}} un guillemet jamais refermé. Corrigez cette ligne, puis réessayez.',
+  },
 };

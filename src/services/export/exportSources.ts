@@ -39,7 +39,10 @@ interface SourceExport {
   losses?: NoticeLog;
 }
 
-function createOutputTransform(crsCode: string, layerName: string): (wgs84: Coordinate) => Coordinate {
+function createOutputTransform(
+  crsCode: string,
+  layerName: string,
+): (wgs84: Coordinate) => Coordinate {
   const { fromWgs84 } = getCrsTransform(crsCode);
   const { isGeographic, shortName } = getCrs(crsCode);
   const scale = isGeographic ? DEGREE_SCALE : METRE_SCALE;

@@ -2,7 +2,12 @@ import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 
 import { listTitleKeys } from '@/domain/features/featureTitle';
-import type { AttributeColumn, Attributes, FeatureId, FeatureWithVertices } from '@/domain/features/types';
+import type {
+  AttributeColumn,
+  Attributes,
+  FeatureId,
+  FeatureWithVertices,
+} from '@/domain/features/types';
 import { isMediaField } from '@/domain/forms/fields';
 import type { FieldDefinition, FieldType } from '@/domain/forms/types';
 import type { Layer } from '@/domain/layers/types';
@@ -50,7 +55,10 @@ interface LayerSourceRequest {
  * Returns the fields of the form, then the stored attributes that the form no longer lists. A type
  * widens to hold the values that were stored before the field changed type.
  */
-function deriveColumns(fields: FieldDefinition[], storedTypes: StoredValueType[]): AttributeColumn[] {
+function deriveColumns(
+  fields: FieldDefinition[],
+  storedTypes: StoredValueType[],
+): AttributeColumn[] {
   const typeByName = new Map<string, AttributeColumn['type']>(
     fields
       .filter((field) => !isMediaField(field))
@@ -58,7 +66,10 @@ function deriveColumns(fields: FieldDefinition[], storedTypes: StoredValueType[]
   );
   for (const { name, type } of storedTypes) {
     if (type !== 'null') {
-      typeByName.set(name, mergeColumnTypes(typeByName.get(name), type === 'array' ? 'text' : type));
+      typeByName.set(
+        name,
+        mergeColumnTypes(typeByName.get(name), type === 'array' ? 'text' : type),
+      );
     }
   }
   return [...typeByName].map(([name, type]) => ({ name, type }));
@@ -111,11 +122,18 @@ export async function createLayerSource(
   const { database } = context;
   const summary = await database.read((session) => summarizeGeometries(session, scope));
   // A read-only import that holds no measurement has no quality to report, and no other columns.
-  const isPlainImport = !layer.editable && !summary.hasMeasurements && mediaColumns.length === 0 && !settings.includesVertexTable;
+  const isPlainImport =
+    !layer.editable &&
+    !summary.hasMeasurements &&
+    mediaColumns.length === 0 &&
+    !settings.includesVertexTable;
   const columns =
     isPlainImport && layer.columns.length > 0
       ? layer.columns
-      : deriveColumns(fields, await database.read((session) => listStoredValueTypes(session, scope)));
+      : deriveColumns(
+          fields,
+          await database.read((session) => listStoredValueTypes(session, scope)),
+        );
   const columnNames = columns.map((column) => column.name);
 
   const source: ExportSource = {
@@ -124,7 +142,8 @@ export async function createLayerSource(
     featureCount: summary.featureCount,
     geometryTypes: summary.geometryTypes,
     columns,
-    labelColumnName: layer.symbology?.labelFieldKey ?? listTitleKeys(columnNames, fields)[0] ?? null,
+    labelColumnName:
+      layer.symbology?.labelFieldKey ?? listTitleKeys(columnNames, fields)[0] ?? null,
     visitBatches: (visitBatch) => visitScopePages(context, scope, visitBatch),
   };
   return isPlainImport ? source : { ...source, ...addComputedColumns(context, request, columns) };

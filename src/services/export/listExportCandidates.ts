@@ -25,11 +25,16 @@ export function listExportCandidates(
   selection?: FeatureScope,
 ): Promise<ExportCandidate[]> {
   return database.read(async (session) => {
-    const layers = orderBy(await listLayers(session, projectId), ['kind', 'order'], ['asc', 'desc']);
+    const layers = orderBy(
+      await listLayers(session, projectId),
+      ['kind', 'order'],
+      ['asc', 'desc'],
+    );
     const candidates: ExportCandidate[] = [];
     for (const layer of layers.filter(({ id }) => !selection || id === selection.layerId)) {
       const scope = selection ?? { layerId: layer.id };
-      const featureCount = scope.featureIds?.length ?? (await countSavedFeatures(session, layer.id));
+      const featureCount =
+        scope.featureIds?.length ?? (await countSavedFeatures(session, layer.id));
       if (featureCount === 0) continue;
       const mediaCount = (await listMediaFeatureIds(session, scope)).length;
       const hasDepths = await hasDepthReadings(session, scope);

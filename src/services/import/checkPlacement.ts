@@ -55,7 +55,10 @@ export function checkPlacement(
     );
   });
   const suggestCrs = (swapsAxes: boolean): string[] =>
-    suggestCrsForBounds(applyChoices(getTypicalBounds(mainLayer), { ...choices, swapsAxes }), hints);
+    suggestCrsForBounds(
+      applyChoices(getTypicalBounds(mainLayer), { ...choices, swapsAxes }),
+      hints,
+    );
 
   return {
     crsCode: chooseCrsCode(mainLayer.declaredCrsCode, choices),

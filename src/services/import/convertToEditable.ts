@@ -9,7 +9,11 @@ import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
 import { moveFeaturesByType } from '@/storage/features/bulkFeatures';
-import { listStoredOptions, listStoredValueTypes, summarizeGeometries } from '@/storage/features/featureStatistics';
+import {
+  listStoredOptions,
+  listStoredValueTypes,
+  summarizeGeometries,
+} from '@/storage/features/featureStatistics';
 import { recordBulkChange } from '@/storage/features/revisionRepository';
 import { getLayer, insertLayer, updateLayer } from '@/storage/layers/layerRepository';
 import { insertTemplate } from '@/storage/templates/templateRepository';
@@ -27,7 +31,9 @@ async function deriveFields(session: SqlSession, layer: Layer): Promise<FieldDef
   const storedTypes = await listStoredValueTypes(session, { layerId: layer.id });
   const fields: FieldDefinition[] = [];
   for (const { name, type } of layer.columns) {
-    const holdsLists = storedTypes.some((stored) => stored.name === name && stored.type === 'array');
+    const holdsLists = storedTypes.some(
+      (stored) => stored.name === name && stored.type === 'array',
+    );
     fields.push(
       createField({
         key: name,
@@ -44,7 +50,10 @@ async function deriveFields(session: SqlSession, layer: Layer): Promise<FieldDef
  * Turns an imported layer into one capture layer for each geometry type, with a form derived from
  * its columns. Features keep their ids. Returns the layer ids, of which the first is `layerId`.
  */
-export function convertToEditable({ database, i18n }: ServiceContext, layerId: string): Promise<string[]> {
+export function convertToEditable(
+  { database, i18n }: ServiceContext,
+  layerId: string,
+): Promise<string[]> {
   return database.write(async (transaction) => {
     const layer = await getLayer(transaction, layerId);
     if (layer.editable) return [layerId];
@@ -67,9 +76,20 @@ export function convertToEditable({ database, i18n }: ServiceContext, layerId: s
     for (const [groupIndex, { geometryType, types }] of groups.entries()) {
       const splitName = i18n.t(`import.convert.layerNames.${geometryType}`, { name: layer.name });
       const name = groups.length > 1 ? splitName : layer.name;
-      const changes = { name, kind: 'capture', editable: true, geometryType, templateId: template.id } as const;
+      const changes = {
+        name,
+        kind: 'capture',
+        editable: true,
+        geometryType,
+        templateId: template.id,
+      } as const;
       if (groupIndex === 0) {
-        await updateLayer(transaction, layerId, { ...changes, sourceType: null, sourceUri: null, columns: [] });
+        await updateLayer(transaction, layerId, {
+          ...changes,
+          sourceType: null,
+          sourceUri: null,
+          columns: [],
+        });
       } else {
         const style = pick(layer, 'projectId', 'color', 'opacity', 'visible', 'symbology');
         const { id } = await insertLayer(transaction, { ...style, ...changes });

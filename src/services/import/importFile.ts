@@ -12,7 +12,12 @@ import { deleteLayer } from '@/services/layers/deleteLayer';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { type TaskControl, throwIfCancelled } from '@/services/tasks/taskControl';
 import type { Transaction } from '@/storage/Database';
-import { insertUnpublishedLayer, listLayers, publishLayer, updateLayer } from '@/storage/layers/layerRepository';
+import {
+  insertUnpublishedLayer,
+  listLayers,
+  publishLayer,
+  updateLayer,
+} from '@/storage/layers/layerRepository';
 
 import { requireCrsCode } from './layerCrs';
 import { createLayerLoader, type LayerLoader } from './layerLoader';

@@ -16,8 +16,13 @@ export function identifyDeclaredCrs({
   }
 }
 
-export function chooseCrsCode(declaredCrsCode: string | null, choices: ImportChoices): string | null {
-  return choices.overridesDeclaredCrs ? (choices.crsCode ?? declaredCrsCode) : (declaredCrsCode ?? choices.crsCode);
+export function chooseCrsCode(
+  declaredCrsCode: string | null,
+  choices: ImportChoices,
+): string | null {
+  return choices.overridesDeclaredCrs
+    ? (choices.crsCode ?? declaredCrsCode)
+    : (declaredCrsCode ?? choices.crsCode);
 }
 
 export function requireCrsCode(layer: SourceLayer, choices: ImportChoices, path: string): string {
@@ -25,5 +30,8 @@ export function requireCrsCode(layer: SourceLayer, choices: ImportChoices, path:
   const crsCode = chooseCrsCode(declaredCrsCode, choices);
   if (crsCode !== null) return crsCode;
   const message = `Layer name=${layer.name} declares no CRS, and choices.crsCode=null`;
-  throw declaredCrsError ?? new AppError('import.errors.crsRequired', message, { fileName: getFileName(path) });
+  throw (
+    declaredCrsError ??
+    new AppError('import.errors.crsRequired', message, { fileName: getFileName(path) })
+  );
 }

@@ -7,7 +7,11 @@ import type { NoticeLog } from '@/formats/notices';
 import { roundToScale } from '@/formats/shared/precision';
 import type { FileFeature, SourceLayer } from '@/formats/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createImportedRow, type ImportedRow, insertImportedRows } from '@/storage/features/bulkFeatures';
+import {
+  createImportedRow,
+  type ImportedRow,
+  insertImportedRows,
+} from '@/storage/features/bulkFeatures';
 
 import { createColumnCollector } from './columnCollector';
 import type { ImportChoices } from './types';
@@ -102,4 +106,3 @@ export function createLayerLoader(
     }),
   };
 }
-

@@ -34,7 +34,10 @@ export async function readSourceFile<Consumer extends LayerConsumer>(
     async onBatch(layer, features, fraction) {
       await reportProgress(control, fraction);
       if (features.length === 0) return;
-      const state = stateByLayer.get(layer) ?? { consumer: await createConsumer(layer), featureCount: 0 };
+      const state = stateByLayer.get(layer) ?? {
+        consumer: await createConsumer(layer),
+        featureCount: 0,
+      };
       stateByLayer.set(layer, state);
       state.featureCount += features.length;
       assertFeatureLimit(path, state.featureCount);

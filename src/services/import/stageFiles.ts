@@ -56,12 +56,17 @@ function assertImportable(pickedFiles: PickedFile[]): void {
   pickedFiles.forEach(assertSizeLimit);
 }
 
-async function unpackArchive(files: FileStore, path: string, control: TaskControl): Promise<string[]> {
+async function unpackArchive(
+  files: FileStore,
+  path: string,
+  control: TaskControl,
+): Promise<string[]> {
   const outputDirectory = `${path}.content`;
   const names = await extractZip(files, path, outputDirectory, {
     // macOS adds a `._name` file of metadata for each file that it compresses.
     isEntryIncluded: (name) =>
-      !getFileName(name).startsWith('._') && (isSidecarFile(name) || findReader(name) !== undefined),
+      !getFileName(name).startsWith('._') &&
+      (isSidecarFile(name) || findReader(name) !== undefined),
     validateEntry: assertSizeLimit,
     onProgress: (fraction) => reportProgress(control, fraction),
   });
@@ -70,8 +75,12 @@ async function unpackArchive(files: FileStore, path: string, control: TaskContro
     const values = { fileName: getFileName(path) };
     throw new AppError('import.errors.emptyArchive', `No supported entry in path=${path}`, values);
   }
-  const dataNames = readableNames.filter((name) => !GENERIC_EXTENSIONS.includes(getExtension(name)));
-  return (dataNames.length > 0 ? dataNames : readableNames).map((name) => `${outputDirectory}/${name}`);
+  const dataNames = readableNames.filter(
+    (name) => !GENERIC_EXTENSIONS.includes(getExtension(name)),
+  );
+  return (dataNames.length > 0 ? dataNames : readableNames).map(
+    (name) => `${outputDirectory}/${name}`,
+  );
 }
 
 export function discardSource(context: ServiceContext, source: ImportSource): Promise<void> {
@@ -86,7 +95,10 @@ export async function stageFiles(
 ): Promise<ImportSource> {
   const { files } = context.platform;
   assertImportable(pickedFiles);
-  assertFreeSpace(sumBy(pickedFiles, (file) => file.sizeBytes ?? 0), await files.getFreeBytes());
+  assertFreeSpace(
+    sumBy(pickedFiles, (file) => file.sizeBytes ?? 0),
+    await files.getFreeBytes(),
+  );
   const source: ImportSource = { directory: createTemporaryPath(), paths: [] };
   try {
     for (const { name, uri } of pickedFiles) {

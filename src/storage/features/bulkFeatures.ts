@@ -65,5 +65,7 @@ export async function moveFeaturesByType(
   await transaction.orm
     .update(features)
     .set({ layerId: targetLayerId })
-    .where(and(eq(features.layerId, sourceLayerId), inArray(geometryTypeExpression, geometryTypes)));
+    .where(
+      and(eq(features.layerId, sourceLayerId), inArray(geometryTypeExpression, geometryTypes)),
+    );
 }

@@ -29,7 +29,8 @@ export interface StoredValueType {
 function isInScope({ layerId, featureIds }: FeatureScope): SQL | undefined {
   // One JSON parameter, because a selection can exceed the parameter limit.
   const isSelected =
-    featureIds && sql`${features.id} IN (SELECT value FROM json_each(${JSON.stringify(featureIds)}))`;
+    featureIds &&
+    sql`${features.id} IN (SELECT value FROM json_each(${JSON.stringify(featureIds)}))`;
   return and(isSavedInLayer(layerId), isSelected);
 }
 
@@ -109,7 +110,11 @@ export async function hasDepthReadings(session: SqlSession, scope: FeatureScope)
     .from(detectorReadings)
     .crossJoin(features)
     .where(
-      and(eq(features.id, detectorReadings.featureId), gt(detectorReadings.depthM, 0), isInScope(scope)),
+      and(
+        eq(features.id, detectorReadings.featureId),
+        gt(detectorReadings.depthM, 0),
+        isInScope(scope),
+      ),
     )
     .limit(1);
   return rows.length > 0;
