@@ -9,7 +9,7 @@ import { AppError } from '@/domain/errors/AppError';
 import { identifyCrs } from '@/domain/geodesy/identifyCrs';
 import { isCompleteMapping } from '@/formats/csv/columnMapping';
 import type { Notice } from '@/formats/notices';
-import { type ExportFormatId, FORMAT_WRITERS } from '@/formats/registry';
+import { EXPORT_FORMAT_IDS, type ExportFormatId, FORMAT_WRITERS } from '@/formats/registry';
 import { getBaseName, getExtension } from '@/formats/shared/fileNames';
 import type { ReadQuestions } from '@/formats/types';
 import { describeNotice, describeNoticeItem } from '@/i18n/describeNotice';
@@ -33,8 +33,7 @@ interface Conversion {
 
 function findFormatId(outputPath: string): ExportFormatId {
   const extension = getExtension(outputPath.replace(/\.zip$/i, ''));
-  const formatIds = Object.keys(FORMAT_WRITERS) as ExportFormatId[];
-  const formatId = formatIds.find((id) => FORMAT_WRITERS[id].extension === extension);
+  const formatId = EXPORT_FORMAT_IDS.find((id) => FORMAT_WRITERS[id].extension === extension);
   if (!formatId || (formatId === 'shp') !== (getExtension(outputPath) === 'zip')) {
     throw new Error(`No writer for the extension of outputPath=${outputPath}`);
   }

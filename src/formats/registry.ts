@@ -22,6 +22,8 @@ export const FORMAT_WRITERS = {
 
 export type ExportFormatId = keyof typeof FORMAT_WRITERS;
 
+export const EXPORT_FORMAT_IDS = Object.keys(FORMAT_WRITERS) as ExportFormatId[];
+
 export function findReader(path: string): FormatReader | undefined {
   const extension = getExtension(path);
   return FORMAT_READERS.find((reader) => reader.extensions.includes(extension));

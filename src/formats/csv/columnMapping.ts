@@ -2,6 +2,8 @@ import { normalizeSearchText } from '@/domain/text/searchText';
 
 import type { CsvColumnMapping, CsvLayout } from './types';
 
+const FIRST_ROW_COUNT = 4;
+
 // Each list is in order of preference, in the form that `normalizeHeader` returns.
 const NAME_HEADERS =
   'name nom matricule point pointname nompoint pointid pt numero num no n id code label'.split(' ');
@@ -87,5 +89,10 @@ export function detectCsvLayout(columnNames: string[], sampleRows: string[][]): 
   const name = findColumns(columnNames, NAME_HEADERS).find(
     (index) => !Object.values(mapping).includes(index),
   );
-  return { columnNames, mapping: { ...mapping, name }, isAmbiguous: candidates.length !== 1 };
+  return {
+    columnNames,
+    firstRows: sampleRows.slice(0, FIRST_ROW_COUNT),
+    mapping: { ...mapping, name },
+    isAmbiguous: candidates.length > 1,
+  };
 }

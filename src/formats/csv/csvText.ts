@@ -7,6 +7,9 @@ import type { CsvDialect } from './types';
 /** Excel reads a CSV file as UTF-8 only when it starts with this. */
 export const BYTE_ORDER_MARK = '\ufeff';
 
+export const COMMA_DIALECT: CsvDialect = { separator: ',', decimalMark: '.' };
+export const SEMICOLON_DIALECT: CsvDialect = { separator: ';', decimalMark: ',' };
+
 // Leading apostrophes match too, so that removing one on import always restores the text.
 const FORMULA_PATTERN = /^'*\s*[=+\-@]/;
 const NEGATIVE_NUMBER_PATTERN = /^-\d+([.,]\d+)?$/;
@@ -15,9 +18,7 @@ const QUOTED_CHARACTER_PATTERN = /[",;\t\r\n]/;
 /** Returns the dialect that a spreadsheet opens directly in the locale `languageTag`. */
 export function getLocaleCsvDialect(languageTag: string): CsvDialect {
   const hasDecimalComma = (1.5).toLocaleString(languageTag).includes(',');
-  return hasDecimalComma
-    ? { separator: ';', decimalMark: ',' }
-    : { separator: ',', decimalMark: '.' };
+  return hasDecimalComma ? SEMICOLON_DIALECT : COMMA_DIALECT;
 }
 
 /** Removes the apostrophe that `formatCsvRow` puts before a formula. */
@@ -31,8 +32,7 @@ function formatCell(
   losses?: NoticeLog,
 ): string {
   if (typeof value === 'number') {
-    const numberText = String(value).replace('.', dialect.decimalMark);
-    return dialect.separator === dialect.decimalMark ? `"${numberText}"` : numberText;
+    return String(value).replace('.', dialect.decimalMark);
   }
   let text = formatAttributeText(value);
   if (FORMULA_PATTERN.test(text) && !NEGATIVE_NUMBER_PATTERN.test(text)) {

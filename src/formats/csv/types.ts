@@ -5,12 +5,14 @@ export type CsvColumnMapping = Partial<Record<CsvColumnRole, number>>;
 
 export interface CsvLayout {
   columnNames: string[];
+  firstRows: string[][];
+  /** Incomplete when no coordinate columns were recognised. */
   mapping: CsvColumnMapping;
-  /** True when `mapping` is incomplete, or is one of several that fit the header. */
+  /** True when other columns could hold the coordinates too. */
   isAmbiguous: boolean;
 }
 
 export interface CsvDialect {
-  separator: ',' | ';' | '\t';
+  separator: ',' | ';';
   decimalMark: '.' | ',';
 }

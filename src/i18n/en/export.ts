@@ -7,7 +7,7 @@ export const exportTexts = {
   },
   layers: {
     title: 'Layers',
-    required: 'Choose at least one layer.',
+    required: 'Choose a layer to export',
     selection_one: '{{count}} selected feature',
     selection_other: '{{count, integer}} selected features',
   },
@@ -49,7 +49,6 @@ export const exportTexts = {
     title: 'Your file is ready',
     features: 'Features',
     layers: 'Layers',
-    size: 'Size',
     losses: 'Changed to fit the format',
     noLosses: 'Nothing was changed to fit the format.',
     save: 'Save to folder',

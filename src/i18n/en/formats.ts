@@ -5,6 +5,8 @@ export const formatsTexts = {
     csv: 'Spreadsheets',
   },
   items: {
+    title: 'Details',
+    showList: 'Show the list',
     line: 'Line {{number}}',
     feature: 'Feature {{number}}',
   },

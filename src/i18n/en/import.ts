@@ -2,8 +2,8 @@ export const importTexts = {
   title: 'Import',
   files: {
     title: 'Add a file as a layer',
-    formats: '{{formats}}, or a ZIP of them.',
-    shapefileHint: 'For a shapefile, select all its parts together (.shp, .dbf, .shx, .prj).',
+    instructions: '{{formats}}, or a ZIP of them. For a shapefile, select all its parts together.',
+    pickAnother: 'Choose another file',
     pick: 'Choose files',
     stored: 'In Jalon',
     storedHint: 'Files that you import stay here, ready for your other projects.',
@@ -19,26 +19,28 @@ export const importTexts = {
     shapes: 'Shapes in the file',
     layerCount_one: '{{count}} layer',
     layerCount_other: '{{count, integer}} layers',
-    fieldCount_one: '{{count}} field',
-    fieldCount_other: '{{count, integer}} fields',
+    warningCount_one: '{{count}} warning',
+    warningCount_other: '{{count, integer}} warnings',
     firstRows: 'First rows',
     layer: 'Layer',
     warnings: 'Warnings',
-    noFeatures: 'This file has no feature that can be imported.',
     skip: 'Skip',
   },
   crs: {
     label: 'Coordinate system of the file',
-    declared: 'Read from the file.',
     missing: 'The file does not say which coordinate system it uses.',
     suggestions: 'These fit its coordinates',
-    required: 'Choose the coordinate system first.',
     outsideTitle: 'Coordinates out of area',
     outside:
       'Some or all of the coordinates fall outside the area of {{crsName}}. Check the coordinate system before importing.',
     swappedTitle: 'X and Y look swapped',
     swapped: 'The coordinates fit {{crsName}} better the other way round.',
     swap: 'Swap X and Y',
+  },
+  blockers: {
+    columns: 'Choose the coordinate columns first.',
+    noFeatures: 'This file has no feature that can be imported.',
+    crs: 'Choose the coordinate system first.',
   },
   unit: {
     label: 'Unit of the coordinates',
@@ -72,7 +74,9 @@ export const importTexts = {
   done_one: '{{count}} feature imported',
   done_other: '{{count, integer}} features imported',
   result: {
-    readOnly:
+    readOnly: 'Read-only',
+    editable: 'Editable',
+    readOnlyHint:
       'Imported layers are read-only. Tap a feature on the map to see its attributes, or convert the layer to edit it.',
     again: 'Import another file',
   },

@@ -7,6 +7,8 @@ export const formatsTexts: typeof englishTexts = {
     csv: 'Tableurs',
   },
   items: {
+    title: 'Détail',
+    showList: 'Voir la liste',
     line: 'Ligne {{number}}',
     feature: 'Objet {{number}}',
   },

@@ -4,9 +4,9 @@ export const importTexts: typeof englishTexts = {
   title: 'Importer',
   files: {
     title: 'Ajouter un fichier comme couche',
-    formats: '{{formats}}, ou un ZIP qui en contient.',
-    shapefileHint:
-      'Pour un shapefile, sélectionnez tous ses fichiers à la fois (.shp, .dbf, .shx, .prj).',
+    instructions:
+      '{{formats}}, ou un ZIP qui en contient. Pour un shapefile, sélectionnez tous ses fichiers à la fois.',
+    pickAnother: 'Choisir un autre fichier',
     pick: 'Choisir des fichiers',
     stored: 'Dans Jalon',
     storedHint: 'Les fichiers importés restent ici, prêts pour vos autres projets.',
@@ -23,26 +23,28 @@ export const importTexts: typeof englishTexts = {
     shapes: 'Géométries du fichier',
     layerCount_one: '{{count}} couche',
     layerCount_other: '{{count, integer}} couches',
-    fieldCount_one: '{{count}} champ',
-    fieldCount_other: '{{count, integer}} champs',
+    warningCount_one: '{{count}} avertissement',
+    warningCount_other: '{{count, integer}} avertissements',
     firstRows: 'Premières lignes',
     layer: 'Couche',
     warnings: 'Avertissements',
-    noFeatures: 'Ce fichier ne contient aucun objet importable.',
     skip: 'Passer',
   },
   crs: {
     label: 'Système de coordonnées du fichier',
-    declared: 'Lu dans le fichier.',
     missing: 'Le fichier n’indique pas son système de coordonnées.',
     suggestions: 'Compatibles avec ses coordonnées',
-    required: 'Choisissez d’abord le système de coordonnées.',
     outsideTitle: 'Coordonnées hors zone',
     outside:
       'Tout ou partie des coordonnées sort de la zone de {{crsName}}. Vérifiez le système de coordonnées avant d’importer.',
     swappedTitle: 'X et Y semblent inversés',
     swapped: 'Les coordonnées correspondent mieux à {{crsName}} dans l’autre ordre.',
     swap: 'Inverser X et Y',
+  },
+  blockers: {
+    columns: 'Choisissez d’abord les colonnes de coordonnées.',
+    noFeatures: 'Ce fichier ne contient aucun objet importable.',
+    crs: 'Choisissez d’abord le système de coordonnées.',
   },
   unit: {
     label: 'Unité des coordonnées',
@@ -76,7 +78,9 @@ export const importTexts: typeof englishTexts = {
   done_one: '{{count}} objet importé',
   done_other: '{{count, integer}} objets importés',
   result: {
-    readOnly:
+    readOnly: 'Lecture seule',
+    editable: 'Modifiable',
+    readOnlyHint:
       'Les couches importées sont en lecture seule. Touchez un objet sur la carte pour voir ses attributs, ou convertissez la couche pour la modifier.',
     again: 'Importer un autre fichier',
   },

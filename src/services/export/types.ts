@@ -1,3 +1,4 @@
+import { COMMA_DIALECT } from '@/formats/csv/csvText';
 import type { CsvDialect } from '@/formats/csv/types';
 import type { Notice } from '@/formats/notices';
 import type { ExportFormatId } from '@/formats/registry';
@@ -22,7 +23,7 @@ export interface ExportSettings extends FormatSettings {
 export const DEFAULT_EXPORT_SETTINGS: ExportSettings = {
   formatId: 'geojson',
   outputCrs: null,
-  csvDialect: { separator: ',', decimalMark: '.' },
+  csvDialect: COMMA_DIALECT,
   mergesLayers: true,
   includesMedia: true,
   includesVertexTable: false,

@@ -1,0 +1,51 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportForm } from '@/components/export/ExportForm';
+import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { QueryBoundary } from '@/components/shared/QueryBoundary';
+import { Screen } from '@/components/shared/Screen';
+import { useExportCandidatesQuery } from '@/hooks/export/useExport';
+import { useProjectQuery } from '@/hooks/projects/useProjectQueries';
+import type { FeatureScope } from '@/storage/features/featureStatistics';
+
+/** `selection` restricts the export to one layer, or to some of its features. */
+type ExportScreenProps = StaticScreenProps<{ projectId: string; selection?: FeatureScope }>;
+
+export function ExportScreen({ route }: ExportScreenProps): ReactElement {
+  const { projectId, selection } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const projectQuery = useProjectQuery(projectId);
+  const candidatesQuery = useExportCandidatesQuery(projectId, selection);
+  const title = t('export.title');
+
+  const emptyScreen = (
+    <Screen title={title}>
+      <EmptyState
+        icon="export-variant"
+        title={t('export.empty.title')}
+        message={t('export.empty.message')}
+      >
+        <Button label={t('export.empty.action')} onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </Screen>
+  );
+  return (
+    <QueryBoundary query={projectQuery} screenTitle={title}>
+      {(project) => (
+        <QueryBoundary query={candidatesQuery} screenTitle={title}>
+          {(candidates) =>
+            candidates.length > 0 ? (
+              <ExportForm project={project} candidates={candidates} />
+            ) : (
+              emptyScreen
+            )
+          }
+        </QueryBoundary>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/shared/Icon';
+
+const ICON_BY_EXTENSION: Record<string, IconName> = {
+  csv: 'table-large',
+  geojson: 'code-json',
+  json: 'code-json',
+  shp: 'vector-polygon',
+  zip: 'folder-zip-outline',
+};
+
+export function getFileIcon(extension: string): IconName {
+  return ICON_BY_EXTENSION[extension] ?? 'file-outline';
+}
