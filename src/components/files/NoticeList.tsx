@@ -6,7 +6,6 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListCard } from '@/components/shared/ListCard';
-import { Notice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/Sheet';
 import type { Notice } from '@/formats/notices';
 import { usePalette } from '@/hooks/usePalette';
