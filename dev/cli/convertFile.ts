@@ -8,12 +8,14 @@ import { createNodePlatform } from '@dev/fakes/createNodePlatform';
 import { AppError } from '@/domain/errors/AppError';
 import { identifyCrs } from '@/domain/geodesy/identifyCrs';
 import { isCompleteMapping } from '@/formats/csv/columnMapping';
+import { ARCHIVE_EXTENSION } from '@/formats/jalon/archiveLayout';
 import type { Notice } from '@/formats/notices';
 import { EXPORT_FORMAT_IDS, type ExportFormatId, FORMAT_WRITERS } from '@/formats/registry';
 import { getBaseName, getExtension } from '@/formats/shared/fileNames';
 import type { ReadQuestions } from '@/formats/types';
 import { describeNotice, describeNoticeItem } from '@/i18n/describeNotice';
 import type { PickedFile } from '@/platform/files';
+import { writeArchive } from '@/services/archive/writeArchive';
 import { exportLayers } from '@/services/export/exportLayers';
 import { DEFAULT_EXPORT_SETTINGS } from '@/services/export/types';
 import { importFile } from '@/services/import/importFile';
@@ -81,7 +83,6 @@ async function importAndExport(context: ServiceContext, conversion: Conversion):
     onWarning([describeNotice(t, notice), ...items].join('\n  '));
   }
 
-  const settings = { ...DEFAULT_EXPORT_SETTINGS, formatId: findFormatId(outputPath) };
   const crsCode = sourceCrs === undefined ? null : identifyCrs(sourceCrs).code;
   const choices = { ...DEFAULT_IMPORT_CHOICES, crsCode, overridesDeclaredCrs: true };
   const { id: projectId } = await context.database.write((transaction) =>
@@ -103,6 +104,10 @@ async function importAndExport(context: ServiceContext, conversion: Conversion):
     imported.warnings.forEach(reportNotice);
     layerIds.push(...imported.layerIds);
   }
+  if (getExtension(outputPath) === ARCHIVE_EXTENSION) {
+    return (await writeArchive(context, { projectId, includesRasters: true })).path;
+  }
+  const settings = { ...DEFAULT_EXPORT_SETTINGS, formatId: findFormatId(outputPath) };
   const scopes = layerIds.map((layerId) => ({ layerId }));
   const exported = await exportLayers(context, { projectId, scopes, settings });
   exported.losses.forEach(reportNotice);

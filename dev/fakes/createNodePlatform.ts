@@ -1,3 +1,5 @@
+import '@/platform/installTextDecoder';
+
 import { join } from 'node:path';
 
 import type { Platform } from '@/platform/Platform';

@@ -4,12 +4,13 @@ import { csvReader } from './csv/csvReader';
 import { csvWriter } from './csv/csvWriter';
 import { geojsonReader } from './geojson/geojsonReader';
 import { geojsonWriter } from './geojson/geojsonWriter';
+import { jalonReader } from './jalon/jalonReader';
 import { getExtension, getFileName } from './shared/fileNames';
 import { shpReader } from './shp/shpReader';
 import { shpWriter } from './shp/shpWriter';
 import type { FormatReader, FormatWriter, OutputCrs } from './types';
 
-const FORMAT_READERS: FormatReader[] = [shpReader, geojsonReader, csvReader];
+const FORMAT_READERS: FormatReader[] = [shpReader, geojsonReader, csvReader, jalonReader];
 
 export const READABLE_FORMAT_NAMES = FORMAT_READERS.map((reader) => reader.name).join(', ');
 

@@ -2,6 +2,8 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '@/app/screens/AboutScreen';
+import { ExportScreen } from '@/app/screens/ExportScreen';
+import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
@@ -16,6 +18,8 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     About: AboutScreen,
+    Export: ExportScreen,
+    Import: ImportScreen,
     Devices: DevicesScreen,
     AddDevice: AddDeviceScreen,
     Device: DeviceScreen,

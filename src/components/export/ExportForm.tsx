@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSheet } from '@/components/project/BackupSheet';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';
@@ -37,9 +38,11 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
   const [settings, updateSettings] = useExportSettings();
   const [layerIds, setLayerIds] = useState(() => listDefaultLayerIds(candidates));
   const [result, setResult] = useState<ExportResult | null>(null);
+  const [isBackupOpen, setIsBackupOpen] = useState(false);
   const exporting = useExportLayers();
   const sharing = useShareFile();
   const selectedCandidates = candidates.filter(({ layer }) => layerIds.includes(layer.id));
+  const hasSelection = candidates.some(({ scope }) => scope.featureIds);
   const featureCount = sumBy(selectedCandidates, (candidate) => candidate.featureCount);
 
   function handleExport(): void {
@@ -79,6 +82,7 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
       <ScrollBody>
         <FormatSection
           projectCrsCode={project.crsCode}
+          onArchivePress={hasSelection ? undefined : () => setIsBackupOpen(true)}
           settings={settings}
           onChange={updateSettings}
         />
@@ -93,6 +97,7 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
           onChange={updateSettings}
         />
       </ScrollBody>
+      {isBackupOpen && <BackupSheet project={project} onClose={() => setIsBackupOpen(false)} />}
       <ProgressDialog title={t('export.progress')} task={exporting} />
     </Screen>
   );

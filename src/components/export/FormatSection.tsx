@@ -10,6 +10,7 @@ import { Section } from '@/components/shared/Section';
 import { getCrs } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import { COMMA_DIALECT, SEMICOLON_DIALECT } from '@/formats/csv/csvText';
+import { ARCHIVE_EXTENSION } from '@/formats/jalon/archiveLayout';
 import { EXPORT_FORMAT_IDS, FORMAT_WRITERS, resolveOutputCrs } from '@/formats/registry';
 import type { OutputCrs } from '@/formats/types';
 import type { FormatSettings } from '@/services/export/types';
@@ -18,12 +19,15 @@ interface FormatSectionProps {
   projectCrsCode: string;
   settings: FormatSettings;
   onChange: (changes: Partial<FormatSettings>) => void;
+  /** Adds the tile of the native format, which holds the whole project and has its own sheet. */
+  onArchivePress?: () => void;
 }
 
 export function FormatSection({
   projectCrsCode,
   settings,
   onChange,
+  onArchivePress,
 }: FormatSectionProps): ReactElement {
   const { t } = useTranslation();
   const writer = FORMAT_WRITERS[settings.formatId];
@@ -49,6 +53,14 @@ export function FormatSection({
               onPress={() => onChange({ formatId })}
             />
           ))}
+          {onArchivePress && (
+            <OptionTile
+              icon={getFileIcon(ARCHIVE_EXTENSION)}
+              title={t('export.archive.title')}
+              description={t('export.archive.description')}
+              onPress={onArchivePress}
+            />
+          )}
         </Row>
       </Section>
       {hasCrsChoice && (

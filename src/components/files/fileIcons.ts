@@ -3,6 +3,7 @@ import type { IconName } from '@/components/shared/Icon';
 const ICON_BY_EXTENSION: Record<string, IconName> = {
   csv: 'table-large',
   geojson: 'code-json',
+  jalon: 'archive-outline',
   json: 'code-json',
   shp: 'vector-polygon',
   zip: 'folder-zip-outline',

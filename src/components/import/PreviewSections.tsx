@@ -51,7 +51,9 @@ export function PreviewSections({
         <AppText variant="heading" numberOfLines={2}>
           {fileName}
         </AppText>
-        {layers.length > 0 && <ShapePreview layers={layers} swapsAxes={choices.swapsAxes} />}
+        {placement && (
+          <ShapePreview layers={layers} crsCode={placement.crsCode} swapsAxes={choices.swapsAxes} />
+        )}
         <Row>
           <Badge label={t('common.featureCount', { count: featureCount })} />
           {layers.length > 1 && (

@@ -22,23 +22,26 @@ export interface ThumbnailShape {
 /** The side of the square in which the shapes are drawn. */
 export const THUMBNAIL_SIZE = 100;
 
-const DRAWING_SIZE = 76;
+const SQUARE_FRAME = { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, isGeographic: true };
+const MARGIN = 12;
 const MAX_PATH_VERTEX_COUNT = 100;
 
-/** Fits WGS84 geometries in the square, north up, as one shape for each type and colour. */
-export function drawThumbnail(items: ColoredGeometry[]): ThumbnailShape[] {
+/** Fits geometries in `frame`, north up, as one shape for each type and colour. */
+export function drawThumbnail(items: ColoredGeometry[], frame = SQUARE_FRAME): ThumbnailShape[] {
   if (items.length === 0) {
     return [];
   }
   const [west, south, east, north] = items
     .map((item) => computeBounds(item.geometry))
     .reduce(mergeBounds);
-  const longitudeScale = Math.cos(toRadians((south + north) / 2));
-  const scale = DRAWING_SIZE / (Math.max((east - west) * longitudeScale, north - south) || 1);
+  const longitudeScale = frame.isGeographic ? Math.cos(toRadians((south + north) / 2)) : 1;
+  const widthRatio = ((east - west) * longitudeScale) / (frame.width - 2 * MARGIN);
+  const heightRatio = (north - south) / (frame.height - 2 * MARGIN);
+  const scale = 1 / (Math.max(widthRatio, heightRatio) || 1);
 
   function formatPoint([longitudeDeg, latitudeDeg]: Coordinate): string {
-    const x = THUMBNAIL_SIZE / 2 + (longitudeDeg - (west + east) / 2) * longitudeScale * scale;
-    const y = THUMBNAIL_SIZE / 2 - (latitudeDeg - (south + north) / 2) * scale;
+    const x = frame.width / 2 + (longitudeDeg - (west + east) / 2) * longitudeScale * scale;
+    const y = frame.height / 2 - (latitudeDeg - (south + north) / 2) * scale;
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   }
 

@@ -62,7 +62,8 @@ function findHeaderByWidth(rows: string[][]): number {
 }
 
 function detectStructure(text: string): CsvStructure {
-  const candidates = SEPARATORS.filter((separator) => text.includes(separator)).map(
+  const unquotedText = text.replace(/"[^"]*"/g, '');
+  const candidates = SEPARATORS.filter((separator) => unquotedText.includes(separator)).map(
     (separator) => ({ separator, rows: parseText(text, separator, SAMPLE_ROW_COUNT).data }),
   );
   const findHeaderByName = (rows: string[][]): number =>

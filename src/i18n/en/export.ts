@@ -11,6 +11,10 @@ export const exportTexts = {
     selection_one: '{{count}} selected feature',
     selection_other: '{{count, integer}} selected features',
   },
+  archive: {
+    title: 'Jalon project',
+    description: 'Complete backup',
+  },
   format: 'Format',
   crs: {
     title: 'Coordinates',

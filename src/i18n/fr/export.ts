@@ -13,6 +13,10 @@ export const exportTexts: typeof englishTexts = {
     selection_one: '{{count}} objet sélectionné',
     selection_other: '{{count, integer}} objets sélectionnés',
   },
+  archive: {
+    title: 'Projet Jalon',
+    description: 'Sauvegarde complète',
+  },
   format: 'Format',
   crs: {
     title: 'Coordonnées',

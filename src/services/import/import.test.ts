@@ -1,4 +1,9 @@
-import { insertTestProject, LAMBERT_93_ORIGIN } from '@tests/support/builders';
+import {
+  insertTestFeature,
+  insertTestLayer,
+  insertTestProject,
+  LAMBERT_93_ORIGIN,
+} from '@tests/support/builders';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
 import {
   formatFeatureCollection,
@@ -8,6 +13,7 @@ import {
 import { strToU8, zipSync } from 'fflate';
 
 import { getFileName } from '@/formats/shared/fileNames';
+import { writeArchive } from '@/services/archive/writeArchive';
 import { listFeaturePage } from '@/storage/features/featureQueries';
 import { listAllLayerIds, listLayers } from '@/storage/layers/layerRepository';
 import { listTemplateFields } from '@/storage/templates/templateRepository';
@@ -66,6 +72,22 @@ describe('importFile', () => {
     );
 
     expect((await listFeatures(layerIds[0]))[0].geometry).toEqual(POINT);
+  });
+
+  test('loads the layers of a project archive as read-only layers', async () => {
+    const source = await insertTestProject(context);
+    const { id: sourceLayerId } = await insertTestLayer(context, source.id, { name: 'Hydrants' });
+    await insertTestFeature(context, sourceLayerId, { attributes: { name: 'H-1' } });
+    const archive = await writeArchive(context, { projectId: source.id, includesRasters: false });
+
+    const { layerIds } = await importTestFile(context, projectId, {
+      'a.jalon': await context.platform.files.readBytes(archive.path),
+    });
+
+    expect(await listProjectLayers()).toMatchObject([{ name: 'Hydrants', editable: false }]);
+    expect(await listFeatures(layerIds[0])).toMatchObject([
+      { geometry: POINT, attributes: { name: 'H-1' } },
+    ]);
   });
 
   test('refuses a file without a CRS until one is chosen', async () => {
