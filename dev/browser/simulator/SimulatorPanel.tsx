@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { PermissionsSection } from './PermissionsSection';
+import { PositionSection } from './PositionSection';
+import { ReceiverSection } from './ReceiverSection';
 import type { SectionProps } from './SimulatorSection';
 import { SystemSection } from './SystemSection';
+import { WalkSection } from './WalkSection';
 
 interface SimulatorPanelProps extends SectionProps {
   /** The controls of the frame itself. */
@@ -16,6 +20,10 @@ export function SimulatorPanel({ platform, children }: SimulatorPanelProps): Rea
         <p>Stands in for the phone and its instruments. It is not part of the app.</p>
         {children}
       </header>
+      <PositionSection platform={platform} />
+      <WalkSection platform={platform} />
+      <ReceiverSection platform={platform} />
+      <PermissionsSection platform={platform} />
       <SystemSection platform={platform} />
     </aside>
   );
