@@ -33,15 +33,16 @@ export function DeviceScreen({
   if (!device) {
     return null;
   }
+  const isActive = device.status.state !== 'disconnected';
   return (
     <Screen
       title={device.name}
       subtitle={t(`devices.kinds.${device.kind}.name`)}
       footer={
         <Button
-          variant={device.isEnabled ? 'outline' : 'primary'}
-          label={t(device.isEnabled ? 'devices.disconnect' : 'devices.connect')}
-          onPress={() => enabling.run({ deviceId, isEnabled: !device.isEnabled })}
+          variant={isActive ? 'outline' : 'primary'}
+          label={t(isActive ? 'devices.disconnect' : 'devices.connect')}
+          onPress={() => enabling.run({ deviceId, isEnabled: !isActive })}
         />
       }
     >

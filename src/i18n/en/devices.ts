@@ -160,7 +160,7 @@ export const devicesTexts = {
     catalystUnreachable:
       'Trimble Mobile Manager does not answer. Open it and connect the receiver there.',
     catalystRegistration:
-      'Trimble Mobile Manager did not accept Jalon. Sign in to it, then disconnect and connect again here.',
+      'Trimble Mobile Manager did not accept Jalon. Sign in to it, then connect again here.',
     casterUnreachable:
       'The caster does not answer. Check the internet connection, the address and the port.',
     casterSilent:

@@ -166,7 +166,7 @@ export const devicesTexts: typeof englishTexts = {
     catalystUnreachable:
       'Trimble Mobile Manager ne répond pas. Ouvrez-le et connectez-y le récepteur.',
     catalystRegistration:
-      'Trimble Mobile Manager n’a pas accepté Jalon. Identifiez-vous-y, puis déconnectez et reconnectez ici.',
+      'Trimble Mobile Manager n’a pas accepté Jalon. Identifiez-vous-y, puis reconnectez ici.',
     casterUnreachable:
       'Le caster ne répond pas. Vérifiez la connexion internet, l’adresse et le port.',
     casterSilent:

@@ -9,8 +9,10 @@ import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeSqlEngine } from './createNativeSqlEngine';
 import { createNativeSystem } from './createNativeSystem';
+import { createNativeBluetooth } from './transports/createNativeBluetooth';
+import { createNativeTransports } from './transports/createNativeTransports';
 
-export function createNativePlatform(): Omit<Platform, 'transports' | 'bluetooth'> {
+export function createNativePlatform(): Platform {
   const files = createNativeFileStore();
   return {
     sql: createNativeSqlEngine(),
@@ -18,6 +20,8 @@ export function createNativePlatform(): Omit<Platform, 'transports' | 'bluetooth
     fileDialogs: createNativeFileDialogs(files),
     geoidAssets: createNativeGeoidAssets(),
     location: createNativeLocation(),
+    transports: createNativeTransports(),
+    bluetooth: createNativeBluetooth(),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

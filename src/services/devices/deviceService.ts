@@ -10,6 +10,7 @@ import {
 } from '@/domain/devices/types';
 import { AppError } from '@/domain/errors/AppError';
 import type { Unsubscribe } from '@/platform/device';
+import type { Transports } from '@/platform/transports';
 import type { ServiceContext } from '@/services/ServiceContext';
 import {
   deleteDeviceRow,
@@ -19,10 +20,17 @@ import {
   upsertDevice,
 } from '@/storage/devices/deviceRepository';
 
-import { createDeviceConnection, type DeviceConnection } from './deviceConnection';
 import { createDeviceLog, type DeviceLog } from './deviceLog';
+import {
+  type ConnectionOptions,
+  createRetryingConnection,
+  type RetryingConnection,
+} from './retryingConnection';
 
 const TIMEOUT_CHECK_INTERVAL_MS = 500;
+
+/** A receiver sends at least once a second. Other instruments are silent between readings. */
+const RECEIVER_SILENCE = { timeoutMs: 5000, errorCode: 'devices.errors.silent' } as const;
 
 export interface DeviceListener {
   /** Several devices of one kind can be connected: keep one parser for each `device.id`. */
@@ -50,8 +58,21 @@ export interface DeviceService {
 
 interface DeviceEntry {
   device: KnownDevice;
-  connection: DeviceConnection;
+  connection: RetryingConnection;
   log: DeviceLog;
+}
+
+function getConnectionOptions(
+  transports: Transports,
+  { kind, transport, address }: Device,
+): ConnectionOptions {
+  return {
+    connect: (listener, signal) => transports[transport].connect(address, listener, signal),
+    isServer: transport === 'serialServer',
+    silence: kind === 'gnss' ? RECEIVER_SILENCE : null,
+    // Each registration switches to another app, so it must not repeat every 5 s.
+    fatalErrorCode: 'devices.errors.catalystRegistration',
+  };
 }
 
 export async function createDeviceService({
@@ -93,7 +114,7 @@ export async function createDeviceService({
     const entry: DeviceEntry = {
       device: { ...device, status: DISCONNECTED_STATUS },
       log: createDeviceLog(),
-      connection: createDeviceConnection(platform.transports, device, {
+      connection: createRetryingConnection(getConnectionOptions(platform.transports, device), {
         onData(bytes) {
           entry.log.appendBytes(bytes);
           notifyListeners(entry.device, (listener) => listener.onData(entry.device, bytes));

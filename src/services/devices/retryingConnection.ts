@@ -1,12 +1,20 @@
-import type { ConnectionState, ConnectionStatus, NewDevice } from '@/domain/devices/types';
+import type { ConnectionState, ConnectionStatus } from '@/domain/devices/types';
 import { AppError } from '@/domain/errors/AppError';
-import type { ByteConnection, Transports } from '@/platform/transports';
+import type { ErrorCode } from '@/i18n/errorCodes';
+import type { ByteConnection, ConnectionListener } from '@/platform/transports';
 import { waitForAbort } from '@/platform/waitForAbort';
 
 const RETRY_INTERVAL_MS = 5000;
 
-/** A receiver sends at least once a second. Other instruments are silent between readings. */
-const RECEIVER_SILENCE_TIMEOUT_MS = 5000;
+export interface ConnectionOptions {
+  connect(listener: ConnectionListener, signal: AbortSignal): Promise<ByteConnection>;
+  /** The peer connects, sends and disconnects, as a locator does for each reading. */
+  isServer: boolean;
+  /** For a peer that sends continuously: the silence that counts as a loss. */
+  silence: { timeoutMs: number; errorCode: ErrorCode } | null;
+  /** A failure that only the user can mend. It ends the retries. */
+  fatalErrorCode: ErrorCode;
+}
 
 interface ConnectionEvents {
   onData(bytes: Uint8Array): void;
@@ -14,8 +22,8 @@ interface ConnectionEvents {
   onStatus(status: ConnectionStatus): void;
 }
 
-/** Keeps one device connected between `start` and `stop`, with one attempt at a time. */
-export interface DeviceConnection {
+/** Keeps one peer connected between `start` and `stop`, with one attempt at a time. */
+export interface RetryingConnection {
   start(): void;
   stop(): void;
   /** Compares the clock with the retry and silence deadlines. */
@@ -23,13 +31,10 @@ export interface DeviceConnection {
   write(bytes: Uint8Array): Promise<void>;
 }
 
-export function createDeviceConnection(
-  transports: Transports,
-  device: NewDevice,
+export function createRetryingConnection(
+  { connect, isServer, silence, fatalErrorCode }: ConnectionOptions,
   events: ConnectionEvents,
-): DeviceConnection {
-  const isServer = device.transport === 'serialServer';
-  const isReceiver = device.kind === 'gnss';
+): RetryingConnection {
   let state: ConnectionState = 'disconnected';
   /** Set from the start of an attempt until its connection is released. */
   let session: AbortController | null = null;
@@ -39,7 +44,7 @@ export function createDeviceConnection(
 
   function setStatus(nextState: ConnectionState, error: unknown = null): void {
     state = nextState;
-    const willRetry = state === 'lost' || error !== null;
+    const willRetry = state === 'lost' || (state === 'connecting' && error !== null);
     events.onStatus({ state, error, retryAtMs: willRetry ? nextAttemptAtMs : null });
   }
 
@@ -54,7 +59,11 @@ export function createDeviceConnection(
   }
 
   function failSession(error: unknown): void {
-    endSession(state === 'connected' || state === 'lost' ? 'lost' : 'connecting', error);
+    if (error instanceof AppError && error.code === fatalErrorCode) {
+      endSession('disconnected', error);
+    } else {
+      endSession(state === 'connected' || state === 'lost' ? 'lost' : 'connecting', error);
+    }
   }
 
   function handleData(bytes: Uint8Array): void {
@@ -67,7 +76,6 @@ export function createDeviceConnection(
 
   function handleClose(): void {
     if (isServer) {
-      // A locator disconnects after each reading, and connects again for the next one.
       nextAttemptAtMs = 0;
       endSession('listening');
     } else {
@@ -81,12 +89,12 @@ export function createDeviceConnection(
       onData: (bytes: Uint8Array) => (signal.aborted ? undefined : handleData(bytes)),
       onClose: () => (signal.aborted ? undefined : handleClose()),
     };
-    const opened = await transports[device.transport].connect(device.address, listener, signal);
+    const opened = await connect(listener, signal);
     if (!signal.aborted) {
       connection = opened;
       lastDataAtMs = Date.now();
-      // A receiver counts as connected from its first bytes, so a silent one stays lost.
-      if (!isReceiver) {
+      // A streaming peer counts as connected from its first bytes, so a silent one stays lost.
+      if (!silence) {
         setStatus('connected');
       }
       await waitForAbort(signal);
@@ -114,8 +122,8 @@ export function createDeviceConnection(
 
   function checkTimeouts(): void {
     const silenceMs = Date.now() - lastDataAtMs;
-    if (connection && isReceiver && silenceMs >= RECEIVER_SILENCE_TIMEOUT_MS) {
-      failSession(new AppError('devices.errors.silent', `No data for silenceMs=${silenceMs}`));
+    if (connection && silence && silenceMs >= silence.timeoutMs) {
+      failSession(new AppError(silence.errorCode, `No data for silenceMs=${silenceMs}`));
     } else if (state !== 'disconnected' && !session && Date.now() >= nextAttemptAtMs) {
       void runSession();
     }

@@ -1,0 +1,43 @@
+import TcpSocket from 'react-native-tcp-socket';
+
+import { parseTcpAddress } from '@/domain/devices/endpoints';
+import type { ByteTransport } from '@/platform/transports';
+
+import { createUnreachableError } from './createUnreachableError';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export function createTcpTransport(): ByteTransport {
+  return {
+    connect: (address, listener) =>
+      new Promise((resolve, reject) => {
+        let isOpen = false;
+        const options = { ...parseTcpAddress(address), connectTimeout: CONNECT_TIMEOUT_MS };
+        const socket = TcpSocket.createConnection(options, () => {
+          isOpen = true;
+          resolve({ write: writeBytes, close: async () => void socket.destroy() });
+        });
+
+        function writeBytes(bytes: Uint8Array): Promise<void> {
+          return new Promise((resolveWrite, rejectWrite) => {
+            socket.write(bytes, undefined, (error) =>
+              error ? rejectWrite(error) : resolveWrite(),
+            );
+          });
+        }
+
+        function handleEnd(cause: unknown): void {
+          if (isOpen) {
+            listener.onClose();
+          } else {
+            reject(createUnreachableError(address, cause));
+          }
+        }
+
+        // Data is text only after `setEncoding`, which is never called.
+        socket.on('data', (data) => listener.onData(data as Uint8Array));
+        socket.on('error', handleEnd);
+        socket.on('close', handleEnd);
+      }),
+  };
+}
