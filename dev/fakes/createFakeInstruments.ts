@@ -1,9 +1,12 @@
+import type { FakeInstrument } from './createFakeInstrument';
 import { createFakeLocation, type FakeLocation } from './createFakeLocation';
 import {
   createFakeTransports,
   type FakeBluetooth,
   type FakeTransports,
 } from './createFakeTransports';
+import { createSimulatedCaster } from './createSimulatedCaster';
+import { createSimulatedMobileManager } from './createSimulatedMobileManager';
 import { createSimulatedOperator, type SimulatedOperator } from './createSimulatedOperator';
 import { createSimulatedReceiver, type SimulatedReceiver } from './createSimulatedReceiver';
 
@@ -14,12 +17,23 @@ export interface FakeInstruments {
   bluetooth: FakeBluetooth;
   operator: SimulatedOperator;
   receiver: SimulatedReceiver;
+  caster: FakeInstrument;
 }
 
 export function createFakeInstruments(): FakeInstruments {
   const operator = createSimulatedOperator();
   const receiver = createSimulatedReceiver(operator);
   const { transports, bluetooth } = createFakeTransports();
+  const caster = createSimulatedCaster(operator);
   transports.addInstrument(receiver);
-  return { location: createFakeLocation(operator), transports, bluetooth, operator, receiver };
+  transports.addInstrument(caster);
+  transports.addInstrument(createSimulatedMobileManager(operator));
+  return {
+    location: createFakeLocation(operator),
+    transports,
+    bluetooth,
+    operator,
+    receiver,
+    caster,
+  };
 }

@@ -6,6 +6,7 @@ import {
 import { deleteInterruptedWork } from '@/services/cleanup/deleteInterruptedWork';
 import { createDeviceService, type DeviceService } from '@/services/devices/deviceService';
 import { createEditingService, type EditingService } from '@/services/editing/editingService';
+import { createNtripService, type NtripService } from '@/services/ntrip/ntripService';
 import {
   createPositioningService,
   type PositioningService,
@@ -21,6 +22,7 @@ import { createServiceContext, type ServiceContext } from './ServiceContext';
 export interface Services extends ServiceContext {
   devices: DeviceService;
   positioning: PositioningService;
+  ntrip: NtripService;
   averaging: AveragingService;
   recording: RecordingService;
   editing: EditingService;
@@ -33,6 +35,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   await deleteInterruptedWork(context);
   const devices = await createDeviceService(context);
   const positioning = createPositioningService(context, devices);
+  const ntrip = createNtripService(context, devices, positioning);
   const averaging = createAveragingService(context, positioning);
   const recording = createRecordingService(context, positioning, averaging);
   const editing = createEditingService(context, averaging);
@@ -41,6 +44,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     ...context,
     devices,
     positioning,
+    ntrip,
     averaging,
     recording,
     editing,
@@ -48,6 +52,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       editing.dispose();
       recording.dispose();
       averaging.clearAverage();
+      ntrip.dispose();
       positioning.dispose();
       devices.dispose();
       await context.database.close();

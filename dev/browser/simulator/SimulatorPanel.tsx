@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { CasterSection } from './CasterSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
 import { ReceiverSection } from './ReceiverSection';
@@ -23,6 +24,7 @@ export function SimulatorPanel({ platform, children }: SimulatorPanelProps): Rea
       <PositionSection platform={platform} />
       <WalkSection platform={platform} />
       <ReceiverSection platform={platform} />
+      <CasterSection platform={platform} />
       <PermissionsSection platform={platform} />
       <SystemSection platform={platform} />
     </aside>

@@ -7,6 +7,7 @@ import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
+import { NtripScreen } from '@/app/screens/NtripScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -23,6 +24,7 @@ const RootStack = createNativeStackNavigator({
     Devices: DevicesScreen,
     AddDevice: AddDeviceScreen,
     Device: DeviceScreen,
+    Ntrip: NtripScreen,
   },
 });
 

@@ -5,6 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Touchable } from '@/components/shared/Touchable';
 import type { Device } from '@/domain/devices/types';
+import { useBaseDistanceKm } from '@/hooks/devices/useNtrip';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { UNKNOWN_VALUE } from '@/i18n/formatters';
@@ -28,6 +29,20 @@ export function ReceiverSummary({ receiver }: ReceiverSummaryProps): ReactElemen
   const { antennaHeightM, isAntennaHeightApplied } = receiver.settings;
   const freshSample = problem === null ? sample : null;
   const correctionAgeS = freshSample && (signal?.correctionAgeS ?? null);
+  const baseDistanceKm = useBaseDistanceKm();
+
+  function describeCorrections(): string {
+    if (correctionAgeS === null) {
+      return UNKNOWN_VALUE;
+    }
+    const age = formatNumber(correctionAgeS);
+    return baseDistanceKm === null
+      ? t('position.detail.correctionAge', { age })
+      : t('position.detail.correctionAgeAndBase', {
+          age,
+          distance: formatNumber(baseDistanceKm, 1),
+        });
+  }
 
   return (
     <View style={styles.summary}>
@@ -44,14 +59,7 @@ export function ReceiverSummary({ receiver }: ReceiverSummaryProps): ReactElemen
               : t('position.fixType.none')
           }
         />
-        <Readout
-          label={t('position.detail.corrections')}
-          value={
-            correctionAgeS === null
-              ? UNKNOWN_VALUE
-              : t('position.detail.correctionAge', { age: formatNumber(correctionAgeS) })
-          }
-        />
+        <Readout label={t('position.detail.corrections')} value={describeCorrections()} />
         {isAntennaHeightApplied ? (
           <Readout
             label={t('position.antenna.label')}

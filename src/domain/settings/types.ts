@@ -1,3 +1,4 @@
+import type { NtripAccount } from '@/domain/devices/ntrip';
 import { PHONE_SOURCE_ID } from '@/domain/position/types';
 
 export type Language = 'en' | 'fr';
@@ -16,6 +17,7 @@ export interface Preferences {
   /** The phone's GPS, or the id of a receiver. Only the user changes it. */
   positionSourceId: string;
   phoneAntennaHeightM: number;
+  ntripAccount: NtripAccount | null;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -26,4 +28,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   positionSourceId: PHONE_SOURCE_ID,
   phoneAntennaHeightM: 0,
+  ntripAccount: null,
 };

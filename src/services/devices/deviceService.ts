@@ -25,9 +25,8 @@ import {
   type ConnectionOptions,
   createRetryingConnection,
   type RetryingConnection,
+  TIMEOUT_CHECK_INTERVAL_MS,
 } from './retryingConnection';
-
-const TIMEOUT_CHECK_INTERVAL_MS = 500;
 
 /** A receiver sends at least once a second. Other instruments are silent between readings. */
 const RECEIVER_SILENCE = { timeoutMs: 5000, errorCode: 'devices.errors.silent' } as const;

@@ -6,6 +6,9 @@ import { waitForAbort } from '@/platform/waitForAbort';
 
 const RETRY_INTERVAL_MS = 5000;
 
+/** How often the owner of a connection calls `checkTimeouts`. */
+export const TIMEOUT_CHECK_INTERVAL_MS = 500;
+
 export interface ConnectionOptions {
   connect(listener: ConnectionListener, signal: AbortSignal): Promise<ByteConnection>;
   /** The peer connects, sends and disconnects, as a locator does for each reading. */
@@ -18,7 +21,7 @@ export interface ConnectionOptions {
 
 interface ConnectionEvents {
   onData(bytes: Uint8Array): void;
-  onEnd(): void;
+  onEnd?(): void;
   onStatus(status: ConnectionStatus): void;
 }
 
@@ -53,7 +56,7 @@ export function createRetryingConnection(
     session?.abort();
     connection = null;
     if (wasConnected) {
-      events.onEnd();
+      events.onEnd?.();
     }
     setStatus(nextState, error);
   }
