@@ -1,5 +1,31 @@
 export const crsTexts = {
+  title: 'Coordinate system',
+  choose: 'Choose a coordinate system',
+  custom: 'Added by you',
+  suggested: { project: 'Suggested for your position', import: 'Fits the coordinates of the file' },
+  regions: {
+    france: 'France',
+    antilles: 'Guadeloupe, Martinique',
+    guiana: 'French Guiana',
+    reunion: 'Réunion',
+    mayotte: 'Mayotte',
+    saintPierre: 'Saint Pierre and Miquelon',
+    newCaledonia: 'New Caledonia',
+    polynesia: 'French Polynesia',
+    wallis: 'Wallis and Futuna',
+    europe: 'Europe',
+    world: 'World',
+  },
+  add: {
+    title: 'Add a system',
+    definition: 'Definition',
+    definitionHint: 'Paste a PROJ string or WKT.',
+    openPrj: 'Read a .prj file',
+    name: 'Name of the system',
+  },
   errors: {
+    notMetric:
+      'A project needs a system in true metres or in degrees. This one can be used only to import a file.',
     invalidDefinition:
       'This coordinate system cannot be read. Use a PROJ string or the contents of a .prj file.',
     unknownCode:

@@ -10,7 +10,61 @@ export const geodesyTexts = {
     width: 'Width',
     comment: 'Comment',
   },
+  editor: {
+    newTitle: 'New project',
+    editTitle: 'Project settings',
+    namePlaceholder: 'Site, street or job number',
+    coordinates: 'Coordinates',
+    outsideCrs:
+      'You are outside the area of {{crsName}}. Lengths and areas measured here would be distorted.',
+    crsChanged:
+      'Features keep their position on the ground. Stake-out targets will be converted to {{crsName}}.',
+    geoidChanged:
+      'Measured heights will be recomputed when you save. Imported and typed heights stay as they are.',
+    precision: 'Precision',
+    threshold: 'Precision threshold',
+    thresholdHint: 'Less accurate positions are not recorded.',
+    requireRtk: 'Require RTK fixed',
+    requireRtkHint: 'Refuse RTK float, DGNSS and autonomous positions',
+    averaging: 'Averaging',
+    averagingHint:
+      'A point can be accepted once it has the minimum number of samples. Averaging stops by itself at the time limit.',
+    minSamples: 'Minimum samples',
+    maxSeconds: 'Time limit',
+    numberRange: 'Enter a number from {{min}} to {{max}}.',
+    integerRange: 'Enter a whole number from {{min}} to {{max}}.',
+  },
+  geoid: {
+    title: 'Geoid',
+    none: 'No geoid',
+    ellipsoidal: 'Heights above the ellipsoid',
+    imported: 'Imported grid',
+    bundled: '{{territory}} · {{verticalDatum}} heights',
+    import: 'Import a GTX grid',
+    outside: '{{geoidId}} does not cover your position. Heights measured here will be ellipsoidal.',
+  },
+  territories: {
+    RAF20: 'Mainland France',
+    RAC23: 'Corsica',
+    RAGTBT2016: 'Guadeloupe',
+    RALD2016: 'La Désirade',
+    RALS2016: 'Les Saintes',
+    RAMG2016: 'Marie-Galante',
+    RAMART2016: 'Martinique',
+    GG10_SB: 'Saint Barthélemy',
+    GG10_SM: 'Saint Martin',
+    GGGUY15: 'French Guiana',
+    RAR07: 'Réunion',
+    GGM04: 'Mayotte',
+    RASPM2018: 'Saint Pierre and Miquelon',
+    EGM96: 'World',
+  },
   errors: {
+    fileTooLarge: 'This file is larger than the limit of {{maxMegabytes}} MB.',
+    geoidMissing:
+      'The grid {{geoidId}} is not on this device, so new heights are ellipsoidal. Import it or choose another geoid.',
+    targetNotConvertible:
+      'The stake-out target “{{targetName}}” cannot be expressed in this coordinate system. Nothing was changed.',
     invalidGtx: 'This file is not a geoid grid in GTX format, or it is damaged.',
   },
 };

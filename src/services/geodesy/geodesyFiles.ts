@@ -1,0 +1,85 @@
+import { ensureString } from 'ensure-string';
+
+import { AppError } from '@/domain/errors/AppError';
+import { readGtx } from '@/formats/geoid/gtx';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { createTemporaryPath } from '@/storage/paths';
+
+import { GEOIDS_DIRECTORY } from './loadGeoid';
+
+const MAX_PRJ_MEGABYTES = 1;
+
+/** A grid stays in memory while the app runs. */
+const MAX_GTX_MEGABYTES = 50;
+
+const MAX_GEOID_NAME_LENGTH = 40;
+
+async function pickFileContent(
+  context: ServiceContext,
+  maxMegabytes: number,
+): Promise<{ name: string; bytes: Uint8Array } | null> {
+  const { files, fileDialogs } = context.platform;
+  const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
+  if (!pickedFile) {
+    return null;
+  }
+  const temporaryPath = createTemporaryPath();
+  try {
+    await files.copyFromUri(pickedFile.uri, temporaryPath);
+    const sizeBytes = (await files.getEntry(temporaryPath))?.sizeBytes ?? 0;
+    if (sizeBytes > maxMegabytes * 1e6) {
+      const message = `sizeBytes=${sizeBytes} exceeds maxMegabytes=${maxMegabytes}`;
+      throw new AppError('geodesy.errors.fileTooLarge', message, { maxMegabytes });
+    }
+    return { name: pickedFile.name, bytes: await files.readBytes(temporaryPath) };
+  } finally {
+    await deleteUnusedFiles(context, [temporaryPath]);
+  }
+}
+
+/** Returns `null` when the user cancels. */
+export async function pickPrjText(context: ServiceContext): Promise<string | null> {
+  const file = await pickFileContent(context, MAX_PRJ_MEGABYTES);
+  return file && ensureString(file.bytes);
+}
+
+export async function listImportedGeoidIds({ platform }: ServiceContext): Promise<string[]> {
+  const entries = await platform.files.listDirectory(GEOIDS_DIRECTORY);
+  return entries
+    .map(({ name }) => name)
+    .filter((name) => name.endsWith('.gtx'))
+    .sort();
+}
+
+/**
+ * Stores the GTX grid that the user picks, and returns its id. It never replaces a different grid,
+ * because stored heights refer to the id.
+ */
+export async function importGeoid(context: ServiceContext): Promise<string | null> {
+  const { files } = context.platform;
+  const file = await pickFileContent(context, MAX_GTX_MEGABYTES);
+  if (!file) {
+    return null;
+  }
+  readGtx(file.bytes);
+  const baseName = file.name
+    .replace(/\.gtx$/i, '')
+    .replace(/[^\w-]/g, '_')
+    .slice(0, MAX_GEOID_NAME_LENGTH);
+  for (let copyNumber = 1; ; copyNumber++) {
+    const geoidId = copyNumber === 1 ? `${baseName}.gtx` : `${baseName}-${copyNumber}.gtx`;
+    const path = `${GEOIDS_DIRECTORY}/${geoidId}`;
+    if (!(await files.getEntry(path))) {
+      await files.writeFile(path, (sink) => sink.writeBytes(file.bytes));
+      return geoidId;
+    }
+    const storedBytes = await files.readBytes(path);
+    if (
+      storedBytes.length === file.bytes.length &&
+      storedBytes.every((byte, index) => byte === file.bytes[index])
+    ) {
+      return geoidId;
+    }
+  }
+}
