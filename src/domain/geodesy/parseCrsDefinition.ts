@@ -49,6 +49,9 @@ export interface ParsedCrsDefinition extends CrsDefinition {
 
 const MAX_DEFINITION_LENGTH = 20_000;
 
+/** Modern national frames differ from WGS84 by less than this, and count as equal to it. */
+const MAX_EQUIVALENT_SHIFT_M = 3;
+
 /** Keyed by one of the names under which proj4 registers the method. */
 const METHOD_BY_PROJ4_NAME: Record<string, ProjectionMethod> = {
   tmerc: 'tmerc',
@@ -112,7 +115,7 @@ function readDatumShift(parsed: ParsedProjection, text: string, datumName: strin
   const hasWgs84Ellipsoid = parsed.a === 6378137 && Math.abs(parsed.b - 6356752.314) < 0.05;
   if (
     hasWgs84Ellipsoid &&
-    !hasShift &&
+    Math.hypot(...parameters.slice(0, 3)) < MAX_EQUIVALENT_SHIFT_M &&
     !parsed.nadgrids &&
     !SHIFTED_GRS80_DATUM_PATTERN.test(datumName)
   ) {

@@ -1,0 +1,41 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import type { FeatureId, FeatureWithVertices } from '@/domain/features/types';
+import type { SqlSession, Transaction } from '@/storage/Database';
+import { features, vertexMetadata } from '@/storage/schema/features';
+
+/** Returns the saved features and the drafts that have a vertex with an ellipsoidal height. */
+export async function listFeatureIdsWithMeasuredHeight(
+  session: SqlSession,
+  layerId: string,
+): Promise<FeatureId[]> {
+  const rows = await session.orm
+    .selectDistinct({ id: features.id })
+    .from(features)
+    .innerJoin(vertexMetadata, eq(vertexMetadata.featureId, features.id))
+    .where(and(eq(features.layerId, layerId), isNotNull(vertexMetadata.ellipsoidalHeightM)));
+  return rows.map((row) => row.id);
+}
+
+/** Writes geometries and height references in two statements. X and Y must be unchanged. */
+export async function updateFeatureHeights(
+  transaction: Transaction,
+  changedFeatures: FeatureWithVertices[],
+): Promise<void> {
+  const geometryRows = changedFeatures.map(({ id, geometry }) => [id, JSON.stringify(geometry)]);
+  const referenceRows = changedFeatures.flatMap(({ id, vertices }) =>
+    vertices.map((vertex, vertexIndex) => [id, vertexIndex, vertex.heightReference]),
+  );
+  await transaction.query(
+    `UPDATE features SET geometry = change.value ->> 1
+     FROM json_each(?) AS change WHERE features.id = change.value ->> 0`,
+    [JSON.stringify(geometryRows)],
+  );
+  await transaction.query(
+    `UPDATE vertex_metadata SET height_reference = change.value ->> 2
+     FROM json_each(?) AS change
+     WHERE feature_id = change.value ->> 0 AND vertex_index = change.value ->> 1`,
+    [JSON.stringify(referenceRows)],
+  );
+  transaction.reportChange('features', 'drafts');
+}
