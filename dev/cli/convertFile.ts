@@ -24,6 +24,8 @@ import { DEFAULT_IMPORT_CHOICES } from '@/services/import/types';
 import { createServiceContext, type ServiceContext } from '@/services/ServiceContext';
 import { insertProject } from '@/storage/projects/projectRepository';
 
+import { createToolProjectSettings } from './toolProject';
+
 interface Conversion {
   inputPath: string;
   outputPath: string;
@@ -85,17 +87,8 @@ async function importAndExport(context: ServiceContext, conversion: Conversion):
 
   const crsCode = sourceCrs === undefined ? null : identifyCrs(sourceCrs).code;
   const choices = { ...DEFAULT_IMPORT_CHOICES, crsCode, overridesDeclaredCrs: true };
-  const { id: projectId } = await context.database.write((transaction) =>
-    insertProject(transaction, {
-      name: getBaseName(basename(outputPath, '.zip')),
-      crsCode: identifyCrs(crs).code,
-      geoidId: null,
-      precisionThresholdM: 10,
-      requiresRtkFixed: false,
-      avgMinSamples: 5,
-      avgMaxSeconds: 60,
-    }),
-  );
+  const projectName = getBaseName(basename(outputPath, '.zip'));
+  const { id: projectId } = await context.database.write((transaction) => insertProject(transaction, createToolProjectSettings(projectName, identifyCrs(crs).code)));
 
   const layerIds: string[] = [];
   for (const path of (await stageFiles(context, listInputFiles(inputPath))).paths) {

@@ -145,11 +145,11 @@ async function visitRows(
  */
 export async function openCsvTable(source: ByteSource, path: string): Promise<CsvTable> {
   const { text } = await readTextChunk(source, 0);
-  if (text.includes('\u0000')) {
-    throw createDamagedFileError(path, 'the text contains NUL characters');
-  }
   const structure = detectStructure(text);
   const header = structure.rows[structure.headerIndex] ?? [];
+  if (header.some((cell) => cell.includes('\u0000'))) {
+    throw createDamagedFileError(path, 'the header contains NUL characters');
+  }
   const sampleRows = structure.rows
     .slice(structure.headerIndex + 1)
     .filter((cells) => cells.some(isFilledCell));

@@ -65,6 +65,12 @@ test('gives each member of a geometry collection the attributes of its feature',
   expect(features).toEqual(Array(2).fill({ geometry: POINT, attributes: { a: 1 } }));
 });
 
+test('reads coordinates that are numbers in quotes', async () => {
+  const { features } = await readGeoJson('{"type":"Point","coordinates":["1","2"]}');
+
+  expect(features[0].geometry).toEqual(POINT);
+});
+
 test('keeps a nested property as its JSON text', async () => {
   const { features } = await readGeoJson(
     formatFeatureCollection([{ geometry: POINT, properties: { owner: { id: 1 } } }]),

@@ -26,5 +26,7 @@ export function mergeColumnTypes(first: ColumnType | undefined, second: ColumnTy
 
 /** Converts a value for a format that has only text. */
 export function formatAttributeText(value: AttributeValue | undefined): string {
-  return Array.isArray(value) ? value.join('; ') : String(value ?? '');
+  if (typeof value === 'string') return value;
+  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
+  return Array.isArray(value) ? value.join('; ') : '';
 }

@@ -1,8 +1,15 @@
 import { closeRing } from '@/domain/geometry/coordinates';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 
-function toCoordinate(value: unknown): Coordinate | null {
-  if (!Array.isArray(value) || !Number.isFinite(value[0]) || !Number.isFinite(value[1])) {
+function parseQuotedNumber(value: unknown): number {
+  return Number(String(value).trim() || NaN);
+}
+
+function toCoordinate(rawValue: unknown): Coordinate | null {
+  if (!Array.isArray(rawValue)) return null;
+  // Scripts that build GeoJSON from a spreadsheet often leave the numbers in quotes.
+  const value: unknown[] = typeof rawValue[0] === 'string' ? rawValue.map(parseQuotedNumber) : rawValue;
+  if (!Number.isFinite(value[0]) || !Number.isFinite(value[1])) {
     return null;
   }
   const dimension = Number.isFinite(value[2]) ? 3 : 2;

@@ -19,7 +19,7 @@ import type { ImportChoices } from './types';
 /** A hundredth of a millimetre, so that an export gives back the digits of the file. */
 const STORED_DEGREE_SCALE = 1e10;
 /** Each commit waits for the disk, and recording waits for each commit. */
-const COMMIT_CHARACTER_COUNT = 500_000;
+const COMMIT_CHARACTER_COUNT = 2_000_000;
 
 export interface LayerLoader {
   addFeatures(features: FileFeature[]): Promise<void>;

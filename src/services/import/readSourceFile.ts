@@ -1,7 +1,9 @@
+import { AppError } from '@/domain/errors/AppError';
 import { assertFeatureLimit } from '@/formats/errors';
 import type { NoticeLog } from '@/formats/notices';
 import { getReader } from '@/formats/registry';
 import { splitByVertexCount } from '@/formats/shared/batches';
+import { getFileName } from '@/formats/shared/fileNames';
 import type { FileFeature, ReadOptions, ReadQuestions, SourceLayer } from '@/formats/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
@@ -24,6 +26,9 @@ export async function readSourceFile<Consumer extends LayerConsumer>(
   { path, options, warnings, createConsumer }: SourceRead<Consumer>,
   control: TaskControl,
 ): Promise<{ consumers: Consumer[]; questions: ReadQuestions }> {
+  if ((await platform.files.getEntry(path))?.sizeBytes === 0) {
+    throw new AppError('import.errors.emptyFile', `path=${path} has sizeBytes=0`, { fileName: getFileName(path) });
+  }
   const stateByLayer = new Map<SourceLayer, { consumer: Consumer; featureCount: number }>();
   const questions = await getReader(path).read({
     files: platform.files,
