@@ -88,7 +88,9 @@ async function importAndExport(context: ServiceContext, conversion: Conversion):
   const crsCode = sourceCrs === undefined ? null : identifyCrs(sourceCrs).code;
   const choices = { ...DEFAULT_IMPORT_CHOICES, crsCode, overridesDeclaredCrs: true };
   const projectName = getBaseName(basename(outputPath, '.zip'));
-  const { id: projectId } = await context.database.write((transaction) => insertProject(transaction, createToolProjectSettings(projectName, identifyCrs(crs).code)));
+  const { id: projectId } = await context.database.write((transaction) =>
+    insertProject(transaction, createToolProjectSettings(projectName, identifyCrs(crs).code)),
+  );
 
   const layerIds: string[] = [];
   for (const path of (await stageFiles(context, listInputFiles(inputPath))).paths) {

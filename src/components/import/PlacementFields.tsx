@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CrsPicker } from '@/components/crs/CrsPicker';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';
 import { ListCard } from '@/components/shared/ListCard';
@@ -39,6 +40,13 @@ export function PlacementFields({
           message={declaredCrsError ? describeError(t, declaredCrsError) : t('import.crs.missing')}
         />
       )}
+      <CrsPicker
+        label={t('import.crs.label')}
+        purpose="import"
+        crsCode={crsCode}
+        suggestedCrsCodes={suggestedCrsCodes}
+        onChange={handleCrsChange}
+      />
       {suggestedCrsCodes.length > 0 && (!isCrsDeclared || boundsCheck === 'outside') && (
         <FieldFrame label={t('import.crs.suggestions')}>
           <ChoiceChips

@@ -8,7 +8,8 @@ function parseQuotedNumber(value: unknown): number {
 function toCoordinate(rawValue: unknown): Coordinate | null {
   if (!Array.isArray(rawValue)) return null;
   // Scripts that build GeoJSON from a spreadsheet often leave the numbers in quotes.
-  const value: unknown[] = typeof rawValue[0] === 'string' ? rawValue.map(parseQuotedNumber) : rawValue;
+  const value: unknown[] =
+    typeof rawValue[0] === 'string' ? rawValue.map(parseQuotedNumber) : rawValue;
   if (!Number.isFinite(value[0]) || !Number.isFinite(value[1])) {
     return null;
   }

@@ -27,7 +27,9 @@ export async function readSourceFile<Consumer extends LayerConsumer>(
   control: TaskControl,
 ): Promise<{ consumers: Consumer[]; questions: ReadQuestions }> {
   if ((await platform.files.getEntry(path))?.sizeBytes === 0) {
-    throw new AppError('import.errors.emptyFile', `path=${path} has sizeBytes=0`, { fileName: getFileName(path) });
+    throw new AppError('import.errors.emptyFile', `path=${path} has sizeBytes=0`, {
+      fileName: getFileName(path),
+    });
   }
   const stateByLayer = new Map<SourceLayer, { consumer: Consumer; featureCount: number }>();
   const questions = await getReader(path).read({
