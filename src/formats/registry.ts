@@ -2,6 +2,8 @@ import { AppError } from '@/domain/errors/AppError';
 
 import { csvReader } from './csv/csvReader';
 import { csvWriter } from './csv/csvWriter';
+import { dxfReader } from './dxf/dxfReader';
+import { dxfWriter } from './dxf/dxfWriter';
 import { geojsonReader } from './geojson/geojsonReader';
 import { geojsonWriter } from './geojson/geojsonWriter';
 import { jalonReader } from './jalon/jalonReader';
@@ -10,7 +12,13 @@ import { shpReader } from './shp/shpReader';
 import { shpWriter } from './shp/shpWriter';
 import type { FormatReader, FormatWriter, OutputCrs } from './types';
 
-const FORMAT_READERS: FormatReader[] = [shpReader, geojsonReader, csvReader, jalonReader];
+const FORMAT_READERS: FormatReader[] = [
+  shpReader,
+  dxfReader,
+  geojsonReader,
+  csvReader,
+  jalonReader,
+];
 
 export const READABLE_FORMAT_NAMES = FORMAT_READERS.map((reader) => reader.name).join(', ');
 
@@ -18,6 +26,7 @@ export const READABLE_FORMAT_NAMES = FORMAT_READERS.map((reader) => reader.name)
 export const FORMAT_WRITERS = {
   geojson: geojsonWriter,
   shp: shpWriter,
+  dxf: dxfWriter,
   csv: csvWriter,
 } satisfies Record<string, FormatWriter>;
 

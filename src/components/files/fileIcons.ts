@@ -2,6 +2,7 @@ import type { IconName } from '@/components/shared/Icon';
 
 const ICON_BY_EXTENSION: Record<string, IconName> = {
   csv: 'table-large',
+  dxf: 'file-cad',
   geojson: 'code-json',
   jalon: 'archive-outline',
   json: 'code-json',

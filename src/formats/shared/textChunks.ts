@@ -15,10 +15,11 @@ async function decodeChunk(
   source: ByteSource,
   bytes: Uint8Array,
   byteOffset: number,
+  encoding?: string,
 ): Promise<string> {
   const byteOrderMark = await source.readBytes(0, 2);
   if (byteOffset === 0 || byteOrderMark.some((byte) => byte < 0xfe)) {
-    return ensureString(bytes);
+    return ensureString(bytes, { encoding });
   }
   const markedBytes = new Uint8Array(byteOrderMark.length + bytes.length);
   markedBytes.set(byteOrderMark);
@@ -30,6 +31,7 @@ async function decodeChunk(
 export async function readTextChunk(
   source: ByteSource,
   byteOffset: number,
+  declaredEncoding?: string,
 ): Promise<{ text: string; endOffset: number }> {
   const bytes = await source.readBytes(byteOffset, CHUNK_BYTES);
   const isLastChunk = byteOffset + bytes.length >= source.sizeBytes;
@@ -38,7 +40,12 @@ export async function readTextChunk(
     boundaryIndex -= 2;
   }
   const byteCount = boundaryIndex > 0 ? boundaryIndex : bytes.length;
-  const text = await decodeChunk(source, bytes.subarray(0, byteCount), byteOffset);
+  const text = await decodeChunk(
+    source,
+    bytes.subarray(0, byteCount),
+    byteOffset,
+    declaredEncoding,
+  );
   return { text, endOffset: byteOffset + byteCount };
 }
 
@@ -53,10 +60,11 @@ export async function readTextTail(source: ByteSource, byteCount: number): Promi
 export async function visitTextChunks(
   source: ByteSource,
   visitChunk: (text: string, fraction: number) => Promise<void>,
+  declaredEncoding?: string,
 ): Promise<void> {
   let byteOffset = 0;
   while (byteOffset < source.sizeBytes) {
-    const { text, endOffset } = await readTextChunk(source, byteOffset);
+    const { text, endOffset } = await readTextChunk(source, byteOffset, declaredEncoding);
     await visitChunk(text, endOffset / source.sizeBytes);
     byteOffset = endOffset;
   }

@@ -2,6 +2,7 @@ export const formatsTexts = {
   descriptions: {
     geojson: 'Web maps and GIS',
     shp: 'QGIS, ArcGIS',
+    dxf: 'AutoCAD and other CAD',
     csv: 'Spreadsheets',
   },
   items: {
@@ -18,6 +19,11 @@ export const formatsTexts = {
     unsupportedType_one: '{{count}} object of a kind that Jalon cannot draw is skipped',
     unsupportedType_other:
       '{{count, integer}} objects of a kind that Jalon cannot draw are skipped',
+    paperSpace_one: '{{count}} object of a page layout is skipped',
+    paperSpace_other: '{{count, integer}} objects of page layouts are skipped',
+    attributeOmitted_one: '{{count}} value is too long for the format and is left out',
+    attributeOmitted_other:
+      '{{count, integer}} values are too long for the format and are left out',
     collectionSplit_one: '{{count}} group of shapes becomes separate features',
     collectionSplit_other: '{{count, integer}} groups of shapes become separate features',
     deletedRecord_one: '{{count}} record marked as deleted is skipped',
@@ -81,6 +87,9 @@ export const formatsTexts = {
       '{{fileName}} has a password, exceeds 4 GB or uses an unusual compression. Zip its files again with the standard settings.',
     zipUnsafe:
       '{{fileName}} tries to write files outside its own folder, so Jalon did not open it.',
+    dwg: '{{fileName}} is a DWG drawing. In your CAD program, choose Save As, then DXF, and import that file.',
+    binaryDxf:
+      '{{fileName}} is a binary DXF. In your CAD program, choose Save As, then DXF with the ASCII option, and import that file.',
     notGeoJson: '{{fileName}} is not a GeoJSON file. Export it as GeoJSON from your GIS.',
     csvNoHeader:
       '{{fileName}} has no header row. Add a first row that names the columns, such as Name, X, Y, Z.',

@@ -4,6 +4,7 @@ export const formatsTexts: typeof englishTexts = {
   descriptions: {
     geojson: 'Cartes web et SIG',
     shp: 'QGIS, ArcGIS',
+    dxf: 'AutoCAD et autres DAO',
     csv: 'Tableurs',
   },
   items: {
@@ -20,6 +21,10 @@ export const formatsTexts: typeof englishTexts = {
     unsupportedType_one: '{{count}} objet d’un type que Jalon ne dessine pas est ignoré',
     unsupportedType_other:
       '{{count, integer}} objets d’un type que Jalon ne dessine pas sont ignorés',
+    paperSpace_one: '{{count}} objet de l’espace papier est ignoré',
+    paperSpace_other: '{{count, integer}} objets de l’espace papier sont ignorés',
+    attributeOmitted_one: '{{count}} valeur trop longue pour le format est omise',
+    attributeOmitted_other: '{{count, integer}} valeurs trop longues pour le format sont omises',
     collectionSplit_one: '{{count}} groupe de géométries est séparé en plusieurs objets',
     collectionSplit_other:
       '{{count, integer}} groupes de géométries sont séparés en plusieurs objets',
@@ -87,6 +92,9 @@ export const formatsTexts: typeof englishTexts = {
     zipUnsupported:
       '{{fileName}} a un mot de passe, dépasse 4 Go ou utilise une compression inhabituelle. Compressez à nouveau ses fichiers avec les réglages standard.',
     zipUnsafe: '{{fileName}} tente d’écrire hors de son propre dossier : Jalon ne l’a pas ouvert.',
+    dwg: '{{fileName}} est un dessin DWG. Dans votre logiciel de DAO, choisissez Enregistrer sous, puis DXF, et importez ce fichier.',
+    binaryDxf:
+      '{{fileName}} est un DXF binaire. Dans votre logiciel de DAO, choisissez Enregistrer sous, puis DXF avec l’option ASCII, et importez ce fichier.',
     notGeoJson:
       '{{fileName}} n’est pas un fichier GeoJSON. Exportez-le en GeoJSON depuis votre SIG.',
     csvNoHeader:

@@ -1,0 +1,72 @@
+import { readOwnColor } from './dxfColors';
+import { type DxfRecord, getNumber, getText, getVector, splitRecord, type Vector } from './records';
+
+export interface Block {
+  basePoint: Vector;
+  entities: DxfRecord[];
+}
+
+/** The definitions that entities refer to. Names are in upper case, since DXF ignores their case. */
+export interface Drawing {
+  /** The value of `$INSUNITS`. */
+  unitCode: number;
+  layerColors: Map<string, string | null>;
+  blocks: Map<string, Block>;
+}
+
+export function findInsertedBlock(drawing: Drawing, entity: DxfRecord): Block | undefined {
+  return entity.type === 'INSERT'
+    ? drawing.blocks.get(getText(entity, 2).toUpperCase())
+    : undefined;
+}
+
+interface DrawingReader {
+  drawing: Drawing;
+  /** Stores the definitions among `records`, and returns those of the ENTITIES section. */
+  readRecords(records: DxfRecord[]): DxfRecord[];
+}
+
+export function createDrawingReader(): DrawingReader {
+  const drawing: Drawing = { unitCode: 0, layerColors: new Map(), blocks: new Map() };
+  let sectionName = '';
+  let openBlock: Block | null = null;
+
+  function readDefinition(record: DxfRecord): void {
+    const name = getText(record, 2).toUpperCase();
+    switch (record.type) {
+      case 'SECTION': {
+        sectionName = name.trim();
+        const units = splitRecord(record, 9).find((part) => getText(part, 9) === '$INSUNITS');
+        drawing.unitCode = units ? getNumber(units, 70) : drawing.unitCode;
+        break;
+      }
+      case 'LAYER':
+        drawing.layerColors.set(name, readOwnColor(record));
+        break;
+      case 'BLOCK':
+        openBlock = { basePoint: getVector(record, 10), entities: [] };
+        drawing.blocks.set(name, openBlock);
+        break;
+      case 'ENDBLK':
+        openBlock = null;
+        break;
+      case 'ATTDEF':
+        // Each INSERT carries its own values as ATTRIB records.
+        break;
+      default:
+        openBlock?.entities.push(record);
+    }
+  }
+
+  function readRecords(records: DxfRecord[]): DxfRecord[] {
+    const entities: DxfRecord[] = [];
+    for (const record of records) {
+      if (record.type === 'ENDSEC') sectionName = '';
+      else if (sectionName === 'ENTITIES') entities.push(record);
+      else readDefinition(record);
+    }
+    return entities;
+  }
+
+  return { drawing, readRecords };
+}
