@@ -1,3 +1,4 @@
+import type { FakeCamera } from '@dev/fakes/createFakeCamera';
 import type { FakeFeedback } from '@dev/fakes/createFakeFeedback';
 import type { FakeInstruments } from '@dev/fakes/createFakeInstruments';
 import { createFakeNetwork, type FakeNetwork } from '@dev/fakes/createFakeNetwork';
@@ -18,6 +19,9 @@ import { type BrowserFileDialogs, createBrowserFileDialogs } from './createBrows
 import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
 import { createBrowserSqlEngine } from './createBrowserSqlEngine';
+import { createBrowserCamera } from './media/createBrowserCamera';
+import { createBrowserFormViews } from './media/createBrowserFormViews';
+import { createBrowserImages } from './media/createBrowserImages';
 import type { PreviewOptions } from './previewOptions';
 
 /** Narrows each member to its stand-in, so that the simulator panel and Playwright can drive it. */
@@ -25,6 +29,7 @@ export interface BrowserPlatform extends Omit<Platform, keyof FakeInstruments>, 
   writeFaults: WriteFaults;
   files: BrowserFileStore;
   fileDialogs: BrowserFileDialogs;
+  camera: FakeCamera;
   feedback: FakeFeedback;
   network: FakeNetwork;
   system: FakeSystem;
@@ -38,14 +43,18 @@ export async function createBrowserPlatform({
   const writeFaults = createWriteFaults();
   const files = injectFileFaults(await createBrowserFileStore(storageName), writeFaults);
   const sql = injectSqlFaults(createBrowserSqlEngine(files, storageName), writeFaults);
+  const fileDialogs = createBrowserFileDialogs(files);
   const network = createFakeNetwork((url, options) => fetch(url, options));
   return {
     ...createSampleInstruments(),
     writeFaults,
     sql,
     files,
-    fileDialogs: createBrowserFileDialogs(files),
+    fileDialogs,
     geoidAssets: createBrowserGeoidAssets(),
+    camera: createBrowserCamera(fileDialogs),
+    images: createBrowserImages(files),
+    formViews: createBrowserFormViews(),
     feedback: createBrowserFeedback(),
     network,
     secrets: createFakeSecretStore(),

@@ -4,7 +4,10 @@ import { join } from 'node:path';
 
 import type { Platform } from '@/platform/Platform';
 
+import { createFakeCamera, type FakeCamera } from './createFakeCamera';
 import { createFakeFeedback, type FakeFeedback } from './createFakeFeedback';
+import { createFakeFormViews, type FakeFormViews } from './createFakeFormViews';
+import { createFakeImages } from './createFakeImages';
 import { createFakeInstruments, type FakeInstruments } from './createFakeInstruments';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretStore';
@@ -25,6 +28,8 @@ import {
 export interface NodePlatform extends Omit<Platform, keyof FakeInstruments>, FakeInstruments {
   writeFaults: WriteFaults;
   fileDialogs: NodeFileDialogs;
+  camera: FakeCamera;
+  formViews: FakeFormViews;
   feedback: FakeFeedback;
   network: FakeNetwork;
   secrets: FakeSecretStore;
@@ -48,6 +53,9 @@ export function createNodePlatform(
     files,
     fileDialogs: createNodeFileDialogs(files, join(rootDirectory, 'picker-cache')),
     geoidAssets: createNodeGeoidAssets(),
+    camera: createFakeCamera(),
+    images: createFakeImages(files),
+    formViews: createFakeFormViews(),
     feedback: createFakeFeedback(),
     network: createFakeNetwork(fetchFromLoopback),
     secrets: createFakeSecretStore(),

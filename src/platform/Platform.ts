@@ -2,6 +2,7 @@ import type { Feedback, Network, SecretStore, System } from './device';
 import type { FileDialogs, FileStore } from './files';
 import type { GeoidAssets } from './geoidAssets';
 import type { PhoneGps } from './location';
+import type { FormViews, Images, PhotoCamera } from './media';
 import type { SqlEngine } from './sql';
 import type { Bluetooth, Transports } from './transports';
 
@@ -14,6 +15,9 @@ export interface Platform {
   location: PhoneGps;
   transports: Transports;
   bluetooth: Bluetooth;
+  camera: PhotoCamera;
+  images: Images;
+  formViews: FormViews;
   feedback: Feedback;
   network: Network;
   secrets: SecretStore;

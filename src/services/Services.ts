@@ -7,6 +7,7 @@ import { deleteInterruptedWork } from '@/services/cleanup/deleteInterruptedWork'
 import { createDeviceService, type DeviceService } from '@/services/devices/deviceService';
 import { createEditingService, type EditingService } from '@/services/editing/editingService';
 import { createNtripService, type NtripService } from '@/services/ntrip/ntripService';
+import { repairMediaFiles } from '@/services/media/repairMediaFiles';
 import {
   createPositioningService,
   type PositioningService,
@@ -39,6 +40,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const averaging = createAveragingService(context, positioning);
   const recording = createRecordingService(context, positioning, averaging);
   const editing = createEditingService(context, averaging);
+  const mediaRepair = repairMediaFiles(context);
 
   return {
     ...context,
@@ -55,6 +57,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       ntrip.dispose();
       positioning.dispose();
       devices.dispose();
+      await mediaRepair;
       await context.database.close();
     },
   };

@@ -4,6 +4,7 @@ import { CasterSection } from './CasterSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
 import { ReceiverSection } from './ReceiverSection';
+import { CameraSection } from './CameraSection';
 import type { SectionProps } from './SimulatorSection';
 import { SystemSection } from './SystemSection';
 import { WalkSection } from './WalkSection';
@@ -26,6 +27,7 @@ export function SimulatorPanel({ platform, children }: SimulatorPanelProps): Rea
       <ReceiverSection platform={platform} />
       <CasterSection platform={platform} />
       <PermissionsSection platform={platform} />
+      <CameraSection platform={platform} />
       <SystemSection platform={platform} />
     </aside>
   );

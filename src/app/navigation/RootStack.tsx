@@ -2,6 +2,7 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '@/app/screens/AboutScreen';
+import { FeatureFormScreen } from '@/app/screens/FeatureFormScreen';
 import { ExportScreen } from '@/app/screens/ExportScreen';
 import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
@@ -19,6 +20,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     About: AboutScreen,
+    FeatureForm: FeatureFormScreen,
     Export: ExportScreen,
     Import: ImportScreen,
     Devices: DevicesScreen,

@@ -16,6 +16,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** `close` suits a form. `none` suits a home tab, and makes the title larger. */
   exitButton?: 'back' | 'close' | 'none';
+  /** Replaces going back. */
+  onExit?: () => void;
   /** Shown before the title of a home tab. */
   emblem?: ReactNode;
   /** Icon buttons at the end of the header. */
@@ -26,6 +28,7 @@ export function ScreenHeader({
   title,
   subtitle,
   exitButton = 'back',
+  onExit,
   emblem,
   headerActions,
 }: ScreenHeaderProps): ReactElement {
@@ -40,7 +43,7 @@ export function ScreenHeader({
             <IconButton
               icon={exitButton === 'close' ? 'close' : 'arrow-left'}
               label={t(`common.${exitButton}`)}
-              onPress={navigation.goBack}
+              onPress={onExit ?? navigation.goBack}
             />
           )}
           {emblem}

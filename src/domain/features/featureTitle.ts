@@ -1,7 +1,7 @@
 import type { FieldDefinition } from '@/domain/forms/types';
 import { normalizeSearchText } from '@/domain/text/searchText';
 
-import type { AttributeValue, Feature } from './types';
+import type { Attributes, AttributeValue, Feature } from './types';
 
 /** Attribute names that identify a feature in English and French data, best first. */
 const TITLE_ATTRIBUTE_NAMES = [
@@ -37,13 +37,18 @@ export function listTitleKeys(attributeNames: string[], fields: FieldDefinition[
   ];
 }
 
-/** Returns the auto-number of a feature, else its name, else its first short text, else `#id`. */
+/** Returns the auto-number of a feature, else its name, else its first short text. */
+export function findFeatureTitle(attributes: Attributes, fields: FieldDefinition[]): string | null {
+  const titles = listTitleKeys(Object.keys(attributes), fields).map((key) =>
+    toTitle(attributes[key]),
+  );
+  return titles.find((title) => title !== '') ?? null;
+}
+
+/** A feature that no attribute names gets its serial number. */
 export function getFeatureTitle(
   { id, attributes }: Pick<Feature, 'id' | 'attributes'>,
   fields: FieldDefinition[],
 ): string {
-  const titles = listTitleKeys(Object.keys(attributes), fields).map((key) =>
-    toTitle(attributes[key]),
-  );
-  return titles.find((title) => title !== '') ?? `#${id}`;
+  return findFeatureTitle(attributes, fields) ?? `#${id}`;
 }

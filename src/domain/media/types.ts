@@ -8,7 +8,7 @@ export interface ImageSize {
 export interface SketchStroke {
   color: string;
   widthPx: number;
-  /** `[x, y]` in the pixels of the sketch, from its top left corner. */
+  /** `[x, y]` from the top left corner of a page whose size `getSketchPageSize` gives. */
   points: [number, number][];
 }
 

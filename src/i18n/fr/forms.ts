@@ -1,3 +1,76 @@
 import type { formsTexts as englishTexts } from '@/i18n/en/forms';
 
-export const formsTexts: typeof englishTexts = {};
+export const formsTexts: typeof englishTexts = {
+  title: 'Attributs',
+  newTitle: { point: 'Nouveau point', line: 'Nouvelle ligne', polygon: 'Nouvelle surface' },
+  saved: 'Enregistré',
+  savedNamed: 'Enregistré : {{title}}',
+  restored: 'Vos modifications non enregistrées ont été rétablies.',
+  choose: 'Choisir…',
+  cameraAccessNeeded: 'Accès à la caméra requis',
+  noFields: {
+    title: 'Cette couche n’a pas de formulaire',
+    message:
+      'Seule la position sera enregistrée. Pour saisir des attributs, associez un formulaire à la couche dans l’onglet Formulaires.',
+  },
+  discardNew: {
+    point: 'Abandonner ce point ?',
+    line: 'Abandonner cette ligne ?',
+    polygon: 'Abandonner cette surface ?',
+    message: 'Sa mesure sera aussi supprimée, avec tout ce que vous avez saisi.',
+  },
+  required: {
+    text: 'Renseignez ce champ.',
+    number: 'Saisissez un nombre.',
+    choice: 'Choisissez une option.',
+    multipleChoice: 'Choisissez au moins une option.',
+    boolean: 'Choisissez Oui ou Non.',
+    date: 'Choisissez une date.',
+    photo: 'Ajoutez une photo.',
+    sketch: 'Dessinez un croquis.',
+    barcode: 'Scannez ou saisissez un code.',
+  },
+  range: {
+    between: 'Saisissez un nombre de {{min}} à {{max}}.',
+    atLeast: 'Saisissez {{min}} ou plus.',
+    atMost: 'Saisissez {{max}} ou moins.',
+  },
+  media: {
+    camera: 'Appareil photo',
+    gallery: 'Galerie',
+    previous: 'Image précédente',
+    next: 'Image suivante',
+    name: { photo: 'Photo {{number}}', sketch: 'Croquis {{number}}' },
+    remove: { photo: 'Retirer la photo', sketch: 'Retirer le croquis' },
+    removeQuestion: { photo: 'Retirer cette photo ?', sketch: 'Retirer ce croquis ?' },
+  },
+  sketch: {
+    draw: 'Dessiner un croquis',
+    add: 'Nouveau croquis',
+    page: 'Zone de dessin',
+    background: 'Fond',
+    backgroundHint: 'Dessinez sur une page blanche ou sur une photo ajoutée à ce formulaire.',
+    blankPage: 'Page blanche',
+    pen: {
+      red: 'Rouge',
+      yellow: 'Jaune',
+      green: 'Vert',
+      blue: 'Bleu',
+      black: 'Noir',
+      white: 'Blanc',
+      thin: 'Trait fin',
+      medium: 'Trait moyen',
+      thick: 'Trait épais',
+    },
+  },
+  scanner: {
+    open: 'Scanner {{label}}',
+    hint: 'Visez un code-barres ou un code QR',
+    type: 'Saisir',
+    torchOn: 'Éclairer',
+    torchOff: 'Éteindre',
+    failedTitle: 'La caméra n’a pas démarré',
+    failedMessage:
+      'Fermez les autres applications qui l’utilisent et réessayez, ou saisissez le code.',
+  },
+};

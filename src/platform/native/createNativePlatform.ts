@@ -1,9 +1,12 @@
 import type { Platform } from '@/platform/Platform';
 
+import { createNativeCamera } from './createNativeCamera';
 import { createNativeFeedback } from './createNativeFeedback';
 import { createNativeFileDialogs } from './createNativeFileDialogs';
 import { createNativeFileStore } from './createNativeFileStore';
+import { createNativeFormViews } from './createNativeFormViews';
 import { createNativeGeoidAssets } from './createNativeGeoidAssets';
+import { createNativeImages } from './createNativeImages';
 import { createNativeLocation } from './createNativeLocation';
 import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeSecretStore } from './createNativeSecretStore';
@@ -22,6 +25,9 @@ export function createNativePlatform(): Platform {
     location: createNativeLocation(),
     transports: createNativeTransports(),
     bluetooth: createNativeBluetooth(),
+    camera: createNativeCamera(),
+    images: createNativeImages(files),
+    formViews: createNativeFormViews(),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import type { Feature, FeatureId } from '@/domain/features/types';
+import type { Attributes, Feature, FeatureId } from '@/domain/features/types';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { featureColumns } from '@/storage/features/featureQueries';
 import { features } from '@/storage/schema/features';
@@ -16,7 +16,7 @@ export function findFormDraft(
   return session.orm.select().from(formDrafts).where(eq(formDrafts.featureId, featureId)).get();
 }
 
-/** Returns the form that had the camera or the gallery open when the app was killed. */
+/** Returns the form that opened the camera or the gallery last. */
 export function findFormDraftWithPendingPhoto(session: SqlSession): Promise<FormDraft | undefined> {
   return session.orm
     .select()
@@ -60,5 +60,24 @@ export async function deleteFormDraft(
   featureId: FeatureId,
 ): Promise<void> {
   await transaction.orm.delete(formDrafts).where(eq(formDrafts.featureId, featureId));
+  transaction.reportChange('drafts');
+}
+
+/** Only one form at a time can wait for a photo. */
+export async function setPendingPhotoField(
+  transaction: Transaction,
+  { featureId, fieldKey }: { featureId: FeatureId; fieldKey: string },
+): Promise<void> {
+  await transaction.orm.update(formDrafts).set({ pendingPhotoFieldKey: null });
+  await upsertFormDraft(transaction, { featureId, pendingPhotoFieldKey: fieldKey });
+}
+
+/** Replaces the attributes of a feature that stays a draft. */
+export async function updateDraftAttributes(
+  transaction: Transaction,
+  featureId: FeatureId,
+  attributes: Attributes,
+): Promise<void> {
+  await transaction.orm.update(features).set({ attributes }).where(eq(features.id, featureId));
   transaction.reportChange('drafts');
 }

@@ -49,8 +49,8 @@ export function listMediaFilePaths(session: SqlSession, featureId: FeatureId): P
   return listFilePaths(session, eq(media.featureId, featureId));
 }
 
-export function listAllMediaFilePaths(session: SqlSession): Promise<string[]> {
-  return listFilePaths(session, undefined);
+export function listLayerMediaFilePaths(session: SqlSession, layerId: string): Promise<string[]> {
+  return listFilePaths(session, eq(features.layerId, layerId));
 }
 
 export async function insertMedia(

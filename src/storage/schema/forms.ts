@@ -13,7 +13,7 @@ export const formDrafts = sqliteTable('form_drafts', {
     .references(() => features.id, { onDelete: 'cascade' }),
   /** Only the inputs that the user changed. */
   inputValues: text({ mode: 'json' }).$type<InputValues>().notNull().default({}),
-  /** Set while the camera or the gallery is open, because Android may then kill the app. */
+  /** The field that opened the camera or the gallery last, because Android may then kill the app. */
   pendingPhotoFieldKey: text(),
 });
 

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FixBadge } from '@/components/feature/FixBadge';
+import { getEstimatePrefix } from '@/components/feature/getEstimatePrefix';
+import { Badge } from '@/components/shared/Badge';
+import { Row } from '@/components/shared/Row';
+import type { FeatureWithVertices } from '@/domain/features/types';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface QualityBadgesProps {
+  feature: FeatureWithVertices;
+}
+
+/** Sums up the measurement that the form belongs to. */
+export function QualityBadges({ feature }: QualityBadgesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAccuracy } = useFormatters();
+  const { vertices, fixType, meanAccuracyM } = feature;
+  const pointVertex = vertices.length === 1 ? vertices[0] : undefined;
+  const measurement = pointVertex?.measurement;
+
+  return (
+    <Row>
+      {fixType !== null && <FixBadge fixType={fixType} />}
+      {measurement && (
+        <Badge label={t('features.sampleCount', { count: measurement.sampleCount })} />
+      )}
+      {measurement && <Badge label={`σ ${formatAccuracy(measurement.stdDevM)}`} />}
+      {pointVertex && pointVertex.origin !== 'gnss' && (
+        <Badge intent="neutral" label={t(`features.origin.${pointVertex.origin}`)} />
+      )}
+      {!pointVertex && <Badge label={t('features.vertexCount', { count: vertices.length })} />}
+      {!pointVertex && meanAccuracyM !== null && (
+        <Badge label={`± ${getEstimatePrefix(vertices)}${formatAccuracy(meanAccuracyM)}`} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useBackButton } from '@/hooks/useBackButton';
+
+import { OverlayHost } from './OverlayHost';
+import { Portal } from './Portal';
+import { Screen } from './Screen';
+
+interface FullScreenLayerProps {
+  title: string;
+  subtitle?: string;
+  background?: 'light' | 'brand';
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A page over the current screen, for a viewer or an editor. It is open while it is mounted. */
+export function FullScreenLayer({
+  background = 'brand',
+  onClose,
+  ...screenProps
+}: FullScreenLayerProps): ReactElement {
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+        <OverlayHost>
+          <Screen {...screenProps} background={background} exitButton="close" onExit={onClose} />
+        </OverlayHost>
+      </View>
+    </Portal>
+  );
+}

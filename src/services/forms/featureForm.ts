@@ -1,0 +1,116 @@
+import isEqual from 'lodash/isEqual';
+
+import { getAttribute } from '@/domain/features/attributes';
+import type { Attributes, FeatureId, FeatureWithVertices } from '@/domain/features/types';
+import { isMediaField } from '@/domain/forms/fields';
+import { listFeatureFields, listLayerFields } from '@/domain/forms/formFields';
+import { getInitialValue, pickLastValues } from '@/domain/forms/initialValues';
+import { toInputValue } from '@/domain/forms/inputValues';
+import type { FieldDefinition, InputValue } from '@/domain/forms/types';
+import type { Layer } from '@/domain/layers/types';
+import { getLanguage } from '@/i18n/createI18n';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { recoverPendingPhotos } from '@/services/media/formMedia';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { saveFeatureAttributes } from '@/storage/features/featureMutations';
+import { getFeature } from '@/storage/features/featureQueries';
+import {
+  deleteFormDraft,
+  findFormDraft,
+  updateDraftAttributes,
+  upsertFormDraft,
+} from '@/storage/forms/formDraftRepository';
+import { getLastValues, upsertLastValues } from '@/storage/forms/lastValueRepository';
+import { getLayer } from '@/storage/layers/layerRepository';
+import { commitMediaChanges, listFormMedia } from '@/storage/media/mediaRepository';
+import { listTemplateFields } from '@/storage/templates/templateRepository';
+
+export interface FeatureForm {
+  feature: FeatureWithVertices;
+  layer: Layer;
+  fields: FieldDefinition[];
+  /** The inputs before any change, one for each field. */
+  initialInputs: InputValue[];
+  /** The inputs with the changes that were stored before the app was killed. */
+  restoredInputs: InputValue[];
+  wasRestored: boolean;
+}
+
+export async function loadFeatureForm(
+  context: ServiceContext,
+  featureId: FeatureId,
+): Promise<FeatureForm> {
+  // Android may hand over the photo only after the start-up check.
+  await recoverPendingPhotos(context);
+  const language = getLanguage(context.i18n);
+  return context.database.read(async (session) => {
+    const feature = await getFeature(session, featureId);
+    const layer = await getLayer(session, feature.layerId);
+    const draft = await findFormDraft(session, featureId);
+    const lastValues = await getLastValues(session, layer.id);
+    const layerFields = listLayerFields(
+      await listTemplateFields(session, layer.templateId),
+      layer.columns,
+    );
+    const fields = listFeatureFields(
+      layerFields,
+      feature.attributes,
+      await listFormMedia(session, featureId),
+    );
+
+    const initialInputs = fields.map((field) => {
+      const isNewValue =
+        feature.status === 'draft' && !Object.hasOwn(feature.attributes, field.key);
+      const value = isNewValue
+        ? getInitialValue(field, lastValues, new Date())
+        : getAttribute(feature.attributes, field.key);
+      return isMediaField(field) ? null : toInputValue(value, language);
+    });
+    const changedInputs = new Map(Object.entries(draft?.inputValues ?? {}));
+    const restoredInputs = fields.map(
+      ({ key }, fieldIndex) =>
+        (changedInputs.has(key) ? changedInputs.get(key) : initialInputs[fieldIndex]) ?? null,
+    );
+    return {
+      feature,
+      layer,
+      fields,
+      initialInputs,
+      restoredInputs,
+      wasRestored: draft !== undefined,
+    };
+  });
+}
+
+/** Stores the changed inputs beside the feature, which stays untouched. */
+export function storeFormInputs(
+  { database }: ServiceContext,
+  { feature, fields, initialInputs }: FeatureForm,
+  inputs: InputValue[],
+): Promise<void> {
+  const changedEntries = fields
+    .map(({ key }, fieldIndex) => [key, inputs[fieldIndex] ?? null] as const)
+    .filter(([, input], fieldIndex) => !isEqual(input, initialInputs[fieldIndex]));
+  const draft = { featureId: feature.id, inputValues: Object.fromEntries(changedEntries) };
+  return database.write((transaction) => upsertFormDraft(transaction, draft));
+}
+
+/** Saves the attributes and the media in one transaction. With `keepsDraft`, a draft stays one. */
+export async function saveFeatureForm(
+  context: ServiceContext,
+  { feature, fields }: FeatureForm,
+  attributes: Attributes,
+  { keepsDraft = false } = {},
+): Promise<void> {
+  const unusedPaths = await context.database.write(async (transaction) => {
+    const writeAttributes = keepsDraft ? updateDraftAttributes : saveFeatureAttributes;
+    await writeAttributes(transaction, feature.id, attributes);
+    if (feature.status === 'draft') {
+      const lastValues = pickLastValues(fields, attributes, feature.attributes);
+      await upsertLastValues(transaction, feature.layerId, lastValues);
+    }
+    await deleteFormDraft(transaction, feature.id);
+    return commitMediaChanges(transaction, feature.id);
+  });
+  await deleteUnusedFiles(context, unusedPaths);
+}
