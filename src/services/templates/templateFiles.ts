@@ -1,0 +1,106 @@
+import { ensureString } from 'ensure-string';
+import Papa from 'papaparse';
+import { z } from 'zod';
+
+import { AppError } from '@/domain/errors/AppError';
+import { parseOptionsText } from '@/domain/forms/fieldSettings';
+import { templateContentSchema } from '@/domain/forms/templateSchema';
+import type { FormTemplate, TemplateContent } from '@/domain/forms/types';
+import { isFilledCell } from '@/formats/csv/csvTable';
+import { writeText } from '@/formats/shared/bytes';
+import { getExtension, toSafeBaseName } from '@/formats/shared/fileNames';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { createTemporaryPath } from '@/storage/paths';
+
+import { addTemplateCopy } from './templateLibrary';
+
+const FILE_HEADER = { format: 'jalon-form', version: 1 } as const;
+
+const MAX_FILE_SIZE_MB = 5;
+
+const templateFileSchema = templateContentSchema.extend({
+  format: z.literal(FILE_HEADER.format),
+  version: z.literal(FILE_HEADER.version),
+});
+
+/** Returns `null` when the user cancels. */
+async function pickTextFile(
+  context: ServiceContext,
+): Promise<{ fileName: string; text: string } | null> {
+  const { files, fileDialogs } = context.platform;
+  const [file] = await fileDialogs.pickFiles({ allowsMultiple: false });
+  if (!file) {
+    return null;
+  }
+  const path = createTemporaryPath();
+  try {
+    await files.copyFromUri(file.uri, path);
+    const bytes = await files.readFile(path, ({ sizeBytes, readBytes }) => {
+      if (sizeBytes > MAX_FILE_SIZE_MB * 1e6) {
+        const values = { fileName: file.name, limitMb: MAX_FILE_SIZE_MB };
+        throw new AppError(
+          'templates.errors.fileTooLarge',
+          `sizeBytes=${sizeBytes} exceeds the limit`,
+          values,
+        );
+      }
+      return readBytes(0, sizeBytes);
+    });
+    return { fileName: file.name, text: ensureString(bytes) };
+  } finally {
+    await deleteUnusedFiles(context, [path]);
+  }
+}
+
+export async function shareTemplate(
+  { platform }: ServiceContext,
+  { name, geometryType, fields }: TemplateContent,
+): Promise<void> {
+  const path = `${createTemporaryPath()}/${toSafeBaseName(name)}.jalon-form.json`;
+  const text = JSON.stringify({ ...FILE_HEADER, name, geometryType, fields }, null, 2);
+  await platform.files.writeFile(path, (sink) => writeText(sink, text));
+  await platform.fileDialogs.shareFile(path, 'application/json');
+}
+
+function parseTemplateFile(fileName: string, text: string): TemplateContent {
+  try {
+    const { name, geometryType, fields } = templateFileSchema.parse(JSON.parse(text));
+    return { name, geometryType, fields };
+  } catch (error) {
+    throw new AppError(
+      'templates.errors.notAForm',
+      `fileName=${fileName} is not a template file`,
+      { fileName },
+      error,
+    );
+  }
+}
+
+/** Returns `null` when the user cancels. */
+export async function openTemplateFile(context: ServiceContext): Promise<FormTemplate | null> {
+  const file = await pickTextFile(context);
+  return file && addTemplateCopy(context, parseTemplateFile(file.fileName, file.text));
+}
+
+/** Reads one option from each line of a text file, or from each row of a CSV file. */
+export async function pickOptionsFile(context: ServiceContext): Promise<string[]> {
+  const file = await pickTextFile(context);
+  if (!file) {
+    return [];
+  }
+  const { fileName, text } = file;
+  if (text.includes('\u0000') || text.trim() === '') {
+    throw new AppError('templates.errors.notAList', `fileName=${fileName} is binary or empty`, {
+      fileName,
+    });
+  }
+  if (getExtension(fileName) !== 'csv') {
+    return parseOptionsText(text);
+  }
+  const rows = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  }).data;
+  return parseOptionsText(rows.map((cells) => cells.filter(isFilledCell).join(' – ')).join('\n'));
+}

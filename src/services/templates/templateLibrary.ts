@@ -1,0 +1,61 @@
+import type { FormTemplate, TemplateContent } from '@/domain/forms/types';
+import type { ServiceContext } from '@/services/ServiceContext';
+import {
+  type BindableLayer,
+  bindTemplate,
+  listBindableLayers,
+} from '@/storage/templates/templateBindingRepository';
+import {
+  insertTemplate,
+  listTemplates,
+  updateTemplate,
+} from '@/storage/templates/templateRepository';
+
+export interface TemplateLibrary {
+  templates: FormTemplate[];
+  layers: BindableLayer[];
+}
+
+export interface TemplateEdit extends TemplateContent {
+  /** `null` for a new template. */
+  id: string | null;
+  layerIds: string[];
+}
+
+export function loadTemplateLibrary({ database }: ServiceContext): Promise<TemplateLibrary> {
+  return database.read(async (session) => ({
+    templates: await listTemplates(session),
+    layers: await listBindableLayers(session),
+  }));
+}
+
+export function saveTemplate(
+  { database }: ServiceContext,
+  { id, layerIds, ...content }: TemplateEdit,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    if (id !== null) {
+      await updateTemplate(transaction, { ...content, id });
+    }
+    await bindTemplate(
+      transaction,
+      id ?? (await insertTemplate(transaction, content)).id,
+      layerIds,
+    );
+  });
+}
+
+/** Adds a template that no layer uses yet. A name that is taken gets a number. */
+export function addTemplateCopy(
+  { database }: ServiceContext,
+  content: TemplateContent,
+): Promise<FormTemplate> {
+  return database.write(async (transaction) => {
+    const usedNames = new Set((await listTemplates(transaction)).map((template) => template.name));
+    let { name } = content;
+    for (let copyNumber = 2; usedNames.has(name); copyNumber++) {
+      name = `${content.name} (${copyNumber})`;
+    }
+    return insertTemplate(transaction, { ...content, name });
+  });
+}
