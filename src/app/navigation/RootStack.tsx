@@ -9,6 +9,7 @@ import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
+import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -21,6 +22,7 @@ const RootStack = createNativeStackNavigator({
     Home: HomeTabs,
     About: AboutScreen,
     FeatureForm: FeatureFormScreen,
+    TemplateEditor: TemplateEditorScreen,
     Export: ExportScreen,
     Import: ImportScreen,
     Devices: DevicesScreen,

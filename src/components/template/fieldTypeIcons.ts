@@ -1,0 +1,14 @@
+import type { IconName } from '@/components/shared/Icon';
+import type { FieldType } from '@/domain/forms/types';
+
+export const FIELD_TYPE_ICONS: Record<FieldType, IconName> = {
+  text: 'format-text',
+  number: 'numeric',
+  choice: 'radiobox-marked',
+  multipleChoice: 'checkbox-multiple-marked-outline',
+  boolean: 'toggle-switch-outline',
+  date: 'calendar',
+  photo: 'camera-outline',
+  sketch: 'draw',
+  barcode: 'barcode-scan',
+};
