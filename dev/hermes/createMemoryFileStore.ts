@@ -1,0 +1,64 @@
+import sumBy from 'lodash/sumBy';
+
+import type { FileStore } from '@/platform/files';
+
+function concatBytes(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
+  let byteOffset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, byteOffset);
+    byteOffset += chunk.length;
+  }
+  return bytes;
+}
+
+function rejectUnsupportedCall(): never {
+  throw new Error('The memory file store implements only what readers and writers call');
+}
+
+/** Files for the format readers and writers on the standalone VM, which has no file system. */
+export function createMemoryFileStore(): FileStore {
+  const bytesByPath = new Map<string, Uint8Array>();
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const bytes = bytesByPath.get(path);
+    if (!bytes) {
+      throw new Error(`No file has path=${path}`);
+    }
+    return bytes;
+  }
+
+  return {
+    readBytes,
+    listDirectory: async (directoryPath) =>
+      [...bytesByPath]
+        .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === directoryPath)
+        .map(([path, bytes]) => ({
+          name: path.slice(directoryPath.length + 1),
+          path,
+          isDirectory: false,
+          sizeBytes: bytes.length,
+          modifiedAtMs: 0,
+        })),
+    async readFile(path, read) {
+      const bytes = await readBytes(path);
+      return read({
+        sizeBytes: bytes.length,
+        readBytes: async (byteOffset, byteCount) => bytes.slice(byteOffset, byteOffset + byteCount),
+      });
+    },
+    async writeFile(path, write) {
+      const chunks: Uint8Array[] = [];
+      const result = await write({ writeBytes: async (bytes) => void chunks.push(bytes.slice()) });
+      bytesByPath.set(path, concatBytes(chunks));
+      return result;
+    },
+    deleteEntry: async (path) => void bytesByPath.delete(path),
+    getFreeBytes: async () => Infinity,
+    getEntry: rejectUnsupportedCall,
+    copyFile: rejectUnsupportedCall,
+    moveFile: rejectUnsupportedCall,
+    copyFromUri: rejectUnsupportedCall,
+    getUri: rejectUnsupportedCall,
+  };
+}
