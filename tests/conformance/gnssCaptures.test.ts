@@ -1,5 +1,4 @@
 import { replayCapture, type ReplayedEpoch } from '@dev/cli/replayCapture';
-import { test } from '@tests/e2e/support/previewTest';
 import { chunkSizesArbitrary, decodeNmeaChunks, splitIntoChunks } from '@tests/support/byteStreams';
 import fc from 'fast-check';
 import countBy from 'lodash/countBy';
@@ -21,6 +20,9 @@ const NMEA_CAPTURES = listDataFiles('captures', /\.(log|txt)$/).filter((path) =>
   /\$..GGA,/.test(readDataText(path)),
 );
 const GPSD_OUTPUTS = listDataFiles('captures', /(?<!rtcm3\.log)\.chk$/);
+
+/** gpsd reports no position for this first epoch of ublox-zed-f9r.log, whose GGA is valid. */
+const TIME_OMITTED_BY_GPSD = '2025-04-11T23:14:08.000Z';
 
 function replayFile(path: string) {
   return replayCapture(readDataBytes(path), {
@@ -54,7 +56,9 @@ test.each(GPSD_OUTPUTS)('every replayed position is in %s', async (checkPath) =>
   const epochs = await replayFile(checkPath.replace(/(\.log|\.tpv-gst)\.chk$/, '.log'));
 
   expect(
-    epochs.filter((epoch) => !gpsdPositions.some((position) => agreesWithGpsd(epoch, position))),
+    epochs
+      .filter((epoch) => epoch.timeUtc !== TIME_OMITTED_BY_GPSD)
+      .filter((epoch) => !gpsdPositions.some((position) => agreesWithGpsd(epoch, position))),
   ).toEqual([]);
 });
 

@@ -58,7 +58,7 @@ export async function connectToCaster(
     return await new Promise<ByteConnection>((resolve, reject) => {
       let isAccepted = false;
       const readResponse = createResponseReader({
-        onBody: listener.onData,
+        onBody: (bytes) => (isAccepted ? listener.onData(bytes) : undefined),
         onResponse(response) {
           assertAccepted(response, mountpoint);
           isAccepted = true;
