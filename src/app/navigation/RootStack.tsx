@@ -10,6 +10,7 @@ import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
+import { WmsEditorScreen } from '@/app/screens/WmsEditorScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -21,6 +22,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     About: AboutScreen,
+    WmsEditor: WmsEditorScreen,
     FeatureForm: FeatureFormScreen,
     TemplateEditor: TemplateEditorScreen,
     Export: ExportScreen,

@@ -74,6 +74,11 @@ export async function listAllLayerIds(session: SqlSession): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
+/** Returns the WMS layers of every project. */
+export function listWmsLayers(session: SqlSession): Promise<Layer[]> {
+  return session.orm.select(layerColumns).from(layers).where(eq(layers.sourceType, 'wms'));
+}
+
 export async function updateLayer(
   transaction: Transaction,
   layerId: string,
