@@ -1,0 +1,10 @@
+import type { MapToolId } from '@/domain/map/types';
+import { useMapState } from '@/hooks/map/useMap';
+
+import type { MapTool } from './types';
+
+const MAP_TOOLS: Partial<Record<MapToolId, MapTool>> = {};
+
+export function useActiveTool(): MapTool | undefined {
+  return useMapState(({ activeToolId }) => (activeToolId ? MAP_TOOLS[activeToolId] : undefined));
+}

@@ -1,0 +1,86 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FeatureId } from '@/domain/features/types';
+import type { Bounds } from '@/domain/geometry/types';
+import { computeFittingCamera } from '@/domain/map/camera';
+import type {
+  MapCamera,
+  MapMatches,
+  MapPress,
+  MapSize,
+  MapToolId,
+  MapViewport,
+} from '@/domain/map/types';
+import type { CameraHandle } from '@/platform/map';
+
+export interface MapState {
+  activeToolId: MapToolId | null;
+  selectedFeatureId: FeatureId | null;
+  /** The features under the last press, nearest first, while the user chooses one of them. */
+  hitFeatureIds: FeatureId[];
+  matches: MapMatches | null;
+  isFollowing: boolean;
+  /** Changes on each frame of a gesture. During an animation, it is the destination. */
+  camera: MapCamera;
+  /** Changes only when the map comes to rest. `null` until the map has loaded. */
+  viewport: MapViewport | null;
+  size: MapSize;
+  /** Receives presses instead of the feature selection. */
+  pressHandler: ((press: MapPress) => void) | null;
+}
+
+/** The state and the commands of one Map screen. */
+export interface MapController {
+  store: StoreApi<MapState>;
+  startTool(toolId: MapToolId): void;
+  /** Also clears the selection. */
+  closeTool(): void;
+  /** Opens the Feature sheet. */
+  selectFeature(featureId: FeatureId): void;
+  /** A new `center` ends follow mode, unless `keepsFollowing` is set. */
+  moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void;
+  fitBounds(bounds: Bounds): void;
+  setCameraHandle(handle: CameraHandle | null): void;
+}
+
+export type InitialMapState = Pick<MapState, 'camera' | 'isFollowing' | 'size'>;
+
+export function createMapController(initialState: InitialMapState): MapController {
+  const store = createStore<MapState>(() => ({
+    activeToolId: null,
+    selectedFeatureId: null,
+    hitFeatureIds: [],
+    matches: null,
+    viewport: null,
+    pressHandler: null,
+    ...initialState,
+  }));
+  let cameraHandle: CameraHandle | null = null;
+  let pendingCamera: MapCamera | null = null;
+
+  function moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void {
+    const state = store.getState();
+    const camera = { ...state.camera, ...changes };
+    const keepsFollowing = options?.keepsFollowing ?? changes.center === undefined;
+    store.setState({ camera, isFollowing: state.isFollowing && keepsFollowing });
+    pendingCamera = cameraHandle ? null : camera;
+    cameraHandle?.moveCamera(camera);
+  }
+
+  return {
+    store,
+    startTool: (toolId) => store.setState({ activeToolId: toolId }),
+    closeTool: () =>
+      store.setState({ activeToolId: null, selectedFeatureId: null, hitFeatureIds: [] }),
+    selectFeature: (featureId) =>
+      store.setState({ activeToolId: 'feature', selectedFeatureId: featureId, hitFeatureIds: [] }),
+    moveCamera,
+    fitBounds: (bounds) => moveCamera(computeFittingCamera(bounds, store.getState().size)),
+    setCameraHandle(handle) {
+      cameraHandle = handle;
+      if (handle && pendingCamera) {
+        moveCamera(pendingCamera, { keepsFollowing: true });
+      }
+    },
+  };
+}
