@@ -1,6 +1,7 @@
 import type { FakeCamera } from '@dev/fakes/createFakeCamera';
 import type { FakeFeedback } from '@dev/fakes/createFakeFeedback';
 import type { FakeInstruments } from '@dev/fakes/createFakeInstruments';
+import { createFakeMapTiles, EMPTY_MAP_VIEWS, type FakeMapTiles } from '@dev/fakes/createFakeMap';
 import { createFakeNetwork, type FakeNetwork } from '@dev/fakes/createFakeNetwork';
 import { createFakeSecretStore } from '@dev/fakes/createFakeSecretStore';
 import { createFakeSystem, type FakeSystem } from '@dev/fakes/createFakeSystem';
@@ -30,6 +31,7 @@ export interface BrowserPlatform extends Omit<Platform, keyof FakeInstruments>, 
   files: BrowserFileStore;
   fileDialogs: BrowserFileDialogs;
   camera: FakeCamera;
+  mapTiles: FakeMapTiles;
   feedback: FakeFeedback;
   network: FakeNetwork;
   system: FakeSystem;
@@ -55,6 +57,8 @@ export async function createBrowserPlatform({
     camera: createBrowserCamera(fileDialogs),
     images: createBrowserImages(files),
     formViews: createBrowserFormViews(),
+    mapViews: EMPTY_MAP_VIEWS,
+    mapTiles: createFakeMapTiles(),
     feedback: createBrowserFeedback(),
     network,
     secrets: createFakeSecretStore(),

@@ -9,6 +9,7 @@ import { createFakeFeedback, type FakeFeedback } from './createFakeFeedback';
 import { createFakeFormViews, type FakeFormViews } from './createFakeFormViews';
 import { createFakeImages } from './createFakeImages';
 import { createFakeInstruments, type FakeInstruments } from './createFakeInstruments';
+import { createFakeMapTiles, EMPTY_MAP_VIEWS, type FakeMapTiles } from './createFakeMap';
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretStore';
 import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from './createFakeSystem';
@@ -30,6 +31,7 @@ export interface NodePlatform extends Omit<Platform, keyof FakeInstruments>, Fak
   fileDialogs: NodeFileDialogs;
   camera: FakeCamera;
   formViews: FakeFormViews;
+  mapTiles: FakeMapTiles;
   feedback: FakeFeedback;
   network: FakeNetwork;
   secrets: FakeSecretStore;
@@ -56,6 +58,8 @@ export function createNodePlatform(
     camera: createFakeCamera(),
     images: createFakeImages(files),
     formViews: createFakeFormViews(),
+    mapViews: EMPTY_MAP_VIEWS,
+    mapTiles: createFakeMapTiles(),
     feedback: createFakeFeedback(),
     network: createFakeNetwork(fetchFromLoopback),
     secrets: createFakeSecretStore(),

@@ -2,6 +2,7 @@ import type { Feedback, Network, SecretStore, System } from './device';
 import type { FileDialogs, FileStore } from './files';
 import type { GeoidAssets } from './geoidAssets';
 import type { PhoneGps } from './location';
+import type { MapTiles, MapViews } from './map';
 import type { FormViews, Images, PhotoCamera } from './media';
 import type { SqlEngine } from './sql';
 import type { Bluetooth, Transports } from './transports';
@@ -18,6 +19,8 @@ export interface Platform {
   camera: PhotoCamera;
   images: Images;
   formViews: FormViews;
+  mapViews: MapViews;
+  mapTiles: MapTiles;
   feedback: Feedback;
   network: Network;
   secrets: SecretStore;

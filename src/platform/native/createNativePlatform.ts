@@ -12,6 +12,8 @@ import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeSqlEngine } from './createNativeSqlEngine';
 import { createNativeSystem } from './createNativeSystem';
+import { createNativeMapTiles } from './map/createNativeMapTiles';
+import { nativeMapViews } from './map/nativeMapViews';
 import { createNativeBluetooth } from './transports/createNativeBluetooth';
 import { createNativeTransports } from './transports/createNativeTransports';
 
@@ -28,6 +30,8 @@ export function createNativePlatform(): Platform {
     camera: createNativeCamera(),
     images: createNativeImages(files),
     formViews: createNativeFormViews(),
+    mapViews: nativeMapViews,
+    mapTiles: createNativeMapTiles(),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

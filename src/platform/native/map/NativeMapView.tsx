@@ -46,7 +46,10 @@ export function NativeMapView({
     isLoaded ? cameraRef : undefined,
     () => ({
       moveCamera: (camera) =>
-        nativeCameraRef.current?.easeTo({ ...toCameraOptions(camera), duration: CAMERA_ANIMATION_MS }),
+        nativeCameraRef.current?.easeTo({
+          ...toCameraOptions(camera),
+          duration: CAMERA_ANIMATION_MS,
+        }),
     }),
     [],
   );

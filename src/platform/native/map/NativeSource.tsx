@@ -36,7 +36,12 @@ export function NativeSource({ id, slot, data, layers }: SourceDescription): Rea
       );
     case 'rasterTiles':
       return (
-        <RasterSource id={id} tiles={[data.urlTemplate]} tileSize={data.tileSizePx} maxzoom={data.maxZoom}>
+        <RasterSource
+          id={id}
+          tiles={[data.urlTemplate]}
+          tileSize={data.tileSizePx}
+          maxzoom={data.maxZoom}
+        >
           {children}
         </RasterSource>
       );
