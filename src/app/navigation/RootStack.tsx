@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AboutScreen } from '@/app/screens/AboutScreen';
 import { FeatureFormScreen } from '@/app/screens/FeatureFormScreen';
+import { FeatureListScreen } from '@/app/screens/FeatureListScreen';
 import { ExportScreen } from '@/app/screens/ExportScreen';
 import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
+import { QueryScreen } from '@/app/screens/QueryScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { WmsEditorScreen } from '@/app/screens/WmsEditorScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
@@ -24,6 +26,8 @@ const RootStack = createNativeStackNavigator({
     About: AboutScreen,
     WmsEditor: WmsEditorScreen,
     FeatureForm: FeatureFormScreen,
+    FeatureList: FeatureListScreen,
+    Query: QueryScreen,
     TemplateEditor: TemplateEditorScreen,
     Export: ExportScreen,
     Import: ImportScreen,

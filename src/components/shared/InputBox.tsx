@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: 14, verticalAlign: 'top' },
+  multiline: { minHeight: 96, maxHeight: 220, paddingVertical: 14, verticalAlign: 'top' },
   unit: { marginRight: 14 },
 });

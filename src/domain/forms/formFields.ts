@@ -66,8 +66,7 @@ export function getFieldId(field: FieldDefinition): string {
   return `${isMediaField(field) ? field.type : 'attribute'}:${field.key}`;
 }
 
-/** Returns the fields of the layer's template, and then its other imported columns. */
-export function listLayerFields(
+export function appendColumnFields(
   templateFields: FieldDefinition[],
   columns: AttributeColumn[],
 ): FieldDefinition[] {
@@ -84,15 +83,19 @@ export function listFieldMedia<Item extends Pick<Media, 'fieldKey' | 'kind'>>(
   return media.filter(({ fieldKey, kind }) => fieldKey === field.key && kind === field.type);
 }
 
+export function listStoredFields(attributes: Attributes): Pick<FieldDefinition, 'key' | 'type'>[] {
+  return Object.entries(attributes)
+    .filter(([, value]) => !isEmptyValue(value))
+    .map(([key, value]) => ({ key, type: inferFieldType(value) }));
+}
+
 /** Adapts the fields of a layer to one feature, so that nothing stored with it is hidden. */
 export function listFeatureFields(
   layerFields: FieldDefinition[],
   attributes: Attributes,
   media: Pick<Media, 'fieldKey' | 'kind'>[],
 ): FieldDefinition[] {
-  const storedFields = Object.entries(attributes)
-    .filter(([, value]) => !isEmptyValue(value))
-    .map(([key, value]) => ({ key, type: inferFieldType(value) }));
+  const storedFields = listStoredFields(attributes);
   const mediaFields = media.map(({ fieldKey, kind }) => ({ key: fieldKey, type: kind }));
   return appendMissingFields(layerFields, [...storedFields, ...mediaFields]).map((field) =>
     isMediaField(field) ? field : fitFieldToValue(field, getAttribute(attributes, field.key)),

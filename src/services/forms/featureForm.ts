@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { getAttribute } from '@/domain/features/attributes';
 import type { Attributes, FeatureId, FeatureWithVertices } from '@/domain/features/types';
 import { isMediaField } from '@/domain/forms/fields';
-import { listFeatureFields, listLayerFields } from '@/domain/forms/formFields';
+import { listFeatureFields } from '@/domain/forms/formFields';
 import { getInitialValue, pickLastValues } from '@/domain/forms/initialValues';
 import { toInputValue } from '@/domain/forms/inputValues';
 import type { FieldDefinition, InputValue } from '@/domain/forms/types';
@@ -23,7 +23,7 @@ import {
 import { getLastValues, upsertLastValues } from '@/storage/forms/lastValueRepository';
 import { getLayer } from '@/storage/layers/layerRepository';
 import { commitMediaChanges, listFormMedia } from '@/storage/media/mediaRepository';
-import { listTemplateFields } from '@/storage/templates/templateRepository';
+import { readLayerFields } from '@/storage/templates/templateRepository';
 
 export interface FeatureForm {
   feature: FeatureWithVertices;
@@ -48,10 +48,7 @@ export async function loadFeatureForm(
     const layer = await getLayer(session, feature.layerId);
     const draft = await findFormDraft(session, featureId);
     const lastValues = await getLastValues(session, layer.id);
-    const layerFields = listLayerFields(
-      await listTemplateFields(session, layer.templateId),
-      layer.columns,
-    );
+    const layerFields = await readLayerFields(session, layer);
     const fields = listFeatureFields(
       layerFields,
       feature.attributes,

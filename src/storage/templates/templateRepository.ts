@@ -2,7 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '@/domain/errors/AppError';
+import { appendColumnFields } from '@/domain/forms/formFields';
 import type { FieldDefinition, FormTemplate, TemplateContent } from '@/domain/forms/types';
+import type { Layer } from '@/domain/layers/types';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { templates } from '@/storage/schema/templates';
 
@@ -31,6 +33,14 @@ export async function listTemplateFields(
   templateId: string | null,
 ): Promise<FieldDefinition[]> {
   return templateId === null ? [] : (await getTemplate(session, templateId)).fields;
+}
+
+/** Returns the fields of the layer's template, and then its other imported columns. */
+export async function readLayerFields(
+  session: SqlSession,
+  layer: Layer,
+): Promise<FieldDefinition[]> {
+  return appendColumnFields(await listTemplateFields(session, layer.templateId), layer.columns);
 }
 
 export async function insertTemplate(

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { FeatureRows } from '@/components/feature/FeatureRows';
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Notice } from '@/components/shared/Notice';
+import { Row } from '@/components/shared/Row';
+import { Screen } from '@/components/shared/Screen';
+import { useShowOnMap } from '@/hooks/features/useShowOnMap';
+import { useMatchesQuery } from '@/hooks/query/useFeatureQueries';
+import { useQueryEditor } from '@/hooks/query/useQueryEditor';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { describeError } from '@/i18n/describeError';
+import type { QueryLayer } from '@/services/query/listQueryLayers';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+import { QueryForm } from './QueryForm';
+import { SavedQueryActions } from './SavedQueryActions';
+
+interface QueryBuilderProps {
+  layers: QueryLayer[];
+  initialLayer: QueryLayer;
+}
+
+export function QueryBuilder({ layers, initialLayer }: QueryBuilderProps): ReactElement {
+  const { projectId } = initialLayer;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showFeature, showMatches } = useShowOnMap();
+  const editor = useQueryEditor(layers, initialLayer);
+  const { layer, query } = editor;
+  const debouncedQuery = useDebouncedValue(query);
+  const matchesQuery = useMatchesQuery(debouncedQuery);
+  const matches = matchesQuery.data ?? { featureIds: [], bounds: null };
+  const { featureIds } = matches;
+  const isCounting =
+    query !== debouncedQuery || matchesQuery.isPending || matchesQuery.isPlaceholderData;
+  const hasNoMatches = isCounting || featureIds.length === 0;
+
+  return (
+    <Screen
+      title={t('query.title')}
+      headerActions={<SavedQueryActions editor={editor} layers={layers} />}
+      footer={
+        <View style={styles.footer}>
+          {matchesQuery.isError && (
+            <Notice intent="danger" message={describeError(t, matchesQuery.error)} />
+          )}
+          <View style={styles.count}>
+            <AppText variant="heading" aria-live="polite" isMuted={isCounting}>
+              {t('query.matchCount', { count: featureIds.length, total: layer.featureCount })}
+            </AppText>
+            {isCounting && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
+            )}
+          </View>
+          <Row>
+            <Button
+              variant="outline"
+              label={t('query.export')}
+              isDisabled={hasNoMatches}
+              onPress={() =>
+                navigation.navigate('Export', {
+                  projectId,
+                  selection: { layerId: layer.id, featureIds },
+                })
+              }
+            />
+            <Button
+              isWide
+              icon="map-outline"
+              label={t('query.showOnMap')}
+              isDisabled={hasNoMatches}
+              onPress={() => showMatches(layer, matches)}
+            />
+          </Row>
+        </View>
+      }
+    >
+      <FeatureRows
+        featureIds={featureIds}
+        header={
+          <QueryForm editor={editor} layers={layers} hasNoMatches={hasNoMatches && !isCounting} />
+        }
+        onPress={showFeature}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

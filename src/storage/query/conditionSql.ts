@@ -1,0 +1,68 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import { isDateText } from '@/domain/forms/dates';
+import type { QueryCondition } from '@/domain/query/types';
+import { features } from '@/storage/schema/features';
+import { media } from '@/storage/schema/media';
+
+import { matchText } from './textMatching';
+
+const COMPARISON_SIGNS = {
+  equals: '=',
+  lessThan: '<',
+  lessOrEqual: '<=',
+  greaterThan: '>',
+  greaterOrEqual: '>=',
+};
+
+const DATE_PATTERN = '[0-9][0-9][0-9][0-9]-[0-9][0-9]-[0-9][0-9]*';
+
+/** A quoted label ends at its first `"`, so a quote in the name needs a Unicode escape. */
+function toJsonPath(attributeName: string): string {
+  return `$."${attributeName.replaceAll('\\', '\\u005c').replaceAll('"', '\\u0022')}"`;
+}
+
+function compareValue(
+  attribute: SQL,
+  op: keyof typeof COMPARISON_SIGNS,
+  value: QueryCondition['value'],
+): SQL {
+  const sign = sql.raw(COMPARISON_SIGNS[op]);
+  if (typeof value !== 'string') {
+    // SQLite orders any text above any number, and reads a JSON boolean as 0 or 1.
+    return sql`(${attribute} ${sign} ${Number(value)} AND typeof(${attribute}) != 'text')`;
+  }
+  return isDateText(value)
+    ? sql`(substr(${attribute}, 1, 10) ${sign} ${value} AND ${attribute} GLOB ${DATE_PATTERN})`
+    : matchText(attribute, 'equals', value);
+}
+
+/** Unlike NOT, it matches a feature that lacks the attribute. */
+function negate(condition: SQL): SQL {
+  return sql`(${condition}) IS NOT TRUE`;
+}
+
+export function buildConditionSql(condition: QueryCondition): SQL {
+  const { field, op, value } = condition;
+  const path = toJsonPath(field);
+  const attribute = sql`json_extract(${features.attributes}, ${path})`;
+  switch (op) {
+    case 'contains':
+    case 'startsWith':
+      return matchText(attribute, op, String(value));
+    case 'includes':
+      return sql`EXISTS (SELECT 1 FROM json_each(${features.attributes}, ${path})
+        WHERE ${matchText(sql`value`, 'equals', String(value))})`;
+    case 'isNotEmpty':
+      return sql`(${attribute} NOT IN ('', '[]') OR ${features.id} IN (SELECT ${media.featureId}
+        FROM ${media} WHERE ${media.fieldKey} = ${field} AND ${media.state} != 'added'))`;
+    case 'notEquals':
+      return negate(buildConditionSql({ ...condition, op: 'equals' }));
+    case 'excludes':
+      return negate(buildConditionSql({ ...condition, op: 'includes' }));
+    case 'isEmpty':
+      return negate(buildConditionSql({ ...condition, op: 'isNotEmpty' }));
+    default:
+      return compareValue(attribute, op, value);
+  }
+}

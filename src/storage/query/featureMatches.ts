@@ -1,0 +1,105 @@
+import { and, or, type SQL, sql } from 'drizzle-orm';
+
+import type { Attributes, FeatureId } from '@/domain/features/types';
+import { toRadians } from '@/domain/geometry/angles';
+import type { Bounds, Coordinate } from '@/domain/geometry/types';
+import type { FeatureQuery } from '@/domain/query/types';
+import type { SqlSession } from '@/storage/Database';
+import { isSavedInLayer } from '@/storage/features/featureQueries';
+import { features } from '@/storage/schema/features';
+
+import { buildConditionSql } from './conditionSql';
+import { matchText } from './textMatching';
+
+export interface FeatureMatches {
+  featureIds: FeatureId[];
+  /** `null` when nothing matches. */
+  bounds: Bounds | null;
+}
+
+export interface FeatureSearch {
+  layerId: string;
+  searchText: string;
+  /** A coordinate orders by the distance from it to the bounding box of each feature. */
+  order: 'newest' | 'oldest' | Coordinate;
+}
+
+/** One scan that returns one row: 100,000 separate rows would cross the native bridge slowly. */
+async function selectMatches(
+  session: SqlSession,
+  layerId: string,
+  condition: SQL | undefined,
+  order: SQL,
+): Promise<FeatureMatches> {
+  const { id, west, south, east, north } = features;
+  const [row] = await session.orm
+    .select({
+      idsJson: sql<string>`json_group_array(${id} ORDER BY ${order})`,
+      west: sql<number>`min(${west})`,
+      south: sql<number>`min(${south})`,
+      east: sql<number>`max(${east})`,
+      north: sql<number>`max(${north})`,
+    })
+    .from(features)
+    // The range on `id` selects the index that reads the table in row order, not by longitude.
+    .where(and(isSavedInLayer(layerId), sql`${id} > 0`, condition));
+  const featureIds: FeatureId[] = JSON.parse(row?.idsJson ?? '[]');
+  return {
+    featureIds,
+    bounds: row && featureIds.length > 0 ? [row.west, row.south, row.east, row.north] : null,
+  };
+}
+
+export function findQueryMatches(
+  session: SqlSession,
+  { layerId, conditions, joiner }: FeatureQuery,
+): Promise<FeatureMatches> {
+  const joinConditions = joiner === 'AND' ? and : or;
+  return selectMatches(
+    session,
+    layerId,
+    joinConditions(...conditions.map(buildConditionSql)),
+    buildOrderSql('oldest'),
+  );
+}
+
+function buildOrderSql(order: FeatureSearch['order']): SQL {
+  if (order === 'oldest') return sql`${features.id}`;
+  if (order === 'newest') return sql`${features.id} DESC`;
+  const [longitudeDeg, latitudeDeg] = order;
+  const longitudeScale = Math.cos(toRadians(latitudeDeg));
+  const deltaX = sql`(max(${features.west} - ${longitudeDeg}, ${longitudeDeg} - ${features.east}, 0) * ${longitudeScale})`;
+  const deltaY = sql`max(${features.south} - ${latitudeDeg}, ${latitudeDeg} - ${features.north}, 0)`;
+  return sql`${deltaX} * ${deltaX} + ${deltaY} * ${deltaY}`;
+}
+
+/** Each word must be in some attribute value, or be the `#id` of the feature. */
+export async function findSearchMatches(
+  session: SqlSession,
+  { layerId, searchText, order }: FeatureSearch,
+): Promise<FeatureId[]> {
+  const wordConditions = (searchText.match(/\S+/g) ?? []).map(
+    (word) => sql`(EXISTS (SELECT 1 FROM json_each(${features.attributes})
+      WHERE ${matchText(sql`value`, 'contains', word)}) OR '#' || ${features.id} = ${word})`,
+  );
+  return (await selectMatches(session, layerId, and(...wordConditions), buildOrderSql(order)))
+    .featureIds;
+}
+
+/** Returns the attributes of the oldest and the newest features, which show the columns in use. */
+export async function listSampleAttributes(
+  session: SqlSession,
+  layerId: string,
+  sampleSize: number,
+): Promise<Attributes[]> {
+  const selectSample = (order: 'oldest' | 'newest'): Promise<{ attributes: Attributes }[]> =>
+    session.orm
+      .select({ attributes: features.attributes })
+      .from(features)
+      .where(isSavedInLayer(layerId))
+      .orderBy(buildOrderSql(order))
+      .limit(sampleSize / 2);
+  return [...(await selectSample('oldest')), ...(await selectSample('newest'))].map(
+    (row) => row.attributes,
+  );
+}
