@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
@@ -6,6 +7,7 @@ import type { Bounds, Coordinate } from '@/domain/geometry/types';
 import { isInArea, isInAreaOfUse } from './crs';
 import {
   type BundledCrs,
+  type CrsRegion,
   IMPORT_CRS_LIST,
   LAMBERT_93_CRS_CODE,
   PROJECT_CRS_LIST,
@@ -114,21 +116,29 @@ export function suggestCrsForBounds(bounds: Bounds, hints: LocationHints = {}): 
   ).slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Returns the grid of the territory at `position`, else that of the territory of the CRS. */
+const MAIN_GEOID_BY_REGION: Partial<Record<CrsRegion, BundledGeoidId>> = {
+  france: 'RAF20',
+  antilles: 'RAGTBT2016',
+  guiana: 'GGGUY15',
+  reunion: 'RAR07',
+  mayotte: 'GGM04',
+  saintPierre: 'RASPM2018',
+};
+
+/** Returns the grid of the territory at `position`, else the main grid of the region of the CRS. */
 export function suggestGeoid(crsCode: string, position: Coordinate | null): BundledGeoidId {
-  const crs = PROJECT_CRS_LIST.find(({ code }) => code === crsCode);
-  const isFrenchCrs = crs && crs.region !== 'world' && crs.region !== 'europe';
+  const region = PROJECT_CRS_LIST.find(({ code }) => code === crsCode)?.region;
+  // The extent of RAF20 covers neighbouring countries, whose users choose ETRS89 or their own CRS.
+  if (region === undefined || region === 'europe') {
+    return 'EGM96';
+  }
+  // A small island is listed after the main island whose area it overlaps.
   const localGeoid =
     position && isInAreaOfUse(crsCode, position)
-      ? BUNDLED_GEOIDS.find(({ id, areaOfUse }) => id !== 'EGM96' && isInArea(areaOfUse, position))
+      ? findLast(
+          BUNDLED_GEOIDS,
+          ({ id, areaOfUse }) => id !== 'EGM96' && isInArea(areaOfUse, position),
+        )
       : undefined;
-  if (!isFrenchCrs) {
-    // The extent of RAF20 covers neighbouring countries, whose users choose ETRS89 or their own CRS.
-    return (crs?.region === 'world' ? localGeoid?.id : undefined) ?? 'EGM96';
-  }
-  const territoryGeoid = BUNDLED_GEOIDS.find(({ areaOfUse }) =>
-    isInArea(crs.areaOfUse, getCenter(areaOfUse)),
-  );
-  const isMainlandCrs = crs.region === 'france' && crs.shortName !== 'CC42';
-  return localGeoid?.id ?? (isMainlandCrs ? 'RAF20' : territoryGeoid?.id) ?? 'EGM96';
+  return localGeoid?.id ?? MAIN_GEOID_BY_REGION[region] ?? 'EGM96';
 }

@@ -1,0 +1,30 @@
+import { defineCrs } from './customCrs';
+import { identifyCrs } from './identifyCrs';
+
+test.each([
+  ['urn:ogc:def:crs:EPSG::2154', 'EPSG:2154'],
+  ['urn:ogc:def:crs:OGC:1.3:CRS84', 'EPSG:4326'],
+  ['EPSG:9794', 'EPSG:2154'],
+  ['+proj=utm +zone=31 +datum=WGS84 +title=Lambert 93', 'EPSG:32631'],
+])('identifies %s as %s', (text, expectedCode) => {
+  expect(identifyCrs(text).code).toBe(expectedCode);
+});
+
+test.each([
+  ['', 'invalidDefinition'],
+  ['PROJCS["Truncated",GEOGCS[', 'invalidDefinition'],
+  ['EPSG:27700', 'unknownCode'],
+  ['+proj=tmerc +lat_0=49 +lon_0=-2 +datum=OSGB36', 'unknownDatum'],
+  ['+proj=robin +datum=WGS84', 'unsupportedProjection'],
+  ['LOCAL_CS["Site",UNIT["Meter",1.0]]', 'localSystem'],
+])('refuses "%s" with %s', (text, errorName) => {
+  expect(() => identifyCrs(text)).toThrow(
+    expect.objectContaining({ code: `crs.errors.${errorName}` }),
+  );
+});
+
+test('a project refuses a CRS in feet', () => {
+  expect(() =>
+    defineCrs('+proj=tmerc +lon_0=-74 +ellps=GRS80 +units=us-ft', '', 'project'),
+  ).toThrow(expect.objectContaining({ code: 'crs.errors.notMetric' }));
+});
