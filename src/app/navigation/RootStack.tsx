@@ -13,6 +13,7 @@ import { NtripScreen } from '@/app/screens/NtripScreen';
 import { QueryScreen } from '@/app/screens/QueryScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { WmsEditorScreen } from '@/app/screens/WmsEditorScreen';
+import { ProjectEditorScreen } from '@/app/screens/ProjectEditorScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -24,6 +25,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     About: AboutScreen,
+    ProjectEditor: ProjectEditorScreen,
     WmsEditor: WmsEditorScreen,
     FeatureForm: FeatureFormScreen,
     FeatureList: FeatureListScreen,
