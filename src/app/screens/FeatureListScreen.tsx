@@ -14,7 +14,6 @@ import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/SearchField';
 import { useFeatureSearchQuery } from '@/hooks/features/useFeatureDetails';
-import { useShowOnMap } from '@/hooks/features/useShowOnMap';
 import { useSortOrigin } from '@/hooks/features/useSortOrigin';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { spacing } from '@/theme/metrics';
@@ -27,7 +26,6 @@ export function FeatureListScreen({ route }: FeatureListScreenProps): ReactEleme
   const { layerId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showFeature } = useShowOnMap();
   const [searchText, setSearchText] = useState('');
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('newest');
   const origin = useSortOrigin(sortOrder === 'nearest');
@@ -68,7 +66,7 @@ export function FeatureListScreen({ route }: FeatureListScreenProps): ReactEleme
           </View>
           <Divider />
           {featureIds.length > 0 && (
-            <FeatureRows featureIds={featureIds} origin={origin} onPress={showFeature} />
+            <FeatureRows projectId={layer.projectId} featureIds={featureIds} origin={origin} />
           )}
           {featureIds.length === 0 && searchText !== '' && <NoResults />}
           {featureIds.length === 0 && searchText === '' && (

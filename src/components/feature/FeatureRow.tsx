@@ -6,14 +6,13 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/shared/Badge';
 import { ListRow } from '@/components/shared/ListRow';
 import { getAttribute } from '@/domain/features/attributes';
-import type { Feature, FeatureId } from '@/domain/features/types';
+import type { FeatureId } from '@/domain/features/types';
 import { estimateGroundDistanceM } from '@/domain/geometry/groundDistance';
 import type { Coordinate } from '@/domain/geometry/types';
 import { useFeaturePageQuery } from '@/hooks/features/useFeatureDetails';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeFieldValue } from '@/i18n/describeField';
 import { UNKNOWN_VALUE } from '@/i18n/formatters';
-import type { FeatureDetails } from '@/services/features/featureDetails';
 import { colors } from '@/theme/colors';
 import { radii } from '@/theme/metrics';
 
@@ -26,7 +25,7 @@ interface FeatureRowProps {
   /** Shows the distance from this position. */
   origin?: Coordinate | null;
   showsLayerName?: boolean;
-  onPress: (details: FeatureDetails<Feature>) => void;
+  onPress: (featureId: FeatureId) => void;
 }
 
 const SUMMARY_VALUE_COUNT = 3;
@@ -85,7 +84,7 @@ export function FeatureRow({
             <Badge label={formatters.formatLength(distanceM, distanceM < 10 ? 1 : 0)} />
           )
         }
-        onPress={() => onPress(details)}
+        onPress={() => onPress(featureId)}
       />
     </View>
   );

@@ -2,29 +2,30 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { Divider } from '@/components/shared/Divider';
-import type { Feature, FeatureId } from '@/domain/features/types';
+import type { FeatureId } from '@/domain/features/types';
 import type { Coordinate } from '@/domain/geometry/types';
-import type { FeatureDetails } from '@/services/features/featureDetails';
+import { useReturnToMap } from '@/hooks/map/useReturnToMap';
 
 import { FeatureRow } from './FeatureRow';
 
 interface FeatureRowsProps {
+  projectId: string;
   featureIds: FeatureId[];
   origin?: Coordinate | null;
   /** Scrolls with the rows. */
   header?: ReactElement;
-  onPress: (details: FeatureDetails<Feature>) => void;
 }
 
 const PAGE_SIZE = 40;
 
-/** A list of any length. Only the pages on screen are loaded. */
+/** A list of any length. Only the pages on screen are loaded. A row opens on the map. */
 export function FeatureRows({
+  projectId,
   featureIds,
   origin,
   header,
-  onPress,
 }: FeatureRowsProps): ReactElement {
+  const returnToMap = useReturnToMap(projectId);
   return (
     <FlashList
       data={featureIds}
@@ -36,7 +37,7 @@ export function FeatureRows({
             featureId={item}
             pageIds={featureIds.slice(pageStart, pageStart + PAGE_SIZE)}
             origin={origin}
-            onPress={onPress}
+            onPress={(featureId) => returnToMap({ type: 'showFeature', featureId })}
           />
         );
       }}

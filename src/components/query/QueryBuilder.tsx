@@ -9,7 +9,7 @@ import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Row } from '@/components/shared/Row';
 import { Screen } from '@/components/shared/Screen';
-import { useShowOnMap } from '@/hooks/features/useShowOnMap';
+import { useReturnToMap } from '@/hooks/map/useReturnToMap';
 import { useMatchesQuery } from '@/hooks/query/useFeatureQueries';
 import { useQueryEditor } from '@/hooks/query/useQueryEditor';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -30,13 +30,13 @@ export function QueryBuilder({ layers, initialLayer }: QueryBuilderProps): React
   const { projectId } = initialLayer;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showFeature, showMatches } = useShowOnMap();
+  const returnToMap = useReturnToMap(projectId);
   const editor = useQueryEditor(layers, initialLayer);
   const { layer, query } = editor;
   const debouncedQuery = useDebouncedValue(query);
   const matchesQuery = useMatchesQuery(debouncedQuery);
-  const matches = matchesQuery.data ?? { featureIds: [], bounds: null };
-  const { featureIds } = matches;
+  const { featureIds, bounds } = matchesQuery.data ?? { featureIds: [], bounds: null };
+  const matches = { layerId: layer.id, featureIds };
   const isCounting =
     query !== debouncedQuery || matchesQuery.isPending || matchesQuery.isPlaceholderData;
   const hasNoMatches = isCounting || featureIds.length === 0;
@@ -66,7 +66,7 @@ export function QueryBuilder({ layers, initialLayer }: QueryBuilderProps): React
               onPress={() =>
                 navigation.navigate('Export', {
                   projectId,
-                  selection: { layerId: layer.id, featureIds },
+                  selection: matches,
                 })
               }
             />
@@ -75,18 +75,18 @@ export function QueryBuilder({ layers, initialLayer }: QueryBuilderProps): React
               icon="map-outline"
               label={t('query.showOnMap')}
               isDisabled={hasNoMatches}
-              onPress={() => showMatches(layer, matches)}
+              onPress={() => returnToMap({ type: 'highlightMatches', matches, bounds })}
             />
           </Row>
         </View>
       }
     >
       <FeatureRows
+        projectId={projectId}
         featureIds={featureIds}
         header={
           <QueryForm editor={editor} layers={layers} hasNoMatches={hasNoMatches && !isCounting} />
         }
-        onPress={showFeature}
       />
     </Screen>
   );

@@ -18,12 +18,14 @@ import type { FeatureSearch } from '@/storage/query/featureMatches';
 const DETAIL_TOPICS: ChangeTopic[] = ['features', 'layers', 'templates'];
 
 export function useFeatureDetailsQuery(
-  featureId: FeatureId,
+  featureId: FeatureId | null,
 ): UseQueryResult<FeatureDetails | null> {
   return useServiceQuery({
     queryKey: ['featureDetails', featureId],
     topics: DETAIL_TOPICS,
-    loadData: (services) => findFeatureDetails(services, featureId),
+    loadData: async (services) =>
+      featureId === null ? null : findFeatureDetails(services, featureId),
+    keepsPreviousData: true,
   });
 }
 
@@ -53,6 +55,10 @@ export function useFeatureSearchQuery(
   });
 }
 
-export function useDeleteFeature(): ServiceMutation<FeatureId> {
-  return useServiceMutation(deleteFeature);
+/** `onDeleted` runs although the deletion unmounts the Feature sheet's content. */
+export function useDeleteFeature(onDeleted: () => void): ServiceMutation<FeatureId> {
+  return useServiceMutation(async (services, featureId) => {
+    await deleteFeature(services, featureId);
+    onDeleted();
+  });
 }

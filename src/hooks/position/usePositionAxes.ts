@@ -19,7 +19,7 @@ const EXTRA_DEGREE_DECIMAL_COUNT = 5;
 
 /** Returns the coordinates of `position` in the project's CRS, as text. */
 export function usePositionAxes(
-  position: GroundPosition,
+  position: Pick<GroundPosition, 'coordinate' | 'heightReference'>,
   crsCode: string,
   decimalCount: number,
 ): PositionAxis[] {

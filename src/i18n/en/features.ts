@@ -34,9 +34,6 @@ export const featuresTexts = {
   },
   vertex: {
     name: 'Vertex {{number}}',
-    latitude: 'Latitude',
-    longitude: 'Longitude',
-    ellipsoidal: 'ellipsoidal',
     origin: 'Source',
     fixType: 'Fix',
     horizontalAccuracy: 'Horizontal accuracy',

@@ -37,9 +37,6 @@ export const featuresTexts: typeof englishTexts = {
   },
   vertex: {
     name: 'Sommet {{number}}',
-    latitude: 'Latitude',
-    longitude: 'Longitude',
-    ellipsoidal: 'ellipsoïdale',
     origin: 'Origine',
     fixType: 'Solution',
     horizontalAccuracy: 'Précision horizontale',
