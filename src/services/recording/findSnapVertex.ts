@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 
 import type { Feature, Vertex } from '@/domain/features/types';
+import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { listVertexCoordinates } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
 import {
@@ -10,6 +11,7 @@ import {
   findNearestCoordinate,
 } from '@/domain/recording/snap';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { Services } from '@/services/Services';
 import { listFeaturesInBounds } from '@/storage/features/featureQueries';
 import { attachVertices } from '@/storage/features/vertexRepository';
 import { listLayers } from '@/storage/layers/layerRepository';
@@ -43,4 +45,34 @@ export function findSnapVertex(
     const target = feature?.vertices[match.index];
     return target ? createSnappedVertex(target) : null;
   });
+}
+
+/** A tap, the end of a drag, or the crosshair. */
+export interface MapAim {
+  coordinate: Coordinate;
+  metresPerPoint: number;
+}
+
+const SNAP_RADIUS_POINTS = 16;
+/** Bounds the search on a map that is zoomed far out. */
+const MAX_SNAP_RADIUS_M = 50;
+
+/** Returns the vertex that the user aims at: a snapped one if snapping finds one, or a digitized one. */
+export async function resolveAimedVertex(
+  services: Services,
+  projectId: string,
+  { coordinate, metresPerPoint }: MapAim,
+): Promise<Vertex> {
+  const digitizedVertex = createUnmeasuredVertex([coordinate[0], coordinate[1]], 'digitized');
+  if (!services.recording.optionStore.getState().snapsToVertices) {
+    return digitizedVertex;
+  }
+  const editedFeatureId = services.editing.store.getState().session?.sourceFeatureId;
+  const snappedVertex = await findSnapVertex(services, {
+    projectId,
+    center: coordinate,
+    radiusM: Math.min(SNAP_RADIUS_POINTS * metresPerPoint, MAX_SNAP_RADIUS_M),
+    isCandidate: (feature) => feature.id !== editedFeatureId,
+  });
+  return snappedVertex ?? digitizedVertex;
 }

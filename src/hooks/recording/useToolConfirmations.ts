@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { findSelfIntersection } from '@/domain/recording/selfIntersection';
+import { convertToGeometry, type Shape } from '@/domain/recording/shape';
+import { useNotifications } from '@/hooks/useNotifications';
+
+interface ToolConfirmations {
+  confirmDraftDiscard: (vertexCount: number) => Promise<boolean>;
+  confirmChangesDiscard: () => Promise<boolean>;
+  /** Resolves to true without a question when the outline does not cross itself. */
+  confirmSelfIntersection: (shape: Shape) => Promise<boolean>;
+}
+
+export function useToolConfirmations(): ToolConfirmations {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useNotifications();
+  const discardChoices = {
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('recording.discard.keep'),
+    isDestructive: true,
+  };
+  return {
+    confirmDraftDiscard: (vertexCount) =>
+      requestConfirmation({
+        ...discardChoices,
+        title: t('recording.discard.title'),
+        message: t('recording.discard.message', { count: vertexCount }),
+      }),
+    confirmChangesDiscard: () =>
+      requestConfirmation({
+        ...discardChoices,
+        title: t('common.discardChanges.title'),
+        message: t('recording.discard.changesMessage'),
+      }),
+    confirmSelfIntersection: async (shape) =>
+      !findSelfIntersection(convertToGeometry(shape)) ||
+      requestConfirmation({
+        title: t('recording.selfIntersection.title'),
+        message: t('recording.selfIntersection.message'),
+        confirmLabel: t('recording.selfIntersection.keep'),
+        cancelLabel: t('recording.selfIntersection.correct'),
+      }),
+  };
+}
