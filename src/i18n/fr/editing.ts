@@ -1,6 +1,51 @@
 import type { editingTexts as englishTexts } from '@/i18n/en/editing';
 
 export const editingTexts: typeof englishTexts = {
+  title: 'Géométrie · {{layerName}}',
+  action: 'Géométrie',
+  actionLabel: 'Modifier la géométrie',
+  hint: 'Touchez un sommet, puis glissez-le',
+  pointHint: 'Glissez le point ou relevez-le',
+  redo: 'Rétablir',
+  vertex: {
+    position: 'Sommet {{number, integer}} sur {{total, integer}}',
+    previous: 'Sommet précédent',
+    next: 'Sommet suivant',
+    handle: 'Sommet sélectionné. Faites-le glisser pour le déplacer.',
+  },
+  origin: {
+    gnss: 'Levé',
+    offset: 'Déporté',
+    digitized: 'Placé à la main',
+    snapped: 'Accroché',
+    extended: 'Prolongé',
+    imported: 'Importé',
+  },
+  actions: {
+    move: 'Déplacer',
+    remeasure: 'GNSS',
+    remeasureLabel: 'Relever au GNSS',
+    insert: 'Insérer',
+    insertLabel: 'Insérer un sommet au milieu',
+    split: 'Couper',
+    deleteLabel: 'Supprimer le sommet',
+  },
+  move: {
+    title: 'Déplacer le sommet {{number, integer}}',
+    hint: 'Touchez la carte ou visez avec le réticule',
+    shift: 'Décalage',
+    confirm: 'Déplacer ici',
+  },
+  remeasure: { title: 'Relever le sommet {{number, integer}}' },
+  split: 'Enregistrer crée {{count}} lignes aux mêmes attributs.',
+  saved: 'Géométrie enregistrée',
+  continueLine: {
+    action: 'Continuer',
+    title: 'Continuer la ligne',
+    start: 'Depuis le début',
+    end: 'Depuis la fin',
+    distance: 'À {{distance}} de vous',
+  },
   errors: {
     minimumPoint: 'Un point garde son unique sommet. Supprimez le point depuis sa fiche.',
     minimumLine: 'Suppression impossible : minimum 2 sommets pour une ligne.',
