@@ -30,7 +30,6 @@ export const editingTexts = {
   },
   move: {
     title: 'Move vertex {{number, integer}}',
-    hint: 'Tap the map, or aim the crosshair',
     shift: 'Shift',
     confirm: 'Move here',
   },

@@ -31,6 +31,8 @@ export const recordingTexts = {
     accuracyUnknown: 'The receiver reports no accuracy; this project needs {{threshold}}.',
     rtkFixedRequired: '{{fixType}} now; this project needs RTK fixed.',
   },
+  missingVertices_one: 'Add {{count}} vertex to finish',
+  missingVertices_other: 'Add {{count}} vertices to finish',
   figures: {
     vertices: 'Vertices',
     length: 'Length',

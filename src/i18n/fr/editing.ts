@@ -32,7 +32,6 @@ export const editingTexts: typeof englishTexts = {
   },
   move: {
     title: 'Déplacer le sommet {{number, integer}}',
-    hint: 'Touchez la carte ou visez avec le réticule',
     shift: 'Décalage',
     confirm: 'Déplacer ici',
   },

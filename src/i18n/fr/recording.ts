@@ -33,6 +33,8 @@ export const recordingTexts: typeof englishTexts = {
     accuracyUnknown: 'Le récepteur n’indique pas sa précision ; ce projet exige {{threshold}}.',
     rtkFixedRequired: '{{fixType}} actuellement ; ce projet exige du RTK fixe.',
   },
+  missingVertices_one: 'Encore {{count}} sommet pour finir',
+  missingVertices_other: 'Encore {{count}} sommets pour finir',
   figures: {
     vertices: 'Sommets',
     length: 'Longueur',
@@ -91,7 +93,7 @@ export const recordingTexts: typeof englishTexts = {
   },
   digitize: {
     title: 'Dessiner',
-    hint: 'Touchez la carte ou visez avec le réticule',
+    hint: 'Touchez la carte ou visez au réticule',
   },
   measure: { title: 'Mesurer', distance: 'Distance', area: 'Superficie' },
   selfIntersection: {

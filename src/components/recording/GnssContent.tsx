@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RejectionNotice } from '@/components/averaging/RejectionNotice';
+import { ToolButton } from '@/components/shared/ToolButton';
+import { getLastVertex } from '@/domain/recording/draft';
+import { useLivePosition } from '@/hooks/recording/useLivePosition';
+import { useRecordingOptions } from '@/hooks/recording/useRecording';
+import type { RecordingSession } from '@/services/recording/recordingSession';
+
+import { AutomaticVerticesStatus } from './AutomaticVerticesStatus';
+import { DistanceFigure } from './DistanceFigure';
+import { DraftTools } from './DraftTools';
+import { ShapeFigures } from './ShapeFigures';
+
+interface GnssContentProps {
+  session: RecordingSession;
+}
+
+export function GnssContent({ session }: GnssContentProps): ReactElement {
+  const { t } = useTranslation();
+  const liveEnd = useLivePosition();
+  const [{ averagesVertices }, updateOptions] = useRecordingOptions();
+  const { crsCode, precisionThresholdM } = session.project;
+  const { draft } = session.value;
+  return (
+    <>
+      <RejectionNotice precisionThresholdM={precisionThresholdM} />
+      <AutomaticVerticesStatus />
+      <ShapeFigures shape={draft.shape} crsCode={crsCode}>
+        <DistanceFigure
+          label={t('recording.figures.fromLast')}
+          vertex={getLastVertex(draft)}
+          liveEnd={liveEnd}
+          crsCode={crsCode}
+        />
+      </ShapeFigures>
+      <DraftTools draft={draft} liveEnd={liveEnd}>
+        <ToolButton
+          icon="sigma"
+          label={t('recording.actions.average')}
+          isSelected={averagesVertices}
+          onPress={() => updateOptions({ averagesVertices: !averagesVertices })}
+        />
+      </DraftTools>
+    </>
+  );
+}

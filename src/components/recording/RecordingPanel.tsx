@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AverageActions } from '@/components/averaging/AverageActions';
+import { AverageProgress } from '@/components/averaging/AverageProgress';
+import { IconButton } from '@/components/shared/IconButton';
+import { Panel } from '@/components/shared/Panel';
+import { countAddedVertices, countMissingVertices } from '@/domain/recording/draft';
+import { useIsAveraging } from '@/hooks/averaging/useAverage';
+import { useCloseRecording } from '@/hooks/recording/useCloseRecording';
+import { useRecordingState } from '@/hooks/recording/useRecording';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
+import type { RecordingSession } from '@/services/recording/recordingSession';
+
+import { DigitizeContent } from './DigitizeContent';
+import { DraftActions } from './DraftActions';
+import { GnssContent } from './GnssContent';
+import { RecordingOptionsSheet } from './RecordingOptionsSheet';
+import { WriteFailureNotice } from './WriteFailureNotice';
+
+interface RecordingPanelProps {
+  session: RecordingSession;
+}
+
+export function RecordingPanel({ session }: RecordingPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const actions = useRecordingActions();
+  const { failedWrite } = useRecordingState();
+  const isAveraging = useIsAveraging();
+  const closeRecording = useCloseRecording();
+  const [isShowingOptions, setIsShowingOptions] = useState(false);
+  const { project, layer, sourceFeatureId, value } = session;
+  const { geometryType } = value.draft.shape;
+  const isDigitizing = value.inputMode === 'digitize';
+  const Content = isDigitizing ? DigitizeContent : GnssContent;
+  const headerProps = {
+    title: t(`recording.title.${sourceFeatureId === null ? geometryType : 'continue'}`, {
+      layerName: layer.name,
+    }),
+    onClose: closeRecording,
+  };
+
+  function getHint(): string | undefined {
+    const missingCount = countMissingVertices(value.draft);
+    const isBeforeFirstTap = isDigitizing && countAddedVertices(value.draft) === 0;
+    if (missingCount > 0 && !isBeforeFirstTap) {
+      return t('recording.missingVertices', { count: missingCount });
+    }
+    return isDigitizing ? t('recording.digitize.hint') : undefined;
+  }
+
+  if (failedWrite) {
+    return (
+      <Panel
+        {...headerProps}
+        footer={<WriteFailureNotice error={failedWrite.error} onRetry={actions.retryWrite} />}
+      />
+    );
+  }
+  if (isAveraging || (geometryType === 'point' && !isDigitizing)) {
+    return (
+      <Panel {...headerProps} footer={<AverageActions onAccept={actions.acceptAverage} />}>
+        <AverageProgress precisionThresholdM={project.precisionThresholdM} />
+      </Panel>
+    );
+  }
+  return (
+    <Panel
+      {...headerProps}
+      subtitle={getHint()}
+      headerActions={
+        geometryType !== 'point' && (
+          <IconButton
+            icon="dots-vertical"
+            label={t('recording.actions.options')}
+            onPress={() => setIsShowingOptions(true)}
+          />
+        )
+      }
+      footer={<DraftActions session={session} />}
+    >
+      <Content session={session} />
+      {isShowingOptions && (
+        <RecordingOptionsSheet session={session} onClose={() => setIsShowingOptions(false)} />
+      )}
+    </Panel>
+  );
+}
