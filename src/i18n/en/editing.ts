@@ -26,6 +26,7 @@ export const editingTexts = {
     insert: 'Insert',
     insertLabel: 'Insert midpoint',
     split: 'Split',
+    delete: 'Delete',
     deleteLabel: 'Delete vertex',
   },
   move: {

@@ -93,7 +93,7 @@ export const recordingTexts = {
     title: 'Digitize',
     hint: 'Tap the map, or aim the crosshair',
   },
-  measure: { title: 'Measure', distance: 'Distance', area: 'Area' },
+  measure: { title: 'Measure' },
   selfIntersection: {
     title: 'The outline crosses itself',
     message: 'The area is wrong until the crossing marked in red is removed.',

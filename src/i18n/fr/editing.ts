@@ -28,7 +28,8 @@ export const editingTexts: typeof englishTexts = {
     insert: 'Insérer',
     insertLabel: 'Insérer un sommet au milieu',
     split: 'Couper',
-    deleteLabel: 'Supprimer le sommet',
+    delete: 'Retirer',
+    deleteLabel: 'Retirer le sommet',
   },
   move: {
     title: 'Déplacer le sommet {{number, integer}}',

@@ -95,7 +95,7 @@ export const recordingTexts: typeof englishTexts = {
     title: 'Dessiner',
     hint: 'Touchez la carte ou visez au réticule',
   },
-  measure: { title: 'Mesurer', distance: 'Distance', area: 'Superficie' },
+  measure: { title: 'Mesurer' },
   selfIntersection: {
     title: 'Le contour se recoupe',
     message: 'La superficie est fausse tant que le croisement marqué en rouge subsiste.',

@@ -1,3 +1,5 @@
+import isEmpty from 'lodash/isEmpty';
+
 import type { FeatureId } from '@/domain/features/types';
 import type { Layer } from '@/domain/layers/types';
 import type { Project } from '@/domain/projects/types';
@@ -13,8 +15,10 @@ import {
   recordLayerUse,
   updateDraft,
 } from '@/storage/drafts/draftRepository';
+import { getFeature } from '@/storage/features/featureQueries';
 import { findFormDraft } from '@/storage/forms/formDraftRepository';
 import { getLayer, updateLayer } from '@/storage/layers/layerRepository';
+import { listMediaFilePaths } from '@/storage/media/mediaRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 
 /** Where a tool stores its work. */
@@ -61,12 +65,19 @@ export function loadDraft(
   });
 }
 
+async function hasFormValues(session: SqlSession, featureId: FeatureId): Promise<boolean> {
+  const { attributes } = await getFeature(session, featureId);
+  const mediaFilePaths = await listMediaFilePaths(session, featureId);
+  const formDraft = await findFormDraft(session, featureId);
+  return !isEmpty(attributes) || mediaFilePaths.length > 0 || formDraft !== undefined;
+}
+
 /** A row needs a vertex. One whose form is filled in stays, until the next vertex overwrites it. */
 async function deleteEmptyDraft(
   context: ServiceContext,
   stored: NonNullable<DraftTarget['stored']>,
 ): Promise<DraftTarget['stored']> {
-  if (await context.database.read((session) => findFormDraft(session, stored.featureId))) {
+  if (await context.database.read((session) => hasFormValues(session, stored.featureId))) {
     return stored;
   }
   await deleteFeature(context, stored.featureId);

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ShapeFigures } from '@/components/recording/ShapeFigures';
+import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { Notice } from '@/components/shared/Notice';
+import { Panel } from '@/components/shared/Panel';
+import { Row } from '@/components/shared/Row';
+import { useEditingActions } from '@/hooks/editing/useEditing';
+import { useToolConfirmations } from '@/hooks/recording/useToolConfirmations';
+import type { EditingSession } from '@/services/editing/editingService';
+
+import { EditTools } from './EditTools';
+import { VertexStepper } from './VertexStepper';
+
+interface EditPanelProps {
+  session: EditingSession;
+  onStep: (vertexIndex: number) => void;
+  onMove: () => void;
+  onCancel: () => void;
+}
+
+export function EditPanel({ session, onStep, onMove, onCancel }: EditPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { applyAction, saveEdit } = useEditingActions();
+  const { confirmSelfIntersection } = useToolConfirmations();
+  const { shape, selectedIndex, undoStack, redoStack } = session.value;
+  const isPoint = shape.geometryType === 'point';
+  const splitCount = shape.paths.filter((path) => path.role === 'splitOff').length;
+
+  async function handleSave(): Promise<void> {
+    if (await confirmSelfIntersection(shape)) {
+      saveEdit();
+    }
+  }
+
+  return (
+    <Panel
+      title={t('editing.title', { layerName: session.layer.name })}
+      subtitle={t(isPoint ? 'editing.pointHint' : 'editing.hint')}
+      onClose={onCancel}
+      headerActions={
+        <>
+          <IconButton icon="undo" label={t('common.undo')} isDisabled={undoStack.length === 0} onPress={() => applyAction({ type: 'undo' })} />
+          <IconButton icon="redo" label={t('editing.redo')} isDisabled={redoStack.length === 0} onPress={() => applyAction({ type: 'redo' })} />
+        </>
+      }
+      footer={
+        <Row>
+          <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
+          <Button isWide label={t('common.save')} onPress={() => void handleSave()} />
+        </Row>
+      }
+    >
+      {splitCount > 0 && <Notice intent="info" message={t('editing.split', { count: splitCount + 1 })} />}
+      <VertexStepper shape={shape} selectedIndex={selectedIndex} onSelect={onStep} />
+      <EditTools session={session} onMove={onMove} />
+      {!isPoint && <ShapeFigures shape={shape} crsCode={session.project.crsCode} />}
+    </Panel>
+  );
+}
