@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatSampleAccuracy } from '@/components/position/formatSampleAccuracy';
 import { PositionNotice } from '@/components/position/PositionNotice';
 import { Notice } from '@/components/shared/Notice';
 import { usePositionState } from '@/hooks/position/usePosition';
@@ -13,7 +14,7 @@ interface RejectionNoticeProps {
 /** Says why the position cannot be recorded. It renders nothing when it can. */
 export function RejectionNotice({ precisionThresholdM }: RejectionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatAccuracy } = useFormatters();
+  const formatters = useFormatters();
   const { problem, position } = usePositionState((state) => ({
     problem: state.problem,
     position: state.position,
@@ -27,11 +28,10 @@ export function RejectionNotice({ precisionThresholdM }: RejectionNoticeProps): 
   return (
     <Notice
       intent="danger"
-      title={t('recording.rejection.title')}
-      message={t(`recording.rejection.${position.validation.reason}`, {
-        accuracy: formatAccuracy(position.sample.horizontalAccuracyM),
-        threshold: formatAccuracy(precisionThresholdM),
-        fixType: t(`position.fixType.${position.sample.fixType}`),
+      title={t('recording.waitingForAccuracy')}
+      message={t(`position.rejection.${position.validation.reason}`, {
+        accuracy: formatSampleAccuracy(formatters, position.sample),
+        threshold: formatters.formatAccuracy(precisionThresholdM),
       })}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getEstimatePrefix } from '@/components/feature/getEstimatePrefix';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
@@ -18,11 +19,11 @@ export function VertexStepper({ shape, selectedIndex, onSelect }: VertexStepperP
   const { t } = useTranslation();
   const { formatAccuracy, formatNumber } = useFormatters();
   const vertexCount = countShapeVertices(shape);
-  const { origin, measurement, coordinate } = locateVertex(shape, selectedIndex).vertex;
-  const accuracyPrefix = measurement?.isAccuracyEstimated ? '≈' : '±';
+  const { vertex } = locateVertex(shape, selectedIndex);
+  const { origin, measurement, coordinate } = vertex;
   const details = [
     t(`editing.origin.${origin}`),
-    measurement && `${accuracyPrefix} ${formatAccuracy(measurement.horizontalAccuracyM)}`,
+    measurement && `H ${getEstimatePrefix([vertex])}${formatAccuracy(measurement.horizontalAccuracyM)}`,
     `Z ${formatNumber(coordinate[2] ?? null, 2)}`,
   ];
 

@@ -25,12 +25,7 @@ export const recordingTexts = {
     missingSamples_other: 'Accept needs {{count}} more samples. Continue to collect them.',
     restarted: 'Restarted: the source, antenna height or height reference changed.',
   },
-  rejection: {
-    title: 'Waiting for better accuracy',
-    accuracyAboveThreshold: '{{accuracy}} now; this project needs {{threshold}}.',
-    accuracyUnknown: 'The receiver reports no accuracy; this project needs {{threshold}}.',
-    rtkFixedRequired: '{{fixType}} now; this project needs RTK fixed.',
-  },
+  waitingForAccuracy: 'Waiting for better accuracy',
   missingVertices_one: 'Add {{count}} vertex to finish',
   missingVertices_other: 'Add {{count}} vertices to finish',
   figures: {

@@ -27,12 +27,7 @@ export const recordingTexts: typeof englishTexts = {
     missingSamples_other: 'Il manque {{count}} mesures pour valider. Continuez la moyenne.',
     restarted: 'Moyenne relancée : la source, la hauteur d’antenne ou le géoïde a changé.',
   },
-  rejection: {
-    title: 'En attente d’une meilleure précision',
-    accuracyAboveThreshold: '{{accuracy}} actuellement ; ce projet exige {{threshold}}.',
-    accuracyUnknown: 'Le récepteur n’indique pas sa précision ; ce projet exige {{threshold}}.',
-    rtkFixedRequired: '{{fixType}} actuellement ; ce projet exige du RTK fixe.',
-  },
+  waitingForAccuracy: 'En attente d’une meilleure précision',
   missingVertices_one: 'Encore {{count}} sommet pour finir',
   missingVertices_other: 'Encore {{count}} sommets pour finir',
   figures: {

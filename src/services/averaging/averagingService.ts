@@ -11,6 +11,7 @@ import {
 import { averagePositions } from '@/domain/averaging/averagePositions';
 import type { Vertex } from '@/domain/features/types';
 import type { Unsubscribe } from '@/platform/device';
+import { playRefusal } from '@/services/feedback/playOutcome';
 import type { PositioningService } from '@/services/positioning/positioningService';
 import type { ServiceContext } from '@/services/ServiceContext';
 
@@ -30,7 +31,7 @@ export interface AveragingService {
 }
 
 export function createAveragingService(
-  { platform }: ServiceContext,
+  context: ServiceContext,
   positioning: PositioningService,
 ): AveragingService {
   const store = createStore<AveragingState>(() => ({ average: null }));
@@ -64,13 +65,16 @@ export function createAveragingService(
     startAverage(settings) {
       unsubscribeAll();
       store.setState({ average: createAverage(settings) });
+      if (positioning.getFreshPosition()?.validation.isAccepted === false) {
+        playRefusal(context);
+      }
       const intervalId = setInterval(handleSecond, 1000);
       subscriptions = [
         () => clearInterval(intervalId),
         positioning.subscribeToPositions((position) =>
           dispatchAction({ type: 'addPosition', position }),
         ),
-        platform.system.subscribeToForeground(handleForegroundChange),
+        context.platform.system.subscribeToForeground(handleForegroundChange),
       ];
     },
     stopAverage: () => dispatchAction({ type: 'stop' }),
