@@ -8,7 +8,7 @@ import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
 import type { Vertex } from '@/domain/features/types';
 import { locateVertex } from '@/domain/recording/shape';
-import { useCrosshairVertex, usePlaceAtCrosshair } from '@/hooks/recording/useAiming';
+import { useCrosshairVertex, usePlaceAtCrosshair, usePlaceOnPress } from '@/hooks/recording/useAiming';
 import type { EditingSession } from '@/services/editing/editingService';
 
 interface MoveVertexPanelProps {
@@ -23,6 +23,7 @@ export function MoveVertexPanel({ session, onMove, onClose }: MoveVertexPanelPro
   const { shape, selectedIndex } = session.value;
   const crosshairVertex = useCrosshairVertex(projectId);
   const placeAtCrosshair = usePlaceAtCrosshair(projectId, onMove);
+  usePlaceOnPress(projectId, onMove);
   return (
     <Panel
       title={t('editing.move.title', { number: selectedIndex + 1 })}

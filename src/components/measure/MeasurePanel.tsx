@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { MapPartProps } from '@/components/map/types';
 import { AimingTools } from '@/components/recording/AimingTools';
 import { DistanceFigure } from '@/components/recording/DistanceFigure';
 import { ShapeFigures } from '@/components/recording/ShapeFigures';
@@ -9,38 +10,47 @@ import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
 import type { Vertex } from '@/domain/features/types';
-import type { Project } from '@/domain/projects/types';
-import { createDraft, type Draft, getLastVertex, reduceDraft } from '@/domain/recording/draft';
-import { useCrosshairVertex, usePlaceAtCrosshair } from '@/hooks/recording/useAiming';
+import { createDraft, type Draft, getLastVertex, isRepeatedVertex, reduceDraft } from '@/domain/recording/draft';
+import { useMap } from '@/hooks/map/useMap';
+import { useCrosshairVertex, usePlaceAtCrosshair, usePlaceOnPress } from '@/hooks/recording/useAiming';
+import { useDraftToolState, useDraftToolStore } from '@/hooks/recording/useDraftToolStore';
 
-interface MeasurePanelProps {
-  project: Project;
-  draft: Draft;
-  onAppend: (vertex: Vertex) => void;
-  onChange: (draft: Draft) => void;
-  onClose: () => void;
-}
-
-export function MeasurePanel({ project, draft, onAppend, onChange, onClose }: MeasurePanelProps): ReactElement {
+export function MeasurePanel({ project }: MapPartProps): ReactElement {
   const { t } = useTranslation();
+  const { closeTool } = useMap();
+  const toolStore = useDraftToolStore();
+  const draft = useDraftToolState((state) => state.measureDraft);
   const crosshairVertex = useCrosshairVertex(project.id);
-  const placeAtCrosshair = usePlaceAtCrosshair(project.id, onAppend);
+  const placeAtCrosshair = usePlaceAtCrosshair(project.id, handleAppend);
+  usePlaceOnPress(project.id, handleAppend);
+  useEffect(() => () => toolStore.setState({ measureDraft: createDraft('line') }), [toolStore]);
   const { shape } = draft;
   const isArea = shape.geometryType === 'polygon';
   const lastVertex = getLastVertex(draft);
 
+  function setDraft(measureDraft: Draft): void {
+    toolStore.setState({ measureDraft });
+  }
+
+  function handleAppend(vertex: Vertex): void {
+    const { measureDraft } = toolStore.getState();
+    if (!isRepeatedVertex(measureDraft, vertex.coordinate)) {
+      setDraft(reduceDraft(measureDraft, { type: 'append', vertex }));
+    }
+  }
+
   function handleToggleArea(): void {
-    onChange({ ...draft, shape: { ...shape, geometryType: isArea ? 'line' : 'polygon' } });
+    setDraft({ ...draft, shape: { ...shape, geometryType: isArea ? 'line' : 'polygon' } });
   }
 
   return (
     <Panel
       title={t('recording.measure.title')}
       subtitle={t('recording.digitize.hint')}
-      onClose={onClose}
+      onClose={closeTool}
       footer={
         <Row>
-          <Button variant="outline" label={t('common.clear')} onPress={() => onChange(createDraft(shape.geometryType))} />
+          <Button variant="outline" label={t('common.clear')} onPress={() => setDraft(createDraft(shape.geometryType))} />
           <Button icon="plus" isWide label={t('recording.actions.addVertex')} onPress={placeAtCrosshair} />
         </Row>
       }
@@ -56,9 +66,9 @@ export function MeasurePanel({ project, draft, onAppend, onChange, onClose }: Me
         )}
       </ShapeFigures>
       <Row>
-        <ToolButton icon="undo" label={t('common.undo')} isDisabled={!lastVertex} onPress={() => onChange(reduceDraft(draft, { type: 'undo' }))} />
+        <ToolButton icon="undo" label={t('common.undo')} isDisabled={!lastVertex} onPress={() => setDraft(reduceDraft(draft, { type: 'undo' }))} />
         <ToolButton icon="vector-square" label={t('recording.figures.area')} isSelected={isArea} onPress={handleToggleArea} />
-        <AimingTools crsCode={project.crsCode} onTypeVertex={onAppend} />
+        <AimingTools crsCode={project.crsCode} onTypeVertex={handleAppend} />
       </Row>
     </Panel>
   );

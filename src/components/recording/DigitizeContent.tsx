@@ -6,7 +6,7 @@ import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { Row } from '@/components/shared/Row';
 import { GEOMETRY_TYPES } from '@/domain/geometry/types';
 import { getLastVertex } from '@/domain/recording/draft';
-import { useCrosshairVertex } from '@/hooks/recording/useAiming';
+import { useCrosshairVertex, usePlaceOnPress } from '@/hooks/recording/useAiming';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import type { RecordingSession } from '@/services/recording/recordingSession';
 import { sizes, spacing } from '@/theme/metrics';
@@ -25,6 +25,7 @@ export function DigitizeContent({ session }: DigitizeContentProps): ReactElement
   const actions = useRecordingActions();
   const { id: projectId, crsCode } = session.project;
   const liveEnd = useCrosshairVertex(projectId)?.coordinate ?? null;
+  usePlaceOnPress(projectId, actions.appendVertex);
   const { draft, inputMode } = session.value;
   const canChooseType = !session.stored && session.sourceFeatureId === null;
   const aimingTools = <AimingTools crsCode={crsCode} onTypeVertex={actions.appendVertex} />;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { useIsAveraging } from '@/hooks/averaging/useAverage';
 import { useCloseRecording } from '@/hooks/recording/useCloseRecording';
 import { useRecordingState } from '@/hooks/recording/useRecording';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
-import type { RecordingSession } from '@/services/recording/recordingSession';
+import { useBackButton } from '@/hooks/useBackButton';
 
 import { DigitizeContent } from './DigitizeContent';
 import { DraftActions } from './DraftActions';
@@ -18,17 +19,17 @@ import { GnssContent } from './GnssContent';
 import { RecordingOptionsSheet } from './RecordingOptionsSheet';
 import { WriteFailureNotice } from './WriteFailureNotice';
 
-interface RecordingPanelProps {
-  session: RecordingSession;
-}
-
-export function RecordingPanel({ session }: RecordingPanelProps): ReactElement {
+export function RecordingPanel(): ReactElement | null {
   const { t } = useTranslation();
   const actions = useRecordingActions();
-  const { failedWrite } = useRecordingState();
+  const { session, failedWrite } = useRecordingState();
   const isAveraging = useIsAveraging();
   const closeRecording = useCloseRecording();
+  useBackButton(closeRecording, useIsFocused());
   const [isShowingOptions, setIsShowingOptions] = useState(false);
+  if (!session) {
+    return null;
+  }
   const { project, layer, sourceFeatureId, value } = session;
   const { geometryType } = value.draft.shape;
   const isDigitizing = value.inputMode === 'digitize';

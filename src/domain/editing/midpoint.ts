@@ -4,6 +4,12 @@ import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
 import { createCoordinate } from '@/domain/geometry/coordinates';
 import { locateVertex, type Shape } from '@/domain/recording/shape';
 
+interface Segment {
+  start: Vertex;
+  end: Vertex;
+  startIndex: number;
+}
+
 export interface Midpoint {
   /** The vertex at which the segment starts. */
   vertexIndex: number;
@@ -29,12 +35,8 @@ function createMidpointVertex(start: Vertex, end: Vertex, crsCode: string): Vert
   return { ...vertex, heightReference: start.heightReference, ellipsoidalHeightM };
 }
 
-/** Returns the midpoints of the segments that meet at a vertex, the following segment first. */
-export function listAdjacentMidpoints(
-  shape: Shape,
-  vertexIndex: number,
-  crsCode: string,
-): Midpoint[] {
+/** Returns the segments that meet at a vertex, the following one first. */
+function listAdjacentSegments(shape: Shape, vertexIndex: number): Segment[] {
   if (shape.geometryType === 'point') {
     return [];
   }
@@ -43,15 +45,22 @@ export function listAdjacentMidpoints(
   const wrapIndex = (index: number): number =>
     shape.geometryType === 'polygon' ? (index + vertexCount) % vertexCount : index;
 
-  return [indexInPath, wrapIndex(indexInPath - 1)].flatMap((startIndex) => {
-    const start = path.vertices[startIndex];
-    const end = path.vertices[wrapIndex(startIndex + 1)];
-    if (!start || !end) {
-      return [];
-    }
-    return {
-      vertexIndex: vertexIndex - indexInPath + startIndex,
-      vertex: createMidpointVertex(start, end, crsCode),
-    };
+  return [indexInPath, wrapIndex(indexInPath - 1)].flatMap((index) => {
+    const start = path.vertices[index];
+    const end = path.vertices[wrapIndex(index + 1)];
+    return start && end ? { start, end, startIndex: vertexIndex - indexInPath + index } : [];
   });
+}
+
+export function listNeighbors(shape: Shape, vertexIndex: number): Vertex[] {
+  return listAdjacentSegments(shape, vertexIndex).map(({ start, end, startIndex }) =>
+    startIndex === vertexIndex ? end : start,
+  );
+}
+
+export function listAdjacentMidpoints(shape: Shape, vertexIndex: number, crsCode: string): Midpoint[] {
+  return listAdjacentSegments(shape, vertexIndex).map(({ start, end, startIndex }) => ({
+    vertexIndex: startIndex,
+    vertex: createMidpointVertex(start, end, crsCode),
+  }));
 }

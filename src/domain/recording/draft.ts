@@ -1,3 +1,6 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
+
 import type { Vertex } from '@/domain/features/types';
 import type { Coordinate, GeometryType } from '@/domain/geometry/types';
 
@@ -59,13 +62,16 @@ export function isSameLocation(first: Coordinate, second: Coordinate): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }
 
+/** Returns the vertices that the next one will join: the last, and for a surface also the first. */
+export function listOpenEndNeighbors(draft: Draft): Vertex[] {
+  const { geometryType, paths } = draft.shape;
+  const closingVertex = geometryType === 'polygon' ? paths[0]?.vertices[0] : null;
+  return uniq(compact([getLastVertex(draft), closingVertex]));
+}
+
 /** Returns true when appending `coordinate` would make a segment of length zero. */
 export function isRepeatedVertex(draft: Draft, coordinate: Coordinate): boolean {
-  const vertices = listOpenPathVertices(draft);
-  const closingVertex = draft.shape.geometryType === 'polygon' ? vertices[0] : undefined;
-  return [vertices.at(-1), closingVertex].some(
-    (vertex) => vertex !== undefined && isSameLocation(vertex.coordinate, coordinate),
-  );
+  return listOpenEndNeighbors(draft).some((vertex) => isSameLocation(vertex.coordinate, coordinate));
 }
 
 function replaceOpenPath(draft: Draft, vertices: Vertex[]): Draft {

@@ -1,5 +1,5 @@
 export const editingTexts = {
-  title: 'Geometry · {{layerName}}',
+  title: 'Edit geometry',
   action: 'Geometry',
   actionLabel: 'Edit geometry',
   hint: 'Tap a vertex, then drag it',
@@ -9,7 +9,6 @@ export const editingTexts = {
     position: 'Vertex {{number, integer}} of {{total, integer}}',
     previous: 'Previous vertex',
     next: 'Next vertex',
-    handle: 'Selected vertex. Drag it to move it.',
   },
   origin: {
     gnss: 'Measured',

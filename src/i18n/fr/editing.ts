@@ -1,7 +1,7 @@
 import type { editingTexts as englishTexts } from '@/i18n/en/editing';
 
 export const editingTexts: typeof englishTexts = {
-  title: 'Géométrie · {{layerName}}',
+  title: 'Géométrie',
   action: 'Géométrie',
   actionLabel: 'Modifier la géométrie',
   hint: 'Touchez un sommet, puis glissez-le',
@@ -11,7 +11,6 @@ export const editingTexts: typeof englishTexts = {
     position: 'Sommet {{number, integer}} sur {{total, integer}}',
     previous: 'Sommet précédent',
     next: 'Sommet suivant',
-    handle: 'Sommet sélectionné. Faites-le glisser pour le déplacer.',
   },
   origin: {
     gnss: 'Levé',

@@ -4,6 +4,7 @@ import type { Feature, Vertex } from '@/domain/features/types';
 import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { listVertexCoordinates } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
+import type { MapPress } from '@/domain/map/types';
 import {
   computeSearchBounds,
   createSearchArea,
@@ -47,12 +48,6 @@ export function findSnapVertex(
   });
 }
 
-/** A tap, the end of a drag, or the crosshair. */
-export interface MapAim {
-  coordinate: Coordinate;
-  metresPerPoint: number;
-}
-
 const SNAP_RADIUS_POINTS = 16;
 /** Bounds the search on a map that is zoomed far out. */
 const MAX_SNAP_RADIUS_M = 50;
@@ -61,7 +56,7 @@ const MAX_SNAP_RADIUS_M = 50;
 export async function resolveAimedVertex(
   services: Services,
   projectId: string,
-  { coordinate, metresPerPoint }: MapAim,
+  { coordinate, metresPerPoint }: MapPress,
 ): Promise<Vertex> {
   const digitizedVertex = createUnmeasuredVertex([coordinate[0], coordinate[1]], 'digitized');
   if (!services.recording.optionStore.getState().snapsToVertices) {

@@ -7,27 +7,53 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
+import { findPressAction } from '@/domain/editing/pressAction';
+import { toLngLat } from '@/domain/map/camera';
+import { locateVertex } from '@/domain/recording/shape';
 import { useEditingActions } from '@/hooks/editing/useEditing';
+import { useMap, useMapPress } from '@/hooks/map/useMap';
+import { useDraftToolStore } from '@/hooks/recording/useDraftToolStore';
 import { useToolConfirmations } from '@/hooks/recording/useToolConfirmations';
 import type { EditingSession } from '@/services/editing/editingService';
 
 import { EditTools } from './EditTools';
 import { VertexStepper } from './VertexStepper';
 
-interface EditPanelProps {
+interface SelectVertexPanelProps {
   session: EditingSession;
-  onStep: (vertexIndex: number) => void;
-  onMove: () => void;
   onCancel: () => void;
 }
 
-export function EditPanel({ session, onStep, onMove, onCancel }: EditPanelProps): ReactElement {
+export function SelectVertexPanel({ session, onCancel }: SelectVertexPanelProps): ReactElement {
   const { t } = useTranslation();
+  const map = useMap();
+  const toolStore = useDraftToolStore();
   const { applyAction, saveEdit } = useEditingActions();
   const { confirmSelfIntersection } = useToolConfirmations();
   const { shape, selectedIndex, undoStack, redoStack } = session.value;
   const isPoint = shape.geometryType === 'point';
   const splitCount = shape.paths.filter((path) => path.role === 'splitOff').length;
+
+  useMapPress((press) => {
+    const action = findPressAction(session.value, press, session.project.crsCode);
+    if (action) {
+      applyAction(action);
+    }
+  });
+
+  function centerOnVertex(vertexIndex: number): void {
+    map.moveCamera({ center: toLngLat(locateVertex(shape, vertexIndex).vertex.coordinate) });
+  }
+
+  function handleStep(vertexIndex: number): void {
+    applyAction({ type: 'select', vertexIndex });
+    centerOnVertex(vertexIndex);
+  }
+
+  function handleMove(): void {
+    toolStore.setState({ isMovingVertex: true });
+    centerOnVertex(selectedIndex);
+  }
 
   async function handleSave(): Promise<void> {
     if (await confirmSelfIntersection(shape)) {
@@ -37,7 +63,7 @@ export function EditPanel({ session, onStep, onMove, onCancel }: EditPanelProps)
 
   return (
     <Panel
-      title={t('editing.title', { layerName: session.layer.name })}
+      title={t('editing.title')}
       subtitle={t(isPoint ? 'editing.pointHint' : 'editing.hint')}
       onClose={onCancel}
       headerActions={
@@ -54,8 +80,8 @@ export function EditPanel({ session, onStep, onMove, onCancel }: EditPanelProps)
       }
     >
       {splitCount > 0 && <Notice intent="info" message={t('editing.split', { count: splitCount + 1 })} />}
-      <VertexStepper shape={shape} selectedIndex={selectedIndex} onSelect={onStep} />
-      <EditTools session={session} onMove={onMove} />
+      <VertexStepper shape={shape} selectedIndex={selectedIndex} onSelect={handleStep} />
+      <EditTools session={session} onMove={handleMove} />
       {!isPoint && <ShapeFigures shape={shape} crsCode={session.project.crsCode} />}
     </Panel>
   );
