@@ -13,7 +13,10 @@ export interface DraftToolViewState {
 export type DraftToolStore = StoreApi<DraftToolViewState>;
 
 export function createDraftToolStore(): DraftToolStore {
-  return createStore<DraftToolViewState>(() => ({ measureDraft: createDraft('line'), isMovingVertex: false }));
+  return createStore<DraftToolViewState>(() => ({
+    measureDraft: createDraft('line'),
+    isMovingVertex: false,
+  }));
 }
 
 export const DraftToolContext = createContext<DraftToolStore | null>(null);

@@ -4,7 +4,9 @@ import { pressButton } from '@tests/support/renderApp';
 import { readDrafts, readSavedFeatures } from '@tests/support/surveyFixture';
 
 test('Record point explains a denied location permission and creates no feature', async () => {
-  const { app, projectId, valves } = await openSurvey(({ platform }) => platform.location.setAccess('denied'));
+  const { app, projectId, valves } = await openSurvey(({ platform }) =>
+    platform.location.setAccess('denied'),
+  );
 
   await pressButton('Record point');
   await app.emitEpochs(10);

@@ -29,7 +29,9 @@ test('keeps an accepted point through a failed write, and opens its form after R
   await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
-  expect(await readDrafts(app.services, projectId)).toMatchObject([{ vertices: [{ measurement: { sampleCount: 6 } }] }]);
+  expect(await readDrafts(app.services, projectId)).toMatchObject([
+    { vertices: [{ measurement: { sampleCount: 6 } }] },
+  ]);
 });
 
 test('asks before it finishes a surface that crosses itself', async () => {
@@ -46,7 +48,9 @@ test('asks before it finishes a surface that crosses itself', async () => {
 });
 
 test('digitizes a point from typed coordinates while location is denied', async () => {
-  const { app, projectId } = await openSurvey(({ platform }) => platform.location.setAccess('denied'));
+  const { app, projectId } = await openSurvey(({ platform }) =>
+    platform.location.setAccess('denied'),
+  );
   await pressButton('Digitize');
   await pressButton('Type coordinates');
   await typeText('X', '700 012,5');

@@ -14,7 +14,9 @@ interface AverageProgressProps {
 }
 
 /** The content of a panel during an average. `AverageActions` is its footer. */
-export function AverageProgress({ precisionThresholdM }: AverageProgressProps): ReactElement | null {
+export function AverageProgress({
+  precisionThresholdM,
+}: AverageProgressProps): ReactElement | null {
   const { t } = useTranslation();
   const average = useAverage();
   const isPositionAccepted = useIsPositionAccepted();

@@ -12,7 +12,9 @@ interface RejectionNoticeProps {
 }
 
 /** Says why the position cannot be recorded. It renders nothing when it can. */
-export function RejectionNotice({ precisionThresholdM }: RejectionNoticeProps): ReactElement | null {
+export function RejectionNotice({
+  precisionThresholdM,
+}: RejectionNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { problem, position } = usePositionState((state) => ({

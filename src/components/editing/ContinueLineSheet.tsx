@@ -21,7 +21,11 @@ const LINE_ENDS = [
   { end: 'end', vertexIndex: -1, icon: 'ray-end' },
 ] as const;
 
-export function ContinueLineSheet({ vertices, onSelect, onClose }: ContinueLineSheetProps): ReactElement {
+export function ContinueLineSheet({
+  vertices,
+  onSelect,
+  onClose,
+}: ContinueLineSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const position = useLivePosition();

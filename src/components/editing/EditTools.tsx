@@ -37,7 +37,11 @@ export function EditTools({ session, onMove }: EditToolsProps): ReactElement {
         />
       )}
       {shape.geometryType === 'line' && (
-        <ToolButton icon="content-cut" label={t('editing.actions.split')} onPress={() => applyAction({ type: 'split' })} />
+        <ToolButton
+          icon="content-cut"
+          label={t('editing.actions.split')}
+          onPress={() => applyAction({ type: 'split' })}
+        />
       )}
       {(shape.geometryType !== 'point' || shape.hasMultiType) && (
         <ToolButton

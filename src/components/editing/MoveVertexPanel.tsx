@@ -8,7 +8,11 @@ import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
 import type { Vertex } from '@/domain/features/types';
 import { locateVertex } from '@/domain/recording/shape';
-import { useCrosshairVertex, usePlaceAtCrosshair, usePlaceOnPress } from '@/hooks/recording/useAiming';
+import {
+  useCrosshairVertex,
+  usePlaceAtCrosshair,
+  usePlaceOnPress,
+} from '@/hooks/recording/useAiming';
 import type { EditingSession } from '@/services/editing/editingService';
 
 interface MoveVertexPanelProps {
@@ -32,7 +36,13 @@ export function MoveVertexPanel({ session, onMove, onClose }: MoveVertexPanelPro
       footer={
         <Row>
           <Button variant="outline" label={t('common.back')} onPress={onClose} />
-          <Button variant="accent" icon="check" isWide label={t('editing.move.confirm')} onPress={placeAtCrosshair} />
+          <Button
+            variant="accent"
+            icon="check"
+            isWide
+            label={t('editing.move.confirm')}
+            onPress={placeAtCrosshair}
+          />
         </Row>
       }
     >

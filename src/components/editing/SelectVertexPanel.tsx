@@ -68,8 +68,18 @@ export function SelectVertexPanel({ session, onCancel }: SelectVertexPanelProps)
       onClose={onCancel}
       headerActions={
         <>
-          <IconButton icon="undo" label={t('common.undo')} isDisabled={undoStack.length === 0} onPress={() => applyAction({ type: 'undo' })} />
-          <IconButton icon="redo" label={t('editing.redo')} isDisabled={redoStack.length === 0} onPress={() => applyAction({ type: 'redo' })} />
+          <IconButton
+            icon="undo"
+            label={t('common.undo')}
+            isDisabled={undoStack.length === 0}
+            onPress={() => applyAction({ type: 'undo' })}
+          />
+          <IconButton
+            icon="redo"
+            label={t('editing.redo')}
+            isDisabled={redoStack.length === 0}
+            onPress={() => applyAction({ type: 'redo' })}
+          />
         </>
       }
       footer={
@@ -79,7 +89,9 @@ export function SelectVertexPanel({ session, onCancel }: SelectVertexPanelProps)
         </Row>
       }
     >
-      {splitCount > 0 && <Notice intent="info" message={t('editing.split', { count: splitCount + 1 })} />}
+      {splitCount > 0 && (
+        <Notice intent="info" message={t('editing.split', { count: splitCount + 1 })} />
+      )}
       <VertexStepper shape={shape} selectedIndex={selectedIndex} onSelect={handleStep} />
       <EditTools session={session} onMove={handleMove} />
       {!isPoint && <ShapeFigures shape={shape} crsCode={session.project.crsCode} />}

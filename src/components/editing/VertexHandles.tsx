@@ -23,9 +23,15 @@ const MIDPOINT_LAYERS = [createMarkerLayer('midpoint')];
 export function VertexHandles({ session, neighbors }: VertexHandlesProps): ReactElement {
   const { applyAction } = useEditingActions();
   const [dragLngLat, setDragLngLat] = useState<LngLat | null>(null);
-  const placeVertex = usePlaceVertex(session.project.id, (target) => applyAction({ type: 'move', target }));
+  const placeVertex = usePlaceVertex(session.project.id, (target) =>
+    applyAction({ type: 'move', target }),
+  );
   const { shape, selectedIndex } = session.value;
-  const midpointCoordinates = listAdjacentMidpoints(shape, selectedIndex, session.project.crsCode).map(({ vertex }) => vertex.coordinate);
+  const midpointCoordinates = listAdjacentMidpoints(
+    shape,
+    selectedIndex,
+    session.project.crsCode,
+  ).map(({ vertex }) => vertex.coordinate);
 
   /** A long press ends a drag that never moved. It must not cost the vertex its accuracy. */
   function handleDragEnd(lngLat: LngLat): void {
@@ -38,8 +44,17 @@ export function VertexHandles({ session, neighbors }: VertexHandlesProps): React
   return (
     <>
       <PreviewOverlay id="drag-preview" liveEnd={dragLngLat} neighbors={neighbors} />
-      <MapOverlay id="midpoints" slot="tool" layers={MIDPOINT_LAYERS} features={createMarker('midpoint', midpointCoordinates)} />
-      <MapDragHandle coordinate={locateVertex(shape, selectedIndex).vertex.coordinate} onDrag={setDragLngLat} onDragEnd={handleDragEnd} />
+      <MapOverlay
+        id="midpoints"
+        slot="tool"
+        layers={MIDPOINT_LAYERS}
+        features={createMarker('midpoint', midpointCoordinates)}
+      />
+      <MapDragHandle
+        coordinate={locateVertex(shape, selectedIndex).vertex.coordinate}
+        onDrag={setDragLngLat}
+        onDragEnd={handleDragEnd}
+      />
     </>
   );
 }

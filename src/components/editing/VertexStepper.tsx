@@ -15,7 +15,11 @@ interface VertexStepperProps {
   onSelect: (vertexIndex: number) => void;
 }
 
-export function VertexStepper({ shape, selectedIndex, onSelect }: VertexStepperProps): ReactElement {
+export function VertexStepper({
+  shape,
+  selectedIndex,
+  onSelect,
+}: VertexStepperProps): ReactElement {
   const { t } = useTranslation();
   const { formatAccuracy, formatNumber } = useFormatters();
   const vertexCount = countShapeVertices(shape);
@@ -23,7 +27,8 @@ export function VertexStepper({ shape, selectedIndex, onSelect }: VertexStepperP
   const { origin, measurement, coordinate } = vertex;
   const details = [
     t(`editing.origin.${origin}`),
-    measurement && `H ${getEstimatePrefix([vertex])}${formatAccuracy(measurement.horizontalAccuracyM)}`,
+    measurement &&
+      `H ${getEstimatePrefix([vertex])}${formatAccuracy(measurement.horizontalAccuracyM)}`,
     `Z ${formatNumber(coordinate[2] ?? null, 2)}`,
   ];
 

@@ -10,9 +10,19 @@ import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
 import type { Vertex } from '@/domain/features/types';
-import { createDraft, type Draft, getLastVertex, isRepeatedVertex, reduceDraft } from '@/domain/recording/draft';
+import {
+  createDraft,
+  type Draft,
+  getLastVertex,
+  isRepeatedVertex,
+  reduceDraft,
+} from '@/domain/recording/draft';
 import { useMap } from '@/hooks/map/useMap';
-import { useCrosshairVertex, usePlaceAtCrosshair, usePlaceOnPress } from '@/hooks/recording/useAiming';
+import {
+  useCrosshairVertex,
+  usePlaceAtCrosshair,
+  usePlaceOnPress,
+} from '@/hooks/recording/useAiming';
 import { useDraftToolState, useDraftToolStore } from '@/hooks/recording/useDraftToolStore';
 
 export function MeasurePanel({ project }: MapPartProps): ReactElement {
@@ -50,8 +60,17 @@ export function MeasurePanel({ project }: MapPartProps): ReactElement {
       onClose={closeTool}
       footer={
         <Row>
-          <Button variant="outline" label={t('common.clear')} onPress={() => setDraft(createDraft(shape.geometryType))} />
-          <Button icon="plus" isWide label={t('recording.actions.addVertex')} onPress={placeAtCrosshair} />
+          <Button
+            variant="outline"
+            label={t('common.clear')}
+            onPress={() => setDraft(createDraft(shape.geometryType))}
+          />
+          <Button
+            icon="plus"
+            isWide
+            label={t('recording.actions.addVertex')}
+            onPress={placeAtCrosshair}
+          />
         </Row>
       }
     >
@@ -66,8 +85,18 @@ export function MeasurePanel({ project }: MapPartProps): ReactElement {
         )}
       </ShapeFigures>
       <Row>
-        <ToolButton icon="undo" label={t('common.undo')} isDisabled={!lastVertex} onPress={() => setDraft(reduceDraft(draft, { type: 'undo' }))} />
-        <ToolButton icon="vector-square" label={t('recording.figures.area')} isSelected={isArea} onPress={handleToggleArea} />
+        <ToolButton
+          icon="undo"
+          label={t('common.undo')}
+          isDisabled={!lastVertex}
+          onPress={() => setDraft(reduceDraft(draft, { type: 'undo' }))}
+        />
+        <ToolButton
+          icon="vector-square"
+          label={t('recording.figures.area')}
+          isSelected={isArea}
+          onPress={handleToggleArea}
+        />
         <AimingTools crsCode={project.crsCode} onTypeVertex={handleAppend} />
       </Row>
     </Panel>

@@ -56,7 +56,11 @@ export function CoordinatesDialog({
   }
 
   const hasError = AXES.some(getError);
-  const typedCoordinate = createCoordinate(getValue('x') ?? NaN, getValue('y') ?? NaN, getValue('z'));
+  const typedCoordinate = createCoordinate(
+    getValue('x') ?? NaN,
+    getValue('y') ?? NaN,
+    getValue('z'),
+  );
   const wgs84Coordinate = getCrsTransform(crsCode).toWgs84(typedCoordinate);
   const isOutsideArea = !hasError && !isInAreaOfUse(crsCode, wgs84Coordinate);
 

@@ -12,5 +12,12 @@ interface CrosshairPreviewProps {
 
 export function CrosshairPreview({ projectId, neighbors }: CrosshairPreviewProps): ReactElement {
   const vertex = useCrosshairVertex(projectId);
-  return <PreviewOverlay id="crosshair-preview" liveEnd={vertex?.coordinate ?? null} neighbors={neighbors} isSnapped={vertex?.origin === 'snapped'} />;
+  return (
+    <PreviewOverlay
+      id="crosshair-preview"
+      liveEnd={vertex?.coordinate ?? null}
+      neighbors={neighbors}
+      isSnapped={vertex?.origin === 'snapped'}
+    />
+  );
 }

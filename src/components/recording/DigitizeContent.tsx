@@ -35,7 +35,10 @@ export function DigitizeContent({ session }: DigitizeContentProps): ReactElement
       <View style={styles.summary}>
         {canChooseType ? (
           <ChoiceChips
-            choices={GEOMETRY_TYPES.map((value) => ({ value, label: t(`recording.geometryType.${value}`) }))}
+            choices={GEOMETRY_TYPES.map((value) => ({
+              value,
+              label: t(`recording.geometryType.${value}`),
+            }))}
             selectedValue={draft.shape.geometryType}
             onSelect={(geometryType) => actions.startDraft({ projectId, geometryType, inputMode })}
           />

@@ -13,7 +13,12 @@ interface DistanceFigureProps {
   crsCode: string;
 }
 
-export function DistanceFigure({ label, vertex, liveEnd, crsCode }: DistanceFigureProps): ReactElement {
+export function DistanceFigure({
+  label,
+  vertex,
+  liveEnd,
+  crsCode,
+}: DistanceFigureProps): ReactElement {
   const { describeLength } = useFormatters();
   const vector = vertex && liveEnd && computeGridVector(vertex.coordinate, liveEnd, crsCode);
   return <Figure label={label} {...describeLength(vector?.distanceM ?? null)} />;

@@ -30,24 +30,24 @@ export function DraftActions({ session }: DraftActionsProps): ReactElement {
   }
 
   return (
-      <Row>
-        {!isPoint && (
-          <Button
-            variant="outline"
-            icon="check"
-            label={t(session.sourceFeatureId === null ? 'recording.actions.finish' : 'common.save')}
-            isDisabled={countMissingVertices(draft) > 0}
-            onPress={() => void handleFinish()}
-          />
-        )}
+    <Row>
+      {!isPoint && (
         <Button
-          variant="accent"
-          icon="plus"
-          isWide
-          label={t(isPoint ? 'recording.actions.addPoint' : 'recording.actions.addVertex')}
-          isDisabled={inputMode === 'gnss' && !isPositionAccepted}
-          onPress={inputMode === 'gnss' ? actions.measureVertex : placeAtCrosshair}
+          variant="outline"
+          icon="check"
+          label={t(session.sourceFeatureId === null ? 'recording.actions.finish' : 'common.save')}
+          isDisabled={countMissingVertices(draft) > 0}
+          onPress={() => void handleFinish()}
         />
-      </Row>
+      )}
+      <Button
+        variant="accent"
+        icon="plus"
+        isWide
+        label={t(isPoint ? 'recording.actions.addPoint' : 'recording.actions.addVertex')}
+        isDisabled={inputMode === 'gnss' && !isPositionAccepted}
+        onPress={inputMode === 'gnss' ? actions.measureVertex : placeAtCrosshair}
+      />
+    </Row>
   );
 }

@@ -45,7 +45,11 @@ export function DraftTools({ draft, liveEnd, children }: DraftToolsProps): React
         label={t('recording.actions.snapEnd')}
         onPress={() => actions.snapEnd(liveEnd)}
       />
-      <ToolButton icon="ray-start-arrow" label={t('recording.actions.extend')} onPress={handleExtend} />
+      <ToolButton
+        icon="ray-start-arrow"
+        label={t('recording.actions.extend')}
+        onPress={handleExtend}
+      />
       {children}
       {isExtending && (
         <ExtendDialog onExtend={actions.extendDraft} onClose={() => setIsExtending(false)} />

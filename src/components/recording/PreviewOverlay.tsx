@@ -15,10 +15,24 @@ interface PreviewOverlayProps {
 }
 
 /** The dashed segments that a vertex at `liveEnd` would make. They redraw without the shape. */
-export function PreviewOverlay({ id, liveEnd, neighbors, isSnapped = false }: PreviewOverlayProps): ReactElement {
+export function PreviewOverlay({
+  id,
+  liveEnd,
+  neighbors,
+  isSnapped = false,
+}: PreviewOverlayProps): ReactElement {
   const listFeatures = (end: Coordinate): OverlayFeature[] => [
-    ...neighbors.map(({ coordinate }): OverlayFeature => ({ geometry: { type: 'LineString', coordinates: [coordinate, end] } })),
+    ...neighbors.map(({ coordinate }): OverlayFeature => ({
+      geometry: { type: 'LineString', coordinates: [coordinate, end] },
+    })),
     ...createMarker('snap', isSnapped ? [end] : []),
   ];
-  return <MapOverlay id={id} slot="tool" layers={PREVIEW_LAYERS} features={liveEnd ? listFeatures(liveEnd) : []} />;
+  return (
+    <MapOverlay
+      id={id}
+      slot="tool"
+      layers={PREVIEW_LAYERS}
+      features={liveEnd ? listFeatures(liveEnd) : []}
+    />
+  );
 }

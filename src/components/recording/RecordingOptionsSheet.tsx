@@ -38,7 +38,10 @@ export function RecordingOptionsSheet({
   const otherInputMode = value.inputMode === 'gnss' ? 'digitize' : 'gnss';
 
   /** An option without `onPress` needs a stored draft, and says so. */
-  function renderOption(name: keyof typeof OPTION_ICONS, onPress: (() => void) | null): ReactElement {
+  function renderOption(
+    name: keyof typeof OPTION_ICONS,
+    onPress: (() => void) | null,
+  ): ReactElement {
     return (
       <ListRow
         icon={OPTION_ICONS[name]}
@@ -54,7 +57,11 @@ export function RecordingOptionsSheet({
   }
 
   function handleRecordPoint(): void {
-    actions.startDraft({ projectId: project.id, geometryType: 'point', inputMode: value.inputMode });
+    actions.startDraft({
+      projectId: project.id,
+      geometryType: 'point',
+      inputMode: value.inputMode,
+    });
   }
 
   if (isChoosingInterval) {
@@ -78,7 +85,10 @@ export function RecordingOptionsSheet({
         )}
         {renderOption('recordPoint', stored && handleRecordPoint)}
         {sourceFeatureId === null &&
-          renderOption('form', stored && (() => openDraftForm({ featureId: stored.featureId, keepsDraft: true })))}
+          renderOption(
+            'form',
+            stored && (() => openDraftForm({ featureId: stored.featureId, keepsDraft: true })),
+          )}
         {renderOption(otherInputMode, () => actions.setInputMode(otherInputMode))}
         {renderOption('pause', stored && actions.pauseDraft)}
       </ListCard>

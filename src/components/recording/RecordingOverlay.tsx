@@ -16,7 +16,11 @@ export function RecordingOverlay(): ReactElement | null {
   const neighbors = listOpenEndNeighbors(draft);
   return (
     <>
-      {inputMode === 'gnss' ? <PositionPreview neighbors={neighbors} /> : <CrosshairPreview projectId={session.project.id} neighbors={neighbors} />}
+      {inputMode === 'gnss' ? (
+        <PositionPreview neighbors={neighbors} />
+      ) : (
+        <CrosshairPreview projectId={session.project.id} neighbors={neighbors} />
+      )}
       <ShapeOverlay shape={draft.shape} />
     </>
   );

@@ -4,7 +4,12 @@ import { MapOverlay } from '@/components/map/MapOverlay';
 import { listPaths } from '@/domain/geometry/coordinates';
 import type { OverlayFeature } from '@/domain/map/types';
 import { findSelfIntersection } from '@/domain/recording/selfIntersection';
-import { convertToGeometry, listPathCoordinates, MIN_VERTEX_COUNTS, type Shape } from '@/domain/recording/shape';
+import {
+  convertToGeometry,
+  listPathCoordinates,
+  MIN_VERTEX_COUNTS,
+  type Shape,
+} from '@/domain/recording/shape';
 
 import { createMarker, SHAPE_LAYERS } from './draftStyles';
 
@@ -16,7 +21,8 @@ interface ShapeOverlayProps {
 function listShapeFeatures(shape: Shape): OverlayFeature[] {
   const geometry = convertToGeometry(shape);
   const coordinates = shape.paths.flatMap(listPathCoordinates);
-  const hasFill = shape.geometryType === 'polygon' && coordinates.length >= MIN_VERTEX_COUNTS.polygon;
+  const hasFill =
+    shape.geometryType === 'polygon' && coordinates.length >= MIN_VERTEX_COUNTS.polygon;
   const hasLines = shape.geometryType !== 'point' && coordinates.length >= MIN_VERTEX_COUNTS.line;
   const lines = listPaths(geometry).map((path, pathIndex): OverlayFeature => ({
     geometry: { type: 'LineString', coordinates: path },

@@ -14,7 +14,9 @@ interface UnfinishedWorkBannerProps {
 }
 
 /** Offers to resume or discard the latest draft, and lists the others on request. */
-export function UnfinishedWorkBanner({ projectId }: UnfinishedWorkBannerProps): ReactElement | null {
+export function UnfinishedWorkBanner({
+  projectId,
+}: UnfinishedWorkBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const works = useUnfinishedWork(projectId);
   const [isListOpen, setIsListOpen] = useState(false);
@@ -34,7 +36,11 @@ export function UnfinishedWorkBanner({ projectId }: UnfinishedWorkBannerProps): 
   return (
     <UnfinishedWorkCard work={latestWork} style={styles.card}>
       {works.length > 1 && (
-        <Button variant="text" label={t('recording.unfinished.others', { count: works.length - 1 })} onPress={() => setIsListOpen(true)} />
+        <Button
+          variant="text"
+          label={t('recording.unfinished.others', { count: works.length - 1 })}
+          onPress={() => setIsListOpen(true)}
+        />
       )}
     </UnfinishedWorkCard>
   );

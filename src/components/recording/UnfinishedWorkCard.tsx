@@ -19,7 +19,11 @@ interface UnfinishedWorkCardProps {
   children?: ReactNode;
 }
 
-export function UnfinishedWorkCard({ work, style, children }: UnfinishedWorkCardProps): ReactElement {
+export function UnfinishedWorkCard({
+  work,
+  style,
+  children,
+}: UnfinishedWorkCardProps): ReactElement {
   const { t } = useTranslation();
   const { resumeWork, discardWork } = useUnfinishedWorkActions(work);
   const stageText = t(`recording.unfinished.${work.stage}`, { count: work.vertexCount });

@@ -14,7 +14,9 @@ const MARKER_STYLES = {
 type MarkerKind = keyof typeof MARKER_STYLES;
 
 export function createMarker(kind: MarkerKind, coordinates: Coordinate[]): OverlayFeature[] {
-  return coordinates.length === 0 ? [] : [{ geometry: { type: 'MultiPoint', coordinates }, properties: { kind } }];
+  return coordinates.length === 0
+    ? []
+    : [{ geometry: { type: 'MultiPoint', coordinates }, properties: { kind } }];
 }
 
 export function createMarkerLayer(kind: MarkerKind): StyleLayer {
@@ -23,24 +25,42 @@ export function createMarkerLayer(kind: MarkerKind): StyleLayer {
     id: kind,
     type: 'circle',
     filter: ['==', ['get', 'kind'], kind],
-    paint: { 'circle-radius': radius, 'circle-color': fill, 'circle-stroke-color': stroke, 'circle-stroke-width': 2.5 },
+    paint: {
+      'circle-radius': radius,
+      'circle-color': fill,
+      'circle-stroke-color': stroke,
+      'circle-stroke-width': 2.5,
+    },
   };
 }
 
 export const SHAPE_LAYERS: StyleLayer[] = [
-  { id: 'fill', type: 'fill', filter: IS_POLYGON, paint: { 'fill-color': colors.accent, 'fill-opacity': 0.18 } },
+  {
+    id: 'fill',
+    type: 'fill',
+    filter: IS_POLYGON,
+    paint: { 'fill-color': colors.accent, 'fill-opacity': 0.18 },
+  },
   {
     id: 'line',
     type: 'line',
     filter: IS_LINE,
     layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': ['match', ['get', 'role'], 'splitOff', colors.action, colors.accent], 'line-width': 4 },
+    paint: {
+      'line-color': ['match', ['get', 'role'], 'splitOff', colors.action, colors.accent],
+      'line-width': 4,
+    },
   },
   createMarkerLayer('vertex'),
   createMarkerLayer('crossing'),
 ];
 
 export const PREVIEW_LAYERS: StyleLayer[] = [
-  { id: 'line', type: 'line', filter: IS_LINE, paint: { 'line-color': colors.accent, 'line-width': 3, 'line-dasharray': [1.6, 1.4] } },
+  {
+    id: 'line',
+    type: 'line',
+    filter: IS_LINE,
+    paint: { 'line-color': colors.accent, 'line-width': 3, 'line-dasharray': [1.6, 1.4] },
+  },
   createMarkerLayer('snap'),
 ];

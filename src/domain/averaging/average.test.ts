@@ -31,7 +31,12 @@ test('takes no sample after the time limit', () => {
 });
 
 test('keeps its samples and gains a full period on Continue after the time limit', () => {
-  const average = runAverage(buildPositionAction(), ...THREE_SECONDS, { type: 'continue' }, buildPositionAction());
+  const average = runAverage(
+    buildPositionAction(),
+    ...THREE_SECONDS,
+    { type: 'continue' },
+    buildPositionAction(),
+  );
 
   expect(average.positions).toHaveLength(2);
   expect(average.limitSeconds).toBe(6);
@@ -44,14 +49,21 @@ test('keeps its time limit on Continue after Stop', () => {
 test.each([{ sourceId: 'phone' }, { antennaHeightM: 1.8 }, { heightReference: 'ellipsoid' }])(
   'restarts after a change to %o',
   (change) => {
-    const average = runAverage(buildPositionAction(), { type: 'addSecond' }, buildPositionAction(change));
+    const average = runAverage(
+      buildPositionAction(),
+      { type: 'addSecond' },
+      buildPositionAction(change),
+    );
 
     expect(average).toMatchObject({ positions: [change], elapsedSeconds: 0, wasRestarted: true });
   },
 );
 
 test('does not restart for a sample without a height', () => {
-  const average = runAverage(buildPositionAction(), buildPositionAction({ coordinate: [3, 46.5], heightReference: null }));
+  const average = runAverage(
+    buildPositionAction(),
+    buildPositionAction({ coordinate: [3, 46.5], heightReference: null }),
+  );
 
   expect(average.positions).toHaveLength(2);
 });

@@ -1,4 +1,9 @@
-import { buildGroundPosition, convertFromGridOffset, expectGridOffset, LAMBERT_93 } from '@tests/support/lambertGrid';
+import {
+  buildGroundPosition,
+  convertFromGridOffset,
+  expectGridOffset,
+  LAMBERT_93,
+} from '@tests/support/lambertGrid';
 
 import { averagePositions } from './averagePositions';
 
@@ -28,7 +33,10 @@ test('gives the standard deviation in metres in a WGS84 project', () => {
 });
 
 test('averages across the antimeridian', () => {
-  const positions = [buildGroundPosition([179.999999, -16]), buildGroundPosition([-179.999999, -16])];
+  const positions = [
+    buildGroundPosition([179.999999, -16]),
+    buildGroundPosition([-179.999999, -16]),
+  ];
 
   expect(Math.abs(averagePositions(positions, 'EPSG:4326').coordinate[0])).toBeCloseTo(180, 8);
 });
@@ -38,7 +46,9 @@ test('leaves Z absent when no sample has a height', () => {
 });
 
 test('does not count a missing height as 0', () => {
-  const positions = [ORIGIN, convertFromGridOffset(0, 0, 10)].map((coordinate) => buildGroundPosition(coordinate));
+  const positions = [ORIGIN, convertFromGridOffset(0, 0, 10)].map((coordinate) =>
+    buildGroundPosition(coordinate),
+  );
 
   const { coordinate, heightReference } = averagePositions(positions, LAMBERT_93);
 

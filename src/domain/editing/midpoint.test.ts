@@ -24,7 +24,10 @@ test('has no height between two height references', () => {
   expect(midpoint?.vertex.coordinate).toHaveLength(2);
 });
 
-test.each([['line', [1]], ['polygon', [2, 1]]] as const)('the last vertex of a %s touches the segments %j', (geometryType, expectedIndexes) => {
+test.each([
+  ['line', [1]],
+  ['polygon', [2, 1]],
+] as const)('the last vertex of a %s touches the segments %j', (geometryType, expectedIndexes) => {
   const midpoints = listAdjacentMidpoints(createShape(geometryType, VERTICES), 2, LAMBERT_93);
 
   expect(midpoints.map((midpoint) => midpoint.vertexIndex)).toEqual(expectedIndexes);

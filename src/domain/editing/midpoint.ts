@@ -58,7 +58,11 @@ export function listNeighbors(shape: Shape, vertexIndex: number): Vertex[] {
   );
 }
 
-export function listAdjacentMidpoints(shape: Shape, vertexIndex: number, crsCode: string): Midpoint[] {
+export function listAdjacentMidpoints(
+  shape: Shape,
+  vertexIndex: number,
+  crsCode: string,
+): Midpoint[] {
   return listAdjacentSegments(shape, vertexIndex).map(({ start, end, startIndex }) => ({
     vertexIndex: startIndex,
     vertex: createMidpointVertex(start, end, crsCode),

@@ -24,5 +24,7 @@ export function findPressAction(
     return null;
   }
   const midpoint = midpoints[nearest.index - vertices.length];
-  return midpoint ? { type: 'insertAfter', ...midpoint } : { type: 'select', vertexIndex: nearest.index };
+  return midpoint
+    ? { type: 'insertAfter', ...midpoint }
+    : { type: 'select', vertexIndex: nearest.index };
 }

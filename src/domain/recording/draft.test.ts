@@ -1,18 +1,29 @@
 import { buildVertex } from '@tests/support/builders';
 
-import { countMissingVertices, createContinuationDraft, createDraft, type Draft, isRepeatedVertex, reduceDraft } from './draft';
+import {
+  countMissingVertices,
+  createContinuationDraft,
+  createDraft,
+  type Draft,
+  isRepeatedVertex,
+  reduceDraft,
+} from './draft';
 import { convertToGeometry, convertToShape, createShape } from './shape';
 
 const SAVED_LINE = createShape('line', [buildVertex([1, 0]), buildVertex([2, 0])]);
 
 function appendVertices(draft: Draft, ...longitudesDeg: number[]): Draft {
   return longitudesDeg.reduce(
-    (current, longitudeDeg) => reduceDraft(current, { type: 'append', vertex: buildVertex([longitudeDeg, 0]) }),
+    (current, longitudeDeg) =>
+      reduceDraft(current, { type: 'append', vertex: buildVertex([longitudeDeg, 0]) }),
     draft,
   );
 }
 
-test.each([['line', 1], ['polygon', 2]] as const)('a %s of one vertex lacks %i', (geometryType, expectedCount) => {
+test.each([
+  ['line', 1],
+  ['polygon', 2],
+] as const)('a %s of one vertex lacks %i', (geometryType, expectedCount) => {
   expect(countMissingVertices(appendVertices(createDraft(geometryType), 1))).toBe(expectedCount);
 });
 

@@ -71,7 +71,9 @@ export function listOpenEndNeighbors(draft: Draft): Vertex[] {
 
 /** Returns true when appending `coordinate` would make a segment of length zero. */
 export function isRepeatedVertex(draft: Draft, coordinate: Coordinate): boolean {
-  return listOpenEndNeighbors(draft).some((vertex) => isSameLocation(vertex.coordinate, coordinate));
+  return listOpenEndNeighbors(draft).some((vertex) =>
+    isSameLocation(vertex.coordinate, coordinate),
+  );
 }
 
 function replaceOpenPath(draft: Draft, vertices: Vertex[]): Draft {

@@ -30,18 +30,24 @@ test('claims neither a height nor an accuracy', () => {
   expect(vertex).toMatchObject({ origin: 'extended', measurement: null });
 });
 
-test.each([LAMBERT_93, 'EPSG:4326', 'EPSG:32631'])('adds exactly N to the length in %s', (crsCode) => {
-  const initialLengthM = computeLengthM(convertToGeometry(LINE), crsCode);
-  fc.assert(
-    fc.property(fc.double({ min: 0.01, max: 10_000, noNaN: true }), (distanceM) => {
-      const vertex = createExtendedVertex(DRAFT, distanceM, crsCode);
-      const { shape } = reduceDraft(DRAFT, { type: 'append', vertex });
+test.each([LAMBERT_93, 'EPSG:4326', 'EPSG:32631'])(
+  'adds exactly N to the length in %s',
+  (crsCode) => {
+    const initialLengthM = computeLengthM(convertToGeometry(LINE), crsCode);
+    fc.assert(
+      fc.property(fc.double({ min: 0.01, max: 10_000, noNaN: true }), (distanceM) => {
+        const vertex = createExtendedVertex(DRAFT, distanceM, crsCode);
+        const { shape } = reduceDraft(DRAFT, { type: 'append', vertex });
 
-      expect(computeLengthM(convertToGeometry(shape), crsCode)).toBeCloseTo(initialLengthM + distanceM, 4);
-    }),
-    { seed: 2154 },
-  );
-});
+        expect(computeLengthM(convertToGeometry(shape), crsCode)).toBeCloseTo(
+          initialLengthM + distanceM,
+          4,
+        );
+      }),
+      { seed: 2154 },
+    );
+  },
+);
 
 test.each([0, -1, 10_000.01, NaN])('refuses a distance of %f m', (distanceM) => {
   expect(() => createExtendedVertex(DRAFT, distanceM, LAMBERT_93)).toThrow(RangeError);

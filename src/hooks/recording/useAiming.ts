@@ -17,13 +17,18 @@ type VertexHandler = (vertex: Vertex) => void;
 const CROSSHAIR_INTERVAL_MS = 80;
 
 /** Returns a function that hands `onPlace` the vertex at a coordinate, snapped if one is near. */
-export function usePlaceVertex(projectId: string, onPlace: VertexHandler): (coordinate: Coordinate) => void {
+export function usePlaceVertex(
+  projectId: string,
+  onPlace: VertexHandler,
+): (coordinate: Coordinate) => void {
   const services = useServices();
   const { store } = useMap();
   const runOperation = useToolRunner();
   return (coordinate) => {
     const metresPerPoint = computeMetresPerPoint(store.getState().camera);
-    runOperation(resolveAimedVertex(services, projectId, { coordinate, metresPerPoint }).then(onPlace));
+    runOperation(
+      resolveAimedVertex(services, projectId, { coordinate, metresPerPoint }).then(onPlace),
+    );
   };
 }
 
@@ -64,7 +69,10 @@ export function useCrosshairVertex(projectId: string): Vertex | null {
     topics: ['features', 'layers'],
     keepsPreviousData: true,
     loadData: (services) =>
-      resolveAimedVertex(services, projectId, { coordinate: camera.center, metresPerPoint: computeMetresPerPoint(camera) }),
+      resolveAimedVertex(services, projectId, {
+        coordinate: camera.center,
+        metresPerPoint: computeMetresPerPoint(camera),
+      }),
   });
   return query.data ?? null;
 }

@@ -18,5 +18,7 @@ export function useDraftToolBinding(projectId: string): void {
     () => recording.subscribeToFinishedDrafts((featureId) => openDraftForm({ featureId })),
     [recording, openDraftForm],
   );
-  useFocusEffect(useCallback(() => recording.optionStore.setState({ isFormOpen: false }), [recording]));
+  useFocusEffect(
+    useCallback(() => recording.optionStore.setState({ isFormOpen: false }), [recording]),
+  );
 }

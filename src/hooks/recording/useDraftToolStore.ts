@@ -1,7 +1,11 @@
 import { useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { DraftToolContext, type DraftToolStore, type DraftToolViewState } from '@/contexts/DraftToolContext';
+import {
+  DraftToolContext,
+  type DraftToolStore,
+  type DraftToolViewState,
+} from '@/contexts/DraftToolContext';
 
 export function useDraftToolStore(): DraftToolStore {
   const store = useContext(DraftToolContext);

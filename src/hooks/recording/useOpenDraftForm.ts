@@ -5,7 +5,10 @@ import type { FeatureId } from '@/domain/features/types';
 import { useServices } from '@/hooks/useServices';
 
 /** Automatic vertices pause until the map has the focus again. */
-export function useOpenDraftForm(): (params: { featureId: FeatureId; keepsDraft?: boolean }) => void {
+export function useOpenDraftForm(): (params: {
+  featureId: FeatureId;
+  keepsDraft?: boolean;
+}) => void {
   const navigation = useNavigation();
   const { optionStore } = useServices().recording;
   return useCallback(

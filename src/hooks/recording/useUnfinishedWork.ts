@@ -17,7 +17,10 @@ export function useUnfinishedWork(projectId: string): UnfinishedWork[] {
   return query.data ?? [];
 }
 
-export function useUnfinishedWorkActions(work: UnfinishedWork): { resumeWork: () => void; discardWork: () => void } {
+export function useUnfinishedWorkActions(work: UnfinishedWork): {
+  resumeWork: () => void;
+  discardWork: () => void;
+} {
   const { resumeDraft } = useRecordingActions();
   const { startEdit } = useEditingActions();
   const openDraftForm = useOpenDraftForm();

@@ -1,6 +1,12 @@
 import { insertTestFeature } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
-import { buildGridVertex, insertSurvey, readDrafts, readFeature, readSavedFeatures } from '@tests/support/surveyFixture';
+import {
+  buildGridVertex,
+  insertSurvey,
+  readDrafts,
+  readFeature,
+  readSavedFeatures,
+} from '@tests/support/surveyFixture';
 import fc from 'fast-check';
 
 import { AppError } from '@/domain/errors/AppError';
@@ -79,7 +85,8 @@ test('saves a split as two lines with the same attributes, even after a kill', a
 
 test('keeps the stored metadata and readings aligned through a random sequence of edits', async () => {
   const { context, editing, projectId } = await startLineEdit();
-  const listVertices = () => listShapeVertices(editing.store.getState().session?.value.shape ?? createShape('line'));
+  const listVertices = () =>
+    listShapeVertices(editing.store.getState().session?.value.shape ?? createShape('line'));
   const stepArbitrary = fc.record({
     type: fc.constantFrom('select', 'move', 'insertAfter', 'delete', 'split', 'undo', 'redo'),
     number: fc.nat(500),

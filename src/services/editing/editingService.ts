@@ -11,7 +11,11 @@ import type { AveragingService } from '@/services/averaging/averagingService';
 import { playConfirmation } from '@/services/feedback/playOutcome';
 import { loadDraft } from '@/services/recording/draftPersistence';
 import { saveWorkingCopy } from '@/services/recording/saveWorkingCopy';
-import { createSessionController, type SessionState, type ToolSession } from '@/services/recording/sessionController';
+import {
+  createSessionController,
+  type SessionState,
+  type ToolSession,
+} from '@/services/recording/sessionController';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 export type EditingSession = ToolSession<GeometryEdit>;

@@ -11,7 +11,11 @@ interface ToolBinding<Value> {
   pauseSession: () => Promise<void>;
 }
 
-function bindTool<Value>(map: MapController, projectId: string, { toolId, store, pauseSession }: ToolBinding<Value>): Unsubscribe {
+function bindTool<Value>(
+  map: MapController,
+  projectId: string,
+  { toolId, store, pauseSession }: ToolBinding<Value>,
+): Unsubscribe {
   const isOpen = (): boolean => store.getState().session?.project.id === projectId;
   const isShown = (): boolean => map.store.getState().activeToolId === toolId;
 
@@ -49,9 +53,21 @@ function bindTool<Value>(map: MapController, projectId: string, { toolId, store,
  * Shows the panel of the open recording or edit. When another tool takes over, or the map closes,
  * the session pauses and its draft remains.
  */
-export function bindToolsToMap({ recording, editing }: Services, map: MapController, projectId: string): Unsubscribe {
-  const unbindRecording = bindTool(map, projectId, { toolId: 'recording', store: recording.store, pauseSession: recording.pauseDraft });
-  const unbindEditing = bindTool(map, projectId, { toolId: 'editing', store: editing.store, pauseSession: editing.pauseEdit });
+export function bindToolsToMap(
+  { recording, editing }: Services,
+  map: MapController,
+  projectId: string,
+): Unsubscribe {
+  const unbindRecording = bindTool(map, projectId, {
+    toolId: 'recording',
+    store: recording.store,
+    pauseSession: recording.pauseDraft,
+  });
+  const unbindEditing = bindTool(map, projectId, {
+    toolId: 'editing',
+    store: editing.store,
+    pauseSession: editing.pauseEdit,
+  });
   return () => {
     unbindRecording();
     unbindEditing();

@@ -1,6 +1,11 @@
 import { insertTestFeature, insertTestLayer } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
-import { buildGridVertex, insertSurvey, readDrafts, readFeature } from '@tests/support/surveyFixture';
+import {
+  buildGridVertex,
+  insertSurvey,
+  readDrafts,
+  readFeature,
+} from '@tests/support/surveyFixture';
 
 import type { GeometryType } from '@/domain/geometry/types';
 import { createShape } from '@/domain/recording/shape';
@@ -20,7 +25,8 @@ async function startRecording(geometryType: GeometryType = 'line') {
   const survey = await insertSurvey(context);
   const { recording, database } = context;
   const { projectId } = survey;
-  const startDraft = (type: GeometryType) => recording.startDraft({ projectId, geometryType: type, inputMode: 'gnss' });
+  const startDraft = (type: GeometryType) =>
+    recording.startDraft({ projectId, geometryType: type, inputMode: 'gnss' });
   await startDraft(geometryType);
   return {
     ...survey,
@@ -29,8 +35,10 @@ async function startRecording(geometryType: GeometryType = 'line') {
     recording,
     startDraft,
     getSession: () => recording.store.getState().session,
-    changeProject: (changes: ProjectChanges) => database.write((transaction) => updateProject(transaction, projectId, changes)),
-    readDraftVertices: async () => (await readDrafts(context, projectId)).map((draft) => draft.vertices),
+    changeProject: (changes: ProjectChanges) =>
+      database.write((transaction) => updateProject(transaction, projectId, changes)),
+    readDraftVertices: async () =>
+      (await readDrafts(context, projectId)).map((draft) => draft.vertices),
   };
 }
 
@@ -92,7 +100,9 @@ test('offers the form of an accepted point after a kill', async () => {
   const { context, recording, projectId } = await startRecording('point');
   await recording.appendVertex(FIRST);
 
-  expect(await listUnfinishedWork(await context.reopen(), projectId)).toMatchObject([{ stage: 'form', layerName: 'Valves' }]);
+  expect(await listUnfinishedWork(await context.reopen(), projectId)).toMatchObject([
+    { stage: 'form', layerName: 'Valves' },
+  ]);
 });
 
 test('does not finish a line of one vertex', async () => {
@@ -122,7 +132,9 @@ test('keeps the typed form when the only vertex is undone and measured again', a
   await recording.undoVertex();
   await recording.appendVertex(SECOND);
 
-  expect(await readDrafts(context, projectId)).toMatchObject([{ id: featureId, vertices: [SECOND] }]);
+  expect(await readDrafts(context, projectId)).toMatchObject([
+    { id: featureId, vertices: [SECOND] },
+  ]);
 });
 
 test('returns to a line after a point that interrupted it', async () => {
@@ -137,8 +149,12 @@ test('returns to a line after a point that interrupted it', async () => {
 });
 
 test('records into the last used layer of the type when the active layer has another type', async () => {
-  const { context, recording, projectId, valves, startDraft, changeProject, getSession } = await startRecording();
-  const cables = await insertTestLayer(context, projectId, { name: 'Cables', geometryType: 'line' });
+  const { context, recording, projectId, valves, startDraft, changeProject, getSession } =
+    await startRecording();
+  const cables = await insertTestLayer(context, projectId, {
+    name: 'Cables',
+    geometryType: 'line',
+  });
   await changeProject({ activeLayerId: cables.id });
   await startDraft('line');
   await recording.appendVertex(FIRST);

@@ -93,7 +93,9 @@ describe('a single vertex', () => {
 
     await jest.advanceTimersByTimeAsync(3500);
 
-    await expect(measureVertex(context)).rejects.toMatchObject({ code: 'recording.errors.noPosition' });
+    await expect(measureVertex(context)).rejects.toMatchObject({
+      code: 'recording.errors.noPosition',
+    });
   });
 });
 
@@ -135,7 +137,9 @@ describe('Snap end', () => {
     const { context, valves } = await startLine();
     await insertTestFeature(context, valves.id, VALVE_FEATURE);
 
-    await expect(snapDraftEnd(context, convertFromGridOffset(17, 4.1))).rejects.toThrow('radiusM=5');
+    await expect(snapDraftEnd(context, convertFromGridOffset(17, 4.1))).rejects.toThrow(
+      'radiusM=5',
+    );
   });
 
   test('ignores a hidden layer', async () => {
