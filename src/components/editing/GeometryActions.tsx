@@ -21,12 +21,26 @@ export function GeometryActions({ feature }: GeometryActionsProps): ReactElement
   const [isChoosingEnd, setIsChoosingEnd] = useState(false);
   return (
     <>
-      <ToolButton icon="vector-polyline-edit" label={t('editing.action')} accessibilityLabel={t('editing.actionLabel')} onPress={() => startEdit(feature.id)} />
+      <ToolButton
+        icon="vector-polyline-edit"
+        label={t('editing.action')}
+        accessibilityLabel={t('editing.actionLabel')}
+        onPress={() => startEdit(feature.id)}
+      />
       {getGeometryType(feature.geometry) === 'line' && (
-        <ToolButton icon="ray-start-arrow" label={t('editing.continueLine.action')} accessibilityLabel={t('editing.continueLine.title')} onPress={() => setIsChoosingEnd(true)} />
+        <ToolButton
+          icon="ray-start-arrow"
+          label={t('editing.continueLine.action')}
+          accessibilityLabel={t('editing.continueLine.title')}
+          onPress={() => setIsChoosingEnd(true)}
+        />
       )}
       {isChoosingEnd && (
-        <ContinueLineSheet vertices={feature.vertices} onSelect={(end) => resumeDraft(feature.id, end)} onClose={() => setIsChoosingEnd(false)} />
+        <ContinueLineSheet
+          vertices={feature.vertices}
+          onSelect={(end) => resumeDraft(feature.id, end)}
+          onClose={() => setIsChoosingEnd(false)}
+        />
       )}
     </>
   );

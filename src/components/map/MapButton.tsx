@@ -11,6 +11,7 @@ interface MapButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  accessibilityLabel?: string;
   iconColor?: string;
   /** Tells screen readers what `iconColor` conveys. */
   hint?: string;
@@ -23,13 +24,14 @@ export function MapButton({
   icon,
   label,
   onPress,
+  accessibilityLabel = label,
   iconColor,
   hint,
   isAccent = false,
 }: MapButtonProps): ReactElement {
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       accessibilityHint={hint}
       onPress={() => onPress()}
       style={[styles.button, isAccent && styles.accent]}

@@ -1,11 +1,23 @@
+import { EditingCrosshair } from '@/components/editing/EditingCrosshair';
+import { EditingOverlay } from '@/components/editing/EditingOverlay';
+import { EditingPanel } from '@/components/editing/EditingPanel';
+import { MeasureOverlay } from '@/components/measure/MeasureOverlay';
+import { MeasurePanel } from '@/components/measure/MeasurePanel';
+import { RecordingCrosshair } from '@/components/recording/RecordingCrosshair';
+import { RecordingOverlay } from '@/components/recording/RecordingOverlay';
+import { RecordingPanel } from '@/components/recording/RecordingPanel';
 import { FeatureChooser } from '@/components/feature/FeatureChooser';
 import { FeatureSheet } from '@/components/feature/FeatureSheet';
 import type { MapToolId } from '@/domain/map/types';
 import { useMapState } from '@/hooks/map/useMap';
 
+import { MapCrosshair } from './MapCrosshair';
 import type { MapTool } from './types';
 
 const MAP_TOOLS: Partial<Record<MapToolId, MapTool>> = {
+  recording: { Panel: RecordingPanel, Overlay: RecordingOverlay, Foreground: RecordingCrosshair },
+  editing: { Panel: EditingPanel, Overlay: EditingOverlay, Foreground: EditingCrosshair },
+  measure: { Panel: MeasurePanel, Overlay: MeasureOverlay, Foreground: MapCrosshair },
   feature: { Panel: FeatureSheet, isInspector: true },
   featureChooser: { Panel: FeatureChooser, isInspector: true },
 };

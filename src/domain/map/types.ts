@@ -74,7 +74,7 @@ export interface MapPress {
   metresPerPoint: number;
 }
 
-export type MapToolId = 'feature' | 'featureChooser' | 'recording' | 'editing';
+export type MapToolId = 'feature' | 'featureChooser' | 'recording' | 'editing' | 'measure';
 
 /** The features that a query matched. */
 export interface MapMatches {
