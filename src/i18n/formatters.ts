@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
@@ -17,8 +17,18 @@ export const UNKNOWN_VALUE = '–';
 const NO_BREAK_SPACE = '\u00a0';
 
 const LOCALES = {
-  en: { decimalMark: '.', dateLocale: enGB, byteUnits: ['B', 'kB', 'MB', 'GB'] },
-  fr: { decimalMark: ',', dateLocale: fr, byteUnits: ['o', 'ko', 'Mo', 'Go'] },
+  en: {
+    decimalMark: '.',
+    dateLocale: enGB,
+    justNow: 'just now',
+    byteUnits: ['B', 'kB', 'MB', 'GB'],
+  },
+  fr: {
+    decimalMark: ',',
+    dateLocale: fr,
+    justNow: 'à l’instant',
+    byteUnits: ['o', 'ko', 'Mo', 'Go'],
+  },
 } as const;
 
 /** A value and its unit, for components that style them differently. */
@@ -70,7 +80,7 @@ function getAccuracyDecimalCount(accuracyM: number): number {
 
 export function createFormatters(settings: FormatSettings): Formatters {
   const { language, lengthUnit, angleUnit } = settings;
-  const { decimalMark, dateLocale: locale, byteUnits } = LOCALES[language];
+  const { decimalMark, dateLocale: locale, justNow, byteUnits } = LOCALES[language];
   const lengthSymbol = lengthUnit === 'metres' ? 'm' : 'ft';
   const angleSymbol = angleUnit === 'degrees' ? '°' : 'gon';
 
@@ -117,6 +127,14 @@ export function createFormatters(settings: FormatSettings): Formatters {
     });
   }
 
+  function formatRelativeTime(isoText: string): string {
+    const time = parseISO(isoText);
+    const isWithinLastMinute = Date.now() - time.getTime() < 60_000;
+    return isWithinLastMinute
+      ? justNow
+      : formatDistanceToNowStrict(time, { locale, addSuffix: true });
+  }
+
   return {
     ...settings,
     lengthSymbol,
@@ -136,7 +154,6 @@ export function createFormatters(settings: FormatSettings): Formatters {
     formatBytes,
     formatDate: (isoText) => format(parseISO(isoText), 'PP', { locale }),
     formatDateTime: (isoText) => format(parseISO(isoText), 'PPp', { locale }),
-    formatRelativeTime: (isoText) =>
-      formatDistanceToNow(parseISO(isoText), { locale, addSuffix: true }),
+    formatRelativeTime,
   };
 }

@@ -53,7 +53,7 @@ export function ProjectCards({
       )}
       {menuProject && (
         <ProjectMenu
-          project={menuProject}
+          project={projects.find(({ id }) => id === menuProject.id) ?? menuProject}
           onEdit={() => handleEdit(menuProject.id)}
           onClose={() => setMenuProject(null)}
         />

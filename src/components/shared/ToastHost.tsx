@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
+    width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
     alignItems: 'center',
