@@ -1,4 +1,9 @@
-import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import type { FileStore } from '@/platform/files';
 import { createSqlConnection } from '@/platform/native/createSqlConnection';
@@ -8,24 +13,27 @@ const CHANGE_MARKER_QUERY =
   "SELECT total_changes() || '/' || schema_version FROM pragma_schema_version";
 
 async function loadIntoMemory(files: FileStore, path: string): Promise<SQLiteDatabase> {
-  if (!(await files.getEntry(path))) {
-    return openDatabaseAsync(':memory:', { useNewConnection: true });
+  const database = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  if (await files.getEntry(path)) {
+    const bytes = await files.readBytes(path);
+    // Header bytes 18 and 19 select WAL mode, which sqlite3_deserialize does not support.
+    const sourceDatabase = await deserializeDatabaseAsync(bytes.fill(1, 18, 20));
+    try {
+      // In expo-sqlite's web build, a write that grows a deserialized database never returns.
+      await backupDatabaseAsync({ sourceDatabase, destDatabase: database });
+    } finally {
+      await sourceDatabase.closeAsync();
+    }
   }
-  const bytes = await files.readBytes(path);
-  // Header bytes 18 and 19 select WAL mode, which sqlite3_deserialize does not support.
-  return deserializeDatabaseAsync(bytes.fill(1, 18, 20));
+  return database;
 }
 
 /** Works on a copy in memory, and writes it back on closing if it has changed. */
 async function openStoredFile(files: FileStore, path: string): Promise<SqlConnection> {
   const database = await loadIntoMemory(files, path);
   const connection = createSqlConnection(database);
-
-  function readChangeMarker(): Promise<string | null> {
-    // As on a phone, a damaged file fails at the caller's first query, and not on opening.
-    return connection.query(CHANGE_MARKER_QUERY, []).then(String, () => null);
-  }
-
+  const readChangeMarker = async (): Promise<string> =>
+    String(await connection.query(CHANGE_MARKER_QUERY, []));
   const initialChangeMarker = await readChangeMarker();
   return {
     ...connection,

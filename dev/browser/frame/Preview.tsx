@@ -8,7 +8,7 @@ import { SimulatorPanel } from '../simulator/SimulatorPanel';
 import { DeviceScreen } from './DeviceScreen';
 import { DEVICE_SIZES, type DeviceSizeName } from './screenMetrics';
 
-const MIN_FRAMED_WINDOW = { width: 820, height: 540 };
+const MIN_FRAMED_WINDOW = { width: 880, height: 540 };
 /** The bezel and the margin, above and below the screen. */
 const FRAME_ALLOWANCE_PX = 52;
 

@@ -1,6 +1,6 @@
 .simulator {
   flex: none;
-  width: 340px;
+  width: 400px;
   max-height: min(864px, 100vh - 32px);
   overflow-y: auto;
   border-radius: 18px;
