@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GeometryActions } from '@/components/editing/GeometryActions';
 import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
 import { useConvertToEditable } from '@/hooks/import/useConvertToEditable';
@@ -33,6 +34,7 @@ export function FeatureActions(partProps: FeaturePartProps): ReactElement {
           onPress={() => requestConversion(layer)}
         />
       )}
+      {layer.editable && <GeometryActions feature={feature} />}
       {layer.editable && <DeleteFeatureButton {...partProps} />}
     </Row>
   );
