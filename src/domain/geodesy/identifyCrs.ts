@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import snakeCase from 'lodash/snakeCase';
 
 import { AppError } from '@/domain/errors/AppError';
 import type { Coordinate } from '@/domain/geometry/types';
@@ -58,7 +59,9 @@ function listEquivalentSystems(definition: CrsDefinition): BundledCrs[] {
 }
 
 function hasSameName(first: Datum, second: Datum): boolean {
-  return first.ogcName === second.ogcName || first.esriName === second.esriName;
+  return (
+    snakeCase(first.ogcName) === snakeCase(second.ogcName) || first.esriName === second.esriName
+  );
 }
 
 /**

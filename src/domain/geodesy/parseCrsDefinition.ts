@@ -65,6 +65,8 @@ const METHOD_BY_PROJ4_NAME: Record<string, ProjectionMethod> = {
   cass: 'cass',
 };
 
+const DATUM_NAME_PATTERN = /(?:DATUM|ENSEMBLE)\s*\[\s*"(?:D_)?([^"]+?)(?: ensemble)?"/i;
+
 const NTF_NAME_PATTERN = /(^|[^a-z])ntf|nouvelle.triangulation/i;
 
 /** These datums use the GRS80 ellipsoid but lie tens to hundreds of metres from WGS84. */
@@ -127,7 +129,7 @@ function readDatumShift(parsed: ParsedProjection, text: string, datumName: strin
 }
 
 function readDatum(parsed: ParsedProjection, text: string): Datum {
-  const statedName = /DATUM\s*\[\s*"(?:D_)?([^"]+)"/i.exec(text)?.[1] ?? parsed.datumCode;
+  const statedName = DATUM_NAME_PATTERN.exec(text)?.[1] ?? parsed.datumCode;
   const ellipsoid = readEllipsoid(parsed);
   const primeMeridianDeg = toRoundedDegrees(parsed.from_greenwich ?? 0);
   const hasParisMeridian = Math.abs(primeMeridianDeg - NTF.primeMeridianDeg) < 1e-6;
@@ -137,7 +139,7 @@ function readDatum(parsed: ParsedProjection, text: string): Datum {
   ) {
     return NTF;
   }
-  if (/^wgs.?(19)?84$/i.test(statedName ?? '') && primeMeridianDeg === 0) {
+  if (/^(wgs|world geodetic system).?(19)?84$/i.test(statedName ?? '') && primeMeridianDeg === 0) {
     return WGS84;
   }
   const ogcName = statedName ?? `Unknown_based_on_${ellipsoid.name.replace(/ /g, '_')}_ellipsoid`;

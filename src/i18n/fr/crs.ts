@@ -36,8 +36,8 @@ export const crsTexts: typeof englishTexts = {
     unknownCode:
       '{{crsCode}} n’est pas intégré. Choisissez un système de coordonnées, ou ajoutez celui-ci depuis son fichier .prj ou sa chaîne PROJ.',
     unknownDatum:
-      'Jalon n’a pas de transformation du datum « {{datumName}} » vers WGS84. Choisissez un autre système, ou ajoutez celui-ci avec ses paramètres +towgs84.',
-    unsupportedProjection: 'La projection « {{projectionName}} » n’est pas prise en charge.',
+      'Jalon n’a pas de transformation du datum « {{datumName}} » vers WGS84. Choisissez un autre système, ou ajoutez celui-ci avec ses paramètres +towgs84.',
+    unsupportedProjection: 'La projection « {{projectionName}} » n’est pas prise en charge.',
     unsupportedAngles:
       'Les longitudes et latitudes doivent être en degrés depuis Greenwich. Reprojetez les données dans votre SIG.',
     localSystem: 'Ce système local n’est pas géoréférencé. Choisissez un système de coordonnées.',

@@ -65,9 +65,9 @@ export const geodesyTexts: typeof englishTexts = {
   errors: {
     fileTooLarge: 'Ce fichier dépasse la limite de {{maxMegabytes}} Mo.',
     geoidMissing:
-      'La grille {{geoidId}} n’est pas sur cet appareil : les nouvelles hauteurs sont ellipsoïdales. Importez-la ou choisissez un autre géoïde.',
+      'La grille {{geoidId}} n’est pas sur cet appareil : les nouvelles hauteurs sont ellipsoïdales. Importez-la ou choisissez un autre géoïde.',
     targetNotConvertible:
-      'Le point à implanter « {{targetName}} » ne peut pas être exprimé dans ce système. Rien n’a été modifié.',
+      'Le point à implanter « {{targetName}} » ne peut pas être exprimé dans ce système. Rien n’a été modifié.',
     invalidGtx: 'Ce fichier n’est pas une grille de géoïde au format GTX, ou il est endommagé.',
   },
 };
