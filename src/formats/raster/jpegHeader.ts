@@ -1,0 +1,65 @@
+import type { ByteSource } from '@/platform/files';
+
+import { type ByteRange, readView } from './byteViews';
+import { type ImageHeader, NO_GEOREFERENCING } from './types';
+import { createUnsupportedEncodingError } from './unsupportedEncoding';
+
+export interface MarkerSegment extends ByteRange {
+  marker: number;
+}
+
+const START_OF_SCAN = 0xffda;
+const PROGRESSIVE_FRAME = 0xffc2;
+const SUPPORTED_FRAMES = [0xffc0, 0xffc1, PROGRESSIVE_FRAME];
+
+/** Lists the segments that precede `endMarker`. JPEG and JPEG 2000 share this syntax. */
+export async function listMarkerSegments(
+  source: ByteSource,
+  startOffset: number,
+  endMarker: number,
+): Promise<MarkerSegment[]> {
+  const segments: MarkerSegment[] = [];
+  let byteOffset = startOffset;
+  for (;;) {
+    const view = await readView(source, byteOffset, 4);
+    const marker = view.getUint16(0);
+    if (marker === endMarker) {
+      return segments;
+    }
+    if (marker < 0xff00) {
+      throw new RangeError(`Invalid marker=${marker} at byteOffset=${byteOffset}`);
+    }
+    const byteCount = 2 + view.getUint16(2);
+    segments.push({ marker, byteOffset, byteCount });
+    byteOffset += byteCount;
+  }
+}
+
+export function listJpegSegments(source: ByteSource): Promise<MarkerSegment[]> {
+  return listMarkerSegments(source, 2, START_OF_SCAN);
+}
+
+export async function readJpegHeader(source: ByteSource): Promise<ImageHeader> {
+  const segments = await listJpegSegments(source);
+  const frame = segments.find(({ marker }) => SUPPORTED_FRAMES.includes(marker));
+  if (!frame) {
+    throw createUnsupportedEncodingError('The JPEG has no Huffman-coded DCT frame');
+  }
+  const view = await readView(source, frame.byteOffset, frame.byteCount);
+  const heightPx = view.getUint16(5);
+  const widthPx = view.getUint16(7);
+  const sampleCount = widthPx * heightPx * view.getUint8(9);
+  // A progressive decoder holds every 16-bit coefficient, whatever the output size.
+  const coefficientBytes = frame.marker === PROGRESSIVE_FRAME ? 2 * sampleCount : 0;
+  return {
+    format: 'jpeg',
+    widthPx,
+    heightPx,
+    ...NO_GEOREFERENCING,
+    decodingCost: {
+      fixedBytes: 2 * source.sizeBytes + coefficientBytes,
+      scalableBytes: 2 * widthPx * heightPx * 4,
+      maxReductionLevel: 3,
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { AppError } from '@/domain/errors/AppError';
+
+export function createUnsupportedEncodingError(message: string): AppError {
+  return new AppError('rasters.errors.unsupportedEncoding', message);
+}

@@ -1,0 +1,34 @@
+import range from 'lodash/range';
+
+import type { Bounds } from '@/domain/geometry/types';
+import type { PixelSize } from '@/domain/rasters/types';
+
+/** Divides an image into the blocks in which it is decoded. Sizes are at full resolution. */
+export interface BlockGrid extends PixelSize {
+  blockSize: PixelSize;
+}
+
+export interface BlockSource extends BlockGrid {
+  /** True for palette and 1-bit images, whose sharp edges JPEG would blur. */
+  isLineArt: boolean;
+  /** Returns the block at the resolution of the job's reduction level. */
+  decodeBlock(block: Bounds): Promise<CanvasRenderingContext2D>;
+}
+
+/** Lists the blocks that intersect `window`, which lies within the image. */
+export function listBlocks({ widthPx, heightPx, blockSize }: BlockGrid, window: Bounds): Bounds[] {
+  const [left, top, right, bottom] = window;
+  return range(top - (top % blockSize.heightPx), bottom, blockSize.heightPx).flatMap((y) =>
+    range(left - (left % blockSize.widthPx), right, blockSize.widthPx).map((x): Bounds => [
+      x,
+      y,
+      Math.min(x + blockSize.widthPx, widthPx),
+      Math.min(y + blockSize.heightPx, heightPx),
+    ]),
+  );
+}
+
+export function computeReducedSize([left, top, right, bottom]: Bounds, reductionLevel: number): PixelSize {
+  const scale = 2 ** reductionLevel;
+  return { widthPx: Math.ceil((right - left) / scale), heightPx: Math.ceil((bottom - top) / scale) };
+}
