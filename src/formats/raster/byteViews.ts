@@ -39,3 +39,10 @@ export function readRange(source: ByteSource, range: ByteRange): Promise<Uint8Ar
   checkRange(source, range);
   return source.readBytes(range.byteOffset, range.byteCount);
 }
+
+export function createMemorySource(bytes: Uint8Array): ByteSource {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: (byteOffset, byteCount) => Promise.resolve(bytes.slice(byteOffset, byteOffset + byteCount)),
+  };
+}

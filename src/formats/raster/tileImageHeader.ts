@@ -1,0 +1,29 @@
+import { toHex } from '@exodus/bytes/hex.js';
+
+import { createDataView } from '@/formats/shared/bytes';
+
+import { createMemorySource } from './byteViews';
+import { readJpegHeader } from './jpegHeader';
+
+export type TileFormat = 'png' | 'jpg' | 'webp';
+
+/** Each of the three kinds of first chunk stores the width in its own way (RFC 9649). */
+function readWebpWidth(view: DataView): number {
+  const chunkKind = String.fromCharCode(view.getUint8(15));
+  if (chunkKind === 'X') {
+    return view.getUint16(24, true) + 1;
+  }
+  return chunkKind === 'L' ? (view.getUint16(21, true) & 0x3fff) + 1 : view.getUint16(26, true) & 0x3fff;
+}
+
+/** Returns `null` for anything that the map cannot draw as an image, such as a vector tile. */
+export async function readTileImageHeader(bytes: Uint8Array): Promise<{ format: TileFormat; widthPx: number } | null> {
+  const signature = toHex(bytes.subarray(0, 4));
+  if (signature === '89504e47') {
+    return { format: 'png', widthPx: createDataView(bytes).getUint32(16) };
+  }
+  if (signature.startsWith('ffd8')) {
+    return { format: 'jpg', widthPx: (await readJpegHeader(createMemorySource(bytes))).widthPx };
+  }
+  return signature === '52494646' ? { format: 'webp', widthPx: readWebpWidth(createDataView(bytes)) } : null;
+}
