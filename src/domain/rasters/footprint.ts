@@ -64,3 +64,27 @@ export function computePixelSizeM(placement: RasterPlacement): number {
       .distanceM;
   return Math.min(measureDistanceM([x + 1, y]), measureDistanceM([x, y + 1]));
 }
+
+interface FlatFootprint {
+  center: Coordinate;
+  widthM: number;
+  heightM: number;
+  /** East and north of `center`. */
+  offsetsM: Coordinate[];
+}
+
+/** Projects a WGS84 outline for display, with the scale of its centre. */
+export function flattenFootprint(footprint: Coordinate[]): FlatFootprint {
+  const [west, south, east, north] = computePointBounds(footprint);
+  const center: Coordinate = [(west + east) / 2, (south + north) / 2];
+  const stepDeg = 0.001;
+  const measureScale = (neighbour: Coordinate): number => solveGeodesicInverse(center, neighbour).distanceM / stepDeg;
+  const eastScale = measureScale([center[0] + stepDeg, center[1]]);
+  const northScale = measureScale([center[0], center[1] + stepDeg]);
+  return {
+    center,
+    widthM: (east - west) * eastScale,
+    heightM: (north - south) * northScale,
+    offsetsM: footprint.map(([x, y]) => [(x - center[0]) * eastScale, (y - center[1]) * northScale]),
+  };
+}

@@ -1,13 +1,15 @@
 import floor from 'lodash/floor';
+import memoize from 'lodash/memoize';
 import noop from 'lodash/noop';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Layer } from '@/domain/layers/types';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { importRaster } from './importRaster';
-import type { RasterImportRequest } from './types';
+import type { RasterImportRequest, StagedFile } from './types';
 
 export interface RasterImportJob {
   /** The path of the staged raster, which identifies the job. */
@@ -20,8 +22,10 @@ export interface RasterImportJob {
 
 export interface RasterImportService {
   store: StoreApi<{ jobs: RasterImportJob[] }>;
-  /** Queues an import, which continues when its screen closes. */
+  /** Queues an import, which continues when its screen closes. A repeated call joins the first. */
   startImport(request: RasterImportRequest): Promise<Layer>;
+  /** Deletes a staged raster, unless an import is using it. */
+  discardRaster(raster: StagedFile): Promise<void>;
   dispose(): Promise<void>;
 }
 
@@ -58,7 +62,12 @@ export function createRasterImportService(context: ServiceContext): RasterImport
 
   return {
     store,
-    startImport,
+    startImport: memoize(startImport, ({ raster }) => raster.path),
+    async discardRaster({ path }) {
+      if (!store.getState().jobs.some((job) => job.path === path)) {
+        await deleteUnusedFiles(context, [path]);
+      }
+    },
     async dispose() {
       store.getState().jobs.forEach((job) => job.cancel());
       await enqueue(noop);

@@ -33,7 +33,9 @@ export type StagedRaster = StagedImage | Tileset;
 
 export type PlacedImage = StagedImage & { crsCode: string };
 
+export type PlacedRaster = PlacedImage | Tileset;
+
 export interface RasterImportRequest {
   projectId: string;
-  raster: PlacedImage | Tileset;
+  raster: PlacedRaster;
 }
