@@ -34,7 +34,7 @@ const tiers = [
   { directories: ['components'], allowsReact: true },
   { directories: ['hooks', 'contexts'], allowsReact: true },
   { directories: ['services'], allowsReact: false },
-  { directories: ['storage', 'formats', 'protocols'], allowsReact: false },
+  { directories: ['storage', 'formats', 'protocols', 'tiler'], allowsReact: false },
   { directories: ['domain'], allowsReact: false },
 ];
 
@@ -63,7 +63,15 @@ function createTierConfig({ directories, allowsReact }, tierIndex) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'build/', 'dev/browser/public/', 'android/', 'ios/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'build/',
+    '**/*.generated.js',
+    'dev/browser/public/',
+    'android/',
+    'ios/',
+  ]),
   expoConfig,
   prettierConfig,
   {

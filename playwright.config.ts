@@ -1,23 +1,8 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const EXPORT_PORT = 8090;
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findChromiumPath } from './dev/scripts/findChromiumPath';
 
-function findChromiumPath(): string {
-  const chromiumPath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(delimiter)
-      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => join(directory, command)))
-      .find((path) => existsSync(path));
-  if (!chromiumPath) {
-    throw new Error('Chromium is not on PATH: set CHROMIUM_PATH to its executable');
-  }
-  return chromiumPath;
-}
+const EXPORT_PORT = 8090;
 
 const baseURL = process.env.PREVIEW_URL ?? `http://127.0.0.1:${EXPORT_PORT}`;
 

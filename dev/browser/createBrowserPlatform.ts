@@ -20,6 +20,7 @@ import { type BrowserFileDialogs, createBrowserFileDialogs } from './createBrows
 import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
 import { createBrowserSqlEngine } from './createBrowserSqlEngine';
+import { createBrowserTiler } from './createBrowserTiler';
 import { createBrowserCamera } from './media/createBrowserCamera';
 import { createBrowserFormViews } from './media/createBrowserFormViews';
 import { createBrowserImages } from './media/createBrowserImages';
@@ -59,6 +60,7 @@ export async function createBrowserPlatform({
     formViews: createBrowserFormViews(),
     mapViews: EMPTY_MAP_VIEWS,
     mapTiles: createFakeMapTiles(),
+    tiler: createBrowserTiler(),
     feedback: createBrowserFeedback(),
     network,
     secrets: createFakeSecretStore(),

@@ -12,7 +12,8 @@ export interface FakeTiler extends Tiler {
   setOutcome(outcome: Outcome): void;
 }
 
-const ONE_PIXEL_PNG = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 /** Speaks the page's protocol without decoding the image, for tests that have no browser. */
 export function createFakeTiler(): FakeTiler {
@@ -36,7 +37,10 @@ export function createFakeTiler(): FakeTiler {
     },
     openPage({ onMessage, onTerminated }) {
       let receiveMessage: (text: string) => void = noop;
-      const host = createBirpc<HostFunctions>({}, { ...CHANNEL_OPTIONS, post: onMessage, on: (listener) => (receiveMessage = listener) });
+      const host = createBirpc<HostFunctions>(
+        {},
+        { ...CHANNEL_OPTIONS, post: onMessage, on: (listener) => (receiveMessage = listener) },
+      );
       runJob(host, onTerminated).catch((error) => host.failJob(String(error)));
       return { postMessage: (text) => receiveMessage(text), close: () => (receiveMessage = noop) };
     },

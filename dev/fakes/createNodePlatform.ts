@@ -13,6 +13,7 @@ import { createFakeMapTiles, EMPTY_MAP_VIEWS, type FakeMapTiles } from './create
 import { createFakeNetwork, type FakeNetwork } from './createFakeNetwork';
 import { createFakeSecretStore, type FakeSecretStore } from './createFakeSecretStore';
 import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from './createFakeSystem';
+import { createFakeTiler, type FakeTiler } from './createFakeTiler';
 import { createNodeFileDialogs, type NodeFileDialogs } from './createNodeFileDialogs';
 import { createNodeFileStore } from './createNodeFileStore';
 import { createNodeGeoidAssets } from './createNodeGeoidAssets';
@@ -32,6 +33,7 @@ export interface NodePlatform extends Omit<Platform, keyof FakeInstruments>, Fak
   camera: FakeCamera;
   formViews: FakeFormViews;
   mapTiles: FakeMapTiles;
+  tiler: FakeTiler;
   feedback: FakeFeedback;
   network: FakeNetwork;
   secrets: FakeSecretStore;
@@ -60,6 +62,7 @@ export function createNodePlatform(
     formViews: createFakeFormViews(),
     mapViews: EMPTY_MAP_VIEWS,
     mapTiles: createFakeMapTiles(),
+    tiler: createFakeTiler(),
     feedback: createFakeFeedback(),
     network: createFakeNetwork(fetchFromLoopback),
     secrets: createFakeSecretStore(),

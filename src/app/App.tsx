@@ -32,6 +32,7 @@ export function App({ platform }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
+      <platform.tiler.HostView />
       {isLoaded && startup.status === 'failed' && (
         <RecoveryScreen platform={platform} error={startup.error} onRetry={startup.retry} />
       )}

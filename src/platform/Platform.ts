@@ -5,6 +5,7 @@ import type { PhoneGps } from './location';
 import type { MapTiles, MapViews } from './map';
 import type { FormViews, Images, PhotoCamera } from './media';
 import type { SqlEngine } from './sql';
+import type { Tiler } from './tiler';
 import type { Bluetooth, Transports } from './transports';
 
 /** Everything that the app needs from the device. An entry point hands in an implementation. */
@@ -21,6 +22,7 @@ export interface Platform {
   formViews: FormViews;
   mapViews: MapViews;
   mapTiles: MapTiles;
+  tiler: Tiler;
   feedback: Feedback;
   network: Network;
   secrets: SecretStore;

@@ -13,6 +13,10 @@ import {
   type PositioningService,
 } from '@/services/positioning/positioningService';
 import {
+  createRasterImportService,
+  type RasterImportService,
+} from '@/services/rasters/rasterImportService';
+import {
   createRecordingService,
   type RecordingService,
 } from '@/services/recording/recordingService';
@@ -27,6 +31,7 @@ export interface Services extends ServiceContext {
   averaging: AveragingService;
   recording: RecordingService;
   editing: EditingService;
+  rasterImport: RasterImportService;
   /** Stops every timer and connection, and closes the database. */
   dispose(): Promise<void>;
 }
@@ -40,6 +45,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const averaging = createAveragingService(context, positioning);
   const recording = createRecordingService(context, positioning, averaging);
   const editing = createEditingService(context, averaging);
+  const rasterImport = createRasterImportService(context);
   const mediaRepair = repairMediaFiles(context);
 
   return {
@@ -50,6 +56,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     averaging,
     recording,
     editing,
+    rasterImport,
     async dispose() {
       editing.dispose();
       recording.dispose();
@@ -57,6 +64,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       ntrip.dispose();
       positioning.dispose();
       devices.dispose();
+      await rasterImport.dispose();
       await mediaRepair;
       await context.database.close();
     },

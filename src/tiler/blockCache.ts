@@ -19,7 +19,11 @@ export interface BlockCache {
 }
 
 /** `blocksByTile` lists the blocks of each tile, in drawing order. */
-export function createBlockCache(source: BlockSource, reductionLevel: number, blocksByTile: Bounds[][]): BlockCache {
+export function createBlockCache(
+  source: BlockSource,
+  reductionLevel: number,
+  blocksByTile: Bounds[][],
+): BlockCache {
   const lastTileIndexes = new Map<string, number>();
   blocksByTile.forEach((blocks, tileIndex) => {
     blocks.forEach((block) => lastTileIndexes.set(String(block), tileIndex));

@@ -28,7 +28,13 @@ export function listBlocks({ widthPx, heightPx, blockSize }: BlockGrid, window: 
   );
 }
 
-export function computeReducedSize([left, top, right, bottom]: Bounds, reductionLevel: number): PixelSize {
+export function computeReducedSize(
+  [left, top, right, bottom]: Bounds,
+  reductionLevel: number,
+): PixelSize {
   const scale = 2 ** reductionLevel;
-  return { widthPx: Math.ceil((right - left) / scale), heightPx: Math.ceil((bottom - top) / scale) };
+  return {
+    widthPx: Math.ceil((right - left) / scale),
+    heightPx: Math.ceil((bottom - top) / scale),
+  };
 }

@@ -32,7 +32,10 @@ export function createBridgedSource(host: HostFunctions, sizeBytes: number): Byt
       while (copiedCount < bytes.length) {
         const offsetInChunk = (byteOffset + copiedCount) % CHUNK_SIZE_BYTES;
         const chunk = await readChunk(byteOffset + copiedCount - offsetInChunk);
-        bytes.set(chunk.subarray(offsetInChunk, offsetInChunk + bytes.length - copiedCount), copiedCount);
+        bytes.set(
+          chunk.subarray(offsetInChunk, offsetInChunk + bytes.length - copiedCount),
+          copiedCount,
+        );
         copiedCount += CHUNK_SIZE_BYTES - offsetInChunk;
       }
       return bytes;

@@ -20,14 +20,23 @@ function bundleScript(entryName, define) {
 
 /**
  * Bundles the tiler, its worker and OpenJPEG into one HTML document, which a web view loads with no
- * file or network access. Every Metro configuration calls it, so each bundle holds the current page.
+ * file or network access.
  */
-function buildTilerPage() {
+function bundleTilerPage() {
   const workerScript = bundleScript('decoderWorker.ts');
-  const script = bundleScript('pageEntry.ts', { DECODER_WORKER_SCRIPT: JSON.stringify(workerScript) });
-  const html = `<!doctype html><meta charset="utf-8"><script>${script}</script>`;
-  writeFileSync(join(__dirname, 'tilerPage.generated.js'), `exports.TILER_PAGE_HTML = ${JSON.stringify(html)};\n`);
-  return html;
+  const script = bundleScript('pageEntry.ts', {
+    DECODER_WORKER_SCRIPT: JSON.stringify(workerScript),
+  });
+  return `<!doctype html><meta charset="utf-8"><script>${script}</script>`;
 }
 
-module.exports = buildTilerPage;
+/** The Metro configuration calls it, so that every bundle holds the current page. */
+function writeTilerPage() {
+  const html = bundleTilerPage();
+  writeFileSync(
+    join(__dirname, 'tilerPage.generated.js'),
+    `exports.TILER_PAGE_HTML = ${JSON.stringify(html)};\n`,
+  );
+}
+
+module.exports = { bundleTilerPage, writeTilerPage };

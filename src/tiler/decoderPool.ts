@@ -17,14 +17,21 @@ function decodeInWorker(worker: Worker, request: DecodeRequest): Promise<ArrayBu
   return new Promise((resolve, reject) => {
     worker.onerror = ({ message }) => reject(new Error(`The decoder worker failed: ${message}`));
     worker.onmessage = ({ data }: MessageEvent<DecodeResponse>) =>
-      'buffer' in data ? resolve(data.buffer) : reject(new Error(`OpenJPEG failed: ${data.errorMessage}`));
+      'buffer' in data
+        ? resolve(data.buffer)
+        : reject(new Error(`OpenJPEG failed: ${data.errorMessage}`));
     worker.postMessage(request, [request.bytes.buffer]);
   });
 }
 
 /** WebAssembly memory never shrinks, so a worker that decodes large tiles must not be reused. */
-export function createDecoderPool(options: { workerCount: number; reusesWorkers: boolean }): Decode {
-  const scriptUrl = URL.createObjectURL(new Blob([DECODER_WORKER_SCRIPT], { type: 'text/javascript' }));
+export function createDecoderPool(options: {
+  workerCount: number;
+  reusesWorkers: boolean;
+}): Decode {
+  const scriptUrl = URL.createObjectURL(
+    new Blob([DECODER_WORKER_SCRIPT], { type: 'text/javascript' }),
+  );
   const limitDecoding = pLimit(options.workerCount);
   const idleWorkers: Worker[] = [];
   return (request) =>

@@ -1,6 +1,11 @@
 import type { Bounds } from '@/domain/geometry/types';
 import { readRange, readView } from '@/formats/raster/byteViews';
-import { type Codestream, extractTile, indexTileParts, readCodestream } from '@/formats/raster/codestream';
+import {
+  type Codestream,
+  extractTile,
+  indexTileParts,
+  readCodestream,
+} from '@/formats/raster/codestream';
 import { type Jp2Box, listJp2Boxes, openRequiredBox } from '@/formats/raster/jp2Boxes';
 import type { ByteSource } from '@/platform/files';
 
@@ -26,7 +31,11 @@ async function readPalette(file: ByteSource, boxes: Jp2Box[]): Promise<ArrayLike
   return bytes.subarray(3 + columnCount).filter((_, index) => index % columnCount < 3);
 }
 
-async function readLayout(file: ByteSource, boxes: Jp2Box[], { componentCount, bitsPerSample }: Codestream): Promise<SampleLayout> {
+async function readLayout(
+  file: ByteSource,
+  boxes: Jp2Box[],
+  { componentCount, bitsPerSample }: Codestream,
+): Promise<SampleLayout> {
   const palette = await readPalette(file, boxes);
   const colorSpace = (await readView(openRequiredBox(file, boxes, 'colr'), 3, 4)).getUint32(0);
   const singleComponentModel: ColorModel = palette.length > 0 ? 'palette' : 'grey';
@@ -41,21 +50,30 @@ async function readLayout(file: ByteSource, boxes: Jp2Box[], { componentCount, b
   };
 }
 
-function createSampleArray(buffer: ArrayBuffer, { bitsPerSample, isSigned }: Codestream): ArrayLike<number> {
+function createSampleArray(
+  buffer: ArrayBuffer,
+  { bitsPerSample, isSigned }: Codestream,
+): ArrayLike<number> {
   if (bitsPerSample <= 8) {
     return new Uint8Array(buffer);
   }
   return isSigned ? new Int16Array(buffer) : new Uint16Array(buffer);
 }
 
-export async function openJpeg2000Source(file: ByteSource, reductionLevel: number): Promise<BlockSource> {
+export async function openJpeg2000Source(
+  file: ByteSource,
+  reductionLevel: number,
+): Promise<BlockSource> {
   const boxes = await listJp2Boxes(file);
   const codestream = await readCodestream(openRequiredBox(file, boxes, 'jp2c'));
   const { source, widthPx, heightPx, tileSize, isSplittable } = codestream;
   const partsByTile = isSplittable ? await indexTileParts(codestream) : [];
   const layout = await readLayout(file, boxes, codestream);
   const hasSmallTiles = tileSize.widthPx * tileSize.heightPx <= MAX_PARALLEL_TILE_PIXELS;
-  const decode = createDecoderPool({ workerCount: hasSmallTiles ? WORKER_COUNT : 1, reusesWorkers: hasSmallTiles });
+  const decode = createDecoderPool({
+    workerCount: hasSmallTiles ? WORKER_COUNT : 1,
+    reusesWorkers: hasSmallTiles,
+  });
 
   function readTile(block: Bounds): Promise<Uint8Array> {
     const columnCount = Math.ceil(widthPx / tileSize.widthPx);
@@ -78,13 +96,19 @@ export async function openJpeg2000Source(file: ByteSource, reductionLevel: numbe
   }
 
   const grid = { widthPx, heightPx, blockSize: tileSize };
-  const valueRange = await findValueRange(layout, listBlocks(grid, [0, 0, widthPx, heightPx]), readSamples);
+  const valueRange = await findValueRange(
+    layout,
+    listBlocks(grid, [0, 0, widthPx, heightPx]),
+    readSamples,
+  );
   return {
     ...grid,
     isLineArt: layout.colorModel === 'palette',
     async decodeBlock(block) {
       const pixels = convertToRgba(await readSamples(block), layout, valueRange);
-      return createCanvasFromPixels(new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx));
+      return createCanvasFromPixels(
+        new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx),
+      );
     },
   };
 }

@@ -17,12 +17,17 @@ async function readWithoutExif(file: ByteSource): Promise<Blob> {
   }
   const blob = new Blob(parts);
   const exif = (await listJpegSegments(file)).find(({ marker }) => marker === EXIF_MARKER);
-  const keptParts = exif ? [blob.slice(0, exif.byteOffset), blob.slice(exif.byteOffset + exif.byteCount)] : [blob];
+  const keptParts = exif
+    ? [blob.slice(0, exif.byteOffset), blob.slice(exif.byteOffset + exif.byteCount)]
+    : [blob];
   return new Blob(keptParts, { type: 'image/jpeg' });
 }
 
 /** A JPEG cannot be read in parts, so the image is one block. */
-export async function openJpegSource(file: ByteSource, reductionLevel: number): Promise<BlockSource> {
+export async function openJpegSource(
+  file: ByteSource,
+  reductionLevel: number,
+): Promise<BlockSource> {
   const { widthPx, heightPx } = await readJpegHeader(file);
   return {
     widthPx,

@@ -13,7 +13,8 @@ const host = createBirpc<HostFunctions>(
     eventNames: ['setProgress', 'completeJob', 'failJob'],
     post: (text) => ReactNativeWebView.postMessage(text),
     // Android dispatches the event on the document and iOS on the window: capturing receives both.
-    on: (receiveMessage) => window.addEventListener('message', (event) => receiveMessage(event.data), { capture: true }),
+    on: (receiveMessage) =>
+      window.addEventListener('message', (event) => receiveMessage(event.data), { capture: true }),
   },
 );
 

@@ -40,7 +40,8 @@ function subdivideArea(project: Projection, area: Bounds): Omit<Patch, 'window'>
 
 /** Adds the margin, aligns on the pixels of the reduced image, and clips to the image. */
 function computeWindow(bounds: Bounds, { widthPx, heightPx }: PixelSize, scale: number): Bounds {
-  const roundDown = (value: number): number => (Math.floor(value / scale) - WINDOW_MARGIN_PX) * scale;
+  const roundDown = (value: number): number =>
+    (Math.floor(value / scale) - WINDOW_MARGIN_PX) * scale;
   const roundUp = (value: number): number => (Math.ceil(value / scale) + WINDOW_MARGIN_PX) * scale;
   return [
     clamp(roundDown(bounds[0]), 0, widthPx),
@@ -61,11 +62,16 @@ export function listPatches(
     const position = { zoom, column: column + x / TILE_SIZE_PX, row: row + y / TILE_SIZE_PX };
     return applyAffine(crsToImage, fromWgs84(transformTileToWgs84(position)));
   };
-  return subdivideArea(project, [0, 0, TILE_SIZE_PX, TILE_SIZE_PX]).flatMap(({ area, tileToImage }) => {
-    const bounds = computePointBounds(listCorners(area).map((corner) => applyAffine(tileToImage, corner)));
-    const [left, top, right, bottom] = bounds;
-    const intersectsImage = right > 0 && bottom > 0 && left < placement.widthPx && top < placement.heightPx;
-    const window = computeWindow(bounds, placement, 2 ** reductionLevel);
-    return intersectsImage ? [{ area, tileToImage, window }] : [];
-  });
+  return subdivideArea(project, [0, 0, TILE_SIZE_PX, TILE_SIZE_PX]).flatMap(
+    ({ area, tileToImage }) => {
+      const bounds = computePointBounds(
+        listCorners(area).map((corner) => applyAffine(tileToImage, corner)),
+      );
+      const [left, top, right, bottom] = bounds;
+      const intersectsImage =
+        right > 0 && bottom > 0 && left < placement.widthPx && top < placement.heightPx;
+      const window = computeWindow(bounds, placement, 2 ** reductionLevel);
+      return intersectsImage ? [{ area, tileToImage, window }] : [];
+    },
+  );
 }

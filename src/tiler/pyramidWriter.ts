@@ -35,7 +35,11 @@ export function measureCoverage(context: CanvasRenderingContext2D): Coverage {
   return coverage;
 }
 
-export function createPyramidWriter(host: HostFunctions, pyramid: TilePyramid, isLineArt: boolean): PyramidWriter {
+export function createPyramidWriter(
+  host: HostFunctions,
+  pyramid: TilePyramid,
+  isLineArt: boolean,
+): PyramidWriter {
   const openParents = new Map<string, DrawnTile & { childCount: number }>();
   const pendingWrites: Promise<void>[] = [];
 
@@ -51,11 +55,26 @@ export function createPyramidWriter(host: HostFunctions, pyramid: TilePyramid, i
 
   /** Returns the parent once it has all its children. */
   function drawIntoParent({ address: child, context, coverage }: DrawnTile): DrawnTile | null {
-    const address = { zoom: child.zoom - 1, column: Math.floor(child.column / 2), row: Math.floor(child.row / 2) };
+    const address = {
+      zoom: child.zoom - 1,
+      column: Math.floor(child.column / 2),
+      row: Math.floor(child.row / 2),
+    };
     const key = JSON.stringify(address);
-    const parent = openParents.get(key) ?? { address, context: createCanvas(TILE_SIZE_PX, TILE_SIZE_PX), coverage, childCount: 0 };
+    const parent = openParents.get(key) ?? {
+      address,
+      context: createCanvas(TILE_SIZE_PX, TILE_SIZE_PX),
+      coverage,
+      childCount: 0,
+    };
     const halfPx = TILE_SIZE_PX / 2;
-    parent.context.drawImage(context.canvas, (child.column % 2) * halfPx, (child.row % 2) * halfPx, halfPx, halfPx);
+    parent.context.drawImage(
+      context.canvas,
+      (child.column % 2) * halfPx,
+      (child.row % 2) * halfPx,
+      halfPx,
+      halfPx,
+    );
     parent.coverage = parent.coverage === coverage ? coverage : 'partial';
     parent.childCount += 1;
     if (parent.childCount < countChildTiles(pyramid.bounds, address)) {

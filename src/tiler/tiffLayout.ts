@@ -4,7 +4,14 @@ import times from 'lodash/times';
 import type { ColorModel, SampleLayout } from './sampleColors';
 
 /** Keyed by the PhotometricInterpretation tag. */
-const COLOR_MODELS: Record<number, ColorModel> = { 0: 'invertedGrey', 1: 'grey', 2: 'rgb', 3: 'palette', 5: 'cmyk', 6: 'ycbcr' };
+const COLOR_MODELS: Record<number, ColorModel> = {
+  0: 'invertedGrey',
+  1: 'grey',
+  2: 'rgb',
+  3: 'palette',
+  5: 'cmyk',
+  6: 'ycbcr',
+};
 
 const UNSPECIFIED_EXTRA_SAMPLE = 0;
 const FLOAT_SAMPLE_FORMAT = 3;
@@ -13,12 +20,16 @@ const FLOAT_SAMPLE_FORMAT = 3;
 async function readPalette(image: GeoTIFFImage): Promise<number[]> {
   const colorMap: ArrayLike<number> = (await image.fileDirectory.loadValue('ColorMap')) ?? [];
   const colorCount = colorMap.length / 3;
-  return times(colorMap.length, (index) => (colorMap[(index % 3) * colorCount + Math.floor(index / 3)] ?? 0) >> 8);
+  return times(
+    colorMap.length,
+    (index) => (colorMap[(index % 3) * colorCount + Math.floor(index / 3)] ?? 0) >> 8,
+  );
 }
 
 function readNoDataValue(image: GeoTIFFImage): number | null {
   const value = image.getGDALNoData();
-  const isFloat32 = image.getSampleFormat() === FLOAT_SAMPLE_FORMAT && image.getBitsPerSample() === 32;
+  const isFloat32 =
+    image.getSampleFormat() === FLOAT_SAMPLE_FORMAT && image.getBitsPerSample() === 32;
   return value !== null && isFloat32 ? Math.fround(value) : value;
 }
 
@@ -35,7 +46,8 @@ export async function readTiffLayout(image: GeoTIFFImage): Promise<SampleLayout>
     // GDAL labels three bands as grey when they are deeper than 8 bits.
     colorModel: colorModel === 'grey' && samplesPerPixel >= 3 ? 'rgb' : colorModel,
     samplesPerPixel,
-    alphaIndex: extraAlphaIndex < 0 ? null : samplesPerPixel - extraSamples.length + extraAlphaIndex,
+    alphaIndex:
+      extraAlphaIndex < 0 ? null : samplesPerPixel - extraSamples.length + extraAlphaIndex,
     bitsPerSample: image.getBitsPerSample(),
     noDataValue: readNoDataValue(image),
     palette: colorModel === 'palette' ? await readPalette(image) : [],

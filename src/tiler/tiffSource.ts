@@ -18,7 +18,13 @@ const MASK_SUBFILE_TYPE = 4;
 const STRIP_GROUP_PIXEL_COUNT = 500_000;
 
 function openTiff(file: ByteSource): Promise<GeoTIFF> {
-  async function readBuffer({ offset, length }: { offset: number; length: number }): Promise<ArrayBufferLike> {
+  async function readBuffer({
+    offset,
+    length,
+  }: {
+    offset: number;
+    length: number;
+  }): Promise<ArrayBufferLike> {
     return (await file.readBytes(offset, length)).buffer;
   }
   return GeoTIFF.fromSource({
@@ -31,8 +37,12 @@ function openTiff(file: ByteSource): Promise<GeoTIFF> {
 
 /** JPEG has no alpha, so GDAL stores the transparency of such a file as a second, 1-bit image. */
 async function findMask(tiff: GeoTIFF): Promise<GeoTIFFImage | undefined> {
-  const images = await Promise.all(range(await tiff.getImageCount()).map((index) => tiff.getImage(index)));
-  return images.find(({ fileDirectory }) => fileDirectory.getValue('NewSubfileType') === MASK_SUBFILE_TYPE);
+  const images = await Promise.all(
+    range(await tiff.getImageCount()).map((index) => tiff.getImage(index)),
+  );
+  return images.find(
+    ({ fileDirectory }) => fileDirectory.getValue('NewSubfileType') === MASK_SUBFILE_TYPE,
+  );
 }
 
 function computeBlockSize(image: GeoTIFFImage, groupsStrips: boolean): PixelSize {
@@ -52,22 +62,35 @@ function isBrowserDecodable(image: GeoTIFFImage, layout: SampleLayout): boolean 
 }
 
 /** Returns a tile or strip as a JPEG file, or `null` where a sparse file omits it. */
-async function readJpegBlock(file: ByteSource, image: GeoTIFFImage, [left, top]: Bounds): Promise<Blob | null> {
+async function readJpegBlock(
+  file: ByteSource,
+  image: GeoTIFFImage,
+  [left, top]: Bounds,
+): Promise<Blob | null> {
   const { fileDirectory, isTiled } = image;
   const columnCount = Math.ceil(image.getWidth() / image.getTileWidth());
   const index = (top / image.getTileHeight()) * columnCount + left / image.getTileWidth();
-  const byteOffset = Number(await fileDirectory.loadValueIndexed(isTiled ? 'TileOffsets' : 'StripOffsets', index));
-  const byteCount = Number(await fileDirectory.loadValueIndexed(isTiled ? 'TileByteCounts' : 'StripByteCounts', index));
+  const byteOffset = Number(
+    await fileDirectory.loadValueIndexed(isTiled ? 'TileOffsets' : 'StripOffsets', index),
+  );
+  const byteCount = Number(
+    await fileDirectory.loadValueIndexed(isTiled ? 'TileByteCounts' : 'StripByteCounts', index),
+  );
   if (byteCount === 0) {
     return null;
   }
   const bytes = await readRange(file, { byteOffset, byteCount });
   // The shared tables, without their own start and end markers, follow the block's start marker.
   const tables = Uint8Array.from(fileDirectory.getValue('JPEGTables') ?? []).subarray(2, -2);
-  return new Blob([concatenateBytes([bytes.subarray(0, 2), tables, bytes.subarray(2)])], { type: 'image/jpeg' });
+  return new Blob([concatenateBytes([bytes.subarray(0, 2), tables, bytes.subarray(2)])], {
+    type: 'image/jpeg',
+  });
 }
 
-export async function openTiffSource(file: ByteSource, reductionLevel: number): Promise<BlockSource> {
+export async function openTiffSource(
+  file: ByteSource,
+  reductionLevel: number,
+): Promise<BlockSource> {
   const tiff = await openTiff(file);
   const image = await tiff.getImage();
   const mask = await findMask(tiff);
@@ -81,7 +104,12 @@ export async function openTiffSource(file: ByteSource, reductionLevel: number): 
 
   function readSamples(block: Bounds, sourceImage = image): Promise<ArrayLike<number>> {
     const { widthPx, heightPx } = computeReducedSize(block, reductionLevel);
-    return sourceImage.readRasters({ window: block, interleave: true, width: widthPx, height: heightPx });
+    return sourceImage.readRasters({
+      window: block,
+      interleave: true,
+      width: widthPx,
+      height: heightPx,
+    });
   }
 
   const allBlocks = listBlocks(grid, [0, 0, grid.widthPx, grid.heightPx]);
@@ -89,7 +117,9 @@ export async function openTiffSource(file: ByteSource, reductionLevel: number): 
 
   async function decodeSampleBlock(block: Bounds): Promise<CanvasRenderingContext2D> {
     const pixels = convertToRgba(await readSamples(block), layout, valueRange);
-    return createCanvasFromPixels(new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx));
+    return createCanvasFromPixels(
+      new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx),
+    );
   }
 
   async function decodeJpegBlock(block: Bounds): Promise<CanvasRenderingContext2D> {
@@ -115,7 +145,9 @@ export async function openTiffSource(file: ByteSource, reductionLevel: number): 
     ...grid,
     isLineArt: layout.colorModel === 'palette' || layout.bitsPerSample === 1,
     async decodeBlock(block) {
-      const context = await (usesBrowserDecoder ? decodeJpegBlock(block) : decodeSampleBlock(block));
+      const context = await (usesBrowserDecoder
+        ? decodeJpegBlock(block)
+        : decodeSampleBlock(block));
       if (mask) {
         applyMask(context, await readSamples(block, mask));
       }

@@ -22,19 +22,31 @@ export async function tileImage(host: HostFunctions, job: TilingJob): Promise<vo
   const scale = 2 ** reductionLevel;
   const file = createBridgedSource(host, job.sizeBytes);
   const source = await SOURCE_OPENERS[job.format](file, reductionLevel);
-  const tiles = listTiles(pyramid.bounds, pyramid.maxZoom).map((address) => ({ address, patches: listPatches(job, address) }));
-  const blocksByTile = tiles.map(({ patches }) => patches.flatMap(({ window }) => listBlocks(source, window)));
+  const tiles = listTiles(pyramid.bounds, pyramid.maxZoom).map((address) => ({
+    address,
+    patches: listPatches(job, address),
+  }));
+  const blocksByTile = tiles.map(({ patches }) =>
+    patches.flatMap(({ window }) => listBlocks(source, window)),
+  );
   const cache = createBlockCache(source, reductionLevel, blocksByTile);
   const writer = createPyramidWriter(host, pyramid, source.isLineArt);
 
   // Blocks are joined before they are resampled, or their edges would show as seams.
-  async function drawPatch(context: CanvasRenderingContext2D, { area, tileToImage, window }: Patch): Promise<void> {
+  async function drawPatch(
+    context: CanvasRenderingContext2D,
+    { area, tileToImage, window }: Patch,
+  ): Promise<void> {
     const [left, top] = window;
     const { widthPx, heightPx } = computeReducedSize(window, reductionLevel);
     const mosaic = createCanvas(widthPx, heightPx);
     for (const block of listBlocks(source, window)) {
       const { canvas } = await cache.loadBlock(block);
-      mosaic.drawImage(canvas, Math.floor((block[0] - left) / scale), Math.floor((block[1] - top) / scale));
+      mosaic.drawImage(
+        canvas,
+        Math.floor((block[0] - left) / scale),
+        Math.floor((block[1] - top) / scale),
+      );
     }
     context.save();
     context.beginPath();
@@ -47,7 +59,10 @@ export async function tileImage(host: HostFunctions, job: TilingJob): Promise<vo
   }
 
   for (const [tileIndex, { address, patches }] of tiles.entries()) {
-    cache.advanceTo(tileIndex, blocksByTile.slice(tileIndex, tileIndex + PREFETCHED_TILE_COUNT).flat());
+    cache.advanceTo(
+      tileIndex,
+      blocksByTile.slice(tileIndex, tileIndex + PREFETCHED_TILE_COUNT).flat(),
+    );
     const context = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX);
     for (const patch of patches) {
       await drawPatch(context, patch);

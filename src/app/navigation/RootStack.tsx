@@ -14,6 +14,7 @@ import { QueryScreen } from '@/app/screens/QueryScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
 import { WmsEditorScreen } from '@/app/screens/WmsEditorScreen';
 import { ProjectEditorScreen } from '@/app/screens/ProjectEditorScreen';
+import { RasterImportScreen } from '@/app/screens/RasterImportScreen';
 import { OverlayHost } from '@/components/shared/OverlayHost';
 
 import { HomeTabs } from './HomeTabs';
@@ -33,6 +34,7 @@ const RootStack = createNativeStackNavigator({
     TemplateEditor: TemplateEditorScreen,
     Export: ExportScreen,
     Import: ImportScreen,
+    RasterImport: RasterImportScreen,
     Devices: DevicesScreen,
     AddDevice: AddDeviceScreen,
     Device: DeviceScreen,

@@ -20,10 +20,24 @@ export function RasterImportScreen({ route }: RasterImportScreenProps): ReactEle
     case 'choose':
       return <RasterChooser error={step.error} isOpening={isOpening} onPick={pickFiles} />;
     case 'review':
-      return <RasterReview key={step.raster.path} projectId={projectId} stagedRaster={step.raster} onPick={pickFiles} onImport={(raster) => void startImport(raster)} />;
+      return (
+        <RasterReview
+          key={step.raster.path}
+          projectId={projectId}
+          stagedRaster={step.raster}
+          onPick={pickFiles}
+          onImport={(raster) => void startImport(raster)}
+        />
+      );
     case 'progress':
       return <RasterImportProgress projectId={projectId} onLeave={() => navigation.goBack()} />;
     case 'done':
-      return <RasterImportResult layer={step.layer} onShow={(bounds) => returnToMap({ type: 'fitBounds', bounds })} onDone={() => navigation.goBack()} />;
+      return (
+        <RasterImportResult
+          layer={step.layer}
+          onShow={(bounds) => returnToMap({ type: 'fitBounds', bounds })}
+          onDone={() => navigation.goBack()}
+        />
+      );
   }
 }

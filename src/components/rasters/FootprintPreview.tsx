@@ -28,21 +28,40 @@ export function FootprintPreview({ footprint }: FootprintPreviewProps): ReactEle
   const { formatLength, formatNumber } = useFormatters();
   const { center, widthM, heightM, offsetsM } = flattenFootprint(footprint);
   const scale = OUTLINE_SIZE / Math.max(widthM, heightM);
-  const points = offsetsM.map(([eastM, northM]) => `${FRAME_SIZE / 2 + eastM * scale},${FRAME_SIZE / 2 - northM * scale}`);
+  const points = offsetsM.map(
+    ([eastM, northM]) => `${FRAME_SIZE / 2 + eastM * scale},${FRAME_SIZE / 2 - northM * scale}`,
+  );
   const extent = `${formatLength(widthM, 0)} × ${formatLength(heightM, 0)}`;
   const latitude = `${formatNumber(Math.abs(center[1]), 5)}° ${t(center[1] < 0 ? 'rasters.footprint.south' : 'rasters.footprint.north')}`;
   const longitude = `${formatNumber(Math.abs(center[0]), 5)}° ${t(center[0] < 0 ? 'rasters.footprint.west' : 'rasters.footprint.east')}`;
   return (
-    <View accessible role="img" aria-label={t('rasters.footprint.label', { extent, center: `${latitude} ${longitude}` })} style={styles.card}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('rasters.footprint.label', { extent, center: `${latitude} ${longitude}` })}
+      style={styles.card}
+    >
       <Svg width={FRAME_SIZE} height={FRAME_SIZE}>
         <Path d={GRID_PATH} stroke={brandPalette.border} />
-        <Polygon points={points.join(' ')} fill={colors.actionOnBrand} fillOpacity={0.25} stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+        <Polygon
+          points={points.join(' ')}
+          fill={colors.actionOnBrand}
+          fillOpacity={0.25}
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
       </Svg>
       <View style={styles.texts}>
-        <AppText variant="heading" color={colors.textOnBrand}>{extent}</AppText>
+        <AppText variant="heading" color={colors.textOnBrand}>
+          {extent}
+        </AppText>
         <View style={styles.center}>
           <Icon name="crosshairs" size={20} color={colors.actionOnBrand} />
-          <AppText variant="message" color={colors.textMutedOnBrand}>{`${latitude}\n${longitude}`}</AppText>
+          <AppText
+            variant="message"
+            color={colors.textMutedOnBrand}
+          >{`${latitude}\n${longitude}`}</AppText>
         </View>
       </View>
     </View>
@@ -50,7 +69,14 @@ export function FootprintPreview({ footprint }: FootprintPreviewProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.brand },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.brand,
+  },
   texts: { flex: 1, gap: spacing.sm },
   center: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

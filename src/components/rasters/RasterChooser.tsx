@@ -28,20 +28,39 @@ const FORMAT_ROWS = [
 export function RasterChooser({ error, isOpening, onPick }: RasterChooserProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
-    <Button variant="accent" icon="folder-open-outline" label={t(isOpening ? 'rasters.choose.opening' : 'rasters.choose.action')} isBusy={isOpening} onPress={onPick} />
+    <Button
+      variant="accent"
+      icon="folder-open-outline"
+      label={t(isOpening ? 'rasters.choose.opening' : 'rasters.choose.action')}
+      isBusy={isOpening}
+      onPress={onPick}
+    />
   );
   return (
     <Screen title={t('rasters.title')} footer={footer}>
       <ScrollBody>
         {error ? (
-          <Notice intent="danger" title={t('rasters.choose.failed')} message={describeError(t, error)} />
+          <Notice
+            intent="danger"
+            title={t('rasters.choose.failed')}
+            message={describeError(t, error)}
+          />
         ) : (
-          <Notice intent="info" title={t('rasters.choose.title')} message={t('rasters.choose.message')} />
+          <Notice
+            intent="info"
+            title={t('rasters.choose.title')}
+            message={t('rasters.choose.message')}
+          />
         )}
         <Section title={t('rasters.choose.formats')}>
           <ListCard>
             {FORMAT_ROWS.map(({ format, icon }) => (
-              <ListRow key={format} icon={icon} title={RASTER_FORMAT_NAMES[format]} subtitle={t(`rasters.choose.${format}`)} />
+              <ListRow
+                key={format}
+                icon={icon}
+                title={RASTER_FORMAT_NAMES[format]}
+                subtitle={t(`rasters.choose.${format}`)}
+              />
             ))}
           </ListCard>
         </Section>

@@ -18,20 +18,44 @@ interface RasterCrsFieldProps {
   onChange: (crsCode: string) => void;
 }
 
-export function RasterCrsField({ projectId, image, isOnEarth, onChange }: RasterCrsFieldProps): ReactElement {
+export function RasterCrsField({
+  projectId,
+  image,
+  isOnEarth,
+  onChange,
+}: RasterCrsFieldProps): ReactElement {
   const { t } = useTranslation();
   const projectCrsCode = useProjectQuery(projectId).data?.crsCode;
   const position = useCoarseCoordinate();
   const { crsCode, crsError } = image;
   const bounds = useMemo(() => computeCrsBounds(image), [image]);
-  const suggestedCrsCodes = useMemo(() => suggestCrsForBounds(bounds, { projectCrsCode, position }), [bounds, projectCrsCode, position]);
+  const suggestedCrsCodes = useMemo(
+    () => suggestCrsForBounds(bounds, { projectCrsCode, position }),
+    [bounds, projectCrsCode, position],
+  );
   return (
     <>
-      {crsCode === null && <Notice intent="warning" message={crsError ? describeError(t, crsError) : t('rasters.crs.missing')} />}
-      <CrsPicker label={t('rasters.crs.label')} crsCode={crsCode} suggestedCrsCodes={suggestedCrsCodes} purpose="import" onChange={onChange} />
-      {crsCode !== null && !isOnEarth && <Notice intent="danger" message={t('rasters.errors.offEarth')} />}
+      {crsCode === null && (
+        <Notice
+          intent="warning"
+          message={crsError ? describeError(t, crsError) : t('rasters.crs.missing')}
+        />
+      )}
+      <CrsPicker
+        label={t('rasters.crs.label')}
+        crsCode={crsCode}
+        suggestedCrsCodes={suggestedCrsCodes}
+        purpose="import"
+        onChange={onChange}
+      />
+      {crsCode !== null && !isOnEarth && (
+        <Notice intent="danger" message={t('rasters.errors.offEarth')} />
+      )}
       {crsCode !== null && isOnEarth && checkBoundsInCrs(bounds, crsCode) !== 'inside' && (
-        <Notice intent="warning" message={t('rasters.crs.outside', { crsName: getCrs(crsCode).shortName })} />
+        <Notice
+          intent="warning"
+          message={t('rasters.crs.outside', { crsName: getCrs(crsCode).shortName })}
+        />
       )}
     </>
   );

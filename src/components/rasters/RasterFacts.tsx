@@ -23,12 +23,23 @@ export function RasterFacts({ raster }: RasterFactsProps): ReactElement {
         <DetailRow label={t('rasters.facts.format')} value={RASTER_FORMAT_NAMES[raster.format]} />
         <DetailRow label={t('rasters.facts.fileSize')} value={formatBytes(raster.sizeBytes)} />
         {raster.format === 'mbtiles' ? (
-          <DetailRow label={t('rasters.facts.zoomLevels')} value={t('rasters.facts.zoomRange', raster.pyramid)} />
+          <DetailRow
+            label={t('rasters.facts.zoomLevels')}
+            value={t('rasters.facts.zoomRange', raster.pyramid)}
+          />
         ) : (
-          <DetailRow label={t('rasters.facts.dimensions')} value={t('rasters.facts.pixels', { width: raster.widthPx, height: raster.heightPx })} />
+          <DetailRow
+            label={t('rasters.facts.dimensions')}
+            value={t('rasters.facts.pixels', { width: raster.widthPx, height: raster.heightPx })}
+          />
         )}
         {raster.format !== 'mbtiles' && raster.crsCode !== null && (
-          <DetailRow label={t('rasters.facts.pixelSize')} value={formatAccuracy(computePixelSizeM({ ...raster, crsCode: raster.crsCode }) || null)} />
+          <DetailRow
+            label={t('rasters.facts.pixelSize')}
+            value={formatAccuracy(
+              computePixelSizeM({ ...raster, crsCode: raster.crsCode }) || null,
+            )}
+          />
         )}
       </Card>
     </Section>

@@ -21,9 +21,18 @@ export function RasterImportJobs({ projectId }: RasterImportJobsProps): ReactEle
   return useRasterImportJobs(projectId).map(({ path, fileName, progressFraction, cancel }) => (
     <Card key={path} style={styles.card}>
       <Row style={styles.heading}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.fileName}>{fileName}</AppText>
-        <AppText variant="label" isMuted>{t('rasters.progress.percent', { percent: Math.round(progressFraction * 100) })}</AppText>
-        <IconButton icon="close" color={colors.textMuted} label={t('rasters.progress.cancel', { fileName })} onPress={cancel} />
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.fileName}>
+          {fileName}
+        </AppText>
+        <AppText variant="label" isMuted>
+          {t('rasters.progress.percent', { percent: Math.round(progressFraction * 100) })}
+        </AppText>
+        <IconButton
+          icon="close"
+          color={colors.textMuted}
+          label={t('rasters.progress.cancel', { fileName })}
+          onPress={cancel}
+        />
       </Row>
       <ProgressBar fraction={progressFraction} label={t('rasters.progress.label', { fileName })} />
     </Card>

@@ -13,13 +13,23 @@ interface RasterImportProgressProps {
   onLeave: () => void;
 }
 
-export function RasterImportProgress({ projectId, onLeave }: RasterImportProgressProps): ReactElement {
+export function RasterImportProgress({
+  projectId,
+  onLeave,
+}: RasterImportProgressProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('rasters.title')} footer={<Button label={t('rasters.progress.leave')} onPress={onLeave} />}>
+    <Screen
+      title={t('rasters.title')}
+      footer={<Button label={t('rasters.progress.leave')} onPress={onLeave} />}
+    >
       <ScrollBody>
         <RasterImportJobs projectId={projectId} />
-        <Notice intent="info" title={t('rasters.progress.title')} message={t('rasters.progress.message')} />
+        <Notice
+          intent="info"
+          title={t('rasters.progress.title')}
+          message={t('rasters.progress.message')}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -14,17 +14,34 @@ interface RasterImportResultProps {
   onDone: () => void;
 }
 
-export function RasterImportResult({ layer: { name, rasterSummary }, onShow, onDone }: RasterImportResultProps): ReactElement {
+export function RasterImportResult({
+  layer: { name, rasterSummary },
+  onShow,
+  onDone,
+}: RasterImportResultProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
     <Row>
       <Button variant="outline" label={t('common.done')} onPress={onDone} />
-      {rasterSummary && <Button variant="accent" icon="map-outline" isWide label={t('rasters.done.showOnMap')} onPress={() => onShow(rasterSummary.bounds)} />}
+      {rasterSummary && (
+        <Button
+          variant="accent"
+          icon="map-outline"
+          isWide
+          label={t('rasters.done.showOnMap')}
+          onPress={() => onShow(rasterSummary.bounds)}
+        />
+      )}
     </Row>
   );
   return (
     <Screen title={t('rasters.title')} footer={footer}>
-      <EmptyState icon="check" intent="success" title={t('rasters.done.title')} message={t('rasters.done.message', { name })} />
+      <EmptyState
+        icon="check"
+        intent="success"
+        title={t('rasters.done.title')}
+        message={t('rasters.done.message', { name })}
+      />
     </Screen>
   );
 }

@@ -29,10 +29,17 @@ function findFootprint(raster: StagedRaster): Coordinate[] | null {
   if (!isPlaced(raster)) {
     return null;
   }
-  return raster.format === 'mbtiles' ? listCorners(raster.pyramid.bounds) : computeFootprint(raster);
+  return raster.format === 'mbtiles'
+    ? listCorners(raster.pyramid.bounds)
+    : computeFootprint(raster);
 }
 
-export function RasterReview({ projectId, stagedRaster, onPick, onImport }: RasterReviewProps): ReactElement {
+export function RasterReview({
+  projectId,
+  stagedRaster,
+  onPick,
+  onImport,
+}: RasterReviewProps): ReactElement {
   const { t } = useTranslation();
   const [raster, setRaster] = useState(stagedRaster);
   const image = raster.format === 'mbtiles' ? null : raster;
@@ -51,16 +58,32 @@ export function RasterReview({ projectId, stagedRaster, onPick, onImport }: Rast
     <Screen title={t('rasters.title')} subtitle={raster.fileName} footer={footer}>
       <ScrollBody>
         {footprint && <FootprintPreview footprint={footprint} />}
-        {image && <RasterCrsField projectId={projectId} image={image} isOnEarth={footprint !== null} onChange={(crsCode) => setRaster({ ...image, crsCode })} />}
+        {image && (
+          <RasterCrsField
+            projectId={projectId}
+            image={image}
+            isOnEarth={footprint !== null}
+            onChange={(crsCode) => setRaster({ ...image, crsCode })}
+          />
+        )}
         {image && divisor > 1 && (
           <Notice
             intent="warning"
             title={t('rasters.reduced.title')}
-            message={t('rasters.reduced.message', { divisor, width: Math.ceil(image.widthPx / divisor), height: Math.ceil(image.heightPx / divisor) })}
+            message={t('rasters.reduced.message', {
+              divisor,
+              width: Math.ceil(image.widthPx / divisor),
+              height: Math.ceil(image.heightPx / divisor),
+            })}
           />
         )}
         <RasterFacts raster={raster} />
-        <Button variant="outline" icon="folder-open-outline" label={t('rasters.choose.again')} onPress={onPick} />
+        <Button
+          variant="outline"
+          icon="folder-open-outline"
+          label={t('rasters.choose.again')}
+          onPress={onPick}
+        />
       </ScrollBody>
     </Screen>
   );

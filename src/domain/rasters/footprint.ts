@@ -78,13 +78,17 @@ export function flattenFootprint(footprint: Coordinate[]): FlatFootprint {
   const [west, south, east, north] = computePointBounds(footprint);
   const center: Coordinate = [(west + east) / 2, (south + north) / 2];
   const stepDeg = 0.001;
-  const measureScale = (neighbour: Coordinate): number => solveGeodesicInverse(center, neighbour).distanceM / stepDeg;
+  const measureScale = (neighbour: Coordinate): number =>
+    solveGeodesicInverse(center, neighbour).distanceM / stepDeg;
   const eastScale = measureScale([center[0] + stepDeg, center[1]]);
   const northScale = measureScale([center[0], center[1] + stepDeg]);
   return {
     center,
     widthM: (east - west) * eastScale,
     heightM: (north - south) * northScale,
-    offsetsM: footprint.map(([x, y]) => [(x - center[0]) * eastScale, (y - center[1]) * northScale]),
+    offsetsM: footprint.map(([x, y]) => [
+      (x - center[0]) * eastScale,
+      (y - center[1]) * northScale,
+    ]),
   };
 }

@@ -17,10 +17,13 @@ const DATUMS_WITHOUT_SHIFT = [
 export function identifyRasterCrs(definition: string): Crs {
   const epsgCode = Number(/^\S*EPSG\D+(\d+)$/i.exec(definition)?.[1]);
   const datumName = DATUMS_WITHOUT_SHIFT.find(
-    ({ geographicCode, firstCode, lastCode }) => epsgCode === geographicCode || inRange(epsgCode, firstCode, lastCode + 1),
+    ({ geographicCode, firstCode, lastCode }) =>
+      epsgCode === geographicCode || inRange(epsgCode, firstCode, lastCode + 1),
   )?.datumName;
   if (datumName) {
-    throw new AppError('crs.errors.unknownDatum', `No shift to WGS84 for epsgCode=${epsgCode}`, { datumName });
+    throw new AppError('crs.errors.unknownDatum', `No shift to WGS84 for epsgCode=${epsgCode}`, {
+      datumName,
+    });
   }
   const zone = epsgCode - NAD83_UTM_BASE_CODE;
   return inRange(zone, 1, NAD83_UTM_ZONE_COUNT + 1)

@@ -5,7 +5,12 @@ import { AppError } from '@/domain/errors/AppError';
 import { toDegrees, toRadians } from '@/domain/geometry/angles';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
-import { computeCenter, computeFootprint, computePixelSizeM, computePointBounds } from './footprint';
+import {
+  computeCenter,
+  computeFootprint,
+  computePixelSizeM,
+  computePointBounds,
+} from './footprint';
 import type { RasterPlacement, RasterSummary, TileAddress } from './types';
 
 export const TILE_SIZE_PX = 512;

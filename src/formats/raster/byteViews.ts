@@ -43,6 +43,7 @@ export function readRange(source: ByteSource, range: ByteRange): Promise<Uint8Ar
 export function createMemorySource(bytes: Uint8Array): ByteSource {
   return {
     sizeBytes: bytes.length,
-    readBytes: (byteOffset, byteCount) => Promise.resolve(bytes.slice(byteOffset, byteOffset + byteCount)),
+    readBytes: (byteOffset, byteCount) =>
+      Promise.resolve(bytes.slice(byteOffset, byteOffset + byteCount)),
   };
 }

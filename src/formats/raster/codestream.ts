@@ -12,7 +12,16 @@ import { createUnsupportedEncodingError } from './unsupportedEncoding';
 const SOC_BYTES = Uint8Array.of(0xff, 0x4f);
 const EOC_BYTES = Uint8Array.of(0xff, 0xd9);
 const MARKERS = { siz: 0xff51, cod: 0xff52, tlm: 0xff55, plm: 0xff57, ppm: 0xff60, sot: 0xff90 };
-const SIZ = { width: 6, height: 10, x: 14, y: 18, tileWidth: 22, tileHeight: 26, componentCount: 38, components: 40 };
+const SIZ = {
+  width: 6,
+  height: 10,
+  x: 14,
+  y: 18,
+  tileWidth: 22,
+  tileHeight: 26,
+  componentCount: 38,
+  components: 40,
+};
 const SOT = { tileIndex: 4, length: 6, sizeBytes: 12 };
 const COD_LEVEL_COUNT = 9;
 
@@ -96,7 +105,10 @@ export async function readCodestream(source: ByteSource): Promise<Codestream> {
 }
 
 /** Returns the byte ranges of the tile-parts, by tile index. */
-export async function indexTileParts({ source, firstTileOffset }: Codestream): Promise<ByteRange[][]> {
+export async function indexTileParts({
+  source,
+  firstTileOffset,
+}: Codestream): Promise<ByteRange[][]> {
   const partsByTile: ByteRange[][] = [];
   let byteOffset = firstTileOffset;
   while (byteOffset + SOT.sizeBytes <= source.sizeBytes) {

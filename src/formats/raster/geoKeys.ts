@@ -21,11 +21,33 @@ const PIXEL_IS_POINT = 2;
 const USER_DEFINED = 32767;
 const METRE = 9001;
 
-const PROJ_METHODS: Record<number, string> = { 1: 'tmerc', 8: 'lcc', 9: 'lcc', 10: 'laea', 11: 'aea', 16: 'sterea', 18: 'cass' };
+const PROJ_METHODS: Record<number, string> = {
+  1: 'tmerc',
+  8: 'lcc',
+  9: 'lcc',
+  10: 'laea',
+  11: 'aea',
+  16: 'sterea',
+  18: 'cass',
+};
 
 const PROJ_PARAMETERS: Record<number, string> = {
-  2057: 'a', 2058: 'b', 2059: 'rf', 3078: 'lat_1', 3079: 'lat_2', 3080: 'lon_0', 3081: 'lat_0', 3082: 'x_0', 3083: 'y_0',
-  3084: 'lon_0', 3085: 'lat_0', 3086: 'x_0', 3087: 'y_0', 3088: 'lon_0', 3089: 'lat_0', 3092: 'k_0',
+  2057: 'a',
+  2058: 'b',
+  2059: 'rf',
+  3078: 'lat_1',
+  3079: 'lat_2',
+  3080: 'lon_0',
+  3081: 'lat_0',
+  3082: 'x_0',
+  3083: 'y_0',
+  3084: 'lon_0',
+  3085: 'lat_0',
+  3086: 'x_0',
+  3087: 'y_0',
+  3088: 'lon_0',
+  3089: 'lat_0',
+  3092: 'k_0',
 };
 
 /** Keyed by the EPSG code of a geographic CRS whose ellipsoid alone does not identify it. */

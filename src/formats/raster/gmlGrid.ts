@@ -27,7 +27,10 @@ export function readGmlGeoreferencing(xml: string): Georeferencing {
   }
   const srsName = (SRS_NAME_PATTERN.exec(grid) ?? SRS_NAME_PATTERN.exec(xml))?.[1] ?? null;
   const values = [columnVector, rowVector, origin].flatMap((text) => {
-    const pair = text.trim().split(/[\s,]+/, 2).map(Number);
+    const pair = text
+      .trim()
+      .split(/[\s,]+/, 2)
+      .map(Number);
     return srsName && isLatitudeFirst(srsName) ? pair.reverse() : pair;
   });
   return { pixelToCrs: moveOriginToCorner(values as AffineTransform), crsDefinition: srsName };

@@ -24,10 +24,15 @@ export async function detectRasterFormat(source: ByteSource): Promise<RasterForm
 }
 
 /** Throws a `RangeError` for a damaged file. */
-export async function readImageHeader(source: ByteSource, format: ImageFormat): Promise<ImageHeader> {
+export async function readImageHeader(
+  source: ByteSource,
+  format: ImageFormat,
+): Promise<ImageHeader> {
   const header = await HEADER_READERS[format](source);
   if (header.widthPx === 0 || header.heightPx === 0 || header.decodingCost.scalableBytes === 0) {
-    throw new RangeError(`Empty image or block: widthPx=${header.widthPx}, heightPx=${header.heightPx}`);
+    throw new RangeError(
+      `Empty image or block: widthPx=${header.widthPx}, heightPx=${header.heightPx}`,
+    );
   }
   return header;
 }

@@ -23,7 +23,10 @@ async function readBoxGeoreferencing(source: ByteSource, box: Jp2Box): Promise<G
   if (box.type === 'xml ' && box.byteCount <= MAX_XML_BYTES) {
     return readGmlGeoreferencing(ensureString(await readRange(source, box)));
   }
-  if (box.type === 'uuid' && toHex(await source.readBytes(box.byteOffset, UUID_SIZE_BYTES)) === GEOJP2_UUID) {
+  if (
+    box.type === 'uuid' &&
+    toHex(await source.readBytes(box.byteOffset, UUID_SIZE_BYTES)) === GEOJP2_UUID
+  ) {
     const tiff = openBox(source, { ...box, byteOffset: box.byteOffset + UUID_SIZE_BYTES });
     return readTiffGeoreferencing(await readTiffTags(tiff));
   }

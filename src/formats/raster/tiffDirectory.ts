@@ -38,7 +38,14 @@ const LONG8: FieldType = {
   readValue: (view, ...rest) => Number(view.getBigUint64(...rest)),
 };
 
-const FIELD_TYPES: Record<number, FieldType> = { 1: BYTE, 2: BYTE, 3: SHORT, 4: LONG, 12: DOUBLE, 16: LONG8 };
+const FIELD_TYPES: Record<number, FieldType> = {
+  1: BYTE,
+  2: BYTE,
+  3: SHORT,
+  4: LONG,
+  12: DOUBLE,
+  16: LONG8,
+};
 
 const LITTLE_ENDIAN_MARK = 0x4949;
 const BIG_TIFF_VERSION = 43;

@@ -19,7 +19,8 @@ export async function readTiffHeader(source: ByteSource): Promise<ImageHeader> {
   const widthPx = tags.imageWidth?.[0] ?? 0;
   const heightPx = tags.imageLength?.[0] ?? 0;
   const stripHeightPx = Math.min(tags.rowsPerStrip?.[0] ?? heightPx, heightPx);
-  const blockPixelCount = (tags.tileWidth?.[0] ?? widthPx) * (tags.tileLength?.[0] ?? stripHeightPx);
+  const blockPixelCount =
+    (tags.tileWidth?.[0] ?? widthPx) * (tags.tileLength?.[0] ?? stripHeightPx);
   const bytesPerPixel = sumBy(tags.bitsPerSample ?? [1], (bitCount) => Math.ceil(bitCount / 8));
   return {
     format: 'tiff',

@@ -13,11 +13,15 @@ function readWebpWidth(view: DataView): number {
   if (chunkKind === 'X') {
     return view.getUint16(24, true) + 1;
   }
-  return chunkKind === 'L' ? (view.getUint16(21, true) & 0x3fff) + 1 : view.getUint16(26, true) & 0x3fff;
+  return chunkKind === 'L'
+    ? (view.getUint16(21, true) & 0x3fff) + 1
+    : view.getUint16(26, true) & 0x3fff;
 }
 
 /** Returns `null` for anything that the map cannot draw as an image, such as a vector tile. */
-export async function readTileImageHeader(bytes: Uint8Array): Promise<{ format: TileFormat; widthPx: number } | null> {
+export async function readTileImageHeader(
+  bytes: Uint8Array,
+): Promise<{ format: TileFormat; widthPx: number } | null> {
   const signature = toHex(bytes.subarray(0, 4));
   if (signature === '89504e47') {
     return { format: 'png', widthPx: createDataView(bytes).getUint32(16) };
@@ -25,5 +29,7 @@ export async function readTileImageHeader(bytes: Uint8Array): Promise<{ format: 
   if (signature.startsWith('ffd8')) {
     return { format: 'jpg', widthPx: (await readJpegHeader(createMemorySource(bytes))).widthPx };
   }
-  return signature === '52494646' ? { format: 'webp', widthPx: readWebpWidth(createDataView(bytes)) } : null;
+  return signature === '52494646'
+    ? { format: 'webp', widthPx: readWebpWidth(createDataView(bytes)) }
+    : null;
 }

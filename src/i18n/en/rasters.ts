@@ -2,7 +2,8 @@ export const rastersTexts = {
   title: 'Import a raster',
   choose: {
     title: 'Take your imagery offline',
-    message: 'Add an orthophoto or a scanned plan as a background. If it comes with a world file or a .prj file, select them together.',
+    message:
+      'Add an orthophoto or a scanned plan as a background. If it comes with a world file or a .prj file, select them together.',
     formats: 'Accepted files',
     tiff: 'Alone, or with its .tfw and .prj',
     jpeg2000: 'Alone, or with its .j2w and .prj',
@@ -33,11 +34,13 @@ export const rastersTexts = {
   crs: {
     label: 'Coordinate system of the image',
     missing: 'This image does not state its coordinate system. Choose it below.',
-    outside: 'The image falls outside the area covered by {{crsName}}. Check the coordinate system.',
+    outside:
+      'The image falls outside the area covered by {{crsName}}. Check the coordinate system.',
   },
   reduced: {
     title: 'Too large for full resolution',
-    message: 'This image must be opened in one piece, which only fits in memory at 1/{{divisor}} resolution ({{width, integer}} × {{height, integer}} px). To keep every detail, save it as a tiled GeoTIFF in your GIS.',
+    message:
+      'This image must be opened in one piece, which only fits in memory at 1/{{divisor}} resolution ({{width, integer}} × {{height, integer}} px). To keep every detail, save it as a tiled GeoTIFF in your GIS.',
     action: 'Import at 1/{{divisor}} resolution',
   },
   action: 'Import',
@@ -55,19 +58,27 @@ export const rastersTexts = {
     showOnMap: 'Show on the map',
   },
   errors: {
-    noRaster: 'Select a TIFF, JPEG, JPEG 2000 or MBTiles file. Convert other formats, such as ECW, to GeoTIFF in your GIS.',
+    noRaster:
+      'Select a TIFF, JPEG, JPEG 2000 or MBTiles file. Convert other formats, such as ECW, to GeoTIFF in your GIS.',
     severalRasters: 'Select one image at a time, with its world file and its .prj file.',
-    notGeoreferenced: '{{fileName}} has no position on the ground. Select it together with {{worldFileName}}, or georeference it in your GIS.',
-    invalidWorldFile: '{{fileName}} is not a valid world file: it must hold six numbers, one per line.',
+    notGeoreferenced:
+      '{{fileName}} has no position on the ground. Select it together with {{worldFileName}}, or georeference it in your GIS.',
+    invalidWorldFile:
+      '{{fileName}} is not a valid world file: it must hold six numbers, one per line.',
     damaged: '{{fileName}} is damaged or incomplete. Copy or export it again.',
-    unsupportedEncoding: 'Jalon cannot read the compression or the bands of this image. Save it as a GeoTIFF with LZW, Deflate or JPEG compression in your GIS.',
+    unsupportedEncoding:
+      'Jalon cannot read the compression or the bands of this image. Save it as a GeoTIFF with LZW, Deflate or JPEG compression in your GIS.',
     noImageTiles: '{{fileName}} holds no image tiles. Vector MBTiles files are not supported.',
     blank: '{{fileName}} is entirely transparent. Check its no-data value in your GIS.',
     fileTooLarge: '{{fileName}} exceeds the limit of {{limit}} GB. Clip it in your GIS.',
-    tooManyPixels: '{{fileName}} exceeds the limit of {{limit, integer}} megapixels. Clip it in your GIS.',
-    exceedsMemory: '{{fileName}} does not fit in memory at any resolution. Save it as a tiled GeoTIFF in your GIS.',
+    tooManyPixels:
+      '{{fileName}} exceeds the limit of {{limit, integer}} megapixels. Clip it in your GIS.',
+    exceedsMemory:
+      '{{fileName}} does not fit in memory at any resolution. Save it as a tiled GeoTIFF in your GIS.',
     offEarth: 'These coordinates are impossible in this coordinate system. Choose another one.',
-    distorted: 'The georeferencing stretches this image too much. Check its world file and its coordinate system.',
-    terminated: 'The device ran out of memory and stopped the raster import. Close other apps, then try again.',
+    distorted:
+      'The georeferencing stretches this image too much. Check its world file and its coordinate system.',
+    terminated:
+      'The device ran out of memory and stopped the raster import. Close other apps, then try again.',
   },
 };

@@ -12,6 +12,7 @@ import { createNativeNetwork } from './createNativeNetwork';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeSqlEngine } from './createNativeSqlEngine';
 import { createNativeSystem } from './createNativeSystem';
+import { createNativeTiler } from './createNativeTiler';
 import { createNativeMapTiles } from './map/createNativeMapTiles';
 import { nativeMapViews } from './map/nativeMapViews';
 import { createNativeBluetooth } from './transports/createNativeBluetooth';
@@ -32,6 +33,7 @@ export function createNativePlatform(): Platform {
     formViews: createNativeFormViews(),
     mapViews: nativeMapViews,
     mapTiles: createNativeMapTiles(),
+    tiler: createNativeTiler(),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

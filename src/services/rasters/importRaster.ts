@@ -14,14 +14,25 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { type TaskControl, throwIfCancelled } from '@/services/tasks/taskControl';
 import { insertLayer } from '@/storage/layers/layerRepository';
 import { createTemporaryPath, getLayerDirectory, getLayerFilePath } from '@/storage/paths';
-import { createMbtiles, insertTile, readFirstTile, withMbtiles, writeMetadata } from '@/storage/rasters/mbtiles';
+import {
+  createMbtiles,
+  insertTile,
+  readFirstTile,
+  withMbtiles,
+  writeMetadata,
+} from '@/storage/rasters/mbtiles';
 
 import { runTiler } from './runTiler';
 import type { PlacedImage, RasterImportRequest, Tileset } from './types';
 
 const TILESET_FILE_NAME = 'raster.mbtiles';
 
-async function convertToTileset({ files, sql, tiler }: Platform, image: PlacedImage, outputPath: string, control: TaskControl): Promise<Tileset> {
+async function convertToTileset(
+  { files, sql, tiler }: Platform,
+  image: PlacedImage,
+  outputPath: string,
+  control: TaskControl,
+): Promise<Tileset> {
   const { fileName, format, sizeBytes, reductionLevel } = image;
   const placement = pick(image, 'widthPx', 'heightPx', 'pixelToCrs', 'crsCode');
   const pyramid = planPyramid(placement, reductionLevel);
@@ -30,10 +41,14 @@ async function convertToTileset({ files, sql, tiler }: Platform, image: PlacedIm
   await withMbtiles(sql, outputPath, async (connection) => {
     const writeTile = insertTile.bind(null, connection);
     await createMbtiles(connection, () =>
-      files.readFile(image.path, (source) => runTiler(tiler, { job, fileName, source, writeTile }, control)),
+      files.readFile(image.path, (source) =>
+        runTiler(tiler, { job, fileName, source, writeTile }, control),
+      ),
     );
     if (!(await readFirstTile(connection))) {
-      throw new AppError('rasters.errors.blank', `No visible pixel in fileName=${fileName}`, { fileName });
+      throw new AppError('rasters.errors.blank', `No visible pixel in fileName=${fileName}`, {
+        fileName,
+      });
     }
   });
   return {
@@ -48,11 +63,17 @@ async function convertToTileset({ files, sql, tiler }: Platform, image: PlacedIm
   };
 }
 
-async function publishTileset(context: ServiceContext, projectId: string, tileset: Tileset): Promise<Layer> {
+async function publishTileset(
+  context: ServiceContext,
+  projectId: string,
+  tileset: Tileset,
+): Promise<Layer> {
   const { files, sql } = context.platform;
   const { path, pyramid, sizeBytes, tileSizePx } = tileset;
   const name = getBaseName(tileset.fileName);
-  await withMbtiles(sql, path, (connection) => writeMetadata(connection, { name, format: tileset.tileFormat, pyramid }));
+  await withMbtiles(sql, path, (connection) =>
+    writeMetadata(connection, { name, format: tileset.tileFormat, pyramid }),
+  );
   const layerId = createUuid();
   try {
     // The move precedes the commit, so that the map never sees the layer without its file.
@@ -76,11 +97,18 @@ async function publishTileset(context: ServiceContext, projectId: string, tilese
 }
 
 /** Adds a staged raster as a background layer. The staged file is gone afterwards in every case. */
-export async function importRaster(context: ServiceContext, { projectId, raster }: RasterImportRequest, control: TaskControl = {}): Promise<Layer> {
+export async function importRaster(
+  context: ServiceContext,
+  { projectId, raster }: RasterImportRequest,
+  control: TaskControl = {},
+): Promise<Layer> {
   const outputPath = createTemporaryPath();
   try {
     throwIfCancelled(control);
-    const tileset = raster.format === 'mbtiles' ? raster : await convertToTileset(context.platform, raster, outputPath, control);
+    const tileset =
+      raster.format === 'mbtiles'
+        ? raster
+        : await convertToTileset(context.platform, raster, outputPath, control);
     return await publishTileset(context, projectId, tileset);
   } catch (error) {
     throw toWriteError(error);

@@ -28,7 +28,11 @@ async function readSidecar(files: FileStore, { uri }: PickedFile): Promise<strin
 }
 
 /** The image's own georeferencing takes precedence over a world file, as in GDAL. */
-async function findTransform(files: FileStore, header: ImageHeader, { raster, worldFile }: RasterFiles): Promise<AffineTransform> {
+async function findTransform(
+  files: FileStore,
+  header: ImageHeader,
+  { raster, worldFile }: RasterFiles,
+): Promise<AffineTransform> {
   if (header.pixelToCrs && isInvertible(header.pixelToCrs)) {
     return header.pixelToCrs;
   }
@@ -42,7 +46,9 @@ async function findTransform(files: FileStore, header: ImageHeader, { raster, wo
 }
 
 /** Returns the first definition that the app can use, or else the last refusal. */
-function findCrs(definitions: (string | null | undefined)[]): Pick<StagedImage, 'crsCode' | 'crsError'> {
+function findCrs(
+  definitions: (string | null | undefined)[],
+): Pick<StagedImage, 'crsCode' | 'crsError'> {
   let crsError: AppError | null = null;
   for (const definition of definitions) {
     try {
@@ -59,7 +65,12 @@ function findCrs(definitions: (string | null | undefined)[]): Pick<StagedImage, 
   return { crsCode: null, crsError };
 }
 
-export async function inspectImage(files: FileStore, file: StagedFile, format: ImageFormat, rasterFiles: RasterFiles): Promise<StagedImage> {
+export async function inspectImage(
+  files: FileStore,
+  file: StagedFile,
+  format: ImageFormat,
+  rasterFiles: RasterFiles,
+): Promise<StagedImage> {
   const header = await files.readFile(file.path, (source) => readImageHeader(source, format));
   checkPixelCount(file.fileName, header);
   const prjText = rasterFiles.prjFile && (await readSidecar(files, rasterFiles.prjFile));

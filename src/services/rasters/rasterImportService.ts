@@ -38,7 +38,9 @@ export function createRasterImportService(context: ServiceContext): RasterImport
     const progressFraction = floor(fraction, 2);
     const { jobs } = store.getState();
     if (jobs.some((job) => job.path === path && job.progressFraction !== progressFraction)) {
-      store.setState({ jobs: jobs.map((job) => (job.path === path ? { ...job, progressFraction } : job)) });
+      store.setState({
+        jobs: jobs.map((job) => (job.path === path ? { ...job, progressFraction } : job)),
+      });
     }
   }
 
@@ -52,7 +54,10 @@ export function createRasterImportService(context: ServiceContext): RasterImport
     const releaseScreen = context.platform.system.keepScreenAwake();
     try {
       return await enqueue(() =>
-        importRaster(context, request, { signal: abortController.signal, onProgress: (fraction) => setProgress(path, fraction) }),
+        importRaster(context, request, {
+          signal: abortController.signal,
+          onProgress: (fraction) => setProgress(path, fraction),
+        }),
       );
     } finally {
       releaseScreen();

@@ -33,7 +33,11 @@ function connectPage(tiler: Tiler, functions: HostFunctions, onTerminated: () =>
 }
 
 /** Serves the tiler's page until it ends. No read or write runs after the promise has settled. */
-export async function runTiler(tiler: Tiler, { job, fileName, source, writeTile }: TilerRun, control: TaskControl): Promise<void> {
+export async function runTiler(
+  tiler: Tiler,
+  { job, fileName, source, writeTile }: TilerRun,
+  control: TaskControl,
+): Promise<void> {
   throwIfCancelled(control);
   const enqueue = pLimit(1);
   let isOpen = true;
@@ -42,7 +46,9 @@ export async function runTiler(tiler: Tiler, { job, fileName, source, writeTile 
   const completion = new Promise<void>((resolve, reject) => {
     async function serveCall<Result>(run: () => Promise<Result>): Promise<Result> {
       try {
-        return await enqueue(() => (isOpen ? run() : Promise.reject(new Error('The page is closed'))));
+        return await enqueue(() =>
+          isOpen ? run() : Promise.reject(new Error('The page is closed')),
+        );
       } catch (error) {
         reject(error);
         throw error;
@@ -50,8 +56,10 @@ export async function runTiler(tiler: Tiler, { job, fileName, source, writeTile 
     }
     const functions: HostFunctions = {
       getJob: () => Promise.resolve(job),
-      readBase64: (byteOffset, byteCount) => serveCall(async () => toBase64(await source.readBytes(byteOffset, byteCount))),
-      writeTile: (address, imageBase64) => serveCall(() => writeTile(address, fromBase64(imageBase64))),
+      readBase64: (byteOffset, byteCount) =>
+        serveCall(async () => toBase64(await source.readBytes(byteOffset, byteCount))),
+      writeTile: (address, imageBase64) =>
+        serveCall(() => writeTile(address, fromBase64(imageBase64))),
       setProgress: (fraction) => control.onProgress?.(fraction),
       completeJob: () => resolve(),
       failJob: (message) => reject(toDamagedFileError(fileName, message)),

@@ -3,7 +3,18 @@ import { getBaseName, getExtension } from '@/formats/shared/fileNames';
 import type { PickedFile } from '@/platform/files';
 
 const RASTER_EXTENSIONS = ['tif', 'tiff', 'jpg', 'jpeg', 'jp2', 'mbtiles'];
-const WORLD_FILE_EXTENSIONS = ['tfw', 'tifw', 'tiffw', 'jgw', 'jpw', 'jpgw', 'jpegw', 'j2w', 'jp2w', 'wld'];
+const WORLD_FILE_EXTENSIONS = [
+  'tfw',
+  'tifw',
+  'tiffw',
+  'jgw',
+  'jpw',
+  'jpgw',
+  'jpegw',
+  'j2w',
+  'jp2w',
+  'wld',
+];
 const MAX_SIDECAR_BYTES = 100_000;
 
 export interface RasterFiles {

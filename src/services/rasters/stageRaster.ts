@@ -15,7 +15,11 @@ import { toDamagedFileError } from './rasterErrors';
 import { type RasterFiles, selectRasterFiles } from './selectRasterFiles';
 import type { StagedRaster } from './types';
 
-async function inspectRaster({ files, sql }: Platform, path: string, rasterFiles: RasterFiles): Promise<StagedRaster> {
+async function inspectRaster(
+  { files, sql }: Platform,
+  path: string,
+  rasterFiles: RasterFiles,
+): Promise<StagedRaster> {
   const fileName = rasterFiles.raster.name;
   const file = { fileName, path, sizeBytes: (await files.getEntry(path))?.sizeBytes ?? 0 };
   // Some document providers do not report a size before the copy.
@@ -34,7 +38,11 @@ async function inspectRaster({ files, sql }: Platform, path: string, rasterFiles
 }
 
 /** Copies the picked raster into temporary storage and reads its size and position. */
-export async function stageRaster(context: ServiceContext, pickedFiles: PickedFile[], control: TaskControl = {}): Promise<StagedRaster> {
+export async function stageRaster(
+  context: ServiceContext,
+  pickedFiles: PickedFile[],
+  control: TaskControl = {},
+): Promise<StagedRaster> {
   const rasterFiles = selectRasterFiles(pickedFiles);
   const { name, sizeBytes, uri } = rasterFiles.raster;
   checkFileSize(name, sizeBytes ?? 0);

@@ -23,7 +23,10 @@ function flipRow(zoom: number, row: number): number {
 }
 
 /** Fills a new file in one transaction. It needs no journal, because a failed file is deleted. */
-export async function createMbtiles(connection: SqlConnection, insertTiles: () => Promise<void>): Promise<void> {
+export async function createMbtiles(
+  connection: SqlConnection,
+  insertTiles: () => Promise<void>,
+): Promise<void> {
   await connection.execute(`
     PRAGMA journal_mode = OFF;
     BEGIN;
@@ -34,8 +37,17 @@ export async function createMbtiles(connection: SqlConnection, insertTiles: () =
   await connection.execute('COMMIT');
 }
 
-export async function insertTile(connection: SqlConnection, { zoom, column, row }: TileAddress, image: Uint8Array): Promise<void> {
-  await connection.query('INSERT INTO tiles VALUES (?, ?, ?, ?)', [zoom, column, flipRow(zoom, row), image]);
+export async function insertTile(
+  connection: SqlConnection,
+  { zoom, column, row }: TileAddress,
+  image: Uint8Array,
+): Promise<void> {
+  await connection.query('INSERT INTO tiles VALUES (?, ?, ?, ?)', [
+    zoom,
+    column,
+    flipRow(zoom, row),
+    image,
+  ]);
 }
 
 /** Replaces every value that MapLibre Native parses, because it crashes on a malformed one. */
@@ -51,7 +63,10 @@ export async function writeMetadata(
   const { bounds, minZoom, maxZoom } = pyramid;
   const values = { name, format, bounds, minzoom: minZoom, maxzoom: maxZoom };
   for (const [key, value] of Object.entries(values)) {
-    await connection.query('INSERT INTO metadata (name, value) VALUES (?, ?)', [key, String(value)]);
+    await connection.query('INSERT INTO metadata (name, value) VALUES (?, ?)', [
+      key,
+      String(value),
+    ]);
   }
 }
 
@@ -61,22 +76,37 @@ export async function readFirstTile(connection: SqlConnection): Promise<Uint8Arr
   return typeof image === 'object' ? image : null;
 }
 
-async function queryNumbers(connection: SqlConnection, sql: string, parameters: number[] = []): Promise<number[]> {
+async function queryNumbers(
+  connection: SqlConnection,
+  sql: string,
+  parameters: number[] = [],
+): Promise<number[]> {
   const [row = []] = await connection.query(sql, parameters);
   return row.map(Number);
 }
 
 /** Measures the tiles themselves: the metadata of a third-party file may be missing or wrong. */
 export async function measurePyramid(connection: SqlConnection): Promise<TilePyramid> {
-  const [minZoom = 0, maxZoom = 0] = await queryNumbers(connection, 'SELECT min(zoom_level), max(zoom_level) FROM tiles');
+  const [minZoom = 0, maxZoom = 0] = await queryNumbers(
+    connection,
+    'SELECT min(zoom_level), max(zoom_level) FROM tiles',
+  );
   const [minColumn = 0, minRow = 0, maxColumn = 0, maxRow = 0] = await queryNumbers(
     connection,
     `SELECT min(tile_column), min(tile_row), max(tile_column), max(tile_row)
      FROM tiles WHERE zoom_level = ?`,
     [maxZoom],
   );
-  const northWest = transformTileToWgs84({ zoom: maxZoom, column: minColumn, row: flipRow(maxZoom, maxRow) });
-  const southEast = transformTileToWgs84({ zoom: maxZoom, column: maxColumn + 1, row: flipRow(maxZoom, minRow) + 1 });
+  const northWest = transformTileToWgs84({
+    zoom: maxZoom,
+    column: minColumn,
+    row: flipRow(maxZoom, maxRow),
+  });
+  const southEast = transformTileToWgs84({
+    zoom: maxZoom,
+    column: maxColumn + 1,
+    row: flipRow(maxZoom, minRow) + 1,
+  });
   const bounds: Bounds = [northWest[0], southEast[1], southEast[0], northWest[1]];
   return { bounds, minZoom, maxZoom };
 }
