@@ -31,3 +31,12 @@ export function assertFeatureLimit(path: string, featureCount: number): void {
     throw new AppError('formats.errors.tooManyFeatures', message, { fileName: getFileName(path) });
   }
 }
+
+export function assertFileSize(path: string, sizeBytes: number, maxSizeBytes: number): void {
+  if (sizeBytes > maxSizeBytes) {
+    throw new AppError('import.errors.tooLarge', `sizeBytes=${sizeBytes} exceeds ${maxSizeBytes}`, {
+      fileName: getFileName(path),
+      limitMb: maxSizeBytes / BYTES_PER_MEGABYTE,
+    });
+  }
+}

@@ -6,7 +6,13 @@ import { dxfReader } from './dxf/dxfReader';
 import { dxfWriter } from './dxf/dxfWriter';
 import { geojsonReader } from './geojson/geojsonReader';
 import { geojsonWriter } from './geojson/geojsonWriter';
+import { gpkgReader } from './gpkg/gpkgReader';
+import { gpkgWriter } from './gpkg/gpkgWriter';
+import { gpxReader } from './gpx/gpxReader';
+import { gpxWriter } from './gpx/gpxWriter';
 import { jalonReader } from './jalon/jalonReader';
+import { kmlReader, kmzReader } from './kml/kmlReader';
+import { kmlWriter } from './kml/kmlWriter';
 import { getExtension, getFileName } from './shared/fileNames';
 import { shpReader } from './shp/shpReader';
 import { shpWriter } from './shp/shpWriter';
@@ -17,6 +23,10 @@ const FORMAT_READERS: FormatReader[] = [
   dxfReader,
   geojsonReader,
   csvReader,
+  gpkgReader,
+  kmlReader,
+  kmzReader,
+  gpxReader,
   jalonReader,
 ];
 
@@ -28,6 +38,9 @@ export const FORMAT_WRITERS = {
   shp: shpWriter,
   dxf: dxfWriter,
   csv: csvWriter,
+  gpkg: gpkgWriter,
+  kml: kmlWriter,
+  gpx: gpxWriter,
 } satisfies Record<string, FormatWriter>;
 
 export type ExportFormatId = keyof typeof FORMAT_WRITERS;

@@ -103,6 +103,8 @@ export interface FormatWriter {
   /** Lower case, without the dot. */
   extension: string;
   mimeType: string;
+  /** Replaces `.zip` when the export needs an archive. */
+  archiveType?: { extension: string; mimeType: string };
   /** The default comes first. */
   crsChoices: [OutputCrs, ...OutputCrs[]];
   /** True when a file holds one table of any geometry types, into which layers can be merged. */

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { insertTestFeature, insertTestLayer, insertTestProject } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
 import { ACCENTED_TEXT } from '@tests/support/formatFiles';
+import mapKeys from 'lodash/mapKeys';
 
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import { SEMICOLON_DIALECT } from '@/formats/csv/csvText';
@@ -10,7 +11,7 @@ import { exportLayers } from '@/services/export/exportLayers';
 import { DEFAULT_EXPORT_SETTINGS, type ExportSettings } from '@/services/export/types';
 
 import { computeDeviation } from './support/compareFeatures';
-import { readFeaturesWithGdal, runTool } from './support/referenceTools';
+import { readFeaturesWithGdal, runPython, runTool } from './support/referenceTools';
 
 const ATTRIBUTES = { name: ACCENTED_TEXT, count: -12, depth: 1.205, laid_on: '2019-03-14' };
 
@@ -59,6 +60,8 @@ describe.each<[string, Partial<ExportSettings>, string[]]>([
   ['GeoJSON in WGS84', { formatId: 'geojson' }, TO_LAMBERT_93],
   ['GeoJSON in the project CRS', { formatId: 'geojson', outputCrs: 'project' }, TO_LAMBERT_93],
   ['SHP', { formatId: 'shp' }, TO_LAMBERT_93],
+  ['GeoPackage', { formatId: 'gpkg' }, TO_LAMBERT_93],
+  ['KML', { formatId: 'kml' }, TO_LAMBERT_93],
   ['CSV with commas', { formatId: 'csv' }, CSV_ARGUMENTS],
   ['CSV with semicolons', { formatId: 'csv', csvDialect: SEMICOLON_DIALECT }, CSV_ARGUMENTS],
 ])('%s', (_, settings, gdalArguments) => {
@@ -75,7 +78,7 @@ describe.each<[string, Partial<ExportSettings>, string[]]>([
       expect(
         computeDeviation(actual.geometry as Geometry, expected.geometry as Geometry),
       ).toBeLessThan(0.001);
-      expect(actual.properties).toMatchObject({
+      expect(mapKeys(actual.properties, (_, name) => name.toLowerCase())).toMatchObject({
         ...ATTRIBUTES,
         accuracy_m: 0.02,
         fix_type: 'rtkFixed',
@@ -88,4 +91,31 @@ test('GDAL identifies the .prj of a shapefile as EPSG:2154', async () => {
   const path = await exportGeometry(GEOMETRIES[0], { formatId: 'shp' });
 
   expect(runTool('gdalsrsinfo', ['-o', 'epsg', path]).trim()).toBe('EPSG:2154');
+});
+
+test.each(GEOMETRIES)("a GeoPackage of a $type passes GDAL's validator", async (geometry) => {
+  const path = await exportGeometry(geometry, { formatId: 'gpkg' });
+  const script =
+    'import sys; from osgeo_utils.samples.validate_gpkg import check; ' +
+    'print(check(sys.argv[1], abort_at_first_error=False, extra_checks=True))';
+
+  expect(runPython(script, [path]).trim()).toBe('[]');
+});
+
+test.each([
+  ['waypoints', GEOMETRIES[0]],
+  ['tracks', GEOMETRIES[2]],
+])('GDAL reads GPX %s back within 1 mm, with their attributes', async (layerName, geometry) => {
+  const [expected] = readFeaturesWithGdal(JSON.stringify(geometry), TO_LAMBERT_93).features;
+  const gdalArguments = [layerName, '--config', 'GPX_ELE_AS_25D', 'YES', ...TO_LAMBERT_93];
+
+  const [actual] = readFeaturesWithGdal(
+    await exportGeometry(geometry, { formatId: 'gpx' }),
+    gdalArguments,
+  ).features;
+
+  expect(computeDeviation(actual.geometry as Geometry, expected.geometry as Geometry)).toBeLessThan(
+    0.001,
+  );
+  expect(actual.properties).toMatchObject({ name: ACCENTED_TEXT, ogr_depth: 1.205 });
 });

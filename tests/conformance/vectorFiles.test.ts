@@ -173,7 +173,7 @@ test('poly.zip is refused by the name of its datum until a CRS is chosen', async
   ).rejects.toThrow(/OSGB/i);
 });
 
-test.each(listDataFiles('files', /\/(shp|geojson)\/.*\.(shp|geojson|json)$/))(
+test.each(listDataFiles('files', /\/.*\/.*\.(shp|geojson|json|gpkg|kml|gpx)$/))(
   'a truncated copy of %s is reported as damaged',
   async (relativePath) => {
     const bytes = readFileSync(resolveDataPath(relativePath));

@@ -2,8 +2,8 @@ import type { AttributeValue } from '@/domain/features/types';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import type { Geometry } from '@/domain/geometry/types';
 import { writeText } from '@/formats/shared/bytes';
-import { getZCoverage } from '@/formats/shared/heights';
-import { createNameAllocator } from '@/formats/shared/uniqueNames';
+import { resolveHasZ } from '@/formats/shared/heights';
+import { createColumnNamer } from '@/formats/shared/uniqueNames';
 import { writeLayerFiles } from '@/formats/shared/writeLayerFiles';
 import type { FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
 import type { ByteSink } from '@/platform/files';
@@ -15,12 +15,9 @@ function listHeaders(layer: OutputLayer, hasOnlyPoints: boolean, request: WriteR
   const isGeographic = request.crsCode === WGS84_CRS_CODE;
   const pointHeaders = isGeographic ? ['Longitude', 'Latitude', 'Z'] : ['X', 'Y', 'Z'];
   const geometryHeaders = hasOnlyPoints ? pointHeaders : ['WKT'];
-  const allocateName = createNameAllocator();
-  return [...geometryHeaders, ...layer.columns.map((column) => column.name)].map((name) => {
-    const header = allocateName(name);
-    if (header !== name) request.losses.addNotice('nameShortened', { text: `${name} → ${header}` });
-    return header;
-  });
+  return [...geometryHeaders, ...layer.columns.map((column) => column.name)].map(
+    createColumnNamer(request.losses),
+  );
 }
 
 async function writeTable(
@@ -35,9 +32,7 @@ async function writeTable(
     if (hasOnlyPoints && geometry.type === 'Point') {
       return [geometry.coordinates[0], geometry.coordinates[1], geometry.coordinates[2]];
     }
-    const zCoverage = getZCoverage(geometry);
-    if (zCoverage === 'partial') losses.addNotice('missingZ', { text: layer.name });
-    return [formatWkt(geometry, zCoverage !== 'none')];
+    return [formatWkt(geometry, resolveHasZ(geometry, layer, losses))];
   }
 
   const headers = listHeaders(layer, hasOnlyPoints, request);

@@ -1,4 +1,5 @@
 import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
+import type { FileFeature, OutputLayer } from '@/formats/types';
 
 type ColumnType = AttributeColumn['type'];
 
@@ -29,4 +30,8 @@ export function formatAttributeText(value: AttributeValue | undefined): string {
   if (typeof value === 'string') return value;
   if (typeof value === 'number' || typeof value === 'boolean') return String(value);
   return Array.isArray(value) ? value.join('; ') : '';
+}
+
+export function getLabel({ labelColumnName }: OutputLayer, feature: FileFeature): string {
+  return labelColumnName === null ? '' : formatAttributeText(feature.attributes[labelColumnName]);
 }

@@ -1,3 +1,5 @@
+import type { NoticeLog } from '@/formats/notices';
+
 /**
  * Returns a function that makes each name unique, ignoring case, by appending `_2`, `_3` and so on.
  * `joinName` can shorten the name to make room for the suffix.
@@ -17,5 +19,18 @@ export function createNameAllocator(
     lastNumberByName.set(name, number);
     usedNames.add(uniqueName.toLowerCase());
     return uniqueName;
+  };
+}
+
+/** Like `createNameAllocator`, and reports each name that it changes. */
+export function createColumnNamer(
+  losses: NoticeLog,
+  joinName?: (name: string, suffix: string) => string,
+): (name: string) => string {
+  const allocateName = createNameAllocator(joinName);
+  return (name) => {
+    const columnName = allocateName(name);
+    if (columnName !== name) losses.addNotice('nameShortened', { text: `${name} → ${columnName}` });
+    return columnName;
   };
 }

@@ -5,7 +5,7 @@ import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
 import type { NoticeLog } from '@/formats/notices';
 import { formatAttributeText } from '@/formats/shared/attributeValues';
 import { createDataView, encodeUtf8 } from '@/formats/shared/bytes';
-import { createNameAllocator } from '@/formats/shared/uniqueNames';
+import { createColumnNamer } from '@/formats/shared/uniqueNames';
 import type { FileFeature } from '@/formats/types';
 import type { ByteSink } from '@/platform/files';
 
@@ -124,12 +124,14 @@ function encodeHeader(fields: DbfField[], recordCount: number, losses: NoticeLog
   view.setUint16(8, header.length, true);
   view.setUint16(10, recordLength, true);
 
-  const allocateName = createNameAllocator(
-    (name, suffix) => name.slice(0, MAX_NAME_BYTES - suffix.length) + suffix,
+  const nameColumn = createColumnNamer(
+    losses,
+    (name, suffix) =>
+      (deburr(name).replace(/\W/g, '_') || 'field').slice(0, MAX_NAME_BYTES - suffix.length) +
+      suffix,
   );
   fields.forEach((field, index) => {
-    const name = allocateName(deburr(field.name).replace(/\W/g, '_') || 'field');
-    if (name !== field.name) losses.addNotice('nameShortened', { text: `${field.name} → ${name}` });
+    const name = nameColumn(field.name);
     const byteOffset = HEADER_BYTES + index * DESCRIPTOR_BYTES;
     header.set(encodeUtf8(name), byteOffset);
     header[byteOffset + 11] = field.typeCode.charCodeAt(0);

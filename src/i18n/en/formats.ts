@@ -4,6 +4,9 @@ export const formatsTexts = {
     shp: 'QGIS, ArcGIS',
     dxf: 'AutoCAD and other CAD',
     csv: 'Spreadsheets',
+    gpkg: 'All layers in one file',
+    kml: 'Google Earth',
+    gpx: 'Handheld GPS',
   },
   items: {
     title: 'Details',
@@ -54,6 +57,13 @@ export const formatsTexts = {
       '{{count}} feature cannot be placed in this coordinate system and is skipped',
     impossibleCoordinates_other:
       '{{count, integer}} features cannot be placed in this coordinate system and are skipped',
+    unsupportedTable_one: '{{count}} table, view or image that is not a feature layer is skipped',
+    unsupportedTable_other:
+      '{{count, integer}} tables, views or images that are not feature layers are skipped',
+    binaryField_one: '{{count}} field that holds files is skipped',
+    binaryField_other: '{{count, integer}} fields that hold files are skipped',
+    surfaceAsLine_one: '{{count}} surface is written as its outline',
+    surfaceAsLine_other: '{{count, integer}} surfaces are written as their outlines',
     nameShortened_one: '{{count}} field name was changed to fit the format',
     nameShortened_other: '{{count, integer}} field names were changed to fit the format',
     textTruncated_one: '{{count}} text was cut to the length that the format allows',

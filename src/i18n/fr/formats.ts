@@ -6,6 +6,9 @@ export const formatsTexts: typeof englishTexts = {
     shp: 'QGIS, ArcGIS',
     dxf: 'AutoCAD et autres DAO',
     csv: 'Tableurs',
+    gpkg: 'Tout en un fichier',
+    kml: 'Google Earth',
+    gpx: 'GPS de randonnée',
   },
   items: {
     title: 'Détail',
@@ -57,6 +60,14 @@ export const formatsTexts: typeof englishTexts = {
       '{{count}} objet impossible à placer dans ce système de coordonnées est ignoré',
     impossibleCoordinates_other:
       '{{count, integer}} objets impossibles à placer dans ce système de coordonnées sont ignorés',
+    unsupportedTable_one:
+      '{{count}} table, vue ou image qui n’est pas une couche d’objets est ignorée',
+    unsupportedTable_other:
+      '{{count, integer}} tables, vues ou images qui ne sont pas des couches d’objets sont ignorées',
+    binaryField_one: '{{count}} champ contenant des fichiers est ignoré',
+    binaryField_other: '{{count, integer}} champs contenant des fichiers sont ignorés',
+    surfaceAsLine_one: '{{count}} surface est écrite sous forme de contour',
+    surfaceAsLine_other: '{{count, integer}} surfaces sont écrites sous forme de contours',
     nameShortened_one: '{{count}} nom de champ a été adapté au format',
     nameShortened_other: '{{count, integer}} noms de champ ont été adaptés au format',
     textTruncated_one: '{{count}} texte a été coupé à la longueur permise par le format',

@@ -159,7 +159,11 @@ export async function exportSources(
       onChunk: () => handleBatch(0),
     });
     const onlyPath = paths.length + attachments.length === 1 ? paths[0] : undefined;
-    const fileName = onlyPath ? getFileName(onlyPath) : `${baseName}.${writer.extension}.zip`;
+    const archiveType = writer.archiveType ?? {
+      extension: `${writer.extension}.zip`,
+      mimeType: 'application/zip',
+    };
+    const fileName = onlyPath ? getFileName(onlyPath) : `${baseName}.${archiveType.extension}`;
     const path = `${EXPORTS_DIRECTORY}/${fileName}`;
     if (onlyPath) {
       await files.moveFile(onlyPath, path);
@@ -171,7 +175,7 @@ export async function exportSources(
     }
     return {
       path,
-      mimeType: onlyPath ? writer.mimeType : 'application/zip',
+      mimeType: onlyPath ? writer.mimeType : archiveType.mimeType,
       sizeBytes: (await describeFile(files, path)).sizeBytes,
       crsCode,
       layerCount: sources.length,

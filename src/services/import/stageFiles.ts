@@ -2,8 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { AppError } from '@/domain/errors/AppError';
 import { toWriteError } from '@/domain/errors/writeError';
-import { assertFreeSpace } from '@/formats/errors';
-import { BYTES_PER_MEGABYTE } from '@/formats/limits';
+import { assertFileSize, assertFreeSpace } from '@/formats/errors';
 import { createUnsupportedFileError, findReader } from '@/formats/registry';
 import { getBaseName, getExtension, getFileName } from '@/formats/shared/fileNames';
 import { SIDECAR_EXTENSIONS } from '@/formats/shp/shpReader';
@@ -37,13 +36,7 @@ export function isSidecarOf(mainName: string, name: string): boolean {
 }
 
 function assertSizeLimit({ name, sizeBytes }: Pick<PickedFile, 'name' | 'sizeBytes'>): void {
-  const maxSizeBytes = findReader(name)?.maxSizeBytes ?? Infinity;
-  if (sizeBytes !== null && sizeBytes > maxSizeBytes) {
-    throw new AppError('import.errors.tooLarge', `sizeBytes=${sizeBytes} exceeds ${maxSizeBytes}`, {
-      fileName: getFileName(name),
-      limitMb: maxSizeBytes / BYTES_PER_MEGABYTE,
-    });
-  }
+  assertFileSize(name, sizeBytes ?? 0, findReader(name)?.maxSizeBytes ?? Infinity);
 }
 
 function assertImportable(pickedFiles: PickedFile[]): void {

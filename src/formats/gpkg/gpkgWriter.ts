@@ -1,0 +1,129 @@
+import chunk from 'lodash/chunk';
+import uniq from 'lodash/uniq';
+
+import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
+import { computeBounds, mergeBounds } from '@/domain/geometry/coordinates';
+import type { Bounds } from '@/domain/geometry/types';
+import { formatAttributeText } from '@/formats/shared/attributeValues';
+import { isMultipart } from '@/formats/shared/geometryParts';
+import { resolveHasZ } from '@/formats/shared/heights';
+import { createColumnNamer, createNameAllocator } from '@/formats/shared/uniqueNames';
+import type { FileFeature, FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
+import type { SqlConnection, SqlValue } from '@/platform/sql';
+
+import { encodeGeometryBlob } from './geometryBlob';
+import { createCoreTables, getSrsId } from './gpkgSchema';
+import { quoteIdentifier } from './sqlIdentifiers';
+
+/** SQLITE_MAX_VARIABLE_NUMBER. */
+const MAX_PARAMETER_COUNT = 32_766;
+const RESERVED_TABLE_PATTERN = /^(?=gpkg|sqlite_|rtree_)/i;
+
+/** Lines and multipart lines together are `MultiLineString`. Different dimensions are `Geometry`. */
+function getTableGeometryType({ geometryTypes }: OutputLayer): string {
+  const singleTypes = uniq(geometryTypes.map((type) => type.replace('Multi', '')));
+  if (singleTypes.length !== 1) return 'Geometry';
+  return `${geometryTypes.some(isMultipart) ? 'Multi' : ''}${singleTypes[0]}`;
+}
+
+function toSqlValue(value: AttributeValue | undefined, column: AttributeColumn): SqlValue {
+  if (value === null || value === undefined) return null;
+  return column.type === 'text' || column.type === 'date'
+    ? formatAttributeText(value)
+    : Number(value);
+}
+
+async function insertFeatureRows(
+  connection: SqlConnection,
+  tableName: string,
+  rows: SqlValue[][],
+): Promise<void> {
+  const valueCount = rows[0]?.length ?? 1;
+  for (const statementRows of chunk(rows, Math.floor(MAX_PARAMETER_COUNT / valueCount))) {
+    const tuples = statementRows.map(() => `(NULL${', ?'.repeat(valueCount)})`);
+    await connection.query(
+      `INSERT INTO ${quoteIdentifier(tableName)} VALUES ${tuples.join(',')}`,
+      statementRows.flat(),
+    );
+  }
+}
+
+async function writeTable(
+  connection: SqlConnection,
+  tableName: string,
+  layer: OutputLayer,
+  { crsCode, losses }: WriteRequest,
+): Promise<void> {
+  const srsId = getSrsId(crsCode);
+  const tableType = getTableGeometryType(layer);
+  const nameColumn = createColumnNamer(losses);
+  // The names of the column types are also those of GeoPackage.
+  const definitions = [
+    { name: 'fid', type: 'INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL' },
+    { name: 'geom', type: tableType },
+    ...layer.columns,
+  ].map(({ name, type }) => `${quoteIdentifier(nameColumn(name))} ${type.toUpperCase()}`);
+  await connection.execute(
+    `CREATE TABLE ${quoteIdentifier(tableName)} (${definitions.join(', ')})`,
+  );
+
+  let bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  const hasZValues = new Set<boolean>();
+  function toRow({ geometry, attributes }: FileFeature): SqlValue[] {
+    const hasZ = resolveHasZ(geometry, layer, losses);
+    hasZValues.add(hasZ);
+    bounds = mergeBounds(bounds, computeBounds(geometry));
+    const row: SqlValue[] = [
+      encodeGeometryBlob(
+        geometry,
+        srsId,
+        isMultipart(tableType) || isMultipart(geometry.type),
+        hasZ,
+      ),
+    ];
+    for (const column of layer.columns) row.push(toSqlValue(attributes[column.name], column));
+    return row;
+  }
+  await layer.visitBatches((features) =>
+    insertFeatureRows(connection, tableName, features.map(toRow)),
+  );
+
+  // 0 prohibits Z, 1 requires it and 2 makes it optional.
+  const zFlag = hasZValues.has(true) ? hasZValues.size : 0;
+  await connection.query(
+    `INSERT INTO gpkg_contents (table_name, data_type, identifier, min_x, min_y, max_x, max_y, srs_id)
+     VALUES (?, 'features', ?, ?, ?, ?, ?, ?)`,
+    [tableName, tableName, ...bounds, srsId],
+  );
+  await connection.query("INSERT INTO gpkg_geometry_columns VALUES (?, 'geom', ?, ?, ?, 0)", [
+    tableName,
+    tableType.toUpperCase(),
+    srsId,
+    zFlag,
+  ]);
+}
+
+export const gpkgWriter: FormatWriter = {
+  name: 'GeoPackage',
+  extension: 'gpkg',
+  mimeType: 'application/geopackage+sqlite3',
+  crsChoices: ['project'],
+  canMergeLayers: false,
+  async write(request) {
+    const path = `${request.outputDirectory}/${request.baseName}.gpkg`;
+    const allocateTableName = createNameAllocator();
+    const connection = await request.sql.openDatabase(path);
+    try {
+      await connection.execute('BEGIN');
+      await createCoreTables(connection, request.crsCode);
+      for (const layer of request.layers) {
+        const tableName = allocateTableName(layer.name.replace(RESERVED_TABLE_PATTERN, '_'));
+        await writeTable(connection, tableName, layer, request);
+      }
+      await connection.execute('COMMIT');
+    } finally {
+      await connection.close();
+    }
+    return [path];
+  },
+};

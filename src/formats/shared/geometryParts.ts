@@ -1,0 +1,20 @@
+import type { Geometry } from '@/domain/geometry/types';
+
+export type SingleGeometry = Extract<Geometry, { type: 'Point' | 'LineString' | 'Polygon' }>;
+
+export function listSingleGeometries(geometry: Geometry): SingleGeometry[] {
+  switch (geometry.type) {
+    case 'MultiPoint':
+      return geometry.coordinates.map((coordinates) => ({ type: 'Point', coordinates }));
+    case 'MultiLineString':
+      return geometry.coordinates.map((coordinates) => ({ type: 'LineString', coordinates }));
+    case 'MultiPolygon':
+      return geometry.coordinates.map((coordinates) => ({ type: 'Polygon', coordinates }));
+    default:
+      return [geometry];
+  }
+}
+
+export function isMultipart(type: string): boolean {
+  return type.startsWith('Multi');
+}
