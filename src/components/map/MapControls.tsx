@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+import { CameraRail } from './CameraRail';
+import { useActiveTool } from './mapTools';
+import { MatchesChip } from './MatchesChip';
+import { ScaleBar } from './ScaleBar';
+import type { MapPartProps } from './types';
+
+/** Everything that floats over the map. The rails give way to a tool's panel. */
+export function MapControls({ project, layers }: MapPartProps): ReactElement {
+  const tool = useActiveTool();
+
+  return (
+    <View style={styles.frame}>
+      <View style={styles.columns}>
+        <View style={styles.leftColumn}>
+          <View style={styles.topLeft}>
+            <View style={styles.chips}>
+              <MatchesChip />
+            </View>
+          </View>
+          {!tool?.isInspector && <CameraRail />}
+        </View>
+        {!tool && <View style={styles.rightRails}></View>}
+      </View>
+      <View style={styles.captions}>
+        <ScaleBar />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, gap: spacing.sm, padding: 10, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  leftColumn: { flex: 1, alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  topLeft: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  // On a low map, the rails stand side by side.
+  rightRails: { flexWrap: 'wrap', alignContent: 'flex-end', justifyContent: 'flex-end', gap: spacing.md, pointerEvents: 'box-none', position: 'absolute', inset: 0 },
+  captions: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: spacing.md, pointerEvents: 'box-none' },
+});

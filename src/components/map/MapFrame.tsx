@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { LostDeviceBanner } from '@/components/position/LostDeviceBanner';
+import { PositionStatusBar } from '@/components/position/PositionStatusBar';
+import { SafeArea } from '@/components/shared/SafeArea';
+import type { MapRequest } from '@/domain/map/types';
+import { useCloseToolOnBack } from '@/hooks/map/useCloseToolOnBack';
+import { useMap } from '@/hooks/map/useMap';
+import { useMapRequest } from '@/hooks/map/useMapRequest';
+import { useProjectPositioning } from '@/hooks/position/usePosition';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { colors } from '@/theme/colors';
+import { radii, sizes } from '@/theme/metrics';
+
+import { ActiveLayerPicker } from './ActiveLayerPicker';
+import { MapCanvas } from './MapCanvas';
+import { MapControls } from './MapControls';
+import { MapToolbar } from './MapToolbar';
+import { useActiveTool } from './mapTools';
+import { ProjectStrip } from './ProjectStrip';
+import type { MapPartProps } from './types';
+
+interface MapFrameProps extends MapPartProps {
+  request?: MapRequest;
+}
+
+/** A panel takes its space from the map, whose centre thus always stays visible. */
+export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement {
+  const map = useMap();
+  const tool = useActiveTool();
+  const isWideLayout = useIsWideLayout();
+  const hasBottomPanel = tool !== undefined && !isWideLayout;
+  useProjectPositioning(partProps.project);
+  useMapRequest(request);
+  useCloseToolOnBack();
+
+  function handleMapLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    map.handleResize({ widthPt: layout.width, heightPt: layout.height });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ProjectStrip project={partProps.project} />
+      <MapToolbar {...partProps} />
+      <LostDeviceBanner />
+      <SafeArea edges={['left', 'right']} style={[styles.body, isWideLayout && styles.wideBody]}>
+        <View style={styles.body}>
+          <View onLayout={handleMapLayout} style={[StyleSheet.absoluteFill, hasBottomPanel && styles.underPanelCorners]}>
+            <MapCanvas {...partProps} />
+            {tool?.Foreground && <tool.Foreground {...partProps} />}
+          </View>
+          <MapControls {...partProps} />
+        </View>
+        {tool && (
+          <View style={isWideLayout ? styles.sidePanel : styles.bottomPanel}>
+            <tool.Panel {...partProps} />
+          </View>
+        )}
+      </SafeArea>
+      {!tool && !isWideLayout && (
+        <View style={styles.footer}>
+          <ActiveLayerPicker {...partProps} />
+        </View>
+      )}
+      {tool?.isInspector ? <SafeArea edges={['bottom']} /> : <PositionStatusBar project={partProps.project} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { flex: 1 },
+  wideBody: { flexDirection: 'row' },
+  underPanelCorners: { bottom: -radii.sheet },
+  bottomPanel: { maxHeight: '68%' },
+  sidePanel: { width: sizes.sidePanelWidth },
+  footer: { borderTopWidth: 2, borderColor: colors.brand },
+});

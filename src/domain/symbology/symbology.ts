@@ -1,0 +1,38 @@
+import type { FieldDefinition } from '@/domain/forms/types';
+import { pickLayerColor } from '@/domain/layers/layerColors';
+import type { Layer } from '@/domain/layers/types';
+
+import type { LegendEntry, PointSymbol, Symbology } from './types';
+
+/** Each symbol is a white disc with a rim, under a dot in the colour of the feature. */
+export const POINT_SYMBOL_SHAPES: Record<
+  PointSymbol,
+  { discRadiusPt: number; rimWidthPt: number; hasColoredRim: boolean; dotRadiusPt: number }
+> = {
+  circle: { discRadiusPt: 8, rimWidthPt: 1.2, hasColoredRim: false, dotRadiusPt: 6 },
+  dot: { discRadiusPt: 5, rimWidthPt: 0, hasColoredRim: false, dotRadiusPt: 4 },
+  ring: { discRadiusPt: 5, rimWidthPt: 3.5, hasColoredRim: true, dotRadiusPt: 0 },
+  target: { discRadiusPt: 7, rimWidthPt: 2.5, hasColoredRim: true, dotRadiusPt: 2.5 },
+};
+
+/** Imported drawings are dense, so their default symbols are finer. */
+export function getSymbology({ kind, symbology }: Pick<Layer, 'kind' | 'symbology'>): Symbology {
+  const isImported = kind === 'imported';
+  return {
+    pointSymbol: isImported ? 'dot' : 'circle',
+    lineWidthPt: isImported ? 1.5 : 3.5,
+    lineDash: 'solid',
+    colorFieldKey: null,
+    labelFieldKey: null,
+    ...symbology,
+  };
+}
+
+export function createLegend(fields: FieldDefinition[], colorFieldKey: string | null): LegendEntry[] {
+  const options = fields.find((field) => field.key === colorFieldKey)?.options ?? [];
+  const legend: LegendEntry[] = [];
+  for (const option of new Set(options)) {
+    legend.push({ option, color: pickLayerColor(legend.map((entry) => entry.color)) });
+  }
+  return legend;
+}
