@@ -1,7 +1,7 @@
 import type { FakeCamera } from '@dev/fakes/createFakeCamera';
 import type { FakeFeedback } from '@dev/fakes/createFakeFeedback';
 import type { FakeInstruments } from '@dev/fakes/createFakeInstruments';
-import { createFakeMapTiles, EMPTY_MAP_VIEWS, type FakeMapTiles } from '@dev/fakes/createFakeMap';
+import { createFakeMapTiles, type FakeMapTiles } from '@dev/fakes/createFakeMap';
 import { createFakeNetwork, type FakeNetwork } from '@dev/fakes/createFakeNetwork';
 import { createFakeSecretStore } from '@dev/fakes/createFakeSecretStore';
 import { createFakeSystem, type FakeSystem } from '@dev/fakes/createFakeSystem';
@@ -21,6 +21,7 @@ import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFi
 import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
 import { createBrowserSqlEngine } from './createBrowserSqlEngine';
 import { createBrowserTiler } from './createBrowserTiler';
+import { createBrowserMapViews } from './map/createBrowserMapViews';
 import { createBrowserCamera } from './media/createBrowserCamera';
 import { createBrowserFormViews } from './media/createBrowserFormViews';
 import { createBrowserImages } from './media/createBrowserImages';
@@ -48,6 +49,7 @@ export async function createBrowserPlatform({
   const sql = injectSqlFaults(createBrowserSqlEngine(files, storageName), writeFaults);
   const fileDialogs = createBrowserFileDialogs(files);
   const network = createFakeNetwork((url, options) => fetch(url, options));
+  const mapTiles = createFakeMapTiles();
   return {
     ...createSampleInstruments(),
     writeFaults,
@@ -58,9 +60,9 @@ export async function createBrowserPlatform({
     camera: createBrowserCamera(fileDialogs),
     images: createBrowserImages(files),
     formViews: createBrowserFormViews(),
-    mapViews: EMPTY_MAP_VIEWS,
-    mapTiles: createFakeMapTiles(),
     tiler: createBrowserTiler(),
+    mapViews: createBrowserMapViews(sql, mapTiles),
+    mapTiles,
     feedback: createBrowserFeedback(),
     network,
     secrets: createFakeSecretStore(),

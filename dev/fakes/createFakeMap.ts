@@ -33,6 +33,7 @@ export function createFakeMapTiles(): FakeMapTiles {
     },
     setRequestHeader: (header) => headers.set(header.id, header),
     removeRequestHeader: (id) => headers.delete(id),
+    installGlyphs: async () => undefined,
     async setTileCacheLimit(sizeBytes) {
       cache.limitBytes = sizeBytes;
     },

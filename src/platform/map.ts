@@ -51,4 +51,6 @@ export interface MapTiles {
   removeRequestHeader(id: string): void;
   setTileCacheLimit(sizeBytes: number): Promise<void>;
   clearTileCache(): Promise<void>;
+  /** Must have resolved before a layer with text is mounted. */
+  installGlyphs(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { createNodePlatform, type NodePlatform } from '@dev/fakes/createNodePlat
 import { Platform } from 'react-native';
 
 import type { Language } from '@/domain/settings/types';
+import { nativeMapViews } from '@/platform/native/map/nativeMapViews';
 
 import { createTemporaryDirectory } from './cleanup';
 
@@ -12,5 +13,6 @@ export function createAppPlatform(language: Language = 'en'): NodePlatform {
       operatingSystem: Platform.OS === 'ios' ? 'ios' : 'android',
       languageTags: [language],
     }),
+    mapViews: nativeMapViews,
   };
 }

@@ -6,9 +6,16 @@ import type { DragHandleProps } from '@/platform/map';
 
 import { useBrowserMap } from './BrowserMapContext';
 
-export function BrowserDragHandle({ lngLat: [longitudeDeg, latitudeDeg], onDrag, onDragEnd, children }: DragHandleProps): ReactElement {
+export function BrowserDragHandle({
+  lngLat: [longitudeDeg, latitudeDeg],
+  onDrag,
+  onDragEnd,
+  children,
+}: DragHandleProps): ReactElement {
   const map = useBrowserMap();
-  const [marker] = useState(() => new Marker({ element: document.createElement('div'), draggable: true }));
+  const [marker] = useState(
+    () => new Marker({ element: document.createElement('div'), draggable: true }),
+  );
   const handleDrag = useEffectEvent(() => onDrag?.(marker.getLngLat().toArray()));
   const handleDragEnd = useEffectEvent(() => onDragEnd(marker.getLngLat().toArray()));
 
@@ -17,7 +24,10 @@ export function BrowserDragHandle({ lngLat: [longitudeDeg, latitudeDeg], onDrag,
   }, [marker, longitudeDeg, latitudeDeg]);
 
   useEffect(() => {
-    const subscriptions = [marker.on('drag', () => handleDrag()), marker.on('dragend', () => handleDragEnd())];
+    const subscriptions = [
+      marker.on('drag', () => handleDrag()),
+      marker.on('dragend', () => handleDragEnd()),
+    ];
     marker.addTo(map);
     return () => {
       subscriptions.forEach((subscription) => subscription.unsubscribe());

@@ -25,7 +25,12 @@ interface BrowserMapViewProps extends MapViewProps {
   tiles: FakeMapTiles;
 }
 
-export function BrowserMapView({ tiles, cameraRef, children, ...props }: BrowserMapViewProps): ReactElement {
+export function BrowserMapView({
+  tiles,
+  cameraRef,
+  children,
+  ...props
+}: BrowserMapViewProps): ReactElement {
   const [container, setContainer] = useState<HTMLDivElement | null>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const getLatestProps = useEffectEvent(() => props);

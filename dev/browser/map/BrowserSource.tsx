@@ -1,4 +1,9 @@
-import type { GeoJSONSource, ImageSource, Map as MapLibreMap, SourceSpecification } from 'maplibre-gl';
+import type {
+  GeoJSONSource,
+  ImageSource,
+  Map as MapLibreMap,
+  SourceSpecification,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 
 import { GEOJSON_MAX_ZOOM, getAnchorId, getStyleLayerId } from '@/domain/map/baseStyle';
@@ -13,7 +18,12 @@ function toSpecification(data: SourceData): SourceSpecification {
     case 'geojsonFile':
       return { type: 'geojson', data: data.uri, maxzoom: GEOJSON_MAX_ZOOM };
     case 'rasterTiles':
-      return { type: 'raster', tiles: [data.urlTemplate], tileSize: data.tileSizePx, maxzoom: data.maxZoom };
+      return {
+        type: 'raster',
+        tiles: [data.urlTemplate],
+        tileSize: data.tileSizePx,
+        maxzoom: data.maxZoom,
+      };
     case 'mbtiles':
       return { type: 'raster', url: `mbtiles://${data.path}`, tileSize: data.tileSizePx };
     case 'image':
@@ -48,7 +58,11 @@ export function BrowserSource({ id, slot, data, layers }: SourceDescription): nu
 
   useEffect(() => {
     const latestProps = getLatestProps();
-    const styleLayers = latestProps.layers.map((layer) => ({ ...layer, id: getStyleLayerId(id, layer.id), source: id }));
+    const styleLayers = latestProps.layers.map((layer) => ({
+      ...layer,
+      id: getStyleLayerId(id, layer.id),
+      source: id,
+    }));
     map.addSource(id, toSpecification(latestProps.data));
     styleLayers.forEach((layer) => map.addLayer(layer, getAnchorId(slot)));
     return () => {

@@ -10,8 +10,16 @@ import { BrowserMapView } from './BrowserMapView';
 import { BrowserSource } from './BrowserSource';
 
 async function readTileJson(connection: SqlConnection, url: string): Promise<object> {
-  const [zoomRange] = await connection.query('SELECT min(zoom_level), max(zoom_level) FROM tiles', []);
-  return { tiles: [`${url}#{z}/{x}/{y}`], scheme: 'tms', minzoom: zoomRange?.[0], maxzoom: zoomRange?.[1] };
+  const [zoomRange] = await connection.query(
+    'SELECT min(zoom_level), max(zoom_level) FROM tiles',
+    [],
+  );
+  return {
+    tiles: [`${url}#{z}/{x}/{y}`],
+    scheme: 'tms',
+    minzoom: zoomRange?.[0],
+    maxzoom: zoomRange?.[1],
+  };
 }
 
 /** maplibre-gl draws an empty buffer as a transparent tile. */
@@ -30,7 +38,9 @@ export function createBrowserMapViews(sql: SqlEngine, tiles: FakeMapTiles): MapV
   addProtocol('mbtiles', async ({ url }) => {
     const [path = '', tileAddress] = url.replace('mbtiles://', '').split('#');
     const connection = await openDatabase(path);
-    return { data: await (tileAddress ? readTile(connection, tileAddress) : readTileJson(connection, url)) };
+    return {
+      data: await (tileAddress ? readTile(connection, tileAddress) : readTileJson(connection, url)),
+    };
   });
   return {
     MapView: (props) => <BrowserMapView {...props} tiles={tiles} />,

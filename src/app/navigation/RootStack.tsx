@@ -9,6 +9,7 @@ import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
+import { MapScreen } from '@/app/screens/MapScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
 import { QueryScreen } from '@/app/screens/QueryScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
@@ -25,6 +26,7 @@ const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
   screens: {
     Home: HomeTabs,
+    Map: MapScreen,
     About: AboutScreen,
     ProjectEditor: ProjectEditorScreen,
     WmsEditor: WmsEditorScreen,

@@ -12,5 +12,9 @@ interface LayerFeatureCountProps {
 export function LayerFeatureCount({ layer }: LayerFeatureCountProps): ReactNode {
   const { t } = useTranslation();
   const count = useLayerFeatureCountQuery(layer.id).data;
-  return count === undefined ? '' : t(layer.geometryType ? `layers.count.${layer.geometryType}` : 'common.featureCount', { count });
+  return count === undefined
+    ? ''
+    : t(layer.geometryType ? `layers.count.${layer.geometryType}` : 'common.featureCount', {
+        count,
+      });
 }

@@ -31,7 +31,12 @@ export function LayerSymbol({ layer }: LayerSymbolProps): ReactElement {
   const shape = POINT_SYMBOL_SHAPES[getSymbology(layer).pointSymbol];
   return (
     <Svg width={24} height={24} viewBox="-12 -12 24 24">
-      <Circle r={shape.discRadiusPt + shape.rimWidthPt / 2} fill={mapColors.casing} stroke={shape.hasColoredRim ? layer.color : mapColors.outline} strokeWidth={shape.rimWidthPt} />
+      <Circle
+        r={shape.discRadiusPt + shape.rimWidthPt / 2}
+        fill={mapColors.casing}
+        stroke={shape.hasColoredRim ? layer.color : mapColors.outline}
+        strokeWidth={shape.rimWidthPt}
+      />
       <Circle r={shape.dotRadiusPt} fill={layer.color} />
     </Svg>
   );

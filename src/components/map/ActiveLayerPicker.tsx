@@ -25,7 +25,12 @@ export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactEleme
 
   return (
     <>
-      <Touchable aria-label={t('map.activeLayer.title')} aria-valuetext={activeLayer?.name} onPress={() => setIsOpen(true)} style={styles.picker}>
+      <Touchable
+        aria-label={t('map.activeLayer.title')}
+        aria-valuetext={activeLayer?.name}
+        onPress={() => setIsOpen(true)}
+        style={styles.picker}
+      >
         {activeLayer && <LayerSymbol layer={activeLayer} />}
         <AppText variant="heading" numberOfLines={1} style={styles.name}>
           {activeLayer?.name ?? t('map.activeLayer.choose')}
@@ -38,7 +43,11 @@ export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactEleme
         )}
       </Touchable>
       {isOpen && (
-        <Sheet title={t('map.activeLayer.title')} subtitle={t('map.activeLayer.hint')} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={t('map.activeLayer.title')}
+          subtitle={t('map.activeLayer.hint')}
+          onClose={() => setIsOpen(false)}
+        >
           {editableLayers.length === 0 ? (
             <AppText isMuted>{t('map.activeLayer.empty')}</AppText>
           ) : (
@@ -62,7 +71,15 @@ export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  picker: { maxWidth: '100%', minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.lg },
+  picker: {
+    maxWidth: '100%',
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+  },
   name: { flexShrink: 1 },
   count: { marginLeft: 'auto', flexShrink: 0 },
 });

@@ -8,9 +8,18 @@ import { mapColors } from '@/theme/mapColors';
 
 import { MapOverlay } from './MapOverlay';
 
-const GRID_LAYERS: StyleLayer[] = [{ id: 'lines', type: 'line', paint: { 'line-color': mapColors.grid } }];
+const GRID_LAYERS: StyleLayer[] = [
+  { id: 'lines', type: 'line', paint: { 'line-color': mapColors.grid } },
+];
 
 export function BlankGrid(): ReactElement {
   const origin = useMapState(useShallow((state) => computeGridOrigin(state.camera)));
-  return <MapOverlay id="grid" slot="grid" features={[{ geometry: createBlankGrid(origin) }]} layers={GRID_LAYERS} />;
+  return (
+    <MapOverlay
+      id="grid"
+      slot="grid"
+      features={[{ geometry: createBlankGrid(origin) }]}
+      layers={GRID_LAYERS}
+    />
+  );
 }

@@ -33,7 +33,11 @@ export function CameraRail(): ReactElement {
     <Rail>
       {bearingDeg !== 0 && (
         <>
-          <Touchable aria-label={t('map.resetNorth')} onPress={() => map.moveCamera({ bearingDeg: 0 })} style={styles.button}>
+          <Touchable
+            aria-label={t('map.resetNorth')}
+            onPress={() => map.moveCamera({ bearingDeg: 0 })}
+            style={styles.button}
+          >
             <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
               <Icon name="navigation" color={colors.danger} />
             </View>
@@ -41,8 +45,17 @@ export function CameraRail(): ReactElement {
           <Divider />
         </>
       )}
-      <Touchable role="switch" aria-label={t('map.followPosition')} aria-checked={isFollowing} onPress={handleFollowPress} style={styles.button}>
-        <Icon name={isFollowing ? 'crosshairs-gps' : 'crosshairs'} color={isFollowing ? colors.action : colors.text} />
+      <Touchable
+        role="switch"
+        aria-label={t('map.followPosition')}
+        aria-checked={isFollowing}
+        onPress={handleFollowPress}
+        style={styles.button}
+      >
+        <Icon
+          name={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
+          color={isFollowing ? colors.action : colors.text}
+        />
       </Touchable>
     </Rail>
   );

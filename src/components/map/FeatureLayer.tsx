@@ -2,7 +2,12 @@ import { memo, type ReactNode, useEffect } from 'react';
 
 import type { Layer } from '@/domain/layers/types';
 import type { SourceData } from '@/domain/map/types';
-import { createFeatureLayers, createHaloLayers, createIdFilter, createLabelLayer } from '@/domain/symbology/styleLayers';
+import {
+  createFeatureLayers,
+  createHaloLayers,
+  createIdFilter,
+  createLabelLayer,
+} from '@/domain/symbology/styleLayers';
 import { createLegend, getSymbology } from '@/domain/symbology/symbology';
 import { useSymbologyFieldsQuery } from '@/hooks/layers/useLayerQueries';
 import { useMapState } from '@/hooks/map/useMap';
@@ -16,12 +21,17 @@ interface FeatureLayerProps {
   slot: number;
 }
 
-export const FeatureLayer = memo(function FeatureLayer({ layer, slot }: FeatureLayerProps): ReactNode {
+export const FeatureLayer = memo(function FeatureLayer({
+  layer,
+  slot,
+}: FeatureLayerProps): ReactNode {
   const { showError } = useNotifications();
   const { sources, error } = useLayerSources(layer);
   const fields = useSymbologyFieldsQuery(layer).data;
   const areGlyphsInstalled = useAreGlyphsInstalled();
-  const matchedIds = useMapState(({ matches }) => (matches?.layerId === layer.id ? matches.featureIds : null));
+  const matchedIds = useMapState(({ matches }) =>
+    matches?.layerId === layer.id ? matches.featureIds : null,
+  );
 
   useEffect(() => {
     if (error) {
@@ -36,8 +46,12 @@ export const FeatureLayer = memo(function FeatureLayer({ layer, slot }: FeatureL
   const legend = createLegend(fields ?? [], colorFieldKey);
 
   function renderSource(name: string, data: SourceData, hiddenIds: number[]): ReactNode {
-    const isShown = createIdFilter(hiddenIds, false);
-    const haloLayers = createHaloLayers(['all', isShown, createIdFilter(matchedIds ?? [], true)]);
+    const isShown = createIdFilter(hiddenIds, 'exclude');
+    const haloLayers = createHaloLayers([
+      'all',
+      isShown,
+      createIdFilter(matchedIds ?? [], 'include'),
+    ]);
     return (
       <>
         <MapSource
@@ -49,7 +63,12 @@ export const FeatureLayer = memo(function FeatureLayer({ layer, slot }: FeatureL
         />
         {/* A missing glyph blanks its whole tile, so labels have a source of their own. */}
         {labelFieldKey !== null && areGlyphsInstalled && (
-          <MapSource id={`${layer.id}-${name}-labels`} slot="labels" data={data} layers={[createLabelLayer(layer, isShown)]} />
+          <MapSource
+            id={`${layer.id}-${name}-labels`}
+            slot="labels"
+            data={data}
+            layers={[createLabelLayer(layer, isShown)]}
+          />
         )}
       </>
     );
@@ -57,7 +76,8 @@ export const FeatureLayer = memo(function FeatureLayer({ layer, slot }: FeatureL
 
   return (
     <>
-      {sources.fileUri !== null && renderSource('file', { type: 'geojsonFile', uri: sources.fileUri }, sources.outdatedIds)}
+      {sources.fileUri !== null &&
+        renderSource('file', { type: 'geojsonFile', uri: sources.fileUri }, sources.outdatedIds)}
       {renderSource('inline', { type: 'geojson', text: sources.inlineText }, [])}
     </>
   );

@@ -14,7 +14,12 @@ export function LocalRasterLayer({ layer, slot }: LocalRasterLayerProps): ReactN
   const data = useRasterSourceData(layer);
   return (
     data && (
-      <MapSource id={layer.id} slot={slot} data={data} layers={[{ id: 'tiles', type: 'raster', paint: { 'raster-opacity': layer.opacity } }]} />
+      <MapSource
+        id={layer.id}
+        slot={slot}
+        data={data}
+        layers={[{ id: 'tiles', type: 'raster', paint: { 'raster-opacity': layer.opacity } }]}
+      />
     )
   );
 }

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DigitizeButton } from '@/components/recording/DigitizeButton';
+import { RecordingRail } from '@/components/recording/RecordingRail';
+import { UnfinishedWorkBanner } from '@/components/recording/UnfinishedWorkBanner';
 import { spacing } from '@/theme/metrics';
 
 import { CameraRail } from './CameraRail';
 import { useActiveTool } from './mapTools';
 import { MatchesChip } from './MatchesChip';
+import { Rail } from './Rail';
 import { ScaleBar } from './ScaleBar';
 import type { MapPartProps } from './types';
 
@@ -15,6 +19,7 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
 
   return (
     <View style={styles.frame}>
+      {!tool && <UnfinishedWorkBanner projectId={project.id} />}
       <View style={styles.columns}>
         <View style={styles.leftColumn}>
           <View style={styles.topLeft}>
@@ -24,7 +29,14 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
           </View>
           {!tool?.isInspector && <CameraRail />}
         </View>
-        {!tool && <View style={styles.rightRails}></View>}
+        {!tool && (
+          <View style={styles.rightRails}>
+            <Rail>
+              <DigitizeButton project={project} layers={layers} />
+            </Rail>
+            <RecordingRail projectId={project.id} />
+          </View>
+        )}
       </View>
       <View style={styles.captions}>
         <ScaleBar />
@@ -34,12 +46,43 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, gap: spacing.sm, padding: 10, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
+  frame: {
+    flex: 1,
+    gap: spacing.sm,
+    padding: 10,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
-  leftColumn: { flex: 1, alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  topLeft: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  leftColumn: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  topLeft: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   chips: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
   // On a low map, the rails stand side by side.
-  rightRails: { flexWrap: 'wrap', alignContent: 'flex-end', justifyContent: 'flex-end', gap: spacing.md, pointerEvents: 'box-none', position: 'absolute', inset: 0 },
-  captions: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: spacing.md, pointerEvents: 'box-none' },
+  rightRails: {
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    inset: 0,
+  },
+  captions: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
 });

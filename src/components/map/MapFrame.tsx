@@ -46,7 +46,10 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
       <LostDeviceBanner />
       <SafeArea edges={['left', 'right']} style={[styles.body, isWideLayout && styles.wideBody]}>
         <View style={styles.body}>
-          <View onLayout={handleMapLayout} style={[StyleSheet.absoluteFill, hasBottomPanel && styles.underPanelCorners]}>
+          <View
+            onLayout={handleMapLayout}
+            style={[StyleSheet.absoluteFill, hasBottomPanel && styles.underPanelCorners]}
+          >
             <MapCanvas {...partProps} />
             {tool?.Foreground && <tool.Foreground {...partProps} />}
           </View>
@@ -63,7 +66,11 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
           <ActiveLayerPicker {...partProps} />
         </View>
       )}
-      {tool?.isInspector ? <SafeArea edges={['bottom']} /> : <PositionStatusBar project={partProps.project} />}
+      {tool?.isInspector ? (
+        <SafeArea edges={['bottom']} />
+      ) : (
+        <PositionStatusBar project={partProps.project} />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
 import type { Project } from '@/domain/projects/types';
+import { useMap } from '@/hooks/map/useMap';
 
 interface MapMenuProps {
   project: Project;
@@ -15,6 +16,7 @@ interface MapMenuProps {
 export function MapMenu({ project, onClose }: MapMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const map = useMap();
   const projectId = project.id;
 
   function closeBefore(action: () => void): () => void {
@@ -27,8 +29,23 @@ export function MapMenu({ project, onClose }: MapMenuProps): ReactElement {
   return (
     <Sheet title={project.name} onClose={onClose}>
       <ListCard>
-        <ListRow icon="tray-arrow-down" title={t('map.importFile')} control="chevron" onPress={closeBefore(() => navigation.navigate('Import', { projectId }))} />
-        <ListRow icon="tune-variant" title={t('map.projectSettings')} control="chevron" onPress={closeBefore(() => navigation.navigate('ProjectEditor', { projectId }))} />
+        <ListRow
+          icon="ruler"
+          title={t('recording.measure.title')}
+          onPress={closeBefore(() => map.startTool('measure'))}
+        />
+        <ListRow
+          icon="tray-arrow-down"
+          title={t('map.importFile')}
+          control="chevron"
+          onPress={closeBefore(() => navigation.navigate('Import', { projectId }))}
+        />
+        <ListRow
+          icon="tune-variant"
+          title={t('map.projectSettings')}
+          control="chevron"
+          onPress={closeBefore(() => navigation.navigate('ProjectEditor', { projectId }))}
+        />
       </ListCard>
     </Sheet>
   );

@@ -27,10 +27,24 @@ export function MapToolbar({ project, layers }: MapPartProps): ReactElement {
     <SafeArea edges={['left', 'right']} style={styles.toolbar}>
       <View style={styles.row}>
         <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-        <View style={styles.middle}>{isWideLayout && !tool && <ActiveLayerPicker project={project} layers={layers} />}</View>
-        <MapButton icon="filter-outline" label={t('map.query')} onPress={() => navigation.navigate('Query', { projectId })} />
-        <MapButton icon="export-variant" label={t('map.export')} onPress={() => navigation.navigate('Export', { projectId })} />
-        <MapButton icon="dots-vertical" label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
+        <View style={styles.middle}>
+          {isWideLayout && !tool && <ActiveLayerPicker project={project} layers={layers} />}
+        </View>
+        <MapButton
+          icon="filter-outline"
+          label={t('map.query')}
+          onPress={() => navigation.navigate('Query', { projectId })}
+        />
+        <MapButton
+          icon="export-variant"
+          label={t('map.export')}
+          onPress={() => navigation.navigate('Export', { projectId })}
+        />
+        <MapButton
+          icon="dots-vertical"
+          label={t('common.more')}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </View>
       {isMenuOpen && <MapMenu project={project} onClose={() => setIsMenuOpen(false)} />}
     </SafeArea>

@@ -14,7 +14,11 @@ export function MatchesChip(): ReactNode {
     return null;
   }
   return (
-    <Touchable aria-label={t('map.clearMatches')} hitSlop={spacing.md} onPress={() => store.setState({ matches: null })}>
+    <Touchable
+      aria-label={t('map.clearMatches')}
+      hitSlop={spacing.md}
+      onPress={() => store.setState({ matches: null })}
+    >
       <Badge intent="warning" icon="close" label={t('map.matchCount', { count })} />
     </Touchable>
   );

@@ -14,10 +14,21 @@ export function ProjectStrip({ project }: Pick<MapPartProps, 'project'>): ReactE
   return (
     <SafeArea edges={['top', 'left', 'right']} style={styles.strip}>
       <View style={styles.row}>
-        <AppText role="heading" variant="label" color={colors.textOnBrand} numberOfLines={1} style={styles.name}>
+        <AppText
+          role="heading"
+          variant="label"
+          color={colors.textOnBrand}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {project.name}
         </AppText>
-        <AppText variant="captionStrong" color={colors.actionOnBrand} numberOfLines={1} style={styles.crs}>
+        <AppText
+          variant="captionStrong"
+          color={colors.actionOnBrand}
+          numberOfLines={1}
+          style={styles.crs}
+        >
           {getCrs(project.crsCode).shortName}
         </AppText>
       </View>
@@ -27,7 +38,13 @@ export function ProjectStrip({ project }: Pick<MapPartProps, 'project'>): ReactE
 
 const styles = StyleSheet.create({
   strip: { backgroundColor: colors.brand },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   name: { flex: 1, fontFamily: fontFamilies.title },
   crs: { maxWidth: '45%' },
 });

@@ -16,7 +16,9 @@ export function ScaleBar(): ReactElement {
   const { formatNumber, lengthSymbol } = useFormatters();
   const lengthUnit = usePreference('lengthUnit');
   const { length, widthPt } = useMapState(
-    useShallow(({ camera }) => computeScaleBar(convertFromMetres(computeMetresPerPoint(camera), lengthUnit))),
+    useShallow(({ camera }) =>
+      computeScaleBar(convertFromMetres(computeMetresPerPoint(camera), lengthUnit)),
+    ),
   );
   const decimalCount = Math.max(0, -Math.floor(Math.log10(length)));
   const label =
@@ -36,6 +38,13 @@ export function ScaleBar(): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { backgroundColor: mapColors.captionBackground, pointerEvents: 'none' },
-  bar: { position: 'absolute', top: 0, bottom: 0, borderWidth: 2, borderTopWidth: 0, borderColor: mapColors.outline },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderWidth: 2,
+    borderTopWidth: 0,
+    borderColor: mapColors.outline,
+  },
   label: { paddingHorizontal: spacing.xs + 2, paddingBottom: 3 },
 });

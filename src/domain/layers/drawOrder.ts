@@ -11,5 +11,7 @@ export function sortByDrawOrder(layers: Layer[]): Layer[] {
 
 /** Returns the visible layers that hold features, the top one first. */
 export function listVisibleFeatureLayers(layers: Layer[]): Layer[] {
-  return sortByDrawOrder(layers.filter((layer) => layer.visible && layer.kind !== 'background')).reverse();
+  return sortByDrawOrder(
+    layers.filter((layer) => layer.visible && layer.kind !== 'background'),
+  ).reverse();
 }

@@ -40,8 +40,8 @@ export interface Layer {
   editable: boolean;
   /** The columns of the imported file, in file order. Empty for other layers. */
   columns: AttributeColumn[];
-  /** `null` draws the default symbols. */
-  symbology: Symbology | null;
+  /** The values that differ from the defaults. */
+  symbology: Partial<Symbology> | null;
   wmsSettings: WmsSettings | null;
   rasterSummary: RasterSummary | null;
   accuracyClassSettings: AccuracyClassSettings | null;

@@ -11,7 +11,6 @@ export const GEOJSON_MAX_ZOOM = 22;
 
 export interface BaseStyle {
   version: 8;
-  glyphs?: string;
   sources: Record<string, never>;
   layers: BackgroundLayerSpecification[];
 }

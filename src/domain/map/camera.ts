@@ -54,3 +54,11 @@ export function computeFittingCamera([west, south, east, north]: Bounds, size: M
     bearingDeg: 0,
   };
 }
+
+export function computeOffsetFromCenterPt({ center, zoom }: MapCamera, lngLat: LngLat): number {
+  const offsetDeg = Math.hypot(
+    lngLat[0] - center[0],
+    toMercatorDeg(lngLat[1]) - toMercatorDeg(center[1]),
+  );
+  return (offsetDeg / 360) * WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom;
+}

@@ -32,7 +32,10 @@ interface Hit {
   isInside: boolean;
 }
 
-function measureHit({ id, geometry }: Pick<Feature, 'id' | 'geometry'>, [west, south, east, north]: Bounds): Hit {
+function measureHit(
+  { id, geometry }: Pick<Feature, 'id' | 'geometry'>,
+  [west, south, east, north]: Bounds,
+): Hit {
   const geometryType = getGeometryType(geometry);
   const hit = { id, isPoint: geometryType === 'point', distance: Infinity, isInside: false };
   for (const path of listPaths(geometry)) {
@@ -59,11 +62,21 @@ function measureHit({ id, geometry }: Pick<Feature, 'id' | 'geometry'>, [west, s
  * Points win over lines and outlines, which win over the inside of surfaces: the larger feature
  * can be pressed elsewhere.
  */
-export function pickHitFeatureIds(candidates: Pick<Feature, 'id' | 'geometry'>[], hitBounds: Bounds): FeatureId[] {
+export function pickHitFeatureIds(
+  candidates: Pick<Feature, 'id' | 'geometry'>[],
+  hitBounds: Bounds,
+): FeatureId[] {
   const hits = candidates.map((candidate) => measureHit(candidate, hitBounds));
   const nearHits = hits.filter((hit) => hit.distance <= 1);
-  const tiers = [nearHits.filter((hit) => hit.isPoint), nearHits, hits.filter((hit) => hit.isInside)];
-  return sortBy(tiers.find((tier) => tier.length > 0), (hit) => hit.distance)
+  const tiers = [
+    nearHits.filter((hit) => hit.isPoint),
+    nearHits,
+    hits.filter((hit) => hit.isInside),
+  ];
+  return sortBy(
+    tiers.find((tier) => tier.length > 0),
+    (hit) => hit.distance,
+  )
     .slice(0, MAX_HIT_COUNT)
     .map((hit) => hit.id);
 }

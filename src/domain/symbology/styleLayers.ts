@@ -18,9 +18,15 @@ const LABEL_MIN_ZOOM = 15;
 const DASH_PATTERNS = { dashed: [2.5, 2], dotted: [0.1, 2] };
 
 /** Ids are strings in the sources, because Android converts the numbers of a filter to floats. */
-export function createIdFilter(featureIds: FeatureId[]): Expression {
+export function createIdFilter(featureIds: FeatureId[], mode: 'include' | 'exclude'): Expression {
   // `match` needs at least one label, and no feature has an empty id.
-  return ['match', ['get', 'id'], ['', ...featureIds.map(String)], true, false];
+  return [
+    'match',
+    ['get', 'id'],
+    ['', ...featureIds.map(String)],
+    mode === 'include',
+    mode === 'exclude',
+  ];
 }
 
 function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression {
@@ -30,7 +36,14 @@ function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression 
     return featureColor;
   }
   const otherCases = otherEntries.flatMap(({ option, color }) => [option, color]);
-  return ['match', ['get', 'option'], firstEntry.option, firstEntry.color, ...otherCases, featureColor];
+  return [
+    'match',
+    ['get', 'option'],
+    firstEntry.option,
+    firstEntry.color,
+    ...otherCases,
+    featureColor,
+  ];
 }
 
 /** Returns the halo of the features that pass `filter`. */
@@ -59,7 +72,11 @@ export function createHaloLayers(filter: Expression): StyleLayer[] {
 }
 
 /** Returns the symbols of the features that pass `filter`. */
-export function createFeatureLayers(layer: Layer, legend: LegendEntry[], filter: Expression): StyleLayer[] {
+export function createFeatureLayers(
+  layer: Layer,
+  legend: LegendEntry[],
+  filter: Expression,
+): StyleLayer[] {
   const { pointSymbol, lineWidthPt, lineDash } = getSymbology(layer);
   const shape = POINT_SYMBOL_SHAPES[pointSymbol];
   const color = createColorExpression(layer, legend);
@@ -99,7 +116,11 @@ export function createFeatureLayers(layer: Layer, legend: LegendEntry[], filter:
       id: 'dot',
       type: 'circle',
       filter: ['all', IS_POINT, filter],
-      paint: { 'circle-radius': shape.dotRadiusPt, 'circle-color': color, 'circle-opacity': layer.opacity },
+      paint: {
+        'circle-radius': shape.dotRadiusPt,
+        'circle-color': color,
+        'circle-opacity': layer.opacity,
+      },
     },
   ];
 }

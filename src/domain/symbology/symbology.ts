@@ -28,7 +28,10 @@ export function getSymbology({ kind, symbology }: Pick<Layer, 'kind' | 'symbolog
   };
 }
 
-export function createLegend(fields: FieldDefinition[], colorFieldKey: string | null): LegendEntry[] {
+export function createLegend(
+  fields: FieldDefinition[],
+  colorFieldKey: string | null,
+): LegendEntry[] {
   const options = fields.find((field) => field.key === colorFieldKey)?.options ?? [];
   const legend: LegendEntry[] = [];
   for (const option of new Set(options)) {

@@ -10,7 +10,9 @@ import { useMap } from './useMap';
 /** Passes a press to the tool that asked for it, or else selects what is under it. */
 export function useMapPressHandler(layers: Layer[], canSelect: boolean): (lngLat: LngLat) => void {
   const map = useMap();
-  const hitTest = useServiceMutation((services, press: MapPress) => findFeatureIdsAt(services, layers, press));
+  const hitTest = useServiceMutation((services, press: MapPress) =>
+    findFeatureIdsAt(services, layers, press),
+  );
 
   function showHits(hitFeatureIds: FeatureId[], center: LngLat): void {
     const [nearestId, ...otherIds] = hitFeatureIds;
@@ -21,7 +23,11 @@ export function useMapPressHandler(layers: Layer[], canSelect: boolean): (lngLat
     if (otherIds.length === 0) {
       map.selectFeature(nearestId);
     } else {
-      map.store.setState({ activeToolId: 'featureChooser', selectedFeatureId: null, hitFeatureIds });
+      map.store.setState({
+        activeToolId: 'featureChooser',
+        selectedFeatureId: null,
+        hitFeatureIds,
+      });
     }
     // A panel shrinks the map around its centre.
     map.moveCamera({ center });

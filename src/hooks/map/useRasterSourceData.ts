@@ -8,7 +8,10 @@ export function useRasterSourceData({ id, sourceUri, rasterSummary }: Layer): So
   const { data: entry } = useServiceQuery({
     queryKey: ['rasterFile', id, sourceUri],
     topics: [],
-    loadData: async ({ platform }) => (sourceUri === null ? null : platform.files.getEntry(getLayerFilePath(id, sourceUri))),
+    loadData: async ({ platform }) =>
+      sourceUri === null ? null : platform.files.getEntry(getLayerFilePath(id, sourceUri)),
   });
-  return entry && rasterSummary ? { type: 'mbtiles', path: entry.path, tileSizePx: rasterSummary.tileSizePx } : null;
+  return entry && rasterSummary
+    ? { type: 'mbtiles', path: entry.path, tileSizePx: rasterSummary.tileSizePx }
+    : null;
 }

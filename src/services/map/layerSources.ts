@@ -42,7 +42,11 @@ export interface LayerSources {
 
 const getLayerQueue = memoize((_layerId: string) => pLimit(1));
 
-async function writeFeatures({ database }: ServiceContext, sourceKey: LayerSourceKey, sink: ByteSink): Promise<void> {
+async function writeFeatures(
+  { database }: ServiceContext,
+  sourceKey: LayerSourceKey,
+  sink: ByteSink,
+): Promise<void> {
   await sink.writeBytes(strToU8(COLLECTION_PREFIX));
   let afterId = 0;
   while (true) {
@@ -58,11 +62,19 @@ async function writeFeatures({ database }: ServiceContext, sourceKey: LayerSourc
   }
 }
 
-async function findOrWriteFile(context: ServiceContext, sourceKey: LayerSourceKey): Promise<LayerFile> {
+async function findOrWriteFile(
+  context: ServiceContext,
+  sourceKey: LayerSourceKey,
+): Promise<LayerFile> {
   const { layerId, labelFieldKey, colorFieldKey } = sourceKey;
   const { database, platform } = context;
-  const { revision, baseRevision } = await database.read((session) => readLayerRevision(session, layerId));
-  const fieldHash = createNameUuid(JSON.stringify([labelFieldKey, colorFieldKey]), createNameUuid.URL);
+  const { revision, baseRevision } = await database.read((session) =>
+    readLayerRevision(session, layerId),
+  );
+  const fieldHash = createNameUuid(
+    JSON.stringify([labelFieldKey, colorFieldKey]),
+    createNameUuid.URL,
+  );
   const directory = getLayerCacheDirectory(layerId);
   const files = (await platform.files.listDirectory(directory)).flatMap(({ name, path }) => {
     const match = FILE_NAME_PATTERN.exec(name);
@@ -70,7 +82,8 @@ async function findOrWriteFile(context: ServiceContext, sourceKey: LayerSourceKe
   });
   const minRevision = Math.max(baseRevision, revision - MAX_INLINE_FEATURE_COUNT);
   const usableFile = files.find(
-    (file) => file.fieldHash === fieldHash && file.revision >= minRevision && file.revision <= revision,
+    (file) =>
+      file.fieldHash === fieldHash && file.revision >= minRevision && file.revision <= revision,
   );
   if (usableFile) {
     return { path: usableFile.path, revision: usableFile.revision };
@@ -78,7 +91,10 @@ async function findOrWriteFile(context: ServiceContext, sourceKey: LayerSourceKe
 
   // The map may still be reading the newest file.
   const newestFile = maxBy(files, (file) => file.revision);
-  await deleteUnusedFiles(context, files.filter((file) => file !== newestFile).map((file) => file.path));
+  await deleteUnusedFiles(
+    context,
+    files.filter((file) => file !== newestFile).map((file) => file.path),
+  );
   const path = `${directory}/map-${revision}-${fieldHash}.geojson`;
   try {
     await platform.files.writeFile(path, (sink) => writeFeatures(context, sourceKey, sink));
@@ -89,7 +105,10 @@ async function findOrWriteFile(context: ServiceContext, sourceKey: LayerSourceKe
 }
 
 /** Returns `null` for a small layer. A file serves until too many edits follow it, across launches. */
-export async function prepareLayerFile(context: ServiceContext, sourceKey: LayerSourceKey): Promise<LayerFile | null> {
+export async function prepareLayerFile(
+  context: ServiceContext,
+  sourceKey: LayerSourceKey,
+): Promise<LayerFile | null> {
   const isLarge = await context.database.read((session) =>
     hasMoreFeaturesThan(session, sourceKey.layerId, MAX_INLINE_FEATURE_COUNT),
   );
@@ -109,7 +128,9 @@ export async function loadLayerSources(
     );
     return { fileUri: null, outdatedIds: [], inlineText: wrapFeatureList(featureList) };
   }
-  const changes = await database.read((session) => readChangesSince(session, sourceKey, file.revision));
+  const changes = await database.read((session) =>
+    readChangesSince(session, sourceKey, file.revision),
+  );
   return {
     fileUri: platform.files.getUri(file.path),
     outdatedIds: changes.changedIds,

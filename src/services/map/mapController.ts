@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FeatureId } from '@/domain/features/types';
@@ -12,6 +13,8 @@ import type {
   MapViewport,
 } from '@/domain/map/types';
 import type { CameraHandle } from '@/platform/map';
+
+const ZOOM_EPSILON = 0.001;
 
 export interface MapState {
   activeToolId: MapToolId | null;
@@ -41,6 +44,9 @@ export interface MapController {
   moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void;
   fitBounds(bounds: Bounds): void;
   setCameraHandle(handle: CameraHandle | null): void;
+  handleGesture(camera: MapCamera): void;
+  handleViewportChange(viewport: MapViewport): void;
+  handleResize(size: MapSize): void;
 }
 
 export type InitialMapState = Pick<MapState, 'camera' | 'isFollowing' | 'size'>;
@@ -56,9 +62,13 @@ export function createMapController(initialState: InitialMapState): MapControlle
     ...initialState,
   }));
   let cameraHandle: CameraHandle | null = null;
+  let isGestureActive = false;
   let pendingCamera: MapCamera | null = null;
 
   function moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void {
+    if (isGestureActive && options?.keepsFollowing) {
+      return;
+    }
     const state = store.getState();
     const camera = { ...state.camera, ...changes };
     const keepsFollowing = options?.keepsFollowing ?? changes.center === undefined;
@@ -76,6 +86,23 @@ export function createMapController(initialState: InitialMapState): MapControlle
       store.setState({ activeToolId: 'feature', selectedFeatureId: featureId, hitFeatureIds: [] }),
     moveCamera,
     fitBounds: (bounds) => moveCamera(computeFittingCamera(bounds, store.getState().size)),
+    handleGesture(camera) {
+      // A pinch keeps following, so that the user can zoom while walking. A pan ends it.
+      const { camera: previousCamera, viewport, isFollowing } = store.getState();
+      const isPinch = Math.abs(camera.zoom - (viewport ?? previousCamera).zoom) > ZOOM_EPSILON;
+      isGestureActive = true;
+      store.setState({ camera, isFollowing: isFollowing && isPinch });
+    },
+    handleViewportChange(viewport) {
+      isGestureActive = false;
+      store.setState({ viewport, camera: omit(viewport, 'bounds') });
+    },
+    handleResize(size) {
+      // A map under another screen can report an empty layout.
+      if (size.widthPt > 0 && size.heightPt > 0) {
+        store.setState({ size });
+      }
+    },
     setCameraHandle(handle) {
       cameraHandle = handle;
       if (handle && pendingCamera) {

@@ -1,6 +1,6 @@
 import type { FeatureId } from '@/domain/features/types';
 import { mergeBounds } from '@/domain/geometry/coordinates';
-import type { Bounds } from '@/domain/geometry/types';
+import type { Bounds, Geometry } from '@/domain/geometry/types';
 import { listVisibleFeatureLayers } from '@/domain/layers/drawOrder';
 import type { Layer } from '@/domain/layers/types';
 import { HIT_RADIUS_PT, pickHitFeatureIds } from '@/domain/map/hitTest';
@@ -8,6 +8,7 @@ import type { MapPress } from '@/domain/map/types';
 import { computeSearchBounds, createSearchArea } from '@/domain/recording/snap';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
+import { listFeaturesById } from '@/storage/features/featureQueries';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { listHitCandidates } from '@/storage/map/hitCandidateRepository';
 import { readRecentBounds } from '@/storage/map/layerSourceRepository';
@@ -28,7 +29,9 @@ export async function findFeatureIdsAt(
 async function readMergedBounds(session: SqlSession, layers: Layer[]): Promise<Bounds | null> {
   const layerBounds: Bounds[] = [];
   for (const layer of layers) {
-    const bounds = layer.rasterSummary?.bounds ?? (await readRecentBounds(session, layer.id, RECENT_FEATURE_COUNT));
+    const bounds =
+      layer.rasterSummary?.bounds ??
+      (await readRecentBounds(session, layer.id, RECENT_FEATURE_COUNT));
     if (bounds) {
       layerBounds.push(bounds);
     }
@@ -37,10 +40,21 @@ async function readMergedBounds(session: SqlSession, layers: Layer[]): Promise<B
 }
 
 /** Returns the area of the latest field work, or else of the other visible layers. */
-export function loadInitialBounds({ database }: ServiceContext, projectId: string): Promise<Bounds | null> {
+export function loadInitialBounds(
+  { database }: ServiceContext,
+  projectId: string,
+): Promise<Bounds | null> {
   return database.read(async (session) => {
     const layers = (await listLayers(session, projectId)).filter((layer) => layer.visible);
     const captureLayers = layers.filter((layer) => layer.kind === 'capture');
     return (await readMergedBounds(session, captureLayers)) ?? readMergedBounds(session, layers);
   });
+}
+
+export async function findFeatureGeometry(
+  { database }: ServiceContext,
+  featureId: FeatureId,
+): Promise<Geometry | null> {
+  const [feature] = await database.read((session) => listFeaturesById(session, [featureId]));
+  return feature?.geometry ?? null;
 }

@@ -21,5 +21,8 @@ export async function listHitCandidates(
      ORDER BY max(west - ?, ? - east, 0) + max(south - ?, ? - north, 0) LIMIT ?`,
     [JSON.stringify(layerIds), east, west, north, south, x, x, y, y, MAX_CANDIDATE_COUNT],
   );
-  return listFeaturesById(session, rows.map((row) => Number(row[0])));
+  return listFeaturesById(
+    session,
+    rows.map((row) => Number(row[0])),
+  );
 }

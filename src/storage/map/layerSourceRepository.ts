@@ -87,7 +87,11 @@ export async function readLayerRevision(
 }
 
 /** Unlike a count, it reads no more than `featureCount` index entries. */
-export async function hasMoreFeaturesThan(session: SqlSession, layerId: string, featureCount: number): Promise<boolean> {
+export async function hasMoreFeaturesThan(
+  session: SqlSession,
+  layerId: string,
+  featureCount: number,
+): Promise<boolean> {
   const rows = await session.query(
     `SELECT 1 FROM features WHERE layer_id = ? AND status = 'saved' LIMIT 1 OFFSET ?`,
     [layerId, featureCount],
@@ -96,7 +100,11 @@ export async function hasMoreFeaturesThan(session: SqlSession, layerId: string, 
 }
 
 /** Returns the bounds of the `featureCount` newest features, or `null` for an empty layer. */
-export async function readRecentBounds(session: SqlSession, layerId: string, featureCount: number): Promise<Bounds | null> {
+export async function readRecentBounds(
+  session: SqlSession,
+  layerId: string,
+  featureCount: number,
+): Promise<Bounds | null> {
   const [row] = await session.query(
     `SELECT min(west), min(south), max(east), max(north) FROM (
        SELECT west, south, east, north FROM features

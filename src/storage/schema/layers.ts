@@ -31,7 +31,7 @@ export const layers = sqliteTable(
     color: text().notNull(),
     editable: integer({ mode: 'boolean' }).notNull(),
     columns: text({ mode: 'json' }).$type<AttributeColumn[]>().notNull().default([]),
-    symbology: text({ mode: 'json' }).$type<Symbology>(),
+    symbology: text({ mode: 'json' }).$type<Partial<Symbology>>(),
     wmsSettings: text({ mode: 'json' }).$type<WmsSettings>(),
     rasterSummary: text({ mode: 'json' }).$type<RasterSummary>(),
     accuracyClassSettings: text({ mode: 'json' }).$type<AccuracyClassSettings>(),

@@ -13,6 +13,8 @@ import { CAMERA_ANIMATION_MS, MAX_ZOOM } from '@/domain/map/camera';
 import type { MapCamera } from '@/domain/map/types';
 import type { MapViewProps } from '@/platform/map';
 
+import { getGlyphUrlTemplate } from './glyphs';
+
 type CameraOptions = Pick<ViewState, 'center' | 'zoom' | 'bearing'>;
 
 function toCameraOptions({ center, zoom, bearingDeg }: MapCamera): CameraOptions {
@@ -37,7 +39,11 @@ export function NativeMapView({
   const [isLoaded, setIsLoaded] = useState(false);
   const [initialViewState] = useState(() => toCameraOptions(initialCamera));
   const mapStyle = useMemo(
-    () => createBaseStyle(backgroundColor) as StyleSpecification,
+    () =>
+      ({
+        ...createBaseStyle(backgroundColor),
+        glyphs: getGlyphUrlTemplate(),
+      }) as StyleSpecification,
     [backgroundColor],
   );
 

@@ -5,11 +5,12 @@ import {
   type LayerProps,
   RasterSource,
 } from '@maplibre/maplibre-react-native';
-import { File, Paths } from 'expo-file-system';
 import type { ReactElement } from 'react';
 
 import { GEOJSON_MAX_ZOOM, getAnchorId, getStyleLayerId } from '@/domain/map/baseStyle';
 import type { SourceDescription } from '@/domain/map/types';
+
+import { getDocumentUri } from '../documentPaths';
 
 export function NativeSource({ id, slot, data, layers }: SourceDescription): ReactElement {
   const children = layers.map((layer) => (
@@ -49,7 +50,7 @@ export function NativeSource({ id, slot, data, layers }: SourceDescription): Rea
       return (
         <RasterSource
           id={id}
-          url={new File(Paths.document, data.path).uri.replace('file://', 'mbtiles://')}
+          url={getDocumentUri(data.path).replace('file://', 'mbtiles://')}
           tileSize={data.tileSizePx}
         >
           {children}

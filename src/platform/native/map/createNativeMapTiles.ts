@@ -7,6 +7,8 @@ import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { MapTiles } from '@/platform/map';
 
+import { installGlyphs } from './glyphs';
+
 // MapLibre Native has no error event for a source: it only logs. iOS prefixes the message.
 const SOURCE_ERROR_PATTERN = /Failed to load (?:tile \S+ for )?source (\S+): (.*)/;
 
@@ -32,5 +34,6 @@ export function createNativeMapTiles(): MapTiles {
     removeRequestHeader: (id) => TransformRequestManager.removeHeader(id),
     setTileCacheLimit: (sizeBytes) => OfflineManager.setMaximumAmbientCacheSize(sizeBytes),
     clearTileCache: () => OfflineManager.clearAmbientCache(),
+    installGlyphs,
   };
 }
