@@ -13,6 +13,9 @@ const VM_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 const VM_PATH = `node_modules/hermes-engine-cli/${VM_DIRECTORIES[process.platform]}/hermes`;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
+/** The Linux builds of the Hermes compiler and VM are for x86-64 only. */
+export const CAN_RUN_HERMES = process.platform !== 'linux' || process.arch === 'x64';
+
 /**
  * Bundles an entry that calls `defineHermesProgram`, as a release build does, and returns the path
  * of the script. The entry must not import React Native.

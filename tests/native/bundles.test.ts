@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { CAN_RUN_HERMES } from '@dev/hermes/runOnHermes';
 import { runExpo } from '@dev/scripts/runExpo';
 
 const OUTPUT_DIRECTORY = 'build/native';
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
+
+const testWithHermes = CAN_RUN_HERMES ? test : test.skip;
 
 interface ExportedFiles {
   bundle: string;
@@ -21,6 +24,7 @@ beforeAll(() => {
     '--platform=android',
     '--platform=ios',
     '--source-maps',
+    ...(CAN_RUN_HERMES ? [] : ['--no-bytecode']),
     `--output-dir=${OUTPUT_DIRECTORY}`,
   ]);
 });
@@ -34,7 +38,7 @@ describe.each(['android', 'ios'])('the %s release bundle', (operatingSystem) => 
     sourcePaths = readOutputJson(`${exportedFiles.bundle}.map`).sources;
   });
 
-  test('is Hermes bytecode', () => {
+  testWithHermes('is Hermes bytecode', () => {
     const bundle = readFileSync(join(OUTPUT_DIRECTORY, exportedFiles.bundle));
 
     expect(bundle.toString('hex', 0, 8)).toBe(HERMES_BYTECODE_MAGIC);
