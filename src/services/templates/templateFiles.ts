@@ -99,6 +99,8 @@ export async function pickOptionsFile(context: ServiceContext): Promise<string[]
     return parseOptionsText(text);
   }
   const rows = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    // A comma is only the fallback, because it is common inside the options.
+    delimitersToGuess: [';', '\t'],
     newline: '\n',
     skipEmptyLines: 'greedy',
   }).data;
