@@ -6,16 +6,13 @@ import { IS_POINT, IS_POLYGON, MAP_FONT } from '@/domain/map/styleFilters';
 import type { StyleLayer } from '@/domain/map/types';
 import { mapColors } from '@/theme/mapColors';
 
-import { getSymbology, POINT_SYMBOL_SHAPES } from './symbology';
+import { DASH_PATTERNS, FILL_OPACITY, getSymbology, OTHER_VALUES_COLOR, POINT_SYMBOL_SHAPES } from './symbology';
 import type { LegendEntry } from './types';
 
 type Expression = ExpressionSpecification;
 
-const FILL_OPACITY = 0.25;
 const LABEL_MIN_ZOOM = 15;
 
-/** In line widths. */
-const DASH_PATTERNS = { dashed: [2.5, 2], dotted: [0.1, 2] };
 
 /** Ids are strings in the sources, because Android converts the numbers of a filter to floats. */
 export function createIdFilter(featureIds: FeatureId[], mode: 'include' | 'exclude'): Expression {
@@ -30,10 +27,9 @@ export function createIdFilter(featureIds: FeatureId[], mode: 'include' | 'exclu
 }
 
 function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression {
-  const featureColor: Expression = ['to-color', ['coalesce', ['get', 'color'], layer.color]];
   const [firstEntry, ...otherEntries] = legend;
   if (!firstEntry) {
-    return featureColor;
+    return ['to-color', ['coalesce', ['get', 'color'], layer.color]];
   }
   const otherCases = otherEntries.flatMap(({ option, color }) => [option, color]);
   return [
@@ -41,8 +37,7 @@ function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression 
     ['get', 'option'],
     firstEntry.option,
     firstEntry.color,
-    ...otherCases,
-    featureColor,
+    ...otherCases, OTHER_VALUES_COLOR,
   ];
 }
 

@@ -4,6 +4,14 @@ import type { Layer } from '@/domain/layers/types';
 
 import type { LegendEntry, PointSymbol, Symbology } from './types';
 
+export const FILL_OPACITY = 0.25;
+
+/** In line widths. */
+export const DASH_PATTERNS = { dashed: [2.5, 2], dotted: [0.1, 2] };
+
+/** For a value that is not an option of the colour field. No option gets this grey. */
+export const OTHER_VALUES_COLOR = '#9AA5AB';
+
 /** Each symbol is a white disc with a rim, under a dot in the colour of the feature. */
 export const POINT_SYMBOL_SHAPES: Record<
   PointSymbol,

@@ -1,6 +1,26 @@
 import type { layersTexts as englishTexts } from '@/i18n/en/layers';
 
 export const layersTexts: typeof englishTexts = {
+colorName: {'#219DBB': 'Turquoise','#F27A1A': 'Orange','#7B4FC9': 'Violet','#2E9E5B': 'Vert','#D6336C': 'Rose','#E0B100': 'Jaune','#1F5FD1': 'Bleu','#8C5A3C': 'Marron','#D62828': 'Rouge','#495867': 'Ardoise',},
+title: 'Couches',
+kind: { capture: 'Projet', imported: 'Importées', background: 'Fonds de carte' },
+empty: { title: 'Aucune couche', message: 'Ajoutez une couche de saisie, un fichier ou un fond de carte.' },
+onDevice: 'Sur cet appareil', online: 'En ligne', percentage: '{{value}}\u00A0%',
+readOnly: 'Lecture seule', readOnlyHint: 'Vous pouvez consulter, interroger et implanter ces objets. Convertissez la couche pour les modifier.',
+show: 'Afficher {{name}}', hide: 'Masquer {{name}}', zoomTo: 'Zoomer', nothingToZoomTo: 'Cette couche n’a pas encore d’objet.',
+features: 'Objets', server: 'Serveur', rename: 'Renommer la couche', newLayer: 'Nouvelle couche', attributes: 'Attributs',
+add: { title: 'Ajouter une couche',
+ capture: { title: 'Couche de saisie', description: 'Points, lignes ou surfaces, avec un formulaire' },
+ vector: { title: 'Fichier vectoriel', description: 'SHP, DXF, CSV, GeoJSON, etc.' },
+ online: { title: 'Fond en ligne', description: 'OpenStreetMap, IGN, cadastre ou serveur WMS' },
+ raster: { title: 'Fichier raster', description: 'TIFF, JPEG, JPEG2000 ou MBTiles, utilisable hors ligne' } },
+geometry: { label: 'Géométrie', hint: 'Elle ne pourra plus être modifiée.', point: 'Points', line: 'Lignes', polygon: 'Surfaces' },
+form: { label: 'Formulaire', hint: 'Rempli pour chaque objet. En changer conserve les valeurs enregistrées.' },
+style: { title: 'Style', color: 'Couleur', cadColorHint: 'Les objets qui ont une couleur dans le dessin importé la conservent.', opacity: 'Opacité', pointSymbol: 'Symbole des points', lineWidth: 'Épaisseur du trait', lineDash: 'Type de trait', labelField: 'Étiquette', colorField: 'Couleur selon', otherValues: 'Autre ou vide' },
+pointSymbol: { circle: 'Cercle', dot: 'Point', ring: 'Anneau', target: 'Cible' },
+lineWidth: { thin: 'Fin', medium: 'Moyen', thick: 'Épais' },
+lineDash: { solid: 'Continu', dashed: 'Tirets', dotted: 'Pointillé' },
+delete: { action: 'Supprimer la couche', title: 'Supprimer « {{name}} » ?', features: 'La couche sera supprimée avec son contenu ({{content}}), ses photos et ses brouillons. Cette action est définitive.', background: 'Le fond de carte sera retiré de ce projet. Vous pourrez l’ajouter de nouveau.' },
   count: {
     point_one: '{{count}} point',
     point_other: '{{count, integer}} points',

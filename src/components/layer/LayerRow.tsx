@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/shared/Badge';
+import { IconButton } from '@/components/shared/IconButton';
+import { ListRow } from '@/components/shared/ListRow';
+import { useEditLayer } from '@/hooks/layers/useLayerMutations';
+import { useLayerSummary } from '@/hooks/layers/useLayerSummary';
+import { colors } from '@/theme/colors';
+
+import { LayerSymbol } from './LayerSymbol';
+import type { LayerProps } from './types';
+
+export function LayerRow({ layer }: LayerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summary = useLayerSummary(layer);
+  const edit = useEditLayer(layer.id);
+  const { id: layerId, projectId, name, visible } = layer;
+
+  return (
+    <ListRow
+      leading={<LayerSymbol layer={layer} />}
+      title={name}
+      subtitle={summary}
+      onPress={() => navigation.navigate('Layer', { projectId, layerId })}
+      trailing={
+        <>
+          {layer.kind === 'imported' && !layer.editable && <Badge icon="lock-outline" label={t('layers.readOnly')} />}
+          <IconButton
+            icon={visible ? 'eye-outline' : 'eye-off-outline'}
+            color={visible ? colors.text : colors.textMuted}
+            label={t(visible ? 'layers.hide' : 'layers.show', { name })}
+            onPress={() => edit.run({ visible: !visible })}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { Layer } from '@/domain/layers/types';
+
+export interface LayerProps {
+  layer: Layer;
+}

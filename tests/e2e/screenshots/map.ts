@@ -1,0 +1,5 @@
+import { defineScreenshots } from '../support/defineScreenshots';
+
+defineScreenshots('map', {
+  project: ({ openProject }) => openProject(),
+});
