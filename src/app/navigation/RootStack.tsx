@@ -9,7 +9,10 @@ import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
 import { DevicesScreen } from '@/app/screens/DevicesScreen';
+import { LayerScreen } from '@/app/screens/LayerScreen';
+import { LayersScreen } from '@/app/screens/LayersScreen';
 import { MapScreen } from '@/app/screens/MapScreen';
+import { NewLayerScreen } from '@/app/screens/NewLayerScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
 import { QueryScreen } from '@/app/screens/QueryScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
@@ -27,6 +30,9 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Home: HomeTabs,
     Map: MapScreen,
+    Layers: LayersScreen,
+    Layer: LayerScreen,
+    NewLayer: NewLayerScreen,
     About: AboutScreen,
     ProjectEditor: ProjectEditorScreen,
     WmsEditor: WmsEditorScreen,

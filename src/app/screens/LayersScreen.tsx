@@ -20,10 +20,25 @@ export function LayersScreen({ route }: StaticScreenProps<{ projectId: string }>
   return (
     <Screen
       title={t('layers.title')}
-      headerActions={<IconButton icon="filter-outline" label={t('map.query')} onPress={() => navigation.navigate('Query', { projectId })} />}
-      footer={<Button variant="primary" icon="plus" label={t('layers.add.title')} onPress={() => setIsAdding(true)} />}
+      headerActions={
+        <IconButton
+          icon="filter-outline"
+          label={t('map.query')}
+          onPress={() => navigation.navigate('Query', { projectId })}
+        />
+      }
+      footer={
+        <Button
+          variant="primary"
+          icon="plus"
+          label={t('layers.add.title')}
+          onPress={() => setIsAdding(true)}
+        />
+      }
     >
-      <QueryBoundary query={layersQuery}>{(layers) => <LayerSections projectId={projectId} layers={layers} />}</QueryBoundary>
+      <QueryBoundary query={layersQuery}>
+        {(layers) => <LayerSections projectId={projectId} layers={layers} />}
+      </QueryBoundary>
       {isAdding && <AddLayerSheet projectId={projectId} onClose={() => setIsAdding(false)} />}
     </Screen>
   );

@@ -24,7 +24,7 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = nameText.trim();
   const templateId = templateIds[geometryType] ?? null;
-  const { allowLeaving } = useLeaveGuard(name !== '');
+  const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: name !== '' });
 
   function handleCreate(): void {
     setIsSubmitted(true);
@@ -37,13 +37,41 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
   }
 
   return (
-    <Screen title={t('layers.newLayer')} exitButton="close" footer={<Button variant="accent" label={t('common.create')} isBusy={creation.isPending} onPress={handleCreate} />}>
+    <Screen
+      title={t('layers.newLayer')}
+      exitButton="close"
+      footer={
+        <Button
+          variant="accent"
+          label={t('common.create')}
+          isBusy={creation.isPending}
+          onPress={handleCreate}
+        />
+      }
+    >
       <ScrollBody>
-        <TextField label={t('common.name')} isRequired value={nameText} onChangeText={setNameText} error={isSubmitted && name === '' ? t('common.nameRequired') : undefined} />
+        <TextField
+          label={t('common.name')}
+          isRequired
+          value={nameText}
+          onChangeText={setNameText}
+          error={isSubmitted && name === '' ? t('common.nameRequired') : undefined}
+        />
         <FieldFrame label={t('layers.geometry.label')} hint={t('layers.geometry.hint')}>
-          <ChoiceChips choices={GEOMETRY_TYPES.map((value) => ({ value, label: t(`layers.geometry.${value}`) }))} selectedValue={geometryType} onSelect={setGeometryType} />
+          <ChoiceChips
+            choices={GEOMETRY_TYPES.map((value) => ({
+              value,
+              label: t(`layers.geometry.${value}`),
+            }))}
+            selectedValue={geometryType}
+            onSelect={setGeometryType}
+          />
         </FieldFrame>
-        <LayerTemplateField geometryType={geometryType} templateId={templateId} onChange={(newId) => setTemplateIds({ ...templateIds, [geometryType]: newId })} />
+        <LayerTemplateField
+          geometryType={geometryType}
+          templateId={templateId}
+          onChange={(newId) => setTemplateIds({ ...templateIds, [geometryType]: newId })}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -37,7 +37,14 @@ export function AddLayerSheet({ projectId, onClose }: AddLayerSheetProps): React
     <Sheet title={t('layers.add.title')} onClose={onClose}>
       <ListCard>
         {options.map(({ id, icon, onPress }) => (
-          <ListRow key={id} icon={icon} title={t(`layers.add.${id}.title`)} subtitle={t(`layers.add.${id}.description`)} control="chevron" onPress={onPress} />
+          <ListRow
+            key={id}
+            icon={icon}
+            title={t(`layers.add.${id}.title`)}
+            subtitle={t(`layers.add.${id}.description`)}
+            control="chevron"
+            onPress={onPress}
+          />
         ))}
       </ListCard>
     </Sheet>

@@ -21,8 +21,21 @@ export function ColorField({ value, hint, onChange }: ColorFieldProps): ReactEle
     <FieldFrame label={t('layers.style.color')} hint={hint}>
       <View role="radiogroup" style={styles.swatches}>
         {LAYER_COLORS.map((color) => (
-          <Touchable key={color} role="radio" aria-label={t(`layers.colorName.${color}`)} aria-checked={color === value} onPress={() => onChange(color)} style={styles.cell}>
-            <View style={[styles.swatch, { backgroundColor: color }, color === value && styles.selected]}>
+          <Touchable
+            key={color}
+            role="radio"
+            aria-label={t(`layers.colorName.${color}`)}
+            aria-checked={color === value}
+            onPress={() => onChange(color)}
+            style={styles.cell}
+          >
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: color },
+                color === value && styles.selected,
+              ]}
+            >
               {color === value && <Icon name="check-bold" size={20} color={colors.textOnBrand} />}
             </View>
           </Touchable>

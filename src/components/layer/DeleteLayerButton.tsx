@@ -17,7 +17,10 @@ export function DeleteLayerButton({ layer }: LayerProps): ReactElement {
   async function handlePress(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('layers.delete.title', { name: layer.name }),
-      message: layer.kind === 'background' ? t('layers.delete.background') : t('layers.delete.features', { content }),
+      message:
+        layer.kind === 'background'
+          ? t('layers.delete.background')
+          : t('layers.delete.features', { content }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -26,5 +29,13 @@ export function DeleteLayerButton({ layer }: LayerProps): ReactElement {
     }
   }
 
-  return <Button variant="dangerOutline" icon="trash-can-outline" label={t('layers.delete.action')} isBusy={deletion.isPending} onPress={() => void handlePress()} />;
+  return (
+    <Button
+      variant="dangerOutline"
+      icon="trash-can-outline"
+      label={t('layers.delete.action')}
+      isBusy={deletion.isPending}
+      onPress={() => void handlePress()}
+    />
+  );
 }

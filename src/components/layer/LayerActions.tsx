@@ -24,23 +24,51 @@ export function LayerActions({ layer }: LayerProps): ReactElement {
 
   function handleZoom(): void {
     boundsSearch.run(layer, (bounds) =>
-      bounds ? returnToMap({ type: 'fitBounds', bounds }) : showToast(t('layers.nothingToZoomTo'), 'info'),
+      bounds
+        ? returnToMap({ type: 'fitBounds', bounds })
+        : showToast(t('layers.nothingToZoomTo'), 'info'),
     );
   }
 
   return (
     <Row>
-      {(hasFeatures || layer.rasterSummary) && <ToolButton icon="fit-to-screen-outline" label={t('layers.zoomTo')} onPress={handleZoom} />}
+      {(hasFeatures || layer.rasterSummary) && (
+        <ToolButton icon="fit-to-screen-outline" label={t('layers.zoomTo')} onPress={handleZoom} />
+      )}
       {hasFeatures && (
         <>
-          <ToolButton icon="format-list-bulleted" label={t('layers.features')} onPress={() => navigation.navigate('FeatureList', { layerId })} />
-          <ToolButton icon="filter-outline" label={t('map.query')} onPress={() => navigation.navigate('Query', { projectId, layerId })} />
+          <ToolButton
+            icon="format-list-bulleted"
+            label={t('layers.features')}
+            onPress={() => navigation.navigate('FeatureList', { layerId })}
+          />
+          <ToolButton
+            icon="filter-outline"
+            label={t('map.query')}
+            onPress={() => navigation.navigate('Query', { projectId, layerId })}
+          />
         </>
       )}
-      {layer.sourceType === 'wms' && <ToolButton icon="server-network" label={t('layers.server')} onPress={() => navigation.navigate('WmsEditor', { projectId, layerId })} />}
-      <ToolButton icon="pencil-outline" label={t('common.rename')} onPress={() => setIsRenaming(true)} />
+      {layer.sourceType === 'wms' && (
+        <ToolButton
+          icon="server-network"
+          label={t('layers.server')}
+          onPress={() => navigation.navigate('WmsEditor', { projectId, layerId })}
+        />
+      )}
+      <ToolButton
+        icon="pencil-outline"
+        label={t('common.rename')}
+        onPress={() => setIsRenaming(true)}
+      />
       {isRenaming && (
-        <NameDialog title={t('layers.rename')} initialName={layer.name} isBusy={edit.isPending} onSubmit={(name) => edit.run({ name }, () => setIsRenaming(false))} onCancel={() => setIsRenaming(false)} />
+        <NameDialog
+          title={t('layers.rename')}
+          initialName={layer.name}
+          isBusy={edit.isPending}
+          onSubmit={(name) => edit.run({ name }, () => setIsRenaming(false))}
+          onCancel={() => setIsRenaming(false)}
+        />
       )}
     </Row>
   );

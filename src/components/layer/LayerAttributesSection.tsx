@@ -34,7 +34,13 @@ export function LayerAttributesSection({ layer }: LayerProps): ReactElement {
   return (
     <Section title={t('layers.attributes')}>
       <Card>
-        {layer.editable && <LayerTemplateField geometryType={layer.geometryType} templateId={layer.templateId} onChange={(templateId) => edit.run({ templateId })} />}
+        {layer.editable && (
+          <LayerTemplateField
+            geometryType={layer.geometryType}
+            templateId={layer.templateId}
+            onChange={(templateId) => edit.run({ templateId })}
+          />
+        )}
         <OptionalChoiceField
           label={t('layers.style.labelField')}
           choices={fields.filter(canLabelFeatures).map(toChoice)}

@@ -27,7 +27,9 @@ export function LayerRow({ layer }: LayerProps): ReactElement {
       onPress={() => navigation.navigate('Layer', { projectId, layerId })}
       trailing={
         <>
-          {layer.kind === 'imported' && !layer.editable && <Badge icon="lock-outline" label={t('layers.readOnly')} />}
+          {layer.kind === 'imported' && !layer.editable && (
+            <Badge icon="lock-outline" label={t('layers.readOnly')} />
+          )}
           <IconButton
             icon={visible ? 'eye-outline' : 'eye-off-outline'}
             color={visible ? colors.text : colors.textMuted}

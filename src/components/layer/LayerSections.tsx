@@ -30,7 +30,13 @@ export function LayerSections({ projectId, layers }: LayerSectionsProps): ReactE
   return (
     <ScrollBody ref={scrollRef}>
       <RasterImportJobs projectId={projectId} />
-      {layers.length === 0 && <EmptyState icon="layers-outline" title={t('layers.empty.title')} message={t('layers.empty.message')} />}
+      {layers.length === 0 && (
+        <EmptyState
+          icon="layers-outline"
+          title={t('layers.empty.title')}
+          message={t('layers.empty.message')}
+        />
+      )}
       {kinds.map((kind) => (
         <Section key={kind} title={t(`layers.kind.${kind}`)}>
           <SortableList
@@ -38,7 +44,9 @@ export function LayerSections({ projectId, layers }: LayerSectionsProps): ReactE
             getKey={(layer) => layer.id}
             getName={(layer) => layer.name}
             renderItem={(layer) => <LayerRow layer={layer} />}
-            onReorder={(reorderedLayers) => reordering.run(reorderedLayers.map((layer) => layer.id))}
+            onReorder={(reorderedLayers) =>
+              reordering.run(reorderedLayers.map((layer) => layer.id))
+            }
             scrollableRef={scrollRef}
           />
         </Section>

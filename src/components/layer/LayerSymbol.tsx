@@ -18,7 +18,6 @@ const SOURCE_ICONS: Record<LayerSourceType, IconName> = {
 
 const GEOMETRY_ICONS = { line: 'vector-polyline', polygon: 'vector-polygon' } as const;
 
-
 export function LayerSymbol({ layer }: LayerProps): ReactElement {
   if (layer.geometryType === null) {
     return <Icon name={SOURCE_ICONS[layer.sourceType ?? 'vector']} />;

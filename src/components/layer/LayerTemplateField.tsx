@@ -10,12 +10,24 @@ interface LayerTemplateFieldProps extends Pick<Layer, 'geometryType' | 'template
   onChange: (templateId: string | null) => void;
 }
 
-export function LayerTemplateField({ geometryType, templateId, onChange }: LayerTemplateFieldProps): ReactElement {
+export function LayerTemplateField({
+  geometryType,
+  templateId,
+  onChange,
+}: LayerTemplateFieldProps): ReactElement {
   const { t } = useTranslation();
   const templates = useTemplateLibraryQuery().data?.templates ?? [];
   const choices = templates
     .filter((template) => template.geometryType === null || template.geometryType === geometryType)
     .map((template) => ({ value: template.id, label: template.name }));
 
-  return <OptionalChoiceField label={t('layers.form.label')} hint={t('layers.form.hint')} choices={choices} value={templateId} onChange={onChange} />;
+  return (
+    <OptionalChoiceField
+      label={t('layers.form.label')}
+      hint={t('layers.form.hint')}
+      choices={choices}
+      value={templateId}
+      onChange={onChange}
+    />
+  );
 }

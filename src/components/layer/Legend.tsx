@@ -16,7 +16,10 @@ interface LegendProps extends LayerProps {
 
 export function Legend({ layer, entries }: LegendProps): ReactElement {
   const { t } = useTranslation();
-  const allEntries = [...entries, { option: t('layers.style.otherValues'), color: OTHER_VALUES_COLOR }];
+  const allEntries = [
+    ...entries,
+    { option: t('layers.style.otherValues'), color: OTHER_VALUES_COLOR },
+  ];
   return (
     <View style={styles.legend}>
       {allEntries.map(({ option, color }, entryIndex) => (

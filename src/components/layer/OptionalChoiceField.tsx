@@ -14,7 +14,13 @@ interface OptionalChoiceFieldProps {
 }
 
 /** A select field whose first choice is "None". */
-export function OptionalChoiceField({ label, hint, choices, value, onChange }: OptionalChoiceFieldProps): ReactElement {
+export function OptionalChoiceField({
+  label,
+  hint,
+  choices,
+  value,
+  onChange,
+}: OptionalChoiceFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const noChoice: Choice<string | null> = { value: null, label: t('common.none') };
@@ -27,9 +33,20 @@ export function OptionalChoiceField({ label, hint, choices, value, onChange }: O
 
   return (
     <>
-      <SelectField label={label} hint={hint} valueText={selectedChoice.label} onPress={() => setIsOpen(true)} />
+      <SelectField
+        label={label}
+        hint={hint}
+        valueText={selectedChoice.label}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
-        <PickerSheet title={label} choices={[noChoice, ...choices]} selectedValues={[selectedChoice.value]} onSelect={handleSelect} onClose={() => setIsOpen(false)} />
+        <PickerSheet
+          title={label}
+          choices={[noChoice, ...choices]}
+          selectedValues={[selectedChoice.value]}
+          onSelect={handleSelect}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -11,7 +11,12 @@ export function PointSymbolShape({ layer }: LayerProps): ReactElement {
   const shape = POINT_SYMBOL_SHAPES[getSymbology(layer).pointSymbol];
   return (
     <>
-      <Circle r={shape.discRadiusPt + shape.rimWidthPt / 2} fill={mapColors.casing} stroke={shape.hasColoredRim ? layer.color : mapColors.outline} strokeWidth={shape.rimWidthPt} />
+      <Circle
+        r={shape.discRadiusPt + shape.rimWidthPt / 2}
+        fill={mapColors.casing}
+        stroke={shape.hasColoredRim ? layer.color : mapColors.outline}
+        strokeWidth={shape.rimWidthPt}
+      />
       <Circle r={shape.dotRadiusPt} fill={layer.color} />
     </>
   );

@@ -11,8 +11,18 @@ export function ReadOnlyNotice({ layer }: LayerProps): ReactElement {
   const { t } = useTranslation();
   const { requestConversion, isPending } = useConvertToEditable();
   return (
-    <Notice intent="info" icon="lock-outline" title={t('layers.readOnly')} message={t('layers.readOnlyHint')}>
-      <Button variant="outline" label={t('import.convert.action')} isBusy={isPending} onPress={() => void requestConversion(layer)} />
+    <Notice
+      intent="info"
+      icon="lock-outline"
+      title={t('layers.readOnly')}
+      message={t('layers.readOnlyHint')}
+    >
+      <Button
+        variant="outline"
+        label={t('import.convert.action')}
+        isBusy={isPending}
+        onPress={() => void requestConversion(layer)}
+      />
     </Notice>
   );
 }

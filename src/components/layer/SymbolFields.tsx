@@ -25,11 +25,18 @@ export function SymbolFields({ layer }: LayerProps): ReactElement {
   return (
     <>
       <SymbolPreview layer={layer} />
-      <ColorField value={layer.color} hint={layer.kind === 'imported' ? t('layers.style.cadColorHint') : undefined} onChange={(color) => edit.run({ color })} />
+      <ColorField
+        value={layer.color}
+        hint={layer.kind === 'imported' ? t('layers.style.cadColorHint') : undefined}
+        onChange={(color) => edit.run({ color })}
+      />
       {(layer.geometryType ?? 'point') === 'point' && (
         <FieldFrame label={t('layers.style.pointSymbol')}>
           <ChoiceChips
-            choices={POINT_SYMBOLS.map((value) => ({ value, label: t(`layers.pointSymbol.${value}`) }))}
+            choices={POINT_SYMBOLS.map((value) => ({
+              value,
+              label: t(`layers.pointSymbol.${value}`),
+            }))}
             selectedValue={symbology.pointSymbol}
             onSelect={(pointSymbol) => edit.run({ symbology: { pointSymbol } })}
           />
@@ -39,14 +46,20 @@ export function SymbolFields({ layer }: LayerProps): ReactElement {
         <>
           <FieldFrame label={t('layers.style.lineWidth')}>
             <ChoiceChips<number>
-              choices={LINE_WIDTHS.map(({ name, widthPt }) => ({ value: widthPt, label: t(`layers.lineWidth.${name}`) }))}
+              choices={LINE_WIDTHS.map(({ name, widthPt }) => ({
+                value: widthPt,
+                label: t(`layers.lineWidth.${name}`),
+              }))}
               selectedValue={symbology.lineWidthPt}
               onSelect={(lineWidthPt) => edit.run({ symbology: { lineWidthPt } })}
             />
           </FieldFrame>
           <FieldFrame label={t('layers.style.lineDash')}>
             <ChoiceChips
-              choices={LINE_DASHES.map((value) => ({ value, label: t(`layers.lineDash.${value}`) }))}
+              choices={LINE_DASHES.map((value) => ({
+                value,
+                label: t(`layers.lineDash.${value}`),
+              }))}
               selectedValue={symbology.lineDash}
               onSelect={(lineDash) => edit.run({ symbology: { lineDash } })}
             />

@@ -27,7 +27,11 @@ export function SymbolPreview({ layer }: LayerProps): ReactElement {
             strokeWidth={lineWidthPt}
             strokeLinecap="round"
             strokeLinejoin="round"
-            strokeDasharray={lineDash === 'solid' ? undefined : DASH_PATTERNS[lineDash].map((length) => length * lineWidthPt)}
+            strokeDasharray={
+              lineDash === 'solid'
+                ? undefined
+                : DASH_PATTERNS[lineDash].map((length) => length * lineWidthPt)
+            }
           />
         )}
         {(layer.geometryType ?? 'point') === 'point' && <PointSymbolShape layer={layer} />}
@@ -37,5 +41,9 @@ export function SymbolPreview({ layer }: LayerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', borderRadius: radii.control, backgroundColor: mapColors.background },
+  frame: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    backgroundColor: mapColors.background,
+  },
 });

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DigitizeButton } from '@/components/recording/DigitizeButton';
@@ -7,6 +9,7 @@ import { UnfinishedWorkBanner } from '@/components/recording/UnfinishedWorkBanne
 import { spacing } from '@/theme/metrics';
 
 import { CameraRail } from './CameraRail';
+import { MapButton } from './MapButton';
 import { useActiveTool } from './mapTools';
 import { MatchesChip } from './MatchesChip';
 import { Rail } from './Rail';
@@ -15,6 +18,8 @@ import type { MapPartProps } from './types';
 
 /** Everything that floats over the map. The rails give way to a tool's panel. */
 export function MapControls({ project, layers }: MapPartProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const tool = useActiveTool();
 
   return (
@@ -23,6 +28,15 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
       <View style={styles.columns}>
         <View style={styles.leftColumn}>
           <View style={styles.topLeft}>
+            {!tool && (
+              <Rail>
+                <MapButton
+                  icon="layers-outline"
+                  label={t('layers.title')}
+                  onPress={() => navigation.navigate('Layers', { projectId: project.id })}
+                />
+              </Rail>
+            )}
             <View style={styles.chips}>
               <MatchesChip />
             </View>

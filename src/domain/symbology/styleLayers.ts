@@ -6,13 +6,18 @@ import { IS_POINT, IS_POLYGON, MAP_FONT } from '@/domain/map/styleFilters';
 import type { StyleLayer } from '@/domain/map/types';
 import { mapColors } from '@/theme/mapColors';
 
-import { DASH_PATTERNS, FILL_OPACITY, getSymbology, OTHER_VALUES_COLOR, POINT_SYMBOL_SHAPES } from './symbology';
+import {
+  DASH_PATTERNS,
+  FILL_OPACITY,
+  getSymbology,
+  OTHER_VALUES_COLOR,
+  POINT_SYMBOL_SHAPES,
+} from './symbology';
 import type { LegendEntry } from './types';
 
 type Expression = ExpressionSpecification;
 
 const LABEL_MIN_ZOOM = 15;
-
 
 /** Ids are strings in the sources, because Android converts the numbers of a filter to floats. */
 export function createIdFilter(featureIds: FeatureId[], mode: 'include' | 'exclude'): Expression {
@@ -37,7 +42,8 @@ function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression 
     ['get', 'option'],
     firstEntry.option,
     firstEntry.color,
-    ...otherCases, OTHER_VALUES_COLOR,
+    ...otherCases,
+    OTHER_VALUES_COLOR,
   ];
 }
 

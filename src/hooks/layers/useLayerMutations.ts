@@ -2,7 +2,14 @@ import type { Bounds } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
 import { type ServiceMutation, useServiceMutation } from '@/hooks/useServiceMutation';
 import { deleteLayer } from '@/services/layers/deleteLayer';
-import { activateLayer, addCaptureLayer, editLayer, type LayerEdit, type NewCaptureLayer, reorderLayers } from '@/services/layers/layerCommands';
+import {
+  activateLayer,
+  addCaptureLayer,
+  editLayer,
+  type LayerEdit,
+  type NewCaptureLayer,
+  reorderLayers,
+} from '@/services/layers/layerCommands';
 import { getLayerBounds } from '@/storage/features/featureQueries';
 
 export function useActivateLayer(): ServiceMutation<string> {

@@ -10,7 +10,9 @@ export interface NewCaptureLayer extends Pick<Layer, 'projectId' | 'name' | 'tem
   geometryType: GeometryType;
 }
 
-export type LayerEdit = Partial<Pick<Layer, 'name' | 'visible' | 'opacity' | 'color' | 'templateId'>> & {
+export type LayerEdit = Partial<
+  Pick<Layer, 'name' | 'visible' | 'opacity' | 'color' | 'templateId'>
+> & {
   /** Merged into the stored symbology. */
   symbology?: Partial<Symbology>;
 };
@@ -25,16 +27,29 @@ export function activateLayer({ database }: ServiceContext, layerId: string): Pr
 }
 
 /** The new layer becomes the active one. */
-export function addCaptureLayer({ database }: ServiceContext, newLayer: NewCaptureLayer): Promise<void> {
+export function addCaptureLayer(
+  { database }: ServiceContext,
+  newLayer: NewCaptureLayer,
+): Promise<void> {
   return database.write(async (transaction) => {
     const layers = await listLayers(transaction, newLayer.projectId);
-    const usedColors = layers.filter((layer) => layer.kind !== 'background').map((layer) => layer.color);
-    const { id } = await insertLayer(transaction, { ...newLayer, kind: 'capture', color: pickLayerColor(usedColors) });
+    const usedColors = layers
+      .filter((layer) => layer.kind !== 'background')
+      .map((layer) => layer.color);
+    const { id } = await insertLayer(transaction, {
+      ...newLayer,
+      kind: 'capture',
+      color: pickLayerColor(usedColors),
+    });
     await updateProject(transaction, newLayer.projectId, { activeLayerId: id });
   });
 }
 
-export function editLayer({ database }: ServiceContext, layerId: string, edit: LayerEdit): Promise<void> {
+export function editLayer(
+  { database }: ServiceContext,
+  layerId: string,
+  edit: LayerEdit,
+): Promise<void> {
   return database.write(async (transaction) => {
     const layer = await getLayer(transaction, layerId);
     const symbology = edit.symbology ? { ...layer.symbology, ...edit.symbology } : layer.symbology;

@@ -19,11 +19,17 @@ export interface LayerTotals {
 export function measureLayer({ database }: ServiceContext, layer: Layer): Promise<LayerTotals> {
   return database.read(async (session) => {
     const isMeasurable = layer.kind === 'capture' && layer.geometryType !== 'point';
-    if (!isMeasurable || (await hasMoreFeaturesThan(session, layer.id, MAX_MEASURED_FEATURE_COUNT))) {
+    if (
+      !isMeasurable ||
+      (await hasMoreFeaturesThan(session, layer.id, MAX_MEASURED_FEATURE_COUNT))
+    ) {
       return {};
     }
     const { crsCode } = await getProject(session, layer.projectId);
-    const features = await listFeaturePage(session, layer.id, { afterId: 0, pageSize: MAX_MEASURED_FEATURE_COUNT });
+    const features = await listFeaturePage(session, layer.id, {
+      afterId: 0,
+      pageSize: MAX_MEASURED_FEATURE_COUNT,
+    });
     return layer.geometryType === 'line'
       ? { lengthM: sumBy(features, ({ geometry }) => computeLengthM(geometry, crsCode)) }
       : { areaM2: sumBy(features, ({ geometry }) => computeAreaM2(geometry, crsCode)) };

@@ -1,5 +1,53 @@
+import type { PreviewDriver } from '../support/createPreviewDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+
+async function openLayers({ t, openProject, press }: PreviewDriver): Promise<void> {
+  await openProject();
+  await press(t('layers.title'));
+}
+
+async function openAddLayerSheet(preview: PreviewDriver): Promise<void> {
+  await openLayers(preview);
+  await preview.press(preview.t('layers.add.title'));
+}
 
 defineScreenshots('map', {
   project: ({ openProject }) => openProject(),
+  menu: async ({ t, openProject, press }) => {
+    await openProject();
+    await press(t('common.more'));
+  },
+  'active-layer': async ({ t, openProject, press }) => {
+    await openProject();
+    await press(t('map.activeLayer.title'));
+  },
+  tool: async ({ t, openProject, press }) => {
+    await openProject();
+    await press(t('recording.start.line'));
+  },
+  selection: async (preview) => {
+    await openLayers(preview);
+    await preview.press('Valves');
+    await preview.press(preview.t('layers.features'));
+    await preview.press('V-102');
+  },
+  layers: openLayers,
+  'add-layer': openAddLayerSheet,
+  'new-layer': async (preview) => {
+    await openAddLayerSheet(preview);
+    await preview.press(preview.t('layers.add.capture.title'));
+    await preview.press(preview.t('common.create'));
+  },
+  'line-layer': async (preview) => {
+    await openLayers(preview);
+    await preview.press('Pipes');
+    await preview.press(preview.t('layers.lineDash.dashed'));
+  },
+  legend: async (preview) => {
+    await openLayers(preview);
+    await preview.press('Valves');
+    await preview.press(preview.t('layers.style.colorField'));
+    await preview.press('Type');
+    await preview.press(preview.t('layers.style.otherValues'));
+  },
 });
