@@ -3,6 +3,10 @@ import {
   type AveragingService,
   createAveragingService,
 } from '@/services/averaging/averagingService';
+import {
+  type BackgroundService,
+  createBackgroundService,
+} from '@/services/backgrounds/backgroundService';
 import { deleteInterruptedWork } from '@/services/cleanup/deleteInterruptedWork';
 import { createDeviceService, type DeviceService } from '@/services/devices/deviceService';
 import { createEditingService, type EditingService } from '@/services/editing/editingService';
@@ -32,6 +36,7 @@ export interface Services extends ServiceContext {
   recording: RecordingService;
   editing: EditingService;
   rasterImport: RasterImportService;
+  backgrounds: BackgroundService;
   /** Stops every timer and connection, and closes the database. */
   dispose(): Promise<void>;
 }
@@ -46,6 +51,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const recording = createRecordingService(context, positioning, averaging);
   const editing = createEditingService(context, averaging);
   const rasterImport = createRasterImportService(context);
+  const backgrounds = createBackgroundService(context);
   const mediaRepair = repairMediaFiles(context);
 
   return {
@@ -57,7 +63,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     recording,
     editing,
     rasterImport,
+    backgrounds,
     async dispose() {
+      backgrounds.dispose();
       editing.dispose();
       recording.dispose();
       averaging.clearAverage();

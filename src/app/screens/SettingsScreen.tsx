@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageSection } from '@/components/settings/LanguageSection';
 import { RecordingSection } from '@/components/settings/RecordingSection';
+import { TileCacheSection } from '@/components/settings/TileCacheSection';
 import { UnitsSection } from '@/components/settings/UnitsSection';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <RecordingSection />
         <UnitsSection />
         <LanguageSection />
+        <TileCacheSection />
         <ListCard>
           <ListRow
             icon="information-outline"

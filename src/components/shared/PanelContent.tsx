@@ -33,7 +33,7 @@ export function PanelContent({
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, hasList && styles.listFooter]}>{footer}</View> : null}
     </>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   // A virtualized list has no height of its own. This one shrinks to the available height.
   list: { height: 640, flexGrow: 1, flexShrink: 1, paddingBottom: 0 },
+  listFooter: { paddingTop: spacing.md },
   collapsed: { display: 'none' },
 });

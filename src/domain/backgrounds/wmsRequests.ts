@@ -8,7 +8,7 @@ import type { WmsLogin, WmsSource } from './types';
 
 export const WMS_IMAGE_FORMATS = ['image/png', 'image/jpeg'];
 
-export const WMS_TILE_SIZE_PX = 256;
+export const TILE_SIZE_PX = 256;
 
 const WEB_MERCATOR_CODES = ['EPSG:3857', 'EPSG:900913', 'EPSG:102100'];
 
@@ -48,8 +48,7 @@ export function parseServiceUrl(pastedText: string): {
   };
 }
 
-/** Every request to the service starts with it, and no request to another service does. */
-export function getRequestPrefix(serviceUrl: string): string {
+function getRequestPrefix(serviceUrl: string): string {
   return `${serviceUrl}${serviceUrl.includes('?') ? '&' : '?'}SERVICE=WMS&`;
 }
 
@@ -100,8 +99,8 @@ function buildGetMapUrl(
 
 export function buildWmsTileUrlTemplate(source: WmsSource): string {
   return buildGetMapUrl(source, '{bbox-epsg-3857}', {
-    widthPx: WMS_TILE_SIZE_PX,
-    heightPx: WMS_TILE_SIZE_PX,
+    widthPx: TILE_SIZE_PX,
+    heightPx: TILE_SIZE_PX,
   });
 }
 

@@ -12,6 +12,7 @@ export interface Preferences {
   angleUnit: AngleUnit;
   isSoundEnabled: boolean;
   defaultPrecisionThresholdM: number;
+  tileCacheLimitBytes: number;
   /** `null` follows the language of the device. */
   language: Language | null;
   /** The phone's GPS, or the id of a receiver. Only the user changes it. */
@@ -25,6 +26,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   angleUnit: 'degrees',
   isSoundEnabled: true,
   defaultPrecisionThresholdM: 10,
+  tileCacheLimitBytes: 200e6,
   language: null,
   positionSourceId: PHONE_SOURCE_ID,
   phoneAntennaHeightM: 0,

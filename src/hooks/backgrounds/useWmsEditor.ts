@@ -15,6 +15,7 @@ import {
   fetchCapabilities,
   saveWmsLayer,
   type WmsConnection,
+  type WmsLayerInput,
 } from '@/services/backgrounds/editBackgrounds';
 import { readWmsLogin } from '@/services/backgrounds/wmsLogins';
 import { getLayer } from '@/storage/layers/layerRepository';
@@ -67,7 +68,11 @@ export function useFetchCapabilities(): LongTask<WmsFormValues, WmsCapabilities>
 export function useWmsEditor(target: WmsEditorTarget, defaultValues: WmsFormValues): WmsEditor {
   const navigation = useNavigation();
   const form = useForm({ defaultValues, resolver: zodResolver(wmsFormSchema) });
-  const saving = useServiceMutation(saveWmsLayer);
+  const saving = useServiceMutation(async (services, input: WmsLayerInput) => {
+    await saveWmsLayer(services, input);
+    // A new password changes nothing in the layer itself.
+    if (input.layerId) services.backgrounds.reloadLayer(input.layerId);
+  });
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: form.formState.isDirty });
 
   function handleValidSubmit(values: WmsFormValues): void {

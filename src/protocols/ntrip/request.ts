@@ -1,8 +1,7 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-
 import { formatTcpAddress } from '@/domain/devices/endpoints';
 import type { CasterLogin } from '@/domain/devices/ntrip';
 import type { PositionSample } from '@/domain/position/types';
+import { formatBasicAuthorization } from '@/protocols/http/basicAuthorization';
 import {
   formatPositionFields,
   formatTimeField,
@@ -26,9 +25,7 @@ export function formatRequest(
     lines.push('Ntrip-Version: Ntrip/2.0', 'Connection: close');
   }
   if (login.username !== '') {
-    lines.push(
-      `Authorization: Basic ${toBase64(encoder.encode(`${login.username}:${login.password}`))}`,
-    );
+    lines.push(`Authorization: ${formatBasicAuthorization(login)}`);
   }
   return encoder.encode(`${lines.join('\r\n')}\r\n\r\n`);
 }

@@ -1,9 +1,7 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-
 import type { WmsLogin } from '@/domain/backgrounds/types';
 import { AppError } from '@/domain/errors/AppError';
-import { encodeUtf8 } from '@/formats/shared/bytes';
 import type { Platform } from '@/platform/Platform';
+import { formatBasicAuthorization } from '@/protocols/http/basicAuthorization';
 import { type TaskControl, throwIfCancelled } from '@/services/tasks/taskControl';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -14,12 +12,14 @@ interface FetchOptions extends TaskControl {
 }
 
 /** The OpenStreetMap tile policy requires a User-Agent that names the app. */
-export function getUserAgent({ system }: Platform): string {
-  return `Jalon/${system.appVersion} (app.jalon.field)`;
-}
-
-export function formatBasicAuthorization({ username, password }: WmsLogin): string {
-  return `Basic ${toBase64(encodeUtf8(`${username}:${password}`))}`;
+export function getRequestHeaders(
+  { system }: Platform,
+  login: WmsLogin | null,
+): Record<string, string> {
+  return {
+    'User-Agent': `Jalon/${system.appVersion} (app.jalon.field)`,
+    ...(login && { Authorization: formatBasicAuthorization(login) }),
+  };
 }
 
 function createStatusError(status: number): AppError {
@@ -33,11 +33,8 @@ export async function fetchBytes(
   url: string,
   options: FetchOptions = {},
 ): Promise<Uint8Array> {
-  const { login, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  const headers = {
-    'User-Agent': getUserAgent(platform),
-    ...(login && { Authorization: formatBasicAuthorization(login) }),
-  };
+  const { login = null, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const headers = getRequestHeaders(platform, login);
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
