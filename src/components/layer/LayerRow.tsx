@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackgroundChip } from '@/components/backgrounds/BackgroundChip';
 import { Badge } from '@/components/shared/Badge';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
+import { useBackgroundProblem } from '@/hooks/backgrounds/useBackgroundStatus';
 import { useEditLayer } from '@/hooks/layers/useLayerMutations';
 import { useLayerSummary } from '@/hooks/layers/useLayerSummary';
 import { colors } from '@/theme/colors';
@@ -16,6 +18,7 @@ export function LayerRow({ layer }: LayerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useLayerSummary(layer);
+  const problem = useBackgroundProblem(layer);
   const edit = useEditLayer(layer.id);
   const { id: layerId, projectId, name, visible } = layer;
 
@@ -23,13 +26,14 @@ export function LayerRow({ layer }: LayerProps): ReactElement {
     <ListRow
       leading={<LayerSymbol layer={layer} />}
       title={name}
-      subtitle={summary}
+      subtitle={problem?.cause ?? summary}
       onPress={() => navigation.navigate('Layer', { projectId, layerId })}
       trailing={
         <>
           {layer.kind === 'imported' && !layer.editable && (
             <Badge icon="lock-outline" label={t('layers.readOnly')} />
           )}
+          <BackgroundChip layer={layer} isCompact />
           <IconButton
             icon={visible ? 'eye-outline' : 'eye-off-outline'}
             color={visible ? colors.text : colors.textMuted}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackgroundChip } from '@/components/backgrounds/BackgroundChip';
+import { MapAttribution } from '@/components/backgrounds/MapAttribution';
 import { DigitizeButton } from '@/components/recording/DigitizeButton';
 import { RecordingRail } from '@/components/recording/RecordingRail';
 import { UnfinishedWorkBanner } from '@/components/recording/UnfinishedWorkBanner';
@@ -39,6 +41,9 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
             )}
             <View style={styles.chips}>
               <MatchesChip />
+              {layers.map((layer) => (
+                <BackgroundChip key={layer.id} layer={layer} />
+              ))}
             </View>
           </View>
           {!tool?.isInspector && <CameraRail />}
@@ -54,6 +59,7 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
       </View>
       <View style={styles.captions}>
         <ScaleBar />
+        <MapAttribution layers={layers} />
       </View>
     </View>
   );

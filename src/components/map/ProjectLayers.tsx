@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
+import { OnlineBackground } from '@/components/backgrounds/OnlineBackground';
 import { sortByDrawOrder } from '@/domain/layers/drawOrder';
 
 import { FeatureLayer } from './FeatureLayer';
@@ -20,6 +21,6 @@ export function ProjectLayers({ layers }: Pick<MapPartProps, 'layers'>): ReactNo
     if (layer.sourceType === 'raster') {
       return <LocalRasterLayer key={layer.id} layer={layer} slot={slot} />;
     }
-    return null;
+    return <OnlineBackground key={layer.id} layer={layer} slot={slot} />;
   });
 }
