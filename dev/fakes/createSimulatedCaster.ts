@@ -13,14 +13,14 @@ export const SIMULATED_CASTER_LOGIN = {
   password: 'demo',
 };
 
-/** RTCM message 1005 for a base at 45.8226° N, 4.9° E and 260 m, whose X, Y and Z are from PROJ. */
-export const BASE_POSITION_FRAME = fromHex('d300133ed19c038a544b837b80e2b2302c0a99089111767ebc');
+/** RTCM message 1005 for a base at 48.84° N, 2.42° E and 110 m, whose X, Y and Z are from PROJ. */
+export const BASE_POSITION_FRAME = fromHex('d300133ed19c0389c8b0112d8069da76780b2079cda7e95970');
 
 const SOURCE_TABLE = [
   'SOURCETABLE 200 OK',
   '',
   'STR;NEAREST;Nearest base;RTCM 3.3;;2;GPS+GLO+GAL+BDS;;FRA;0;0;1;1;;none;B;N;0;',
-  'STR;PARIS;Paris;RTCM 3.3;;2;GPS+GLO+GAL+BDS;;FRA;48.84;2.42;0;0;;none;B;N;0;',
+  'STR;PARIS;Saint-Mandé;RTCM 3.3;;2;GPS+GLO+GAL+BDS;;FRA;48.84;2.42;0;0;;none;B;N;0;',
   'STR;BREST;Brest;RTCM 3.3;;2;GPS+GLO+GAL+BDS;;FRA;48.38;-4.50;0;0;;none;B;N;0;',
   'STR;LYON;Rillieux-la-Pape;RTCM 3.3;;2;GPS+GLO+GAL+BDS;;FRA;45.82;4.90;0;0;;none;B;N;0;',
   'ENDSOURCETABLE',

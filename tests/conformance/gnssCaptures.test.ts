@@ -91,6 +91,12 @@ test.each(NMEA_CAPTURES)('%s decodes the same in any chunking', (path) => {
   );
 });
 
+test('the satellite count of a u-blox receiver is not capped at the 12 of its GGA', () => {
+  const [epoch] = decodeNmeaChunks([readDataBytes('captures/ublox-zed-f9p-nmea.log')]);
+
+  expect(epoch?.sample?.satelliteCount).toBe(20);
+});
+
 test('the base position of an RTCM capture is the one that gpsd decodes', () => {
   const [expected] = readGpsdRecords<{ type: number; x: number; y: number; z: number }>(
     'captures/ublox-zed-f9t-rtcm3.log.chk',

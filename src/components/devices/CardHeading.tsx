@@ -44,12 +44,16 @@ export function CardHeading({
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+ justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     marginVertical: -spacing.xs,
   },
+  // With large text, `trailing` wraps below the title and leaves it whole.
   target: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 180,
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',

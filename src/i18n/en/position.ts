@@ -102,7 +102,7 @@ export const positionTexts = {
     skyPlot_other: 'Sky plot: {{count}} satellites in view',
     corrections: 'Corrections',
     correctionAge: '{{age}} s old',
-    correctionAgeAndBase: '{{age}} s old · base {{distance}} km',
+    correctionAgeAndBase: '{{age}} s old · base {{distance}} km',
     accuracy: 'Accuracy',
     horizontal: 'Horizontal',
     vertical: 'Vertical',

@@ -105,7 +105,7 @@ export const positionTexts: typeof englishTexts = {
     skyPlot_other: 'Carte du ciel : {{count}} satellites en vue',
     corrections: 'Corrections',
     correctionAge: 'il y a {{age}} s',
-    correctionAgeAndBase: '{{age}} s · base à {{distance}} km',
+    correctionAgeAndBase: '{{age}} s · base à {{distance}} km',
     accuracy: 'Précision',
     horizontal: 'Planimétrique',
     vertical: 'Altimétrique',

@@ -18,6 +18,9 @@ const DAY_MS = 86_400_000;
 /** Some receivers send GST less often than GGA. */
 const GST_LIFETIME_MS = 2000;
 
+/** u-blox receivers cap the GGA count at this value, while GSA lists every satellite. */
+const GGA_SATELLITE_LIMIT = 12;
+
 /** The sentences received so far for one UTC time. */
 interface OpenEpoch {
   timeOfDayMs: number;
@@ -65,8 +68,7 @@ export function createNmeaDecoder(onEpoch: (epoch: GnssEpoch) => void): GnssDeco
       fixType: fix.fixType,
       ...resolveHorizontalAccuracy(accuracy?.horizontalAccuracyM ?? null, fix.hdop, fix.fixType),
       verticalAccuracyM: accuracy?.verticalAccuracyM ?? null,
-      // u-blox receivers cap the GGA count at 12, while GSA lists every satellite.
-      satelliteCount: keepPositive(Math.max(fix.satelliteCount ?? 0, sky.usedSatelliteCount)),
+      satelliteCount: fix.satelliteCount === GGA_SATELLITE_LIMIT ? Math.max(GGA_SATELLITE_LIMIT, sky.usedSatelliteCount) : keepPositive(fix.satelliteCount),
       courseDeg,
     };
   }

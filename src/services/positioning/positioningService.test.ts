@@ -1,7 +1,9 @@
 import { connectSimulatedReceiver } from '@dev/fakes/connectSimulatedReceiver';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
 
+import { CATALYST_ENDPOINT } from '@/domain/devices/endpoints';
 import { type GroundPosition, PHONE_SOURCE_ID } from '@/domain/position/types';
+import { connectNewDevice } from '@/services/devices/connectNewDevice';
 
 import type { PositioningProject } from './projectPipeline';
 
@@ -142,6 +144,18 @@ describe('a receiver', () => {
       problem: 'receiverConnecting',
     });
   });
+});
+
+test('a Catalyst subtracts no antenna height by default', async () => {
+  const context = await createTestContext();
+  const { id } = await connectNewDevice(context, { ...CATALYST_ENDPOINT, kind: 'gnss' });
+  await context.positioning.setAntennaHeight(id, 2);
+  const positions = await openProject(context);
+  context.platform.operator.update({ ellipsoidalHeightM: 100 });
+
+  context.platform.operator.emitEpochs();
+
+  expect(positions[0]?.coordinate[2]).toBe(100);
 });
 
 describe('the phone', () => {

@@ -30,6 +30,10 @@ export function createSourceMonitor(source: GnssSource, events: MonitorEvents): 
   }
 
   function handleEpoch(epoch: GnssEpoch): void {
+    // A source that repeats its last position must become stale.
+    if (epoch.sample && epoch.sample.timeMs === latestEpoch.sample?.timeMs) {
+      return;
+    }
     clearTimeout(staleTimer);
     hasStaleTimerFired = false;
     if (epoch.sample) {

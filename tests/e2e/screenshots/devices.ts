@@ -32,13 +32,13 @@ async function openMountpoints(preview: PreviewDriver, password: string): Promis
   await fill(t('devices.ntrip.username'), SIMULATED_CASTER_LOGIN.username);
   await fill(t('devices.ntrip.password'), password);
   await press(t('devices.ntrip.browse'));
-  await waitForText('LYON');
+  await waitForText('PARIS');
 }
 
 async function saveAccount(preview: PreviewDriver, password: string): Promise<void> {
   const { t, press, waitForText, emitEpochs } = preview;
   await openMountpoints(preview, password);
-  await press('LYON');
+  await press('PARIS');
   await press(t('devices.ntrip.save'));
   await waitForText(t('devices.ntrip.enable'));
   await emitEpochs(1);
