@@ -103,6 +103,7 @@ export async function seedSampleScenario(platform: Platform): Promise<void> {
       await insertSampleLayer(transaction, projectId, sampleLayer, measureVertex);
     }
   });
-  await connectSimulatedReceiver(services);
+  const receiver = await connectSimulatedReceiver(services);
+  await services.positioning.setAntennaHeight(receiver.id, ANTENNA_HEIGHT_M);
   await services.dispose();
 }

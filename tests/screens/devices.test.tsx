@@ -1,6 +1,12 @@
 import { connectSimulatedReceiver } from '@dev/fakes/connectSimulatedReceiver';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushPendingWork, pressButton, renderApp, type TestApp, typeText } from '@tests/support/renderApp';
+import {
+  flushPendingWork,
+  pressButton,
+  renderApp,
+  type TestApp,
+  typeText,
+} from '@tests/support/renderApp';
 import { Platform } from 'react-native';
 
 async function openDevices(options?: Parameters<typeof renderApp>[0]): Promise<TestApp> {

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
- justifyContent: 'flex-end',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.xs,
     marginVertical: -spacing.xs,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PositionOverlay } from '@/components/position/PositionOverlay';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
 import { useMap, useMapState, useMapViews } from '@/hooks/map/useMap';
 import { useMapPressHandler } from '@/hooks/map/useMapPressHandler';
@@ -33,6 +34,7 @@ export function MapCanvas({ project, layers }: MapPartProps): ReactElement {
       <ProjectLayers layers={layers} />
       {canSelect && selectedFeatureId !== null && <SelectionHalo featureId={selectedFeatureId} />}
       {tool?.Overlay && <tool.Overlay project={project} layers={layers} />}
+      <PositionOverlay />
     </MapView>
   );
 }

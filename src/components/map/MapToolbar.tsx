@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DevicesToolbarButton } from '@/components/devices/DevicesToolbarButton';
 import { IconButton } from '@/components/shared/IconButton';
 import { SafeArea } from '@/components/shared/SafeArea';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -35,6 +36,7 @@ export function MapToolbar({ project, layers }: MapPartProps): ReactElement {
           label={t('map.query')}
           onPress={() => navigation.navigate('Query', { projectId })}
         />
+        <DevicesToolbarButton />
         <MapButton
           icon="export-variant"
           label={t('map.export')}

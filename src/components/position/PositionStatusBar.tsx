@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,11 +25,15 @@ interface PositionStatusBarProps {
 /** Sits at the bottom of a screen, and pads itself by the safe area. It opens the GNSS details. */
 export function PositionStatusBar({ project }: PositionStatusBarProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { position, problem, source } = usePositionState((state) => state);
   const freshPosition = problem === null ? position : null;
   const isRejected = freshPosition?.validation.isAccepted === false;
   const { crsCode } = project;
+
+  // The sheet links to other screens, and the user comes back to the map itself.
+  useEffect(() => navigation.addListener('blur', () => setIsSheetOpen(false)), [navigation]);
 
   return (
     <SafeArea

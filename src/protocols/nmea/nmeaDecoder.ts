@@ -68,7 +68,10 @@ export function createNmeaDecoder(onEpoch: (epoch: GnssEpoch) => void): GnssDeco
       fixType: fix.fixType,
       ...resolveHorizontalAccuracy(accuracy?.horizontalAccuracyM ?? null, fix.hdop, fix.fixType),
       verticalAccuracyM: accuracy?.verticalAccuracyM ?? null,
-      satelliteCount: fix.satelliteCount === GGA_SATELLITE_LIMIT ? Math.max(GGA_SATELLITE_LIMIT, sky.usedSatelliteCount) : keepPositive(fix.satelliteCount),
+      satelliteCount:
+        fix.satelliteCount === GGA_SATELLITE_LIMIT
+          ? Math.max(GGA_SATELLITE_LIMIT, sky.usedSatelliteCount)
+          : keepPositive(fix.satelliteCount),
       courseDeg,
     };
   }

@@ -1,0 +1,39 @@
+import type { PreviewDriver } from '../support/createPreviewDriver';
+import { defineScreenshots } from '../support/defineScreenshots';
+
+async function openDetails({ page }: PreviewDriver): Promise<void> {
+  await page.getByTestId('position-status-bar').getByRole('button').click();
+}
+
+defineScreenshots('position', {
+  async details(preview) {
+    await preview.openProject();
+    await preview.emitEpochs(1);
+    await openDetails(preview);
+  },
+  async rejected({ openProject, emitEpochs }) {
+    await openProject();
+    await emitEpochs(1, { fixType: 'autonomous', horizontalAccuracyM: 9.04 });
+  },
+  async 'no-fix'({ t, openProject, emitEpochs, waitForText }) {
+    await openProject();
+    await emitEpochs(1);
+    await emitEpochs(1, { fixType: 'none' });
+    await waitForText(t('position.problems.noFix.hint'));
+  },
+  async 'outside-area'({ openProject, emitEpochs }) {
+    await openProject();
+    await emitEpochs(1, { coordinate: [13.4, 52.52], fixType: 'rtkFloat' });
+  },
+  async 'receiver-lost'({ page, openProject, emitEpochs }) {
+    await openProject();
+    await emitEpochs(1);
+    await page.evaluate(() => window.simulator.receiver.setPowered(false));
+  },
+  async 'location-denied'(preview) {
+    await preview.page.evaluate(() => window.simulator.location.setAccess('denied'));
+    await preview.openProject();
+    await openDetails(preview);
+    await preview.press(preview.t('position.source.phone'));
+  },
+});
