@@ -33,6 +33,8 @@ function createNativeProject(operatingSystem) {
     ...sharedOptions,
     displayName: operatingSystem,
     preset: `jest-expo/${operatingSystem}`,
+    // Map glyphs are assets, like the images that the preset already handles.
+    transform: { '\\.pbf$': 'jest-expo/src/preset/assetFileTransformer.js' },
     setupFiles: ['<rootDir>/tests/support/setupNative.js'],
     setupFilesAfterEnv: [
       '<rootDir>/src/platform/installPolyfills.ts',
