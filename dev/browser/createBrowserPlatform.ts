@@ -50,8 +50,9 @@ export async function createBrowserPlatform({
   const fileDialogs = createBrowserFileDialogs(files);
   const network = createFakeNetwork((url, options) => fetch(url, options));
   const mapTiles = createFakeMapTiles();
+  const instruments = createSampleInstruments();
   return {
-    ...createSampleInstruments(),
+    ...instruments,
     writeFaults,
     sql,
     files,
@@ -61,7 +62,7 @@ export async function createBrowserPlatform({
     images: createBrowserImages(files),
     formViews: createBrowserFormViews(),
     tiler: createBrowserTiler(),
-    mapViews: createBrowserMapViews(sql, mapTiles),
+    mapViews: createBrowserMapViews(sql, mapTiles, instruments.operator),
     mapTiles,
     feedback: createBrowserFeedback(),
     network,

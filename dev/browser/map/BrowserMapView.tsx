@@ -4,6 +4,7 @@ import type { FakeMapTiles } from '@dev/fakes/createFakeMap';
 import { Map as MapLibreMap } from 'maplibre-gl';
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
+import type { Coordinate } from '@/domain/geometry/types';
 import { createBaseStyle } from '@/domain/map/baseStyle';
 import { CAMERA_ANIMATION_MS, MAX_ZOOM } from '@/domain/map/camera';
 import type { MapViewport } from '@/domain/map/types';
@@ -23,6 +24,8 @@ function readViewport(map: MapLibreMap): MapViewport {
 
 interface BrowserMapViewProps extends MapViewProps {
   tiles: FakeMapTiles;
+  /** For the simulator. A phone has no such gesture. */
+  onRightClick: (coordinate: Coordinate) => void;
 }
 
 export function BrowserMapView({
@@ -58,6 +61,7 @@ export function BrowserMapView({
     map.on('moveend', reportViewport);
     map.on('move', (event) => event.originalEvent && getLatestProps().onGesture(readViewport(map)));
     map.on('click', (event) => getLatestProps().onPress(event.lngLat.toArray()));
+    map.on('contextmenu', (event) => getLatestProps().onRightClick(event.lngLat.toArray()));
     map.on('error', (event) => {
       if ('sourceId' in event) {
         tiles.emitSourceError(String(event.sourceId), event.error.message);

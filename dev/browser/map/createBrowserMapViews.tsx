@@ -1,4 +1,5 @@
 import type { FakeMapTiles } from '@dev/fakes/createFakeMap';
+import type { SimulatedOperator } from '@dev/fakes/createSimulatedOperator';
 import memoize from 'lodash/memoize';
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
 
@@ -31,7 +32,11 @@ async function readTile(connection: SqlConnection, tileAddress: string): Promise
   return row?.[0] instanceof Uint8Array ? row[0].slice().buffer : new ArrayBuffer(0);
 }
 
-export function createBrowserMapViews(sql: SqlEngine, tiles: FakeMapTiles): MapViews {
+export function createBrowserMapViews(
+  sql: SqlEngine,
+  tiles: FakeMapTiles,
+  operator: SimulatedOperator,
+): MapViews {
   // metro.config.js copies the worker to the public directory.
   setWorkerUrl('/maplibre-gl-worker.mjs');
   const openDatabase = memoize((path: string) => sql.openDatabase(path));
@@ -43,7 +48,7 @@ export function createBrowserMapViews(sql: SqlEngine, tiles: FakeMapTiles): MapV
     };
   });
   return {
-    MapView: (props) => <BrowserMapView {...props} tiles={tiles} />,
+    MapView: (props) => <BrowserMapView {...props} tiles={tiles} onRightClick={operator.walkTo} />,
     Source: BrowserSource,
     DragHandle: BrowserDragHandle,
   };

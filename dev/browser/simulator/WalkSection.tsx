@@ -25,6 +25,7 @@ export function WalkSection({ platform: { operator } }: SectionProps): ReactElem
 
   return (
     <SimulatorSection title="Walk">
+      <p>Right-click the map to walk to that place.</p>
       <div className="control-row">
         {Object.entries(WALK_AZIMUTHS_DEG).map(([direction, azimuthDeg]) => (
           <button key={direction} onClick={() => walkInDirection(operator, azimuthDeg, distanceM)}>
