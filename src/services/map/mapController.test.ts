@@ -1,0 +1,44 @@
+import type { MapCamera } from '@/domain/map/types';
+
+import { createMapController } from './mapController';
+
+const CAMERA: MapCamera = { center: [3, 46], zoom: 18, bearingDeg: 0 };
+
+function createFollowingMap() {
+  return createMapController({ camera: CAMERA, isFollowing: true, size: { widthPt: 390, heightPt: 600 } });
+}
+
+test('ends follow mode on a pan', () => {
+  const map = createFollowingMap();
+
+  map.handleGesture({ ...CAMERA, center: [3.001, 46] });
+
+  expect(map.store.getState().isFollowing).toBe(false);
+});
+
+test('keeps follow mode on a pinch', () => {
+  const map = createFollowingMap();
+
+  map.handleGesture({ ...CAMERA, zoom: 18.2 });
+
+  expect(map.store.getState().isFollowing).toBe(true);
+});
+
+test('does not follow the position during a gesture', () => {
+  const map = createFollowingMap();
+  map.handleGesture({ ...CAMERA, zoom: 18.2 });
+
+  map.moveCamera({ center: [4, 45] }, { keepsFollowing: true });
+
+  expect(map.store.getState().camera.center).toEqual([3, 46]);
+});
+
+test('applies a move that was requested before the map loaded', () => {
+  const map = createFollowingMap();
+  const moveCamera = jest.fn();
+  map.moveCamera({ center: [4, 45] });
+
+  map.setCameraHandle({ moveCamera });
+
+  expect(moveCamera).toHaveBeenCalledWith({ ...CAMERA, center: [4, 45] });
+});
