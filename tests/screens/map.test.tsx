@@ -1,5 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { insertTestFeature, insertTestLayer, insertTestProject, LAMBERT_93_ORIGIN } from '@tests/support/builders';
+import {
+  insertTestFeature,
+  insertTestLayer,
+  insertTestProject,
+  LAMBERT_93_ORIGIN,
+} from '@tests/support/builders';
 import { listDrawnLayerIds, listMapFeatures, pressMap } from '@tests/support/nativeMap';
 import { openProject, pressButton, renderApp, typeText } from '@tests/support/renderApp';
 import { NativeModules } from 'react-native';
@@ -29,14 +34,19 @@ test('position samples render neither the map screen nor its layers again', asyn
   const listProps = (): unknown[] => [
     screen.UNSAFE_getByType(MapCanvas).props,
     screen.UNSAFE_getByType(ProjectLayers).props,
-    screen.UNSAFE_getAllByType(MapSource).find((source) => source.props.id.startsWith(valves))?.props,
+    screen.UNSAFE_getAllByType(MapSource).find((source) => source.props.id.startsWith(valves))
+      ?.props,
   ];
   const initialProps = listProps();
 
   await app.emitEpochs(20, { horizontalAccuracyM: 0.123 });
   await screen.findByText(/0\.123/);
 
-  expect(listProps().map((props, index) => props === initialProps[index])).toEqual([true, true, true]);
+  expect(listProps().map((props, index) => props === initialProps[index])).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('a press on a feature draws its halo', async () => {
@@ -44,7 +54,11 @@ test('a press on a feature draws its halo', async () => {
 
   await pressMap(LAMBERT_93_ORIGIN);
 
-  await waitFor(() => expect(listMapFeatures('selection')).toMatchObject([{ geometry: { coordinates: LAMBERT_93_ORIGIN } }]));
+  await waitFor(() =>
+    expect(listMapFeatures('selection')).toMatchObject([
+      { geometry: { coordinates: LAMBERT_93_ORIGIN } },
+    ]),
+  );
 });
 
 test('a press on empty ground closes the Feature sheet', async () => {
@@ -64,14 +78,19 @@ test('follow mode moves the camera to the position', async () => {
 
   fireEvent.press(screen.getByRole('switch', { name: 'Follow my position' }));
 
-  expect(NativeModules.MLRNCameraModule.setStop.mock.lastCall[1].center).toEqual([expect.closeTo(3.5, 6), expect.closeTo(46.25, 6)]);
+  expect(NativeModules.MLRNCameraModule.setStop.mock.lastCall[1].center).toEqual([
+    expect.closeTo(3.5, 6),
+    expect.closeTo(46.25, 6),
+  ]);
 });
 
 test("reordering layers reorders the phone's map", async () => {
   const { trees, valves } = await openProjectWithTwoLayers();
   await pressButton('Layers');
 
-  fireEvent(await screen.findByLabelText('Reorder Trees'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  fireEvent(await screen.findByLabelText('Reorder Trees'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
 
   await waitFor(() => expect(listDrawnLayerIds([trees, valves])).toEqual([valves, trees]));
 });

@@ -16,7 +16,10 @@ interface NativeMapChild {
 function listNativeChildren(): NativeMapChild[] {
   return screen
     .getByTestId('map', { includeHiddenElements: true })
-    .findAll((node: { type: unknown; props: object }) => typeof node.type === 'string' && 'id' in node.props)
+    .findAll(
+      (node: { type: unknown; props: object }) =>
+        typeof node.type === 'string' && 'id' in node.props,
+    )
     .map((node: { props: object }) => node.props as NativeMapChild);
 }
 
@@ -39,5 +42,8 @@ export function listDrawnLayerIds(layerIds: string[]): string[] {
   const children = listNativeChildren();
   const findAnchorIndex = (layerId: string): number =>
     anchorIds.indexOf(children.find(({ source }) => source?.startsWith(layerId))?.beforeId);
-  return sortBy(layerIds.filter((layerId) => findAnchorIndex(layerId) >= 0), findAnchorIndex);
+  return sortBy(
+    layerIds.filter((layerId) => findAnchorIndex(layerId) >= 0),
+    findAnchorIndex,
+  );
 }

@@ -87,10 +87,11 @@ export async function renderApp({ language, seed }: RenderAppOptions = {}): Prom
   return app;
 }
 
-/** MapLibre mounts its sources and layers only after its first layout. */
+/** MapLibre mounts its sources and layers after its first layout, and moves once its style has loaded. */
 export async function waitForMap(): Promise<void> {
   const mapView = await screen.findByTestId('map-view');
   fireEvent(mapView, 'layout', { nativeEvent: { layout: PHONE_METRICS.frame } });
+  fireEvent(screen.getByTestId('map'), 'didFinishLoadingStyle');
   await flushPendingWork();
 }
 

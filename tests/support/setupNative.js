@@ -31,8 +31,8 @@ Object.assign(NativeModules, {
   MLRNLocationModule: {},
   MLRNLogModule: { onLog: jest.fn(() => ({ remove: jest.fn() })), setLogLevel: jest.fn() },
   MLRNMapViewModule: {
-    queryRenderedFeaturesWithPoint: createAsyncMock([]),
-    queryRenderedFeaturesWithBounds: createAsyncMock([]),
+    // No map is drawn, so a test that needs a viewport fires `regionDidChange` itself.
+    getViewState: () => new Promise(() => undefined),
   },
   MLRNNetworkModule: { setConnected: jest.fn() },
   MLRNOfflineModule: {

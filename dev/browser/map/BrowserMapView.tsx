@@ -58,6 +58,12 @@ export function BrowserMapView({
       setLoadedMap(map);
       reportViewport();
     });
+    // Screenshots wait for this attribute to go.
+    map.on('dataloading', () => container.toggleAttribute('data-map-busy', true));
+    map.on('movestart', () => container.toggleAttribute('data-map-busy', true));
+    map.on('render', () =>
+      container.toggleAttribute('data-map-busy', map.isMoving() || !map.areTilesLoaded()),
+    );
     map.on('moveend', reportViewport);
     map.on('move', (event) => event.originalEvent && getLatestProps().onGesture(readViewport(map)));
     map.on('click', (event) => getLatestProps().onPress(event.lngLat.toArray()));

@@ -4,7 +4,7 @@ import type {
   Map as MapLibreMap,
   SourceSpecification,
 } from 'maplibre-gl';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { GEOJSON_MAX_ZOOM, getAnchorId, getStyleLayerId } from '@/domain/map/baseStyle';
 import type { SourceData, SourceDescription, StyleLayer } from '@/domain/map/types';
@@ -55,6 +55,7 @@ export function BrowserSource({ id, slot, data, layers }: SourceDescription): nu
   const map = useBrowserMap();
   const getLatestProps = useEffectEvent(() => ({ data, layers }));
   const dataKey = data.type === 'geojson' ? data.text : JSON.stringify(data);
+  const loadedDataKeyRef = useRef(dataKey);
 
   useEffect(() => {
     const latestProps = getLatestProps();
@@ -71,7 +72,12 @@ export function BrowserSource({ id, slot, data, layers }: SourceDescription): nu
     };
   }, [map, id, slot]);
 
-  useEffect(() => updateSource(map, id, getLatestProps().data), [map, id, dataKey]);
+  useEffect(() => {
+    if (loadedDataKeyRef.current !== dataKey) {
+      loadedDataKeyRef.current = dataKey;
+      updateSource(map, id, getLatestProps().data);
+    }
+  }, [map, id, dataKey]);
 
   useEffect(() => {
     layers.forEach((layer) => updateStyleLayer(map, getStyleLayerId(id, layer.id), layer));

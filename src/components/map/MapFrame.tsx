@@ -11,7 +11,7 @@ import { useMapRequest } from '@/hooks/map/useMapRequest';
 import { useProjectPositioning } from '@/hooks/position/usePosition';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { colors } from '@/theme/colors';
-import { radii, sizes } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
 
 import { ActiveLayerPicker } from './ActiveLayerPicker';
 import { MapCanvas } from './MapCanvas';
@@ -61,15 +61,18 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
           </View>
         )}
       </SafeArea>
-      {!tool && !isWideLayout && (
-        <View style={styles.footer}>
-          <ActiveLayerPicker {...partProps} />
-        </View>
-      )}
       {tool?.isInspector ? (
         <SafeArea edges={['bottom']} />
       ) : (
-        <PositionStatusBar project={partProps.project} />
+        <View style={styles.footer}>
+          {!tool && !isWideLayout && (
+            <>
+              <ActiveLayerPicker {...partProps} />
+              <View style={styles.footerRule} />
+            </>
+          )}
+          <PositionStatusBar project={partProps.project} />
+        </View>
       )}
     </View>
   );
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
   underPanelCorners: { bottom: -radii.sheet },
   bottomPanel: { maxHeight: '68%' },
   sidePanel: { width: sizes.sidePanelWidth },
+  footerRule: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
   footer: { borderTopWidth: 2, borderColor: colors.brand },
 });

@@ -5,7 +5,10 @@ const PHONE_SIZE = { widthPt: 390, heightPt: 600 };
 
 test('matches the published resolution of 512-pixel tiles', () => {
   // 78,271.517 m a pixel at zoom 0 on the equator, and half of that at 60°.
-  expect(computeMetresPerPoint({ center: [0, 60], zoom: 0, bearingDeg: 0 })).toBeCloseTo(39_135.758, 2);
+  expect(computeMetresPerPoint({ center: [0, 60], zoom: 0, bearingDeg: 0 })).toBeCloseTo(
+    39_135.758,
+    2,
+  );
 });
 
 test('stops at the survey zoom for a single point', () => {

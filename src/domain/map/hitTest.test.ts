@@ -3,18 +3,33 @@ import type { Bounds, Coordinate, Geometry } from '@/domain/geometry/types';
 import { pickHitFeatureIds } from './hitTest';
 
 const UNIT_CIRCLE_BOUNDS: Bounds = [-1, -1, 1, 1];
-const HORIZONTAL_LINE: Geometry = { type: 'LineString', coordinates: [[-9, 0.1], [9, 0.1]] };
+const HORIZONTAL_LINE: Geometry = {
+  type: 'LineString',
+  coordinates: [
+    [-9, 0.1],
+    [9, 0.1],
+  ],
+};
 
 function createPoint(x: number, y: number): Geometry {
   return { type: 'Point', coordinates: [x, y] };
 }
 
 function createDiamond(radius: number): Coordinate[] {
-  return [[radius, 0], [0, radius], [-radius, 0], [0, -radius], [radius, 0]];
+  return [
+    [radius, 0],
+    [0, radius],
+    [-radius, 0],
+    [0, -radius],
+    [radius, 0],
+  ];
 }
 
 function pickIndexes(...geometries: Geometry[]): number[] {
-  return pickHitFeatureIds(geometries.map((geometry, id) => ({ id, geometry })), UNIT_CIRCLE_BOUNDS);
+  return pickHitFeatureIds(
+    geometries.map((geometry, id) => ({ id, geometry })),
+    UNIT_CIRCLE_BOUNDS,
+  );
 }
 
 test('lists the nearest point first', () => {
@@ -38,5 +53,7 @@ test('hits the inside of a surface', () => {
 });
 
 test('misses the hole of a surface', () => {
-  expect(pickIndexes({ type: 'Polygon', coordinates: [createDiamond(9), createDiamond(4)] })).toEqual([]);
+  expect(
+    pickIndexes({ type: 'Polygon', coordinates: [createDiamond(9), createDiamond(4)] }),
+  ).toEqual([]);
 });

@@ -17,6 +17,8 @@ import type { LegendEntry } from './types';
 
 type Expression = ExpressionSpecification;
 
+export type StyledLayer = Pick<Layer, 'kind' | 'geometryType' | 'color' | 'opacity' | 'symbology'>;
+
 const LABEL_MIN_ZOOM = 15;
 
 /** Ids are strings in the sources, because Android converts the numbers of a filter to floats. */
@@ -31,7 +33,7 @@ export function createIdFilter(featureIds: FeatureId[], mode: 'include' | 'exclu
   ];
 }
 
-function createColorExpression(layer: Layer, legend: LegendEntry[]): Expression {
+function createColorExpression(layer: StyledLayer, legend: LegendEntry[]): Expression {
   const [firstEntry, ...otherEntries] = legend;
   if (!firstEntry) {
     return ['to-color', ['coalesce', ['get', 'color'], layer.color]];
@@ -74,7 +76,7 @@ export function createHaloLayers(filter: Expression): StyleLayer[] {
 
 /** Returns the symbols of the features that pass `filter`. */
 export function createFeatureLayers(
-  layer: Layer,
+  layer: StyledLayer,
   legend: LegendEntry[],
   filter: Expression,
 ): StyleLayer[] {
@@ -126,7 +128,7 @@ export function createFeatureLayers(
   ];
 }
 
-export function createLabelLayer(layer: Layer, filter: Expression): StyleLayer {
+export function createLabelLayer(layer: StyledLayer, filter: Expression): StyleLayer {
   const isPointLayer = layer.geometryType === 'point' || layer.geometryType === null;
   return {
     id: 'label',

@@ -1,12 +1,20 @@
+import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 
-import { computeOffsetFromCenterPt, SURVEY_ZOOM, toLngLat } from '@/domain/map/camera';
+import {
+  CAMERA_ANIMATION_MS,
+  computeOffsetFromCenterPt,
+  SURVEY_ZOOM,
+  toLngLat,
+} from '@/domain/map/camera';
 import { useServices } from '@/hooks/useServices';
 
 import { useMap, useMapState } from './useMap';
 
 /** Measurement noise within this distance does not keep the map moving. */
 const DEAD_ZONE_PT = 6;
+
+const FOLLOW_INTERVAL_MS = 1.5 * CAMERA_ANIMATION_MS;
 
 /** From further out, following starts by zooming in. */
 const MIN_START_ZOOM = 15;
@@ -35,7 +43,13 @@ export function useFollowPosition(): void {
       }
       isFirstPosition = false;
     }
-    centerOnPosition();
-    return store.subscribe(centerOnPosition);
+    // An interrupted animation would leave the map at an intermediate zoom.
+    const followPosition = throttle(centerOnPosition, FOLLOW_INTERVAL_MS);
+    const unsubscribe = store.subscribe(followPosition);
+    followPosition();
+    return () => {
+      unsubscribe();
+      followPosition.cancel();
+    };
   }, [isFollowing, map, store]);
 }

@@ -14,7 +14,7 @@ export const mapTexts: typeof englishTexts = {
   clearMatches: 'Effacer les résultats surlignés',
   activeLayer: {
     title: 'Couche active',
-    hint: 'Les nouveaux objets de son type vont dans cette couche.',
+    hint: 'Elle reçoit les nouveaux objets de son type.',
     choose: 'Choisir une couche',
     empty: 'Ce projet n’a aucune couche de saisie. Ajoutez-en une dans Couches.',
   },

@@ -6,7 +6,12 @@ import { deleteFeature } from '@/services/features/deleteFeature';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { recordBulkChange, recordFeatureChange } from '@/storage/features/revisionRepository';
 
-import { type LayerFile, loadLayerSources, MAX_INLINE_FEATURE_COUNT, prepareLayerFile } from './layerSources';
+import {
+  type LayerFile,
+  loadLayerSources,
+  MAX_INLINE_FEATURE_COUNT,
+  prepareLayerFile,
+} from './layerSources';
 
 const LARGE_FEATURE_COUNT = 2500;
 
@@ -36,7 +41,11 @@ async function readFileText({ platform }: ServiceContext, file: LayerFile | null
 test('draws a small layer without a file', async () => {
   const { context, sourceKey } = await createLayerWithPoints(2);
 
-  const sources = await loadLayerSources(context, sourceKey, await prepareLayerFile(context, sourceKey));
+  const sources = await loadLayerSources(
+    context,
+    sourceKey,
+    await prepareLayerFile(context, sourceKey),
+  );
 
   expect(sources.fileUri).toBeNull();
   expect(listProperties(sources.inlineText)).toEqual([{ id: '1' }, { id: '2' }]);
@@ -56,9 +65,15 @@ test('carries the label, option and CAD colour, whatever characters they hold', 
   const attributes = { 'N° "a.b"': 'Œil "1"\\\n', state: 'Usé', comment: 'unused' };
   await insertTestFeature(context, layerId, { attributes, color: '#FF0000' });
 
-  const sources = await loadLayerSources(context, { layerId, labelFieldKey: 'N° "a.b"', colorFieldKey: 'state' }, null);
+  const sources = await loadLayerSources(
+    context,
+    { layerId, labelFieldKey: 'N° "a.b"', colorFieldKey: 'state' },
+    null,
+  );
 
-  expect(listProperties(sources.inlineText)).toEqual([{ id: '1', label: 'Œil "1"\\\n', option: 'Usé', color: '#FF0000' }]);
+  expect(listProperties(sources.inlineText)).toEqual([
+    { id: '1', label: 'Œil "1"\\\n', option: 'Usé', color: '#FF0000' },
+  ]);
 });
 
 test('writes every feature of a large layer to its file', async () => {
@@ -74,7 +89,11 @@ test('sends only the new feature to the map after a save', async () => {
   await prepareLayerFile(context, sourceKey);
   await insertTestFeature(context, layerId);
 
-  const sources = await loadLayerSources(context, sourceKey, await prepareLayerFile(context, sourceKey));
+  const sources = await loadLayerSources(
+    context,
+    sourceKey,
+    await prepareLayerFile(context, sourceKey),
+  );
 
   expect(listProperties(sources.inlineText)).toEqual([{ id: '2501' }]);
 });
@@ -115,7 +134,11 @@ test('folds the edits into a new file once they are too many', async () => {
     }
   });
 
-  const sources = await loadLayerSources(context, sourceKey, await prepareLayerFile(context, sourceKey));
+  const sources = await loadLayerSources(
+    context,
+    sourceKey,
+    await prepareLayerFile(context, sourceKey),
+  );
 
   expect(sources.outdatedIds).toEqual([]);
 });

@@ -5,7 +5,11 @@ import { createMapController } from './mapController';
 const CAMERA: MapCamera = { center: [3, 46], zoom: 18, bearingDeg: 0 };
 
 function createFollowingMap() {
-  return createMapController({ camera: CAMERA, isFollowing: true, size: { widthPt: 390, heightPt: 600 } });
+  return createMapController({
+    camera: CAMERA,
+    isFollowing: true,
+    size: { widthPt: 390, heightPt: 600 },
+  });
 }
 
 test('ends follow mode on a pan', () => {
@@ -41,4 +45,15 @@ test('applies a move that was requested before the map loaded', () => {
   map.setCameraHandle({ moveCamera });
 
   expect(moveCamera).toHaveBeenCalledWith({ ...CAMERA, center: [4, 45] });
+});
+
+test('zooms out by one level when the Feature sheet halves the height of the map', () => {
+  const map = createFollowingMap();
+  map.selectFeature(1);
+  map.fitBounds([3, 46, 3, 46.01]);
+  const initialZoom = map.store.getState().camera.zoom;
+
+  map.handleResize({ widthPt: 390, heightPt: 300 });
+
+  expect(map.store.getState().camera.zoom).toBeCloseTo(initialZoom - 1);
 });

@@ -63,6 +63,7 @@ export function createMapController(initialState: InitialMapState): MapControlle
   }));
   let cameraHandle: CameraHandle | null = null;
   let isGestureActive = false;
+  let fittedBounds: Bounds | null = null;
   let pendingCamera: MapCamera | null = null;
 
   function moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void {
@@ -73,8 +74,14 @@ export function createMapController(initialState: InitialMapState): MapControlle
     const camera = { ...state.camera, ...changes };
     const keepsFollowing = options?.keepsFollowing ?? changes.center === undefined;
     store.setState({ camera, isFollowing: state.isFollowing && keepsFollowing });
+    fittedBounds = null;
     pendingCamera = cameraHandle ? null : camera;
     cameraHandle?.moveCamera(camera);
+  }
+
+  function fitBounds(bounds: Bounds): void {
+    moveCamera(computeFittingCamera(bounds, store.getState().size));
+    fittedBounds = bounds;
   }
 
   return {
@@ -85,12 +92,13 @@ export function createMapController(initialState: InitialMapState): MapControlle
     selectFeature: (featureId) =>
       store.setState({ activeToolId: 'feature', selectedFeatureId: featureId, hitFeatureIds: [] }),
     moveCamera,
-    fitBounds: (bounds) => moveCamera(computeFittingCamera(bounds, store.getState().size)),
+    fitBounds,
     handleGesture(camera) {
       // A pinch keeps following, so that the user can zoom while walking. A pan ends it.
       const { camera: previousCamera, viewport, isFollowing } = store.getState();
       const isPinch = Math.abs(camera.zoom - (viewport ?? previousCamera).zoom) > ZOOM_EPSILON;
       isGestureActive = true;
+      fittedBounds = null;
       store.setState({ camera, isFollowing: isFollowing && isPinch });
     },
     handleViewportChange(viewport) {
@@ -99,8 +107,13 @@ export function createMapController(initialState: InitialMapState): MapControlle
     },
     handleResize(size) {
       // A map under another screen can report an empty layout.
-      if (size.widthPt > 0 && size.heightPt > 0) {
-        store.setState({ size });
+      if (size.widthPt === 0 || size.heightPt === 0) {
+        return;
+      }
+      store.setState({ size });
+      // The Feature sheet grows after the camera was fitted to its feature.
+      if (fittedBounds && store.getState().activeToolId === 'feature') {
+        fitBounds(fittedBounds);
       }
     },
     setCameraHandle(handle) {

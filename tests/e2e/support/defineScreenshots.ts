@@ -38,6 +38,7 @@ async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
     await page.setViewportSize(viewport);
     await page.addStyleTag({ content: `* { text-size-adjust: ${textSize} !important; }` });
     await waitUntilRequestsStop(page);
+    await page.locator('[data-map-busy]').waitFor({ state: 'hidden' });
     await page.screenshot({ path: `${pathPrefix}.${name}.png` });
   }
 }
