@@ -1,4 +1,5 @@
 import { connectSimulatedReceiver } from '@dev/fakes/connectSimulatedReceiver';
+import { SIMULATED_RECEIVER_ENDPOINT } from '@dev/fakes/createSimulatedReceiver';
 
 import type { Vertex } from '@/domain/features/types';
 import { computeGroundHeight } from '@/domain/geodesy/heights';
@@ -50,7 +51,7 @@ function createVertexMeasurer(geoid: GeoidGrid | null): MeasureVertex {
         stdDevM: (4 + variation) / 1000,
         satelliteCount: 28 - variation,
         antennaHeightM: ANTENNA_HEIGHT_M,
-        instrumentName: 'Simulated RTK receiver',
+        instrumentName: SIMULATED_RECEIVER_ENDPOINT.name,
       },
     };
   };
