@@ -1,3 +1,4 @@
+import type { FeatureQuery } from '@/domain/query/types';
 import type { Platform } from '@/platform/Platform';
 import {
   type AveragingService,
@@ -37,6 +38,8 @@ export interface Services extends ServiceContext {
   editing: EditingService;
   rasterImport: RasterImportService;
   backgrounds: BackgroundService;
+  /** The latest query by project id, so that the query builder reopens on it. */
+  latestQueries: Map<string, FeatureQuery>;
   /** Stops every timer and connection, and closes the database. */
   dispose(): Promise<void>;
 }
@@ -64,6 +67,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     editing,
     rasterImport,
     backgrounds,
+    latestQueries: new Map(),
     async dispose() {
       backgrounds.dispose();
       editing.dispose();

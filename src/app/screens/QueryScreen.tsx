@@ -15,10 +15,9 @@ export function QueryScreen({ route }: QueryScreenProps): ReactElement {
   const { projectId, layerId } = route.params;
   const { t } = useTranslation();
 
-  function renderBuilder(layers: QueryLayer[]): ReactElement {
-    const initialLayer = layers.find(({ id }) => id === layerId) ?? layers[0];
-    return initialLayer ? (
-      <QueryBuilder layers={layers} initialLayer={initialLayer} />
+  function renderBuilder([firstLayer, ...otherLayers]: QueryLayer[]): ReactElement {
+    return firstLayer ? (
+      <QueryBuilder layers={[firstLayer, ...otherLayers]} requestedLayerId={layerId} />
     ) : (
       <Screen title={t('query.title')}>
         <EmptyState

@@ -22,16 +22,16 @@ import { QueryForm } from './QueryForm';
 import { SavedQueryActions } from './SavedQueryActions';
 
 interface QueryBuilderProps {
-  layers: QueryLayer[];
-  initialLayer: QueryLayer;
+  layers: [QueryLayer, ...QueryLayer[]];
+  requestedLayerId?: string;
 }
 
-export function QueryBuilder({ layers, initialLayer }: QueryBuilderProps): ReactElement {
-  const { projectId } = initialLayer;
+export function QueryBuilder({ layers, requestedLayerId }: QueryBuilderProps): ReactElement {
+  const [{ projectId }] = layers;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const returnToMap = useReturnToMap(projectId);
-  const editor = useQueryEditor(layers, initialLayer);
+  const editor = useQueryEditor(layers, requestedLayerId);
   const { layer, query } = editor;
   const debouncedQuery = useDebouncedValue(query);
   const matchesQuery = useMatchesQuery(debouncedQuery);

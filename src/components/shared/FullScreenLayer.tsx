@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -23,8 +24,14 @@ export function FullScreenLayer({
   onClose,
   ...screenProps
 }: FullScreenLayerProps): ReactElement {
+  const navigation = useNavigation();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
+  // The iOS back gesture would close the screen underneath, and this page with its changes.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   return (
     <Portal>

@@ -4,7 +4,7 @@ import type { FieldType } from '@/domain/forms/types';
 export const FIELD_TYPE_ICONS: Record<FieldType, IconName> = {
   text: 'format-text',
   number: 'numeric',
-  choice: 'radiobox-marked',
+  choice: 'format-list-bulleted',
   multipleChoice: 'checkbox-multiple-marked-outline',
   boolean: 'toggle-switch-outline',
   date: 'calendar',

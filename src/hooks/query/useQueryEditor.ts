@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   type ConditionInput,
@@ -8,6 +8,7 @@ import {
 } from '@/domain/query/conditions';
 import type { FeatureQuery, QueryJoiner, SavedQuery } from '@/domain/query/types';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useServices } from '@/hooks/useServices';
 import type { QueryLayer } from '@/services/query/listQueryLayers';
 
 interface QueryInputs {
@@ -37,11 +38,32 @@ function createInputs({ id, fields }: QueryLayer): QueryInputs {
   };
 }
 
-export function useQueryEditor(layers: QueryLayer[], initialLayer: QueryLayer): QueryEditor {
+/** Starts on the latest query of the project, unless `requestedLayerId` names another layer. */
+export function useQueryEditor(
+  layers: [QueryLayer, ...QueryLayer[]],
+  requestedLayerId?: string,
+): QueryEditor {
+  const [{ projectId }] = layers;
   const { language } = useFormatters();
-  const [inputs, setInputs] = useState(() => createInputs(initialLayer));
-  const getQueryLayer = (layerId: string): QueryLayer =>
-    layers.find(({ id }) => id === layerId) ?? initialLayer;
+  const { latestQueries } = useServices();
+
+  function getQueryLayer(layerId?: string): QueryLayer {
+    return layers.find(({ id }) => id === layerId) ?? layers[0];
+  }
+
+  function toInputs({ layerId, joiner, conditions }: FeatureQuery, name: string): QueryInputs {
+    const { fields } = getQueryLayer(layerId);
+    const inputs = conditions.map((condition) => toConditionInput(condition, fields, language));
+    return { layerId, joiner, name, conditions: inputs };
+  }
+
+  const [inputs, setInputs] = useState(() => {
+    const latestQuery = latestQueries.get(projectId);
+    const layer = getQueryLayer(requestedLayerId ?? latestQuery?.layerId);
+    return latestQuery?.layerId === layer.id && latestQuery.conditions.length > 0
+      ? toInputs(latestQuery, '')
+      : createInputs(layer);
+  });
   const query = useMemo(
     () => ({
       layerId: inputs.layerId,
@@ -50,6 +72,9 @@ export function useQueryEditor(layers: QueryLayer[], initialLayer: QueryLayer): 
     }),
     [inputs, language],
   );
+  useEffect(() => {
+    latestQueries.set(projectId, query);
+  }, [latestQueries, projectId, query]);
 
   return {
     layer: getQueryLayer(inputs.layerId),
@@ -57,14 +82,6 @@ export function useQueryEditor(layers: QueryLayer[], initialLayer: QueryLayer): 
     query,
     update: (changes) => setInputs((previousInputs) => ({ ...previousInputs, ...changes })),
     selectLayer: (layerId) => setInputs(createInputs(getQueryLayer(layerId))),
-    openQuery({ layerId, joiner, name, conditions }) {
-      const { fields } = getQueryLayer(layerId);
-      setInputs({
-        layerId,
-        joiner,
-        name,
-        conditions: conditions.map((condition) => toConditionInput(condition, fields, language)),
-      });
-    },
+    openQuery: (savedQuery) => setInputs(toInputs(savedQuery, savedQuery.name)),
   };
 }

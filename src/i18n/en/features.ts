@@ -48,7 +48,6 @@ export const featuresTexts = {
   chooser: { title: '{{count}} features here', subtitle: 'Choose the one to open.' },
   list: {
     title: 'Features',
-    open: 'List the features of this layer',
     search: 'Search attributes',
     newest: 'Newest',
     oldest: 'Oldest',

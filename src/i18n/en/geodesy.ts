@@ -8,6 +8,7 @@ export const geodesyTexts = {
     fair: 'Fair',
     poor: 'Poor',
     width: 'Width',
+    photos: 'Photos',
     comment: 'Comment',
   },
   editor: {

@@ -81,7 +81,7 @@ export const templatesTexts = {
     remembersLastValue: 'Remember the last value',
     rememberHint: 'The next feature of the layer starts with it.',
     isAutoNumbered: 'Auto-number',
-    autoNumberHint: 'Adds one for each new feature: V-101, V-102…',
+    autoNumberHint: 'Adds one for each new feature: V-101, V-102.',
     startsToday: 'Start with today’s date',
     defaultValue: 'Default value',
     defaultValueHint: 'A new feature starts with this value.',

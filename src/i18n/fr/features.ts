@@ -51,7 +51,6 @@ export const featuresTexts: typeof englishTexts = {
   chooser: { title: '{{count}} objets ici', subtitle: 'Choisissez celui à ouvrir.' },
   list: {
     title: 'Objets',
-    open: 'Lister les objets de cette couche',
     search: 'Rechercher dans les attributs',
     newest: 'Récents',
     oldest: 'Anciens',

@@ -10,6 +10,7 @@ export const geodesyTexts: typeof englishTexts = {
     fair: 'Moyen',
     poor: 'Mauvais',
     width: 'Largeur',
+    photos: 'Photos',
     comment: 'Remarque',
   },
   editor: {

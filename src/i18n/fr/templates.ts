@@ -84,7 +84,7 @@ export const templatesTexts: typeof englishTexts = {
     remembersLastValue: 'Mémoriser la dernière valeur',
     rememberHint: 'L’objet suivant de la couche la reprend.',
     isAutoNumbered: 'Numérotation automatique',
-    autoNumberHint: 'Ajoute un à chaque nouvel objet : V-101, V-102…',
+    autoNumberHint: 'Ajoute un à chaque nouvel objet : V-101, V-102.',
     startsToday: 'Date du jour par défaut',
     defaultValue: 'Valeur par défaut',
     defaultValueHint: 'Un nouvel objet commence avec cette valeur.',

@@ -32,8 +32,7 @@ export function NativeBarcodeCamera({
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
-      // On Android, `data` is a display text that can omit part of the code.
-      onBarcodeScanned={({ raw, data }) => onScan(raw || data)}
+      onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />

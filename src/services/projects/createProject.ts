@@ -34,6 +34,7 @@ async function findOrInsertDefaultTemplate(
       { label: t('geodesy.defaultForm.name'), type: 'text' },
       { label: t('geodesy.defaultForm.condition'), type: 'choice', options },
       { label: t('geodesy.defaultForm.width'), type: 'number', unit: 'm', min: 0 },
+      { label: t('geodesy.defaultForm.photos'), type: 'photo' },
       { label: t('geodesy.defaultForm.comment'), type: 'text', isMultiline: true },
     ] as const
   ).map((field) => createField({ ...field, key: createFieldKey(field.label, []) }));
