@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+import type { PreviewDriver } from './support/createPreviewDriver';
+import { test } from './support/previewTest';
+import { digitizeFeature, dragOnMap, type MapOffset, tapMap, waitForVertexCount } from './support/recordingSteps';
+
+/** A square of 100 points, away from the features of the sample project. */
+const SQUARE: MapOffset[] = [[-170, -20], [-70, -20], [-70, 80], [-170, 80]];
+const INSIDE_SQUARE: MapOffset = [-130, 10];
+
+async function readAreaM2({ page }: PreviewDriver): Promise<number> {
+  const label = await page.getByLabel(/^Area: /).getAttribute('aria-label');
+  return Number(label?.replace(/[^\d.]/g, ''));
+}
+
+test('a surveyor digitizes a surface, and then reshapes it with the pointer', async ({ preview }) => {
+  const { press, fill, waitForText } = preview;
+  await preview.open();
+  await preview.openProject();
+  await digitizeFeature(preview, 'polygon', SQUARE);
+  const squareAreaM2 = await readAreaM2(preview);
+  const expectAreaRatio = (expectedRatio: number) =>
+    expect.poll(async () => (await readAreaM2(preview)) / squareAreaM2).toBeCloseTo(expectedRatio, 1);
+  await press('Finish');
+  await fill('Reference', 'Spoil heap');
+  await press('Save');
+  await waitForText('Digitize');
+
+  await tapMap(preview, INSIDE_SQUARE);
+  await press('Edit geometry');
+  await waitForText('Vertex 1 of 4');
+
+  await test.step('insert a midpoint and drag it outwards, which adds a triangle', async () => {
+    await tapMap(preview, [-120, -20]);
+    await waitForText('Vertex 2 of 5');
+    await dragOnMap(preview, [-120, -20], [-120, -70]);
+    await expectAreaRatio(1.25);
+  });
+
+  await test.step('delete a corner and undo it', async () => {
+    await tapMap(preview, [-70, 80]);
+    await waitForText('Vertex 4 of 5');
+    await press('Delete vertex');
+    await expectAreaRatio(0.75);
+    await press('Undo');
+    await waitForVertexCount(preview, 5);
+  });
+
+  await press('Save');
+  await waitForText('Geometry saved');
+  await tapMap(preview, INSIDE_SQUARE);
+  await waitForText('Spoil heap');
+  await expectAreaRatio(1.25);
+});
