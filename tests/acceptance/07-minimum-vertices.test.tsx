@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { insertTestFeature } from '@tests/support/builders';
 import { convertFromGridOffset } from '@tests/support/lambertGrid';
+import { pressMap } from '@tests/support/nativeMap';
 import { openSurvey } from '@tests/support/openSurvey';
-import { pressButton, pressMap } from '@tests/support/renderApp';
+import { pressButton } from '@tests/support/renderApp';
 import { buildGridVertex } from '@tests/support/surveyFixture';
 
 import { createShape } from '@/domain/recording/shape';

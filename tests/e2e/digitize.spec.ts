@@ -5,8 +5,8 @@ import { test } from './support/previewTest';
 import { digitizeFeature, dragOnMap, type MapOffset, tapMap, waitForVertexCount } from './support/recordingSteps';
 
 /** A square of 100 points, away from the features of the sample project. */
-const SQUARE: MapOffset[] = [[-170, -20], [-70, -20], [-70, 80], [-170, 80]];
-const INSIDE_SQUARE: MapOffset = [-130, 10];
+const SQUARE: MapOffset[] = [[-170, -130], [-70, -130], [-70, -30], [-170, -30]];
+const INSIDE_SQUARE: MapOffset = [-110, -55];
 
 async function readAreaM2({ page }: PreviewDriver): Promise<number> {
   const label = await page.getByLabel(/^Area: /).getAttribute('aria-label');
@@ -30,18 +30,18 @@ test('a surveyor digitizes a surface, and then reshapes it with the pointer', as
   await press('Edit geometry');
   await waitForText('Vertex 1 of 4');
 
-  await test.step('insert a midpoint and drag it outwards, which adds a triangle', async () => {
-    await tapMap(preview, [-120, -20]);
+  await test.step('insert a midpoint and drag it inwards, which removes a triangle', async () => {
+    await tapMap(preview, [-120, -130]);
     await waitForText('Vertex 2 of 5');
-    await dragOnMap(preview, [-120, -20], [-120, -70]);
-    await expectAreaRatio(1.25);
+    await dragOnMap(preview, [-120, -130], [-120, -110]);
+    await expectAreaRatio(0.9);
   });
 
   await test.step('delete a corner and undo it', async () => {
-    await tapMap(preview, [-70, 80]);
+    await tapMap(preview, [-70, -30]);
     await waitForText('Vertex 4 of 5');
     await press('Delete vertex');
-    await expectAreaRatio(0.75);
+    await expectAreaRatio(0.4);
     await press('Undo');
     await waitForVertexCount(preview, 5);
   });
@@ -50,5 +50,5 @@ test('a surveyor digitizes a surface, and then reshapes it with the pointer', as
   await waitForText('Geometry saved');
   await tapMap(preview, INSIDE_SQUARE);
   await waitForText('Spoil heap');
-  await expectAreaRatio(1.25);
+  await expectAreaRatio(0.9);
 });

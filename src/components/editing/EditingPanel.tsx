@@ -9,7 +9,7 @@ import { Panel } from '@/components/shared/Panel';
 import type { Vertex } from '@/domain/features/types';
 import { useIsAveraging } from '@/hooks/averaging/useAverage';
 import { useEditingActions, useEditingState } from '@/hooks/editing/useEditing';
-import { useStillMap } from '@/hooks/recording/useAiming';
+import { useInitialFollowMode } from '@/hooks/recording/useAiming';
 import { useDraftToolState, useDraftToolStore } from '@/hooks/recording/useDraftToolStore';
 import { useToolConfirmations } from '@/hooks/recording/useToolConfirmations';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -45,7 +45,7 @@ export function EditingPanel(): ReactElement | null {
     toolStore.setState({ isMovingVertex: false });
   }
 
-  useStillMap();
+  useInitialFollowMode(false);
   useBackButton(handleClose, useIsFocused());
   useEffect(() => () => toolStore.setState({ isMovingVertex: false }), [toolStore]);
 

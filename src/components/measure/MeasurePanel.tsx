@@ -19,7 +19,7 @@ import {
 } from '@/domain/recording/draft';
 import { useMap } from '@/hooks/map/useMap';
 import {
-  useCrosshairVertex,
+  useCrosshairVertex, useInitialFollowMode,
   usePlaceAtCrosshair,
   usePlaceOnPress,
 } from '@/hooks/recording/useAiming';
@@ -33,6 +33,7 @@ export function MeasurePanel({ project }: MapPartProps): ReactElement {
   const crosshairVertex = useCrosshairVertex(project.id);
   const placeAtCrosshair = usePlaceAtCrosshair(project.id, handleAppend);
   usePlaceOnPress(project.id, handleAppend);
+  useInitialFollowMode(false);
   useEffect(() => () => toolStore.setState({ measureDraft: createDraft('line') }), [toolStore]);
   const { shape } = draft;
   const isArea = shape.geometryType === 'polygon';

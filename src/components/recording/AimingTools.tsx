@@ -27,7 +27,7 @@ export function AimingTools({ crsCode, onTypeVertex }: AimingToolsProps): ReactE
         onPress={() => setIsTyping(true)}
       />
       <ToolButton
-        icon="magnet-on"
+        icon="image-filter-center-focus"
         label={t('recording.actions.snapping')}
         isSelected={snapsToVertices}
         onPress={() => updateOptions({ snapsToVertices: !snapsToVertices })}

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Panel } from '@/components/shared/Panel';
 import { countAddedVertices, countMissingVertices } from '@/domain/recording/draft';
 import { useIsAveraging } from '@/hooks/averaging/useAverage';
+import { useInitialFollowMode } from '@/hooks/recording/useAiming';
 import { useCloseRecording } from '@/hooks/recording/useCloseRecording';
 import { useRecordingState } from '@/hooks/recording/useRecording';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
@@ -25,6 +26,7 @@ export function RecordingPanel(): ReactElement | null {
   const { session, failedWrite } = useRecordingState();
   const isAveraging = useIsAveraging();
   const closeRecording = useCloseRecording();
+  useInitialFollowMode(session?.value.inputMode === 'gnss');
   useBackButton(closeRecording, useIsFocused());
   const [isShowingOptions, setIsShowingOptions] = useState(false);
   if (!session) {

@@ -8,7 +8,7 @@ import { locateVertex } from './shape';
 
 export const MAX_EXTENSION_M = 10_000;
 
-export function isValidExtension(distanceM: number): boolean {
+function isValidExtension(distanceM: number): boolean {
   return distanceM > 0 && distanceM <= MAX_EXTENSION_M;
 }
 

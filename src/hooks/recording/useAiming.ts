@@ -38,16 +38,15 @@ export function usePlaceAtCrosshair(projectId: string, onPlace: VertexHandler): 
   return () => placeVertex(store.getState().camera.center);
 }
 
-/** Ends follow mode, so that the map does not move under the finger or the crosshair. */
-export function useStillMap(): void {
+/** The map follows a user who records, and stays still under a finger or the crosshair. */
+export function useInitialFollowMode(isFollowing: boolean): void {
   const { store } = useMap();
-  useEffect(() => store.setState({ isFollowing: false }), [store]);
+  useEffect(() => store.setState({ isFollowing }), [store, isFollowing]);
 }
 
 export function usePlaceOnPress(projectId: string, onPlace: VertexHandler): void {
   const placeVertex = usePlaceVertex(projectId, onPlace);
   useMapPress((press) => placeVertex(press.coordinate));
-  useStillMap();
 }
 
 /** Returns the vertex that `usePlaceAtCrosshair` would place. */

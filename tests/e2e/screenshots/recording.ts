@@ -6,12 +6,12 @@ import { digitizeFeature, recordVertices, tapMap, type MapOffset } from '../supp
 
 const LINE: SitePoint[] = [[2, -2], [2, -8], [2.2, -15], [9, -15]];
 const CROSSED_OUTLINE: SitePoint[] = [[0, -6], [9, -16], [9, -6], [0, -16]];
-const OUTLINE: MapOffset[] = [[-150, -20], [-80, -30], [-70, 50], [-140, 60]];
+const OUTLINE: MapOffset[] = [[-60, 60], [-150, 50], [-160, -70], [-70, -80]];
 
-async function startPoint({ t, openProject, press, emitEpochs }: PreviewDriver): Promise<void> {
+async function startPoint({ t, openProject, press, waitForText }: PreviewDriver): Promise<void> {
   await openProject();
   await press(t('recording.start.point'));
-  await emitEpochs(1);
+  await waitForText(t('recording.average.samples'));
 }
 
 async function recordLine(preview: PreviewDriver): Promise<void> {
@@ -31,7 +31,7 @@ async function chooseLineOption(preview: PreviewDriver, label?: string): Promise
 
 async function selectWaterMain(preview: PreviewDriver): Promise<void> {
   await preview.openProject();
-  await tapMap(preview, [-35, 0]);
+  await tapMap(preview, [-8, -55]);
 }
 
 async function editLine(preview: PreviewDriver): Promise<void> {
