@@ -9,10 +9,16 @@ import { buildGridVertex } from '@tests/support/surveyFixture';
 import { createShape } from '@/domain/recording/shape';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 
-const TRIANGLE = createShape('polygon', [buildGridVertex(0, 0), buildGridVertex(20, 0), buildGridVertex(10, 20)]);
+const TRIANGLE = createShape('polygon', [
+  buildGridVertex(0, 0),
+  buildGridVertex(20, 0),
+  buildGridVertex(10, 20),
+]);
 
 test('deleting a vertex of a triangle is refused with "minimum 3 vertices"', async () => {
-  await openSurvey((context, { plots }) => insertTestFeature(context, plots.id, convertToMeasuredGeometry(TRIANGLE)));
+  await openSurvey((context, { plots }) =>
+    insertTestFeature(context, plots.id, convertToMeasuredGeometry(TRIANGLE)),
+  );
   await pressMap(convertFromGridOffset(10, 5));
   await pressButton('Edit geometry');
 

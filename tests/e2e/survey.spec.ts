@@ -13,8 +13,15 @@ import { recordVertices } from './support/recordingSteps';
 const TOLERANCE_M = 0.028;
 
 const VALVE: SitePoint = [0, -10];
-const MAIN: SitePoint[] = [[0, -5], [0, 10]];
-const TRENCH: SitePoint[] = [[5, 0], [15, 0], [15, 10]];
+const MAIN: SitePoint[] = [
+  [0, -5],
+  [0, 10],
+];
+const TRENCH: SitePoint[] = [
+  [5, 0],
+  [15, 0],
+  [15, 10],
+];
 
 async function saveForm({ fill, press }: PreviewDriver, name: string): Promise<void> {
   await fill('Name', name);
@@ -26,12 +33,17 @@ function expectVerticesAt(geometry: Geometry, expectedPoints: SitePoint[]): void
   const coordinates = listVertexCoordinates(geometry);
   expect(coordinates).toHaveLength(expectedPoints.length);
   for (const [index, point] of expectedPoints.entries()) {
-    const { distanceM } = solveGeodesicInverse(convertSitePointToWgs84(point), coordinates[index] ?? [NaN, NaN]);
+    const { distanceM } = solveGeodesicInverse(
+      convertSitePointToWgs84(point),
+      coordinates[index] ?? [NaN, NaN],
+    );
     expect(distanceM).toBeLessThan(TOLERANCE_M);
   }
 }
 
-test('a surveyor creates a project, records three features and shares them as GeoJSON', async ({ preview }) => {
+test('a surveyor creates a project, records three features and shares them as GeoJSON', async ({
+  preview,
+}) => {
   const { press, fill, emitEpochs, waitForText } = preview;
   await preview.open({ scenario: 'empty' });
 
@@ -40,7 +52,10 @@ test('a surveyor creates a project, records three features and shares them as Ge
     await fill('Name', 'Water main');
     await press('Coordinate system');
     await fill('Search', 'lambert 93');
-    await preview.page.getByRole('radio', { name: /Lambert.93/ }).first().click();
+    await preview.page
+      .getByRole('radio', { name: /Lambert.93/ })
+      .first()
+      .click();
     await press('Save');
   });
 
@@ -72,7 +87,9 @@ test('a surveyor creates a project, records three features and shares them as Ge
   await press('Export 3 features');
 
   const { content } = await preview.downloadSharedFile();
-  const features: { geometry: Geometry; properties: { name: string } }[] = JSON.parse(content.toString()).features;
+  const features: { geometry: Geometry; properties: { name: string } }[] = JSON.parse(
+    content.toString(),
+  ).features;
   expect(features).toHaveLength(3);
   const expectedFeatures: Record<string, { type: string; points: SitePoint[] }> = {
     Valve: { type: 'Point', points: [VALVE] },

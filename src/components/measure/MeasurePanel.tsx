@@ -19,7 +19,8 @@ import {
 } from '@/domain/recording/draft';
 import { useMap } from '@/hooks/map/useMap';
 import {
-  useCrosshairVertex, useInitialFollowMode,
+  useCrosshairVertex,
+  useInitialFollowMode,
   usePlaceAtCrosshair,
   usePlaceOnPress,
 } from '@/hooks/recording/useAiming';

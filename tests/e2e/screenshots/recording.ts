@@ -4,9 +4,24 @@ import type { PreviewDriver } from '../support/createPreviewDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { digitizeFeature, recordVertices, tapMap, type MapOffset } from '../support/recordingSteps';
 
-const LINE: SitePoint[] = [[2, -2], [2, -8], [2.2, -15], [9, -15]];
-const CROSSED_OUTLINE: SitePoint[] = [[0, -6], [9, -16], [9, -6], [0, -16]];
-const OUTLINE: MapOffset[] = [[-60, 60], [-150, 50], [-160, -70], [-70, -80]];
+const LINE: SitePoint[] = [
+  [2, -2],
+  [2, -8],
+  [2.2, -15],
+  [9, -15],
+];
+const CROSSED_OUTLINE: SitePoint[] = [
+  [0, -6],
+  [9, -16],
+  [9, -6],
+  [0, -16],
+];
+const OUTLINE: MapOffset[] = [
+  [-60, 60],
+  [-150, 50],
+  [-160, -70],
+  [-70, -80],
+];
 
 async function startPoint({ t, openProject, press, waitForText }: PreviewDriver): Promise<void> {
   await openProject();

@@ -5,7 +5,10 @@ import type { PreviewDriver } from './createPreviewDriver';
 /** Screen points right of and below the centre of the map. */
 export type MapOffset = [number, number];
 
-async function getPagePoint({ page }: PreviewDriver, [rightPt, downPt]: MapOffset): Promise<[number, number]> {
+async function getPagePoint(
+  { page }: PreviewDriver,
+  [rightPt, downPt]: MapOffset,
+): Promise<[number, number]> {
   const canvas = page.locator('canvas').first();
   // The action waits until the canvas has its final size, after a panel has opened or closed.
   await canvas.scrollIntoViewIfNeeded();
@@ -20,7 +23,11 @@ export async function tapMap(preview: PreviewDriver, offset: MapOffset): Promise
   await preview.page.mouse.click(...(await getPagePoint(preview, offset)));
 }
 
-export async function dragOnMap(preview: PreviewDriver, start: MapOffset, end: MapOffset): Promise<void> {
+export async function dragOnMap(
+  preview: PreviewDriver,
+  start: MapOffset,
+  end: MapOffset,
+): Promise<void> {
   const { mouse } = preview.page;
   const endPoint = await getPagePoint(preview, end);
   await mouse.move(...(await getPagePoint(preview, start)));
@@ -46,7 +53,11 @@ export async function recordVertices(preview: PreviewDriver, points: SitePoint[]
 }
 
 /** Starts to digitize, and taps each vertex. */
-export async function digitizeFeature(preview: PreviewDriver, geometryType: 'line' | 'polygon', offsets: MapOffset[]): Promise<void> {
+export async function digitizeFeature(
+  preview: PreviewDriver,
+  geometryType: 'line' | 'polygon',
+  offsets: MapOffset[],
+): Promise<void> {
   const { t, press, waitForText } = preview;
   await press(t('recording.digitize.title'));
   await waitForText(t('recording.digitize.hint'));
