@@ -59,6 +59,6 @@ export function FixPills({ sample, isMocked, isRejected }: FixPillsProps): React
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   satellites: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -38,7 +38,12 @@ export function SignalBars({ satellites }: SignalBarsProps): ReactElement {
               />
             ))}
           </View>
-          <AppText variant="iconLabel" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="iconLabel"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            adjustsFontSizeToFit
+          >
             {name}
           </AppText>
           <AppText variant="iconLabel" isMuted>

@@ -19,8 +19,6 @@ export function StatusPill({ label, color, isRejected = false }: StatusPillProps
       <AppText
         variant="button"
         color={isRejected ? colors.danger : color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
         style={styles.label}
       >
@@ -32,7 +30,6 @@ export function StatusPill({ label, color, isRejected = false }: StatusPillProps
 
 const styles = StyleSheet.create({
   pill: {
-    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: 5,
     borderRadius: 7,
