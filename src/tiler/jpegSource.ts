@@ -45,7 +45,7 @@ export async function openJpegSource(
       const size = computeReducedSize(block, reductionLevel);
       const context = createCanvas(size.widthPx, size.heightPx);
       context.imageSmoothingQuality = 'medium';
-      context.drawImage(image, 0, 0, size.widthPx, size.heightPx);
+      context.drawImage(image, 0, 0, widthPx / 2 ** reductionLevel, heightPx / 2 ** reductionLevel);
       URL.revokeObjectURL(image.src);
       return context;
     },

@@ -2,12 +2,11 @@ import { countChildTiles, TILE_SIZE_PX, type TilePyramid } from '@/domain/raster
 import type { TileAddress } from '@/domain/rasters/types';
 
 import { createCanvas, readPixels, releaseCanvas } from './canvas';
+import { encodeTile } from './encodeTile';
 import type { HostFunctions } from './protocol';
 
-const JPEG_QUALITY = 0.85;
-
 /** Bounds the memory of the bridge when storage is slower than drawing. */
-const MAX_PENDING_WRITE_COUNT = 4;
+const MAX_PENDING_WRITE_COUNT = 12;
 
 export type Coverage = 'empty' | 'partial' | 'opaque';
 
@@ -44,10 +43,8 @@ export function createPyramidWriter(
   const pendingWrites: Promise<void>[] = [];
 
   async function writeTile({ address, context, coverage }: DrawnTile): Promise<void> {
-    const mimeType = coverage === 'opaque' && !isLineArt ? 'image/jpeg' : 'image/png';
-    // toBlob waits for idle periods, which a page that is not displayed rarely gets.
-    const dataUrl = context.canvas.toDataURL(mimeType, JPEG_QUALITY);
-    pendingWrites.push(host.writeTile(address, dataUrl.slice(dataUrl.indexOf(',') + 1)));
+    const image = encodeTile(context.canvas, { isLineArt, isOpaque: coverage === 'opaque' });
+    pendingWrites.push(image.then((imageBase64) => host.writeTile(address, imageBase64)));
     if (pendingWrites.length >= MAX_PENDING_WRITE_COUNT) {
       await pendingWrites.shift();
     }

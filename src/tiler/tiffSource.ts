@@ -1,5 +1,4 @@
-import { GeoTIFF, type GeoTIFFImage } from 'geotiff';
-import range from 'lodash/range';
+import type { GeoTIFFImage } from 'geotiff';
 
 import type { Bounds } from '@/domain/geometry/types';
 import type { PixelSize } from '@/domain/rasters/types';
@@ -9,41 +8,13 @@ import type { ByteSource } from '@/platform/files';
 import { type BlockSource, computeReducedSize, listBlocks } from './blockSource';
 import { createCanvas, createCanvasFromPixels, readPixels } from './canvas';
 import { convertToRgba, findValueRange, type SampleLayout } from './sampleColors';
+import { openTiffFile, type TiffFile } from './tiffFile';
 import { readTiffLayout } from './tiffLayout';
 
 const JPEG_COMPRESSION = 7;
-const MASK_SUBFILE_TYPE = 4;
 
 /** Strips are often one row high, so they are decoded in groups of about this many pixels. */
 const STRIP_GROUP_PIXEL_COUNT = 500_000;
-
-function openTiff(file: ByteSource): Promise<GeoTIFF> {
-  async function readBuffer({
-    offset,
-    length,
-  }: {
-    offset: number;
-    length: number;
-  }): Promise<ArrayBufferLike> {
-    return (await file.readBytes(offset, length)).buffer;
-  }
-  return GeoTIFF.fromSource({
-    fileSize: file.sizeBytes,
-    fetch: (slices) => Promise.all(slices.map(readBuffer)),
-    fetchSlice: async (slice) => ({ ...slice, data: await readBuffer(slice) }),
-    close: () => Promise.resolve(),
-  });
-}
-
-/** JPEG has no alpha, so GDAL stores the transparency of such a file as a second, 1-bit image. */
-async function findMask(tiff: GeoTIFF): Promise<GeoTIFFImage | undefined> {
-  const images = await Promise.all(
-    range(await tiff.getImageCount()).map((index) => tiff.getImage(index)),
-  );
-  return images.find(
-    ({ fileDirectory }) => fileDirectory.getValue('NewSubfileType') === MASK_SUBFILE_TYPE,
-  );
-}
 
 function computeBlockSize(image: GeoTIFFImage, groupsStrips: boolean): PixelSize {
   const widthPx = image.getTileWidth();
@@ -64,24 +35,18 @@ function isBrowserDecodable(image: GeoTIFFImage, layout: SampleLayout): boolean 
 /** Returns a tile or strip as a JPEG file, or `null` where a sparse file omits it. */
 async function readJpegBlock(
   file: ByteSource,
-  image: GeoTIFFImage,
+  { image, blockRanges }: TiffFile,
   [left, top]: Bounds,
 ): Promise<Blob | null> {
-  const { fileDirectory, isTiled } = image;
   const columnCount = Math.ceil(image.getWidth() / image.getTileWidth());
-  const index = (top / image.getTileHeight()) * columnCount + left / image.getTileWidth();
-  const byteOffset = Number(
-    await fileDirectory.loadValueIndexed(isTiled ? 'TileOffsets' : 'StripOffsets', index),
-  );
-  const byteCount = Number(
-    await fileDirectory.loadValueIndexed(isTiled ? 'TileByteCounts' : 'StripByteCounts', index),
-  );
-  if (byteCount === 0) {
+  const byteRange =
+    blockRanges[(top / image.getTileHeight()) * columnCount + left / image.getTileWidth()];
+  if (!byteRange?.byteCount) {
     return null;
   }
-  const bytes = await readRange(file, { byteOffset, byteCount });
+  const bytes = await readRange(file, byteRange);
   // The shared tables, without their own start and end markers, follow the block's start marker.
-  const tables = Uint8Array.from(fileDirectory.getValue('JPEGTables') ?? []).subarray(2, -2);
+  const tables = Uint8Array.from(image.fileDirectory.getValue('JPEGTables') ?? []).subarray(2, -2);
   return new Blob([concatenateBytes([bytes.subarray(0, 2), tables, bytes.subarray(2)])], {
     type: 'image/jpeg',
   });
@@ -91,9 +56,8 @@ export async function openTiffSource(
   file: ByteSource,
   reductionLevel: number,
 ): Promise<BlockSource> {
-  const tiff = await openTiff(file);
-  const image = await tiff.getImage();
-  const mask = await findMask(tiff);
+  const tiff = await openTiffFile(file);
+  const { image, mask } = tiff;
   const layout = await readTiffLayout(image);
   const usesBrowserDecoder = isBrowserDecodable(image, layout);
   const grid = {
@@ -125,7 +89,7 @@ export async function openTiffSource(
   async function decodeJpegBlock(block: Bounds): Promise<CanvasRenderingContext2D> {
     const { widthPx, heightPx } = computeReducedSize(block, reductionLevel);
     const context = createCanvas(widthPx, heightPx);
-    const jpeg = await readJpegBlock(file, image, block);
+    const jpeg = await readJpegBlock(file, tiff, block);
     if (!jpeg) {
       return context;
     }

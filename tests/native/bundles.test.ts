@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { CAN_RUN_HERMES } from '@dev/hermes/runOnHermes';
 import { runExpo } from '@dev/scripts/runExpo';
 
+import { bundleTilerPage } from '@/tiler/buildTilerPage';
+
 const OUTPUT_DIRECTORY = 'build/native';
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
 
@@ -46,6 +48,12 @@ describe.each(['android', 'ios'])('the %s release bundle', (operatingSystem) => 
 
   test('holds the phone platform', () => {
     expect(sourcePaths).toContain('/src/platform/native/createNativePlatform.ts');
+  });
+
+  test('holds the raster tiler page that the conformance tests run', () => {
+    const bundle = readFileSync(join(OUTPUT_DIRECTORY, exportedFiles.bundle));
+
+    expect(bundle.includes(bundleTilerPage())).toBe(true);
   });
 
   test('holds no development or test file', () => {

@@ -8,6 +8,7 @@ export interface MarkerSegment extends ByteRange {
   marker: number;
 }
 
+const MAX_TRAILER_BYTES = 65_536;
 const START_OF_SCAN = 0xffda;
 const PROGRESSIVE_FRAME = 0xffc2;
 const SUPPORTED_FRAMES = [0xffc0, 0xffc1, PROGRESSIVE_FRAME];
@@ -39,7 +40,19 @@ export function listJpegSegments(source: ByteSource): Promise<MarkerSegment[]> {
   return listMarkerSegments(source, 2, START_OF_SCAN);
 }
 
+/** A browser draws what it can of a truncated JPEG, and reports no error. */
+async function checkEndMarker(source: ByteSource): Promise<void> {
+  const bytes = await source.readBytes(
+    Math.max(0, source.sizeBytes - MAX_TRAILER_BYTES),
+    MAX_TRAILER_BYTES,
+  );
+  if (!bytes.some((byte, index) => byte === 0xff && bytes[index + 1] === 0xd9)) {
+    throw new RangeError(`No end-of-image marker in the last ${MAX_TRAILER_BYTES} bytes`);
+  }
+}
+
 export async function readJpegHeader(source: ByteSource): Promise<ImageHeader> {
+  await checkEndMarker(source);
   const segments = await listJpegSegments(source);
   const frame = segments.find(({ marker }) => SUPPORTED_FRAMES.includes(marker));
   if (!frame) {

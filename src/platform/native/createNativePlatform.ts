@@ -1,4 +1,5 @@
 import type { Platform } from '@/platform/Platform';
+import { TILER_PAGE_HTML } from '@/tiler/tilerPage.generated';
 
 import { createNativeCamera } from './createNativeCamera';
 import { createNativeFeedback } from './createNativeFeedback';
@@ -33,7 +34,7 @@ export function createNativePlatform(): Platform {
     formViews: createNativeFormViews(),
     mapViews: nativeMapViews,
     mapTiles: createNativeMapTiles(),
-    tiler: createNativeTiler(),
+    tiler: createNativeTiler(TILER_PAGE_HTML),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

@@ -5,17 +5,15 @@ import { WebView } from 'react-native-webview';
 import { createStore, useStore } from 'zustand';
 
 import type { Tiler, TilerPageListeners } from '@/platform/tiler';
-import { TILER_PAGE_HTML } from '@/tiler/tilerPage.generated';
 
 interface OpenPage extends TilerPageListeners {
   key: string;
   webViewRef: RefObject<WebView | null>;
 }
 
-// The base URL is never requested. It gives the page an origin, which its blob URLs inherit.
-const PAGE_SOURCE = { html: TILER_PAGE_HTML, baseUrl: 'https://tiler.invalid/' };
-
-export function createNativeTiler(): Tiler {
+export function createNativeTiler(pageHtml: string): Tiler {
+  // The base URL is never requested. It gives the page an origin, which its blob URLs inherit.
+  const source = { html: pageHtml, baseUrl: 'https://tiler.invalid/' };
   const store = createStore<{ page: OpenPage | null }>(() => ({ page: null }));
 
   function HostView(): ReactElement | null {
@@ -29,7 +27,7 @@ export function createNativeTiler(): Tiler {
         <WebView
           key={key}
           ref={webViewRef}
-          source={PAGE_SOURCE}
+          source={source}
           onMessage={(event) => onMessage(event.nativeEvent.data)}
           onError={onTerminated}
           onRenderProcessGone={onTerminated}

@@ -56,7 +56,7 @@ async function convertToTileset(
     fileName,
     path: outputPath,
     sizeBytes: (await files.getEntry(outputPath))?.sizeBytes ?? 0,
-    // Edge tiles are PNG and most others JPEG. Both maps identify each tile by its content.
+    // The tiles mix JPEG, WebP and PNG. Both maps identify each tile by its content.
     tileFormat: 'png',
     tileSizePx: TILE_SIZE_PX,
     pyramid,
