@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import type { Edge } from 'react-native-safe-area-context';
 
 import { LostDeviceBanner } from '@/components/position/LostDeviceBanner';
 import { PositionStatusBar } from '@/components/position/PositionStatusBar';
@@ -31,6 +32,7 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   const tool = useActiveTool();
   const isWideLayout = useIsWideLayout();
   const hasBottomPanel = tool !== undefined && !isWideLayout;
+  const mapEdges: Edge[] = tool && isWideLayout ? ['left'] : ['left', 'right'];
   useProjectPositioning(partProps.project);
   useMapRequest(request);
   useCloseToolOnBack();
@@ -42,27 +44,36 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   return (
     <View style={styles.screen}>
       <ProjectStrip project={partProps.project} />
-      <MapToolbar {...partProps} />
-      <LostDeviceBanner />
-      <SafeArea edges={['left', 'right']} style={[styles.body, isWideLayout && styles.wideBody]}>
+      <View style={[styles.body, isWideLayout && styles.wideBody]}>
         <View style={styles.body}>
-          <View
-            onLayout={handleMapLayout}
-            style={[StyleSheet.absoluteFill, hasBottomPanel && styles.underPanelCorners]}
-          >
-            <MapCanvas {...partProps} />
-            {tool?.Foreground && <tool.Foreground {...partProps} />}
+          <SafeArea edges={mapEdges} style={styles.toolbar}>
+            <MapToolbar {...partProps} />
+          </SafeArea>
+          <LostDeviceBanner />
+          <View style={styles.body}>
+            <View
+              onLayout={handleMapLayout}
+              style={[StyleSheet.absoluteFill, hasBottomPanel && styles.underPanelCorners]}
+            >
+              <MapCanvas {...partProps} />
+              {tool?.Foreground && <tool.Foreground {...partProps} />}
+            </View>
+            <SafeArea edges={mapEdges} style={styles.controls}>
+              <MapControls {...partProps} />
+            </SafeArea>
           </View>
-          <MapControls {...partProps} />
         </View>
         {tool && (
-          <View style={isWideLayout ? styles.sidePanel : styles.bottomPanel}>
+          <SafeArea
+            edges={isWideLayout ? ['right'] : []}
+            style={isWideLayout ? styles.sidePanel : styles.bottomPanel}
+          >
             <tool.Panel {...partProps} />
-          </View>
+          </SafeArea>
         )}
-      </SafeArea>
+      </View>
       {tool?.isInspector ? (
-        <SafeArea edges={['bottom']} />
+        <SafeArea edges={['bottom']} style={styles.panelInset} />
       ) : (
         <View style={styles.footer}>
           {!tool && !isWideLayout && (
@@ -82,9 +93,18 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   body: { flex: 1 },
   wideBody: { flexDirection: 'row' },
+  toolbar: { borderBottomWidth: 1, borderColor: colors.border },
+  controls: { flex: 1, pointerEvents: 'box-none' },
   underPanelCorners: { bottom: -radii.sheet },
   bottomPanel: { maxHeight: '68%' },
-  sidePanel: { width: sizes.sidePanelWidth },
+  sidePanel: {
+    width: sizes.sidePanelWidth,
+    boxSizing: 'content-box',
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+  panelInset: { backgroundColor: colors.surface },
   footerRule: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
   footer: { borderTopWidth: 2, borderColor: colors.brand },
 });

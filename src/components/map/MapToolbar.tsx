@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DevicesToolbarButton } from '@/components/devices/DevicesToolbarButton';
 import { IconButton } from '@/components/shared/IconButton';
-import { SafeArea } from '@/components/shared/SafeArea';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 import { ActiveLayerPicker } from './ActiveLayerPicker';
@@ -25,7 +23,7 @@ export function MapToolbar({ project, layers }: MapPartProps): ReactElement {
   const projectId = project.id;
 
   return (
-    <SafeArea edges={['left', 'right']} style={styles.toolbar}>
+    <>
       <View style={styles.row}>
         <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
         <View style={styles.middle}>
@@ -49,12 +47,11 @@ export function MapToolbar({ project, layers }: MapPartProps): ReactElement {
         />
       </View>
       {isMenuOpen && <MapMenu project={project} onClose={() => setIsMenuOpen(false)} />}
-    </SafeArea>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs + 2 },
   middle: { flex: 1, alignItems: 'flex-start' },
 });

@@ -68,7 +68,14 @@ export function bindToolsToMap(
     store: editing.store,
     pauseSession: editing.pauseEdit,
   });
+  // The position must stay visible above the panel while it is being recorded.
+  const unsubscribeFromInputMode = recording.store.subscribe(({ session }, previousState) => {
+    if (session?.value.inputMode === 'gnss' && previousState.session?.value.inputMode !== 'gnss') {
+      map.store.setState({ isFollowing: true });
+    }
+  });
   return () => {
+    unsubscribeFromInputMode();
     unbindRecording();
     unbindEditing();
   };

@@ -30,6 +30,10 @@ defineScreenshots('map', {
     await preview.press('Valves');
     await preview.press(preview.t('layers.features'));
     await preview.press('V-102');
+    await preview.press(preview.t('common.close'));
+    await preview.page.locator('[data-map-busy]').waitFor({ state: 'hidden' });
+    await preview.page.getByTestId('map-view').click();
+    await preview.waitForText('V-102');
   },
   layers: openLayers,
   'add-layer': openAddLayerSheet,
@@ -42,6 +46,9 @@ defineScreenshots('map', {
     await openLayers(preview);
     await preview.press('Pipes');
     await preview.press(preview.t('layers.lineDash.dashed'));
+    await preview.page
+      .getByRole('radio', { name: preview.t('layers.lineDash.dashed'), checked: true })
+      .waitFor();
   },
   legend: async (preview) => {
     await openLayers(preview);
