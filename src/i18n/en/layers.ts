@@ -1,6 +1,6 @@
 export const layersTexts = {
   colorName: {
-    '#219DBB': 'Aqua',
+    '#219DBB': 'Turquoise',
     '#F27A1A': 'Orange',
     '#7B4FC9': 'Purple',
     '#2E9E5B': 'Green',
