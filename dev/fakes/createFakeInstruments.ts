@@ -1,3 +1,8 @@
+import {
+  createFakeBackgroundLocation,
+  type FakeBackgroundLocation,
+} from './createFakeBackgroundLocation';
+import { createFakeCompass, type FakeCompass } from './createFakeCompass';
 import type { FakeInstrument } from './createFakeInstrument';
 import { createFakeLocation, type FakeLocation } from './createFakeLocation';
 import {
@@ -13,6 +18,8 @@ import { createSimulatedReceiver, type SimulatedReceiver } from './createSimulat
 /** The platform's position and transport members, with the simulators that drive them. */
 export interface FakeInstruments {
   location: FakeLocation;
+  backgroundLocation: FakeBackgroundLocation;
+  compass: FakeCompass;
   transports: FakeTransports;
   bluetooth: FakeBluetooth;
   operator: SimulatedOperator;
@@ -22,6 +29,7 @@ export interface FakeInstruments {
 
 export function createFakeInstruments(): FakeInstruments {
   const operator = createSimulatedOperator();
+  const location = createFakeLocation(operator);
   const receiver = createSimulatedReceiver(operator);
   const { transports, bluetooth } = createFakeTransports();
   const caster = createSimulatedCaster(operator);
@@ -29,7 +37,9 @@ export function createFakeInstruments(): FakeInstruments {
   transports.addInstrument(caster);
   transports.addInstrument(createSimulatedMobileManager(operator));
   return {
-    location: createFakeLocation(operator),
+    location,
+    backgroundLocation: createFakeBackgroundLocation(location),
+    compass: createFakeCompass(),
     transports,
     bluetooth,
     operator,

@@ -17,6 +17,7 @@ const MELODIES: Record<Tone, { frequenciesHz: number[]; noteDurationS: number }>
   confirmation: { frequenciesHz: [1760], noteDurationS: 0.14 },
   refusal: { frequenciesHz: [466, 0, 466], noteDurationS: 0.09 },
   approach: { frequenciesHz: [1397], noteDurationS: 0.06 },
+  arrival: { frequenciesHz: [1397, 0, 1397, 0, 2093], noteDurationS: 0.06 },
   alarm: { frequenciesHz: [2093, 1568, 2093, 1568, 2093, 1568], noteDurationS: 0.13 },
 };
 

@@ -1,3 +1,5 @@
+import type { BackgroundLocation } from './backgroundLocation';
+import type { Compass } from './compass';
 import type { Feedback, Network, SecretStore, System } from './device';
 import type { FileDialogs, FileStore } from './files';
 import type { GeoidAssets } from './geoidAssets';
@@ -15,6 +17,8 @@ export interface Platform {
   fileDialogs: FileDialogs;
   geoidAssets: GeoidAssets;
   location: PhoneGps;
+  backgroundLocation: BackgroundLocation;
+  compass: Compass;
   transports: Transports;
   bluetooth: Bluetooth;
   camera: PhotoCamera;

@@ -1,7 +1,13 @@
 export type Unsubscribe = () => void;
 
 export type Tone =
-  'accuracyLost' | 'accuracyRestored' | 'confirmation' | 'refusal' | 'approach' | 'alarm';
+  | 'accuracyLost'
+  | 'accuracyRestored'
+  | 'confirmation'
+  | 'refusal'
+  | 'approach'
+  | 'arrival'
+  | 'alarm';
 
 export type HapticEffect = 'selection' | 'success' | 'refusal';
 

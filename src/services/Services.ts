@@ -25,6 +25,8 @@ import {
   createRecordingService,
   type RecordingService,
 } from '@/services/recording/recordingService';
+import { createStakeOutStore, type StakeOutStore } from '@/services/stakeOut/stakeOutStore';
+import { createTrackService, type TrackService } from '@/services/tracks/trackService';
 
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
@@ -36,6 +38,8 @@ export interface Services extends ServiceContext {
   averaging: AveragingService;
   recording: RecordingService;
   editing: EditingService;
+  stakeOut: StakeOutStore;
+  tracks: TrackService;
   rasterImport: RasterImportService;
   backgrounds: BackgroundService;
   /** The latest query by project id, so that the query builder reopens on it. */
@@ -53,6 +57,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const averaging = createAveragingService(context, positioning);
   const recording = createRecordingService(context, positioning, averaging);
   const editing = createEditingService(context, averaging);
+  const tracks = createTrackService(context, { positioning, devices });
   const rasterImport = createRasterImportService(context);
   const backgrounds = createBackgroundService(context);
   const mediaRepair = repairMediaFiles(context);
@@ -65,6 +70,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     averaging,
     recording,
     editing,
+    stakeOut: createStakeOutStore(),
+    tracks,
     rasterImport,
     backgrounds,
     latestQueries: new Map(),
@@ -73,6 +80,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       editing.dispose();
       recording.dispose();
       averaging.clearAverage();
+      await tracks.dispose();
       ntrip.dispose();
       positioning.dispose();
       devices.dispose();

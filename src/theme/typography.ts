@@ -26,6 +26,12 @@ export const textVariants = {
     lineHeight: 28,
     fontVariant: ['tabular-nums'],
   },
+  hero: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 52,
+    lineHeight: 58,
+    fontVariant: ['tabular-nums'],
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;

@@ -18,10 +18,39 @@ const TIME = '2027-01-05T09:30:00.000Z';
 function buildProjectRows({ projectId, layerId }) {
   const createId = () => crypto.randomUUID();
   const conditions = [{ field: 'name', op: 'contains', value: 'îlot' }];
+  const trackId = createId();
   return {
     layerUses: [{ layerId, usedAt: TIME }],
     lastFieldValues: [{ layerId, fieldKey: 'name', value: 'V-101' }],
     savedQueries: [{ id: createId(), layerId, name: 'Courtyards', conditions, joiner: 'AND' }],
+    tracks: [
+      {
+        id: trackId,
+        projectId,
+        name: 'Track 1',
+        visible: true,
+        startedAt: TIME,
+        endedAt: TIME,
+        intervalSec: 5,
+        accuracyThresholdM: 20,
+        pointCount: 1,
+        lengthM: 0,
+        durationMs: 0,
+      },
+    ],
+    trackPoints: [
+      {
+        trackId,
+        pointIndex: 0,
+        startsSegment: true,
+        longitudeDeg: 3,
+        latitudeDeg: 46.5,
+        accuracyM: 0.02,
+        isAccuracyEstimated: false,
+        fixType: 'rtkFixed',
+        measuredAt: TIME,
+      },
+    ],
     stakeTargets: [
       {
         id: createId(),

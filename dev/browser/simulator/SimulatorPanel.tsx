@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { BackgroundLocationSection } from './BackgroundLocationSection';
 import { CasterSection } from './CasterSection';
+import { CompassSection } from './CompassSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
 import { ReceiverSection } from './ReceiverSection';
@@ -24,9 +26,11 @@ export function SimulatorPanel({ platform, children }: SimulatorPanelProps): Rea
       </header>
       <PositionSection platform={platform} />
       <WalkSection platform={platform} />
+      <CompassSection platform={platform} />
       <ReceiverSection platform={platform} />
       <CasterSection platform={platform} />
       <PermissionsSection platform={platform} />
+      <BackgroundLocationSection platform={platform} />
       <CameraSection platform={platform} />
       <SystemSection platform={platform} />
     </aside>

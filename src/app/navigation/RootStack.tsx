@@ -15,7 +15,10 @@ import { MapScreen } from '@/app/screens/MapScreen';
 import { NewLayerScreen } from '@/app/screens/NewLayerScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
 import { QueryScreen } from '@/app/screens/QueryScreen';
+import { StakeOutScreen } from '@/app/screens/StakeOutScreen';
+import { StakeTargetsScreen } from '@/app/screens/StakeTargetsScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
+import { TracksScreen } from '@/app/screens/TracksScreen';
 import { WmsEditorScreen } from '@/app/screens/WmsEditorScreen';
 import { ProjectEditorScreen } from '@/app/screens/ProjectEditorScreen';
 import { RasterImportScreen } from '@/app/screens/RasterImportScreen';
@@ -40,6 +43,9 @@ const RootStack = createNativeStackNavigator({
     FeatureList: FeatureListScreen,
     Query: QueryScreen,
     TemplateEditor: TemplateEditorScreen,
+    StakeTargets: StakeTargetsScreen,
+    StakeOut: StakeOutScreen,
+    Tracks: TracksScreen,
     Export: ExportScreen,
     Import: ImportScreen,
     RasterImport: RasterImportScreen,

@@ -7,5 +7,6 @@ export const toneAssets: Record<Tone, number> = {
   confirmation: require('./confirmation.wav'),
   refusal: require('./refusal.wav'),
   approach: require('./approach.wav'),
+  arrival: require('./arrival.wav'),
   alarm: require('./alarm.wav'),
 };

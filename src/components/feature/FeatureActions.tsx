@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { GeometryActions } from '@/components/editing/GeometryActions';
 import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
+import { StakeOutFeatureButton } from '@/components/stakeOut/StakeOutFeatureButton';
 import { useConvertToEditable } from '@/hooks/import/useConvertToEditable';
 
 import { DeleteFeatureButton } from './DeleteFeatureButton';
@@ -35,6 +36,7 @@ export function FeatureActions(partProps: FeaturePartProps): ReactElement {
         />
       )}
       {layer.editable && <GeometryActions feature={feature} />}
+      <StakeOutFeatureButton {...partProps} />
       {layer.editable && <DeleteFeatureButton {...partProps} />}
     </Row>
   );

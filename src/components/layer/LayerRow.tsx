@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { BackgroundChip } from '@/components/backgrounds/BackgroundChip';
 import { Badge } from '@/components/shared/Badge';
-import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
 import { useBackgroundProblem } from '@/hooks/backgrounds/useBackgroundStatus';
 import { useEditLayer } from '@/hooks/layers/useLayerMutations';
 import { useLayerSummary } from '@/hooks/layers/useLayerSummary';
-import { colors } from '@/theme/colors';
 
 import { LayerSymbol } from './LayerSymbol';
 import type { LayerProps } from './types';
+import { VisibilityButton } from './VisibilityButton';
 
 export function LayerRow({ layer }: LayerProps): ReactElement {
   const { t } = useTranslation();
@@ -34,10 +33,9 @@ export function LayerRow({ layer }: LayerProps): ReactElement {
             <Badge icon="lock-outline" label={t('layers.readOnly')} />
           )}
           <BackgroundChip layer={layer} isCompact />
-          <IconButton
-            icon={visible ? 'eye-outline' : 'eye-off-outline'}
-            color={visible ? colors.text : colors.textMuted}
-            label={t(visible ? 'layers.hide' : 'layers.show', { name })}
+          <VisibilityButton
+            name={name}
+            isVisible={visible}
             onPress={() => edit.run({ visible: !visible })}
           />
         </>

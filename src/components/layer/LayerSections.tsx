@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/shared/EmptyState';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
 import { SortableList } from '@/components/shared/SortableList';
+import { TrackSection } from '@/components/tracks/TrackSection';
 import { sortByDrawOrder } from '@/domain/layers/drawOrder';
 import type { Layer } from '@/domain/layers/types';
 import { useReorderLayers } from '@/hooks/layers/useLayerMutations';
@@ -51,6 +52,7 @@ export function LayerSections({ projectId, layers }: LayerSectionsProps): ReactE
           />
         </Section>
       ))}
+      <TrackSection projectId={projectId} />
     </ScrollBody>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PositionOverlay } from '@/components/position/PositionOverlay';
+import { TrackOverlays } from '@/components/tracks/TrackOverlays';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
 import { useMap, useMapState, useMapViews } from '@/hooks/map/useMap';
 import { useMapPressHandler } from '@/hooks/map/useMapPressHandler';
@@ -32,6 +33,7 @@ export function MapCanvas({ project, layers }: MapPartProps): ReactElement {
     >
       <BlankGrid />
       <ProjectLayers layers={layers} />
+      <TrackOverlays projectId={project.id} />
       {canSelect && selectedFeatureId !== null && <SelectionHalo featureId={selectedFeatureId} />}
       {tool?.Overlay && <tool.Overlay project={project} layers={layers} />}
       <PositionOverlay />

@@ -8,6 +8,11 @@ import { MapAttribution } from '@/components/backgrounds/MapAttribution';
 import { DigitizeButton } from '@/components/recording/DigitizeButton';
 import { RecordingRail } from '@/components/recording/RecordingRail';
 import { UnfinishedWorkBanner } from '@/components/recording/UnfinishedWorkBanner';
+import { Divider } from '@/components/shared/Divider';
+import { StakeOutButton } from '@/components/stakeOut/StakeOutButton';
+import { InterruptedTrackCard } from '@/components/tracks/InterruptedTrackCard';
+import { RunningTrackRail } from '@/components/tracks/RunningTrackRail';
+import { TrackButton } from '@/components/tracks/TrackButton';
 import { spacing } from '@/theme/metrics';
 
 import { CameraRail } from './CameraRail';
@@ -27,6 +32,7 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
   return (
     <View style={styles.frame}>
       {!tool && <UnfinishedWorkBanner projectId={project.id} />}
+      {!tool && <InterruptedTrackCard projectId={project.id} />}
       <View style={styles.columns}>
         <View style={styles.leftColumn}>
           <View style={styles.topLeft}>
@@ -37,8 +43,11 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
                   label={t('layers.title')}
                   onPress={() => navigation.navigate('Layers', { projectId: project.id })}
                 />
+                <Divider />
+                <TrackButton projectId={project.id} />
               </Rail>
             )}
+            {tool && <RunningTrackRail projectId={project.id} />}
             <View style={styles.chips}>
               <MatchesChip />
               {layers.map((layer) => (
@@ -51,6 +60,8 @@ export function MapControls({ project, layers }: MapPartProps): ReactElement {
         {!tool && (
           <View style={styles.rightRails}>
             <Rail>
+              <StakeOutButton project={project} />
+              <Divider />
               <DigitizeButton project={project} layers={layers} />
             </Rail>
             <RecordingRail projectId={project.id} />

@@ -8,6 +8,10 @@ import { RecordingOverlay } from '@/components/recording/RecordingOverlay';
 import { RecordingPanel } from '@/components/recording/RecordingPanel';
 import { FeatureChooser } from '@/components/feature/FeatureChooser';
 import { FeatureSheet } from '@/components/feature/FeatureSheet';
+import { PickTargetOverlay } from '@/components/stakeOut/PickTargetOverlay';
+import { PickTargetPanel } from '@/components/stakeOut/PickTargetPanel';
+import { StakeOutOverlay } from '@/components/stakeOut/StakeOutOverlay';
+import { StakeOutPanel } from '@/components/stakeOut/StakeOutPanel';
 import type { MapToolId } from '@/domain/map/types';
 import { useMapState } from '@/hooks/map/useMap';
 
@@ -18,6 +22,8 @@ const MAP_TOOLS: Partial<Record<MapToolId, MapTool>> = {
   recording: { Panel: RecordingPanel, Overlay: RecordingOverlay, Foreground: RecordingCrosshair },
   editing: { Panel: EditingPanel, Overlay: EditingOverlay, Foreground: EditingCrosshair },
   measure: { Panel: MeasurePanel, Overlay: MeasureOverlay, Foreground: MapCrosshair },
+  stakeOut: { Panel: StakeOutPanel, Overlay: StakeOutOverlay },
+  pickTarget: { Panel: PickTargetPanel, Overlay: PickTargetOverlay },
   feature: { Panel: FeatureSheet, isInspector: true },
   featureChooser: { Panel: FeatureChooser, isInspector: true },
 };

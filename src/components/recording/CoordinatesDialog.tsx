@@ -15,9 +15,11 @@ import { useFormatters } from '@/hooks/useFormatters';
 interface CoordinatesDialogProps {
   crsCode: string;
   submitLabel: string;
-  /** `typedCoordinate` is the same position in `crsCode`. The dialog then calls `onClose`. */
+  /** `typedCoordinate` is the same position in `crsCode`. */
   onSubmit: (wgs84Coordinate: Coordinate, typedCoordinate: Coordinate) => void;
   onClose: () => void;
+  /** Set it to false when `onSubmit` can fail, so that the typed values remain. */
+  closesOnSubmit?: boolean;
   /** Shown above the coordinates. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function CoordinatesDialog({
   submitLabel,
   onSubmit,
   onClose,
+  closesOnSubmit = true,
   children,
 }: CoordinatesDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +71,9 @@ export function CoordinatesDialog({
     setWasSubmitted(true);
     if (!hasError && !isOutsideArea) {
       onSubmit(wgs84Coordinate, typedCoordinate);
-      onClose();
+      if (closesOnSubmit) {
+        onClose();
+      }
     }
   }
 

@@ -8,12 +8,23 @@ interface FigureProps {
   value: string;
   unit?: string;
   color?: string;
+  isCentered?: boolean;
 }
 
 /** A labelled number. In a `Row`, figures get equal widths, so a changing value moves nothing. */
-export function Figure({ label, value, unit, color }: FigureProps): ReactElement {
+export function Figure({
+  label,
+  value,
+  unit,
+  color,
+  isCentered = false,
+}: FigureProps): ReactElement {
   return (
-    <View accessible aria-label={`${label}: ${value} ${unit ?? ''}`.trim()} style={styles.figure}>
+    <View
+      accessible
+      aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+      style={[styles.figure, isCentered && styles.centered]}
+    >
       <AppText variant="caption" isMuted numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
       </AppText>
@@ -33,4 +44,5 @@ export function Figure({ label, value, unit, color }: FigureProps): ReactElement
 
 const styles = StyleSheet.create({
   figure: { flex: 1 },
+  centered: { alignItems: 'center' },
 });

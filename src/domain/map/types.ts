@@ -74,7 +74,8 @@ export interface MapPress {
   metresPerPoint: number;
 }
 
-export type MapToolId = 'feature' | 'featureChooser' | 'recording' | 'editing' | 'measure';
+export type MapToolId =
+  'feature' | 'featureChooser' | 'recording' | 'editing' | 'measure' | 'stakeOut' | 'pickTarget';
 
 /** The features that a query matched. */
 export interface MapMatches {

@@ -1,5 +1,7 @@
 import type { NtripAccount } from '@/domain/devices/ntrip';
 import { PHONE_SOURCE_ID } from '@/domain/position/types';
+import type { DialOrientation } from '@/domain/stakeOut/types';
+import { DEFAULT_TRACK_SETTINGS, type TrackSettings } from '@/domain/tracks/types';
 
 export type Language = 'en' | 'fr';
 
@@ -18,6 +20,8 @@ export interface Preferences {
   /** The phone's GPS, or the id of a receiver. Only the user changes it. */
   positionSourceId: string;
   phoneAntennaHeightM: number;
+  dialOrientation: DialOrientation;
+  trackSettings: TrackSettings;
   ntripAccount: NtripAccount | null;
 }
 
@@ -30,5 +34,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   positionSourceId: PHONE_SOURCE_ID,
   phoneAntennaHeightM: 0,
+  dialOrientation: 'north',
+  trackSettings: DEFAULT_TRACK_SETTINGS,
   ntripAccount: null,
 };

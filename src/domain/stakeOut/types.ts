@@ -1,4 +1,4 @@
-import type { VertexMeasurement } from '@/domain/features/types';
+import type { Vertex, VertexMeasurement } from '@/domain/features/types';
 
 /** X and Y are in the project CRS. The measured values are `null` until the target is staked. */
 export interface StakeTarget {
@@ -23,3 +23,14 @@ export interface StakeTarget {
   residualM: number | null;
   stakedAt: string | null;
 }
+
+/** The design values of a target. */
+export type TargetDefinition = Pick<StakeTarget, 'name' | 'x' | 'y' | 'z' | 'heightReference'>;
+
+/** A WGS84 position to stake out. */
+export type DesignPoint = Pick<Vertex, 'coordinate' | 'heightReference'>;
+
+export const DIAL_ORIENTATIONS = ['compass', 'walking', 'north'] as const;
+
+/** What the top of the dial points at. */
+export type DialOrientation = (typeof DIAL_ORIENTATIONS)[number];

@@ -46,6 +46,11 @@ export const formatsTexts = {
     invalidX_other: '{{count, integer}} rows are skipped: X is not a number',
     invalidY_one: '{{count}} row is skipped: Y is not a number',
     invalidY_other: '{{count, integer}} rows are skipped: Y is not a number',
+    notAPoint_one: '{{count}} row is skipped: it is not a point',
+    notAPoint_other: '{{count, integer}} rows are skipped: they are not points',
+    outsideProjectArea_one: '{{count}} row is skipped: outside the area of the coordinate system',
+    outsideProjectArea_other:
+      '{{count, integer}} rows are skipped: outside the area of the coordinate system',
     invalidZ_one: '{{count}} row is skipped: Z is not a number',
     invalidZ_other: '{{count, integer}} rows are skipped: Z is not a number',
     extraCells_one: '{{count}} row has more values than the header and is skipped',

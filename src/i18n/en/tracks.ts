@@ -1,1 +1,51 @@
-export const tracksTexts = {};
+export const tracksTexts = {
+  title: 'Track log',
+  button: 'Track',
+  running: 'Logging',
+  runningLabel: 'Track log, logging',
+  list: 'Tracks',
+  defaultName: 'Track {{number}}',
+  start: 'Start logging',
+  stop: 'Stop logging',
+  showOnMap: 'Show on map',
+  otherProject: 'This track is being logged in the project “{{projectName}}”.',
+  inaccurate: 'The position is not accurate enough. Logging continues as soon as it is.',
+  figures: { length: 'Length', duration: 'Duration', points: 'Points' },
+  settings: {
+    title: 'Log a point',
+    time: 'By time',
+    distance: 'By distance',
+    intervalSec: 'Time between points',
+    intervalM: 'Distance between points',
+    accuracyThresholdM: 'Minimum accuracy',
+    hint: 'Logging continues with the screen off and while you use other tools.',
+    summary: 'A point every {{interval}}, accurate to {{accuracy}} or better',
+  },
+  notification: { title: 'Jalon is logging your track', body: 'Open Jalon to stop.' },
+  interrupted: {
+    title: '{{name}} was interrupted',
+    message: 'Its points are saved. It resumes with a new segment.',
+    resume: 'Resume',
+    end: 'End track',
+  },
+  foregroundOnly: {
+    title: 'Keep Jalon on screen',
+    message:
+      'This device refused to log with the screen off. Allow location for Jalon, then start the track again.',
+  },
+  writeFailure: {
+    title: 'The latest points are not saved',
+    message: 'Keep Jalon open: it tries again with each new point.',
+  },
+  export: {
+    action: 'Export',
+    points: 'Include every point',
+    pointsHint: 'With its time and accuracy',
+  },
+  delete: {
+    action: 'Delete track',
+    title: 'Delete {{name}}?',
+    message: 'Its points cannot be recovered.',
+  },
+  errors: { locationRequired: 'Allow precise location for Jalon to log a track.' },
+};

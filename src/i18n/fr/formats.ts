@@ -48,6 +48,12 @@ export const formatsTexts: typeof englishTexts = {
     invalidX_other: '{{count, integer}} lignes sont ignorées : X n’est pas un nombre',
     invalidY_one: '{{count}} ligne est ignorée : Y n’est pas un nombre',
     invalidY_other: '{{count, integer}} lignes sont ignorées : Y n’est pas un nombre',
+    notAPoint_one: '{{count}} ligne est ignorée : ce n’est pas un point',
+    notAPoint_other: '{{count, integer}} lignes sont ignorées : ce ne sont pas des points',
+    outsideProjectArea_one:
+      '{{count}} ligne est ignorée : hors de la zone du système de coordonnées',
+    outsideProjectArea_other:
+      '{{count, integer}} lignes sont ignorées : hors de la zone du système de coordonnées',
     invalidZ_one: '{{count}} ligne est ignorée : Z n’est pas un nombre',
     invalidZ_other: '{{count, integer}} lignes sont ignorées : Z n’est pas un nombre',
     extraCells_one: '{{count}} ligne a plus de valeurs que l’en-tête et est ignorée',

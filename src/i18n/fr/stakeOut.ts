@@ -1,3 +1,155 @@
 import type { stakeOutTexts as englishTexts } from '@/i18n/en/stakeOut';
 
-export const stakeOutTexts: typeof englishTexts = {};
+export const stakeOutTexts: typeof englishTexts = {
+  title: 'Implantation',
+  action: 'Implanter',
+  names: {
+    target: 'Cible {{number}}',
+    vertex: '{{title}} sommet {{number}}',
+    station: '{{title}} à {{chainage}} m',
+    file: '{{projectName}} implantation',
+  },
+  actions: {
+    markStaked: 'Marquer implanté',
+    showMap: 'Voir la carte',
+    showList: 'Voir les cibles',
+    showDial: 'Voir la flèche',
+    line: 'Ligne',
+    vertices: 'Points',
+    stakeLine: 'Implanter la ligne',
+    stakeVertices: 'Implanter les points',
+  },
+  goal: {
+    target: 'Cible {{number}} sur {{total}}',
+    vertex: 'Sommet {{number}} sur {{total}}',
+    line: 'Le long de la ligne',
+    stakedCount_one: '{{count}} implantée',
+    stakedCount_other: '{{count}} implantées',
+    previous: 'Précédent',
+    next: 'Suivant',
+  },
+  noGoal: {
+    title: 'Aucune cible choisie',
+    message: 'Choisissez une cible dans la liste ou sur la carte.',
+  },
+  dial: {
+    far: 'Flèche vers la cible',
+    near: 'Mire autour de la cible',
+    withinTolerance: 'Flèche verte, dans la tolérance',
+    noPosition: 'Pas de direction sans position',
+  },
+  orientation: {
+    title: 'Orientation de la flèche',
+    compass: { label: 'Boussole', description: 'Tenez l’appareil à plat, loin du métal' },
+    walking: { label: 'Sens de la marche', description: 'Le haut suit votre dernier déplacement' },
+    north: { label: 'Nord', description: 'Le haut est le nord du quadrillage du projet' },
+    problems: {
+      noCompass: 'Boussole indisponible. Le nord est en haut.',
+      needsCalibration: 'Boussole peu fiable. Décrivez un huit avec l’appareil.',
+      notWalking: 'Le nord reste en haut jusqu’à vos premiers pas.',
+    },
+  },
+  figures: {
+    distance: 'Distance : {{distance}}',
+    north: 'Nord',
+    east: 'Est',
+    height: 'Altitude',
+    cut: 'Déblai',
+    fill: 'Remblai',
+    bearing: 'Gisement',
+    chainage: 'Abscisse',
+    offset: 'Déport',
+    offsetLeft: 'À gauche',
+    offsetRight: 'À droite',
+  },
+  tolerance: {
+    label: 'Tolérance',
+    value: 'Tolérance {{tolerance}}',
+    within: 'À moins de {{tolerance}}',
+    edit: 'Modifier la tolérance',
+    message: 'La flèche devient verte en deçà de cette distance à la cible.',
+  },
+  warnings: {
+    accuracy: 'La précision de {{accuracy}} est moins bonne que la tolérance.',
+    beyondEnd: 'Au-delà de la ligne, dans son prolongement.',
+    noMeasuredHeight: 'Ni déblai ni remblai : la position n’a pas d’altitude.',
+    referencesDiffer:
+      'Ni déblai ni remblai : l’altitude de la cible ({{design}}) et la vôtre ({{measured}}) n’ont pas la même référence.',
+    ellipsoid: 'ellipsoïde',
+  },
+  result: {
+    holdStill: 'Tenez la canne immobile sur le piquet',
+    title: 'Implanté : {{name}}',
+    residual: 'Écart de {{residual}}',
+    within: 'Dans la tolérance de {{tolerance}}.',
+    outside:
+      'Hors de la tolérance de {{tolerance}}. Marquez à nouveau la cible pour remplacer cette mesure.',
+    differences: 'Mesuré − théorique',
+    allStaked: 'Toutes les cibles sont implantées',
+    next: { target: 'La plus proche : {{name}}', vertex: 'Suivant : sommet {{number}}' },
+  },
+  list: {
+    title: 'Cibles',
+    start: 'Implanter la plus proche',
+    progress_one: '{{count}} implantée sur {{total}}',
+    progress_other: '{{count}} implantées sur {{total}}',
+    outsideCount_one: '{{count}} hors tolérance',
+    outsideCount_other: '{{count}} hors tolérance',
+    distance: 'À implanter · à {{distance}}',
+    status: {
+      remaining: 'À implanter',
+      within: 'Implantée · écart de {{residual}}',
+      outside: 'Hors tolérance · écart de {{residual}}',
+    },
+    details: 'Détails de {{name}}',
+    stakedAt: 'Implantée le {{time}}',
+    designCoordinates: 'Coordonnées théoriques',
+    empty: {
+      title: 'Aucune cible',
+      message:
+        'Importez une liste CSV (nom, X, Y et Z facultatif), saisissez des coordonnées ou touchez la carte. Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
+    },
+    deleteOne: {
+      action: 'Supprimer la cible',
+      title: 'Supprimer {{name}} ?',
+      message: 'Sa position mesurée sera aussi supprimée.',
+    },
+    deleteAll: {
+      action: 'Supprimer toutes les cibles',
+      title: 'Supprimer toutes les cibles ?',
+      message: 'Leurs positions mesurées et leurs écarts seront aussi supprimés.',
+    },
+  },
+  add: { csv: 'Fichier CSV', coordinates: 'Coordonnées', map: 'Sur la carte' },
+  pick: {
+    title: 'Nouvelle cible',
+    hint: 'Touchez la carte à l’endroit de la cible',
+    moveHint: 'Touchez à nouveau pour la déplacer',
+    confirm: 'Implanter ce point',
+  },
+  import: {
+    title: 'Importer des cibles',
+    found_one: '{{count}} cible trouvée',
+    found_other: '{{count, integer}} cibles trouvées',
+    noneFound: 'Aucune cible trouvée',
+    crs: 'X et Y sont lus en {{crsName}}, et Z dans la référence d’altitude du projet.',
+    swapped: 'X et Y semblent inversés.',
+    swap: 'Inverser X et Y',
+    failures: 'Lignes ignorées',
+    action_one: 'Importer {{count}} cible',
+    action_other: 'Importer {{count, integer}} cibles',
+    done_one: '{{count}} cible importée',
+    done_other: '{{count, integer}} cibles importées',
+  },
+  export: {
+    action: 'Exporter les écarts',
+    message:
+      'Un fichier CSV avec les coordonnées théoriques, les coordonnées mesurées et l’écart de chaque cible.',
+  },
+  errors: {
+    notCsv:
+      '{{fileName}} n’est pas un fichier CSV. Enregistrez la liste en CSV, avec une ligne d’en-tête.',
+    tooManyRows:
+      '{{fileName}} compte plus de {{limit, integer}} lignes. Scindez-le, ou importez-le comme couche et implantez ses points depuis la carte.',
+  },
+};

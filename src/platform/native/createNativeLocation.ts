@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { keepPositive } from '@/domain/position/accuracy';
 import type { LocationAccess, PhoneGps, PhoneLocation } from '@/platform/location';
 
-const WATCH_OPTIONS: Location.LocationOptions = {
+export const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   // With a distance filter, an operator who stands still gets no samples to average.

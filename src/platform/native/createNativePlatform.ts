@@ -16,6 +16,8 @@ import { createNativeSystem } from './createNativeSystem';
 import { createNativeTiler } from './createNativeTiler';
 import { createNativeMapTiles } from './map/createNativeMapTiles';
 import { nativeMapViews } from './map/nativeMapViews';
+import { nativeBackgroundLocation } from './nativeBackgroundLocation';
+import { nativeCompass } from './nativeCompass';
 import { createNativeBluetooth } from './transports/createNativeBluetooth';
 import { createNativeTransports } from './transports/createNativeTransports';
 
@@ -27,6 +29,8 @@ export function createNativePlatform(): Platform {
     fileDialogs: createNativeFileDialogs(files),
     geoidAssets: createNativeGeoidAssets(),
     location: createNativeLocation(),
+    backgroundLocation: nativeBackgroundLocation,
+    compass: nativeCompass,
     transports: createNativeTransports(),
     bluetooth: createNativeBluetooth(),
     camera: createNativeCamera(),

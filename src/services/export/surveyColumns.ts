@@ -21,7 +21,7 @@ export interface ComputedColumn<Row> extends AttributeColumn {
 
 type VertexRow = Vertex & { featureId: FeatureId; vertexNumber: number };
 
-function defineColumn<Row>(
+export function defineColumn<Row>(
   name: string,
   type: AttributeColumn['type'],
   getValue: ComputedColumn<Row>['getValue'],
@@ -29,7 +29,9 @@ function defineColumn<Row>(
   return { name, type, getValue };
 }
 
-function describeHeightReferences(vertices: Vertex[]): string | null {
+export function describeHeightReferences(
+  vertices: Pick<Vertex, 'heightReference'>[],
+): string | null {
   const labels = uniq(vertices.map((vertex) => vertex.heightReference))
     .filter((reference) => reference !== null)
     .map((reference) =>

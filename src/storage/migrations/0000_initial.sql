@@ -202,3 +202,36 @@ CREATE TABLE `templates` (
 	`geometry_type` text,
 	`fields` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `track_points` (
+	`track_id` text NOT NULL,
+	`point_index` integer NOT NULL,
+	`starts_segment` integer NOT NULL,
+	`longitude_deg` real NOT NULL,
+	`latitude_deg` real NOT NULL,
+	`ellipsoidal_height_m` real,
+	`accuracy_m` real NOT NULL,
+	`is_accuracy_estimated` integer NOT NULL,
+	`fix_type` text NOT NULL,
+	`measured_at` text NOT NULL,
+	PRIMARY KEY(`track_id`, `point_index`),
+	FOREIGN KEY (`track_id`) REFERENCES `tracks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `tracks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`visible` integer NOT NULL,
+	`started_at` text NOT NULL,
+	`ended_at` text,
+	`interval_sec` real,
+	`interval_m` real,
+	`accuracy_threshold_m` real NOT NULL,
+	`point_count` integer NOT NULL,
+	`length_m` real NOT NULL,
+	`duration_ms` real NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `tracks_project` ON `tracks` (`project_id`);

@@ -6,6 +6,7 @@ import { formDrafts, lastFieldValues } from '@/storage/schema/forms';
 import { media } from '@/storage/schema/media';
 import { savedQueries } from '@/storage/schema/queries';
 import { stakeTargets } from '@/storage/schema/stakeTargets';
+import { trackPoints, tracks } from '@/storage/schema/tracks';
 
 // These lists decide what a duplicate and a `.jalon` archive hold. Their keys, and the column keys
 // of their tables, are names in the archive format: see docs/jalon-format.md before changing one.
@@ -25,6 +26,8 @@ export const PROJECT_TABLES = {
   lastFieldValues,
   savedQueries,
   stakeTargets,
+  tracks,
+  trackPoints,
 };
 
 export type ProjectTableName = keyof typeof PROJECT_TABLES;

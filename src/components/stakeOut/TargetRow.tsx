@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/shared/Icon';
+import { IconButton } from '@/components/shared/IconButton';
+import { ListCard } from '@/components/shared/ListCard';
+import { ListRow } from '@/components/shared/ListRow';
+import { computeGridVector } from '@/domain/geometry/measures';
+import type { Project } from '@/domain/projects/types';
+import { getTargetCoordinate } from '@/domain/stakeOut/targets';
+import type { StakeTarget } from '@/domain/stakeOut/types';
+import { usePositionState } from '@/hooks/position/usePosition';
+import { useFormatters } from '@/hooks/useFormatters';
+import { colors, lightPalette } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+interface TargetRowProps {
+  project: Project;
+  target: StakeTarget;
+  onPress: () => void;
+  onDetailsPress: () => void;
+}
+
+const STATUS_ICONS = {
+  remaining: { name: 'flag-outline', color: colors.action },
+  within: { name: 'check-circle', color: colors.success },
+  outside: { name: 'alert-outline', color: lightPalette.intents.warning.foreground },
+} as const;
+
+export function TargetRow({
+  project,
+  target,
+  onPress,
+  onDetailsPress,
+}: TargetRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAccuracy, formatLength } = useFormatters();
+  const { crsCode, stakeToleranceM } = project;
+  const { name, residualM } = target;
+  const coordinate = getTargetCoordinate(target, crsCode);
+  // Rounded inside the selector, so that the row renders only when its text changes.
+  const distance = usePositionState(({ problem, position }) =>
+    position && !problem && !target.staked
+      ? formatLength(computeGridVector(position.coordinate, coordinate, crsCode).distanceM, 0)
+      : null,
+  );
+  const stakedStatus = (residualM ?? 0) <= stakeToleranceM ? 'within' : 'outside';
+  const status = target.staked ? stakedStatus : 'remaining';
+
+  return (
+    <View style={styles.row}>
+      <ListCard>
+        <ListRow
+          leading={<Icon {...STATUS_ICONS[status]} />}
+          title={name}
+          subtitle={
+            distance
+              ? t('stakeOut.list.distance', { distance })
+              : t(`stakeOut.list.status.${status}`, { residual: formatAccuracy(residualM) })
+          }
+          onPress={onPress}
+          trailing={
+            <IconButton
+              icon="dots-vertical"
+              label={t('stakeOut.list.details', { name })}
+              onPress={onDetailsPress}
+            />
+          }
+        />
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+});
