@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   // With large text, `trailing` wraps below the title and leaves it whole.
   target: {
     flexGrow: 1,
-    flexBasis: 180,
+    flexBasis: 164,
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ export function LostDeviceBanner(): ReactElement | null {
   return (
     <SafeArea role="alert" aria-live="assertive" edges={['left', 'right']} style={styles.banner}>
       <Touchable onPress={() => navigation.navigate('Devices')} style={styles.content}>
-        <Icon name="lan-disconnect" size={22} color={colors.textOnBrand} />
+        <Icon name="link-off" size={22} color={colors.textOnBrand} />
         <View style={styles.texts}>
           <AppText variant="label" color={colors.textOnBrand} numberOfLines={1}>
             {t('devices.banner.title', { names: lostDevices.map(({ name }) => name).join(', ') })}

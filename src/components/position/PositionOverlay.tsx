@@ -68,7 +68,7 @@ function buildFeatures(sample: PositionSample, color: string): OverlayFeature[] 
 
 function selectMarkerColor({ position, problem }: PositionState): string {
   if (problem !== null) {
-    return colors.borderStrong;
+    return colors.textMuted;
   }
   return position?.validation.isAccepted === false ? colors.danger : colors.action;
 }
