@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/shared/Icon';
+import { LayerSymbol } from '@/components/layer/LayerSymbol';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
@@ -13,13 +13,6 @@ interface LayerChecklistProps {
   selectedLayerIds: string[];
   onChange: (layerIds: string[]) => void;
 }
-
-const LAYER_ICONS = {
-  point: 'vector-point',
-  line: 'vector-polyline',
-  polygon: 'vector-polygon',
-  mixed: 'shape-outline',
-} as const;
 
 export function LayerChecklist({
   candidates,
@@ -33,7 +26,7 @@ export function LayerChecklist({
         {candidates.map(({ layer, scope, featureCount }) => (
           <ListRow
             key={layer.id}
-            leading={<Icon name={LAYER_ICONS[layer.geometryType ?? 'mixed']} color={layer.color} />}
+            leading={<LayerSymbol layer={layer} />}
             title={layer.name}
             subtitle={t(scope.featureIds ? 'export.layers.selection' : 'common.featureCount', {
               count: featureCount,

@@ -13,7 +13,7 @@ import { createNumberParser, type NumberParser } from './csvNumbers';
 
 /** The comma comes last, because it also occurs as a decimal mark. */
 const SEPARATORS = ['\t', ';', '|', ','];
-const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_ROW_COUNT = 100;
 const MAX_TITLE_ROW_COUNT = 20;
 
 export interface CsvRow {
@@ -144,7 +144,7 @@ async function visitRows(
  * title above its header. The table is valid while `source` is open; `path` names it in errors.
  */
 export async function openCsvTable(source: ByteSource, path: string): Promise<CsvTable> {
-  const { text } = await readTextChunk(source, 0);
+  const { text, endOffset } = await readTextChunk(source, 0);
   const structure = detectStructure(text);
   const header = structure.rows[structure.headerIndex] ?? [];
   if (header.some((cell) => cell.includes('\u0000'))) {
@@ -153,6 +153,9 @@ export async function openCsvTable(source: ByteSource, path: string): Promise<Cs
   const sampleRows = structure.rows
     .slice(structure.headerIndex + 1)
     .filter((cells) => cells.some(isFilledCell));
+  // A row that the sample cuts short would give its last column the wrong type. If it is the only
+  // row, it stays, so that a very long WKT cell is still recognised.
+  if (endOffset < source.sizeBytes && sampleRows.length > 1) sampleRows.pop();
   const parseNumber = createNumberParser(sampleRows.flat());
 
   const numberCount = header.filter((cell) => parseNumber(cell) !== null).length;

@@ -1,8 +1,8 @@
 import { listPaths } from '@/domain/geometry/coordinates';
 import type { FileFeature } from '@/formats/types';
 
-/** Reprojecting and serialising this many vertices fits in one time slice on Hermes. */
 const MAX_BATCH_VERTEX_COUNT = 1000;
+const MAX_BATCH_FEATURE_COUNT = 250;
 
 /** Splits a batch so that the work on each part is bounded. A feature is never split. */
 export function splitByVertexCount(features: FileFeature[]): FileFeature[][] {
@@ -11,7 +11,9 @@ export function splitByVertexCount(features: FileFeature[]): FileFeature[][] {
   let vertexCount = 0;
   features.forEach((feature, index) => {
     for (const path of listPaths(feature.geometry)) vertexCount += path.length;
-    if (vertexCount >= MAX_BATCH_VERTEX_COUNT || index === features.length - 1) {
+    const isFull =
+      vertexCount >= MAX_BATCH_VERTEX_COUNT || index + 1 - startIndex >= MAX_BATCH_FEATURE_COUNT;
+    if (isFull || index === features.length - 1) {
       batches.push(features.slice(startIndex, index + 1));
       startIndex = index + 1;
       vertexCount = 0;

@@ -2,8 +2,9 @@ import { ensureString } from 'ensure-string';
 
 import type { ByteSource } from '@/platform/files';
 
-/** Even, so that every chunk starts on a UTF-16 code unit. */
-const CHUNK_BYTES = 128 * 1024;
+// Both are even, so that every chunk starts on a UTF-16 code unit.
+const SAMPLE_CHUNK_BYTES = 128 * 1024;
+const STREAM_CHUNK_BYTES = 32 * 1024;
 
 /** True when two ASCII bytes precede `index`, which ends a character in UTF-8 and in UTF-16. */
 function isCharacterBoundary(bytes: Uint8Array, index: number): boolean {
@@ -32,8 +33,9 @@ export async function readTextChunk(
   source: ByteSource,
   byteOffset: number,
   declaredEncoding?: string,
+  maxByteCount = SAMPLE_CHUNK_BYTES,
 ): Promise<{ text: string; endOffset: number }> {
-  const bytes = await source.readBytes(byteOffset, CHUNK_BYTES);
+  const bytes = await source.readBytes(byteOffset, maxByteCount);
   const isLastChunk = byteOffset + bytes.length >= source.sizeBytes;
   let boundaryIndex = bytes.length;
   while (!isLastChunk && !isCharacterBoundary(bytes, boundaryIndex)) {
@@ -64,7 +66,12 @@ export async function visitTextChunks(
 ): Promise<void> {
   let byteOffset = 0;
   while (byteOffset < source.sizeBytes) {
-    const { text, endOffset } = await readTextChunk(source, byteOffset, declaredEncoding);
+    const { text, endOffset } = await readTextChunk(
+      source,
+      byteOffset,
+      declaredEncoding,
+      STREAM_CHUNK_BYTES,
+    );
     await visitChunk(text, endOffset / source.sizeBytes);
     byteOffset = endOffset;
   }

@@ -5,7 +5,7 @@ import type { ByteSource } from '@/platform/files';
 import { FILE_CODE, FILE_HEADER_BYTES, RECORD_HEADER_BYTES, WORD_BYTES } from './shpLayout';
 
 const BLOCK_BYTES = 128 * 1024;
-const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 250;
 
 /** Returns the length that the header of a `.shp` or `.shx` file declares, or `null`. */
 function parseFileLength(header: DataView, sizeBytes: number): number | null {
