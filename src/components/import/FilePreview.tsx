@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/shared/AppText';
+import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { Notice } from '@/components/shared/Notice';
@@ -94,6 +95,15 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
           title={t('import.failed')}
           message={describeError(t, importing.error)}
         />
+      )}
+      {placement && placement.boundsCheck !== 'inside' && (
+        <Row>
+          <Badge
+            intent="warning"
+            icon="alert-outline"
+            label={t(`import.crs.${placement.boundsCheck}Title`)}
+          />
+        </Row>
       )}
       {blocker && (
         <AppText variant="caption" isMuted>
