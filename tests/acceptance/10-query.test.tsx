@@ -8,8 +8,17 @@ import { openProject, pressButton, typeText } from '@tests/support/renderApp';
 
 test('type = "valve" AND depth > 1 counts and highlights 2 of 5 features', async () => {
   await renderAppWithForm(
-    [buildField('Type', 'choice', { options: ['valve', 'hydrant'] }), buildField('Depth', 'number')],
-    [{ type: 'valve', depth: 1.2 }, { type: 'valve', depth: 1 }, { type: 'hydrant', depth: 1.5 }, { type: 'valve', depth: 10 }, { type: 'valve', depth: null }],
+    [
+      buildField('Type', 'choice', { options: ['valve', 'hydrant'] }),
+      buildField('Depth', 'number'),
+    ],
+    [
+      { type: 'valve', depth: 1.2 },
+      { type: 'valve', depth: 1 },
+      { type: 'hydrant', depth: 1.5 },
+      { type: 'valve', depth: 10 },
+      { type: 'valve', depth: null },
+    ],
   );
   await openProject('Test');
 
@@ -30,7 +39,7 @@ test('type = "valve" AND depth > 1 counts and highlights 2 of 5 features', async
     const haloFilters = screen
       .UNSAFE_getAllByType(MapLayer)
       .filter(({ props }) => props.id.endsWith('point-halo'))
-      .map(({ props }) => props.filter.at(-1));
+      .flatMap(({ props }) => props.filter.at(-1));
     expect(haloFilters).toContainEqual(createIdFilter([1, 4], 'include'));
   });
 });

@@ -27,8 +27,8 @@ interface AttributeFieldsProps {
   children?: ReactNode;
 }
 
-/** Two neighbours of these types share a row. */
-const COMPACT_FIELD_TYPES: FieldType[] = ['number', 'date', 'barcode'];
+/** Two neighbours of these types share a row. A barcode would be cut off in half a row. */
+const COMPACT_FIELD_TYPES: FieldType[] = ['number', 'date'];
 
 /** The scrolling body of a form. A refused Save scrolls to the first error. */
 export function AttributeFields({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
+import { FieldFrame } from '@/components/shared/FieldFrame';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
@@ -43,14 +44,16 @@ export function BindingSection({
       title={t('templates.binding.title')}
       hint={layers.length === 0 ? t('templates.binding.noLayers') : t('templates.binding.hint')}
     >
-      <ChoiceChips
-        choices={[null, ...GEOMETRY_TYPES].map((value) => ({
-          value,
-          label: t(`templates.geometry.${value ?? 'any'}`),
-        }))}
-        selectedValue={edit.geometryType}
-        onSelect={(geometryType) => onChange({ geometryType })}
-      />
+      <FieldFrame label={t('templates.binding.geometryType')}>
+        <ChoiceChips
+          choices={[null, ...GEOMETRY_TYPES].map((value) => ({
+            value,
+            label: t(`templates.geometry.${value ?? 'any'}`),
+          }))}
+          selectedValue={edit.geometryType}
+          onSelect={(geometryType) => onChange({ geometryType })}
+        />
+      </FieldFrame>
       {layers.length > 0 && (
         <ListCard>
           {layers.map((layer) => (

@@ -53,6 +53,7 @@ export const templatesTexts = {
     conditional: 'conditional',
   },
   binding: {
+    geometryType: 'Geometry',
     title: 'Layers that use this form',
     hint: 'Changes apply to every ticked layer. Values already recorded are always kept.',
     noLayers: 'No layer fits yet. Create a project or a layer, then tick it here.',

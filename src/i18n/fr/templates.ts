@@ -56,6 +56,7 @@ export const templatesTexts: typeof englishTexts = {
     conditional: 'conditionnel',
   },
   binding: {
+    geometryType: 'Géométries',
     title: 'Couches qui utilisent ce formulaire',
     hint: 'Les modifications valent pour chaque couche cochée. Les valeurs déjà saisies sont toujours conservées.',
     noLayers: 'Aucune couche ne convient. Créez un projet ou une couche, puis cochez-la ici.',
