@@ -26,7 +26,7 @@ export function PositionSection({
       ) : (
         <ListCard>
           <ListRow
-            icon="vector-point"
+            icon="format-list-numbered"
             title={t('features.vertexCount', { count: vertices.length })}
             subtitle={t('features.sheet.showVertices')}
             control="chevron"

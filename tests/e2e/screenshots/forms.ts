@@ -128,6 +128,13 @@ defineScreenshots('forms', {
     pressControls((t) => [t('forms.media.camera'), t('forms.media.name.photo', { number: 1 })]),
   ),
   'sheet-point': openValve,
+  // With the whole pipe in view, two valves are just west of the centre of the map.
+  chooser: chainSteps(openPipe, async ({ page, t, waitForText }) => {
+    await waitForText(t('features.sheet.length'));
+    const map = page.locator('canvas').first();
+    const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
+    await map.click({ position: { x: width / 2 - 10, y: height / 2 - 3 } });
+  }),
   'sheet-line': openPipe,
   'sheet-vertex': chainSteps(
     openPipe,
@@ -136,6 +143,13 @@ defineScreenshots('forms', {
       t('features.vertex.name', { number: 2 }),
     ]),
   ),
+  'feature-list': pressControls((t) => [
+    SAMPLE_PROJECT.name,
+    t('layers.title'),
+    'Valves',
+    t('layers.features'),
+    t('features.list.nearest'),
+  ]),
   query: buildQuery,
   'query-saved': chainSteps(
     buildQuery,
