@@ -13,12 +13,10 @@ import type { TemplateEdit, TemplateLibrary } from '@/services/templates/templat
 type TemplateEditorScreenProps = StaticScreenProps<{
   templateId?: string;
   starterId?: StarterTemplateId;
-  /** A layer to bind the new template to. */
-  layerId?: string;
 }>;
 
 export function TemplateEditorScreen({ route }: TemplateEditorScreenProps): ReactElement {
-  const { templateId, starterId, layerId } = route.params;
+  const { templateId, starterId } = route.params;
   const { t } = useTranslation();
   const { language } = useFormatters();
 
@@ -33,7 +31,7 @@ export function TemplateEditorScreen({ route }: TemplateEditorScreenProps): Reac
       name: starterId ? t(`templates.starters.${starterId}`) : '',
       geometryType: null,
       fields: starterId ? createStarterFields(starterId, language) : [],
-      layerIds: layerId === undefined ? [] : [layerId],
+      layerIds: [],
     };
   }
 

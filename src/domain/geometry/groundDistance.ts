@@ -7,7 +7,7 @@ import type { Coordinate, Geometry } from './types';
 const METRES_PER_DEGREE = 111_195;
 
 /** Returns the distance from the origin to the segment. */
-function computeSegmentDistance(start: Coordinate, end: Coordinate): number {
+export function computeOriginDistance(start: Coordinate, end: Coordinate): number {
   const deltaX = end[0] - start[0];
   const deltaY = end[1] - start[1];
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
@@ -31,7 +31,7 @@ export function estimateGroundDistanceM(origin: Coordinate, geometry: Geometry):
   for (const path of listPaths(localGeometry)) {
     let previous: Coordinate | undefined;
     for (const vertex of path) {
-      distanceM = Math.min(distanceM, computeSegmentDistance(previous ?? vertex, vertex));
+      distanceM = Math.min(distanceM, computeOriginDistance(previous ?? vertex, vertex));
       previous = hasSegments ? vertex : undefined;
     }
   }

@@ -1,23 +1,14 @@
-import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 
 import type { Feature, FeatureId } from '@/domain/features/types';
 import { getGeometryType, listPaths } from '@/domain/geometry/coordinates';
+import { computeOriginDistance } from '@/domain/geometry/groundDistance';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
 /** Half the size of a touch target. */
 export const HIT_RADIUS_PT = 22;
 
 const MAX_HIT_COUNT = 20;
-
-function computeOriginDistance(start: Coordinate, end: Coordinate): number {
-  const deltaX = end[0] - start[0];
-  const deltaY = end[1] - start[1];
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  const fraction =
-    squaredLength === 0 ? 0 : clamp(-(start[0] * deltaX + start[1] * deltaY) / squaredLength, 0, 1);
-  return Math.hypot(start[0] + fraction * deltaX, start[1] + fraction * deltaY);
-}
 
 function crossesPositiveXAxis(start: Coordinate, end: Coordinate): boolean {
   const spansAxis = start[1] > 0 !== end[1] > 0;

@@ -9,7 +9,7 @@ import type { InputValue } from '@/domain/forms/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeFieldProblem } from '@/i18n/describeField';
 
-export interface AttributeFormValues {
+interface AttributeFormValues {
   inputs: InputValue[];
 }
 

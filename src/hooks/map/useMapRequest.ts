@@ -24,6 +24,8 @@ export function useMapRequest(request: MapRequest | undefined): void {
       case 'fitBounds':
         return map.fitBounds(newRequest.bounds);
       case 'highlightMatches':
+        // A selected feature has the same halo, and would pass for a match.
+        if (map.store.getState().activeToolId === 'feature') map.closeTool();
         map.store.setState({ matches: newRequest.matches });
         return newRequest.bounds ? map.fitBounds(newRequest.bounds) : undefined;
       case 'startTool':
