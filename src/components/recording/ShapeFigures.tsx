@@ -42,7 +42,10 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
         {areaM2 === null ? (
           <Figure label={t('recording.figures.length')} {...describeLength(lengthM)} />
         ) : (
-          <Figure label={t('recording.figures.area')} {...describeArea(areaM2)} />
+          <Figure
+            label={t('recording.figures.area')}
+            {...describeArea(selfIntersection ? null : areaM2)}
+          />
         )}
         {children}
         {!children && areaM2 !== null && (

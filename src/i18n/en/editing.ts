@@ -2,8 +2,8 @@ export const editingTexts = {
   title: 'Edit geometry',
   action: 'Geometry',
   actionLabel: 'Edit geometry',
-  hint: 'Tap a vertex, then drag it',
-  pointHint: 'Drag the point, or measure it again',
+  hint: 'Tap a vertex; hold to drag it',
+  pointHint: 'Hold the point to drag it',
   redo: 'Redo',
   vertex: {
     position: 'Vertex {{number, integer}} of {{total, integer}}',

@@ -4,8 +4,8 @@ export const editingTexts: typeof englishTexts = {
   title: 'Géométrie',
   action: 'Géométrie',
   actionLabel: 'Modifier la géométrie',
-  hint: 'Touchez un sommet, puis glissez-le',
-  pointHint: 'Glissez le point ou relevez-le',
+  hint: 'Appui long pour déplacer',
+  pointHint: 'Appui long pour déplacer',
   redo: 'Rétablir',
   vertex: {
     position: 'Sommet {{number, integer}} sur {{total, integer}}',
