@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   insertTestFeature,
   insertTestLayer,
@@ -7,7 +7,7 @@ import {
 } from '@tests/support/builders';
 import { listDrawnLayerIds, listMapFeatures, pressMap } from '@tests/support/nativeMap';
 import { openProject, pressButton, renderApp, typeText } from '@tests/support/renderApp';
-import { NativeModules } from 'react-native';
+import { BackHandler, NativeModules } from 'react-native';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { MapSource } from '@/components/map/MapSource';
@@ -69,6 +69,19 @@ test('a press on empty ground closes the Feature sheet', async () => {
   await pressMap([3.01, 46.5]);
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+});
+
+test('Android Back closes the panel before the project', async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  await openProjectWithTwoLayers();
+  await pressMap(LAMBERT_93_ORIGIN);
+  await screen.findByRole('button', { name: 'Close' });
+  const latestListener = addListenerSpy.mock.lastCall?.[1];
+
+  await act(async () => latestListener?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Layers' })).toBeOnTheScreen();
 });
 
 test('follow mode moves the camera to the position', async () => {
