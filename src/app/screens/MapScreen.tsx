@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MapFrame } from '@/components/map/MapFrame';
-import { MapProvider } from '@/components/map/MapProvider';
+import { MapScreenProvider } from '@/components/map/MapScreenProvider';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import type { MapRequest } from '@/domain/map/types';
 import { useInitialBoundsQuery } from '@/hooks/map/useMapQueries';
@@ -22,7 +22,7 @@ export function MapScreen({ route }: MapScreenProps): ReactElement {
   return (
     <QueryBoundary query={boundsQuery} screenTitle={title}>
       {(initialBounds) => (
-        <MapProvider key={projectId} projectId={projectId} initialBounds={initialBounds}>
+        <MapScreenProvider key={projectId} projectId={projectId} initialBounds={initialBounds}>
           <QueryBoundary query={projectQuery} screenTitle={title}>
             {(project) => (
               <QueryBoundary query={layersQuery} screenTitle={title}>
@@ -30,7 +30,7 @@ export function MapScreen({ route }: MapScreenProps): ReactElement {
               </QueryBoundary>
             )}
           </QueryBoundary>
-        </MapProvider>
+        </MapScreenProvider>
       )}
     </QueryBoundary>
   );

@@ -16,7 +16,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 
 import { ActiveLayerPicker } from './ActiveLayerPicker';
 import { MapCanvas } from './MapCanvas';
-import { MapControls } from './MapControls';
+import { FloatingControls } from './FloatingControls';
 import { MapToolbar } from './MapToolbar';
 import { useActiveTool } from './mapTools';
 import { ProjectStrip } from './ProjectStrip';
@@ -59,7 +59,7 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
               {tool?.Foreground && <tool.Foreground {...partProps} />}
             </View>
             <SafeArea edges={mapEdges} style={styles.controls}>
-              <MapControls {...partProps} />
+              <FloatingControls {...partProps} />
             </SafeArea>
           </View>
         </View>

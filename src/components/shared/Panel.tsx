@@ -38,7 +38,11 @@ export function Panel({ hasList, footer, children, ...headerProps }: PanelProps)
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadows.sheet },
-  bottomPanel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  panel: { flexShrink: 1, backgroundColor: colors.surface },
+  bottomPanel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.sheet,
+  },
   sidePanel: { flexGrow: 1 },
 });

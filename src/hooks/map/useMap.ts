@@ -1,7 +1,7 @@
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { MapContext } from '@/contexts/MapContext';
+import { MapControllerContext } from '@/contexts/MapControllerContext';
 import type { MapPress } from '@/domain/map/types';
 import { useServices } from '@/hooks/useServices';
 import type { MapViews } from '@/platform/map';
@@ -9,9 +9,9 @@ import type { MapController, MapState } from '@/services/map/mapController';
 
 /** Returns a value that never changes. */
 export function useMap(): MapController {
-  const map = useContext(MapContext);
+  const map = useContext(MapControllerContext);
   if (!map) {
-    throw new Error('useMap requires a MapContext provider');
+    throw new Error('useMap requires a MapControllerContext provider');
   }
   return map;
 }

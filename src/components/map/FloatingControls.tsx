@@ -24,7 +24,7 @@ import { ScaleBar } from './ScaleBar';
 import type { MapPartProps } from './types';
 
 /** Everything that floats over the map. The rails give way to a tool's panel. */
-export function MapControls({ project, layers }: MapPartProps): ReactElement {
+export function FloatingControls({ project, layers }: MapPartProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tool = useActiveTool();

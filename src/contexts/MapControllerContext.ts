@@ -2,4 +2,4 @@ import { createContext } from 'react';
 
 import type { MapController } from '@/services/map/mapController';
 
-export const MapContext = createContext<MapController | null>(null);
+export const MapControllerContext = createContext<MapController | null>(null);

@@ -2,26 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { DraftToolProvider } from '@/components/recording/DraftToolProvider';
 import { OverlayHost } from '@/components/shared/OverlayHost';
-import { MapContext } from '@/contexts/MapContext';
+import { MapControllerContext } from '@/contexts/MapControllerContext';
 import type { Bounds } from '@/domain/geometry/types';
 import { useMapController } from '@/hooks/map/useMapController';
 
-interface MapProviderProps {
+interface MapScreenProviderProps {
   projectId: string;
   initialBounds: Bounds | null;
   children: ReactNode;
 }
 
-export function MapProvider({
+export function MapScreenProvider({
   projectId,
   initialBounds,
   children,
-}: MapProviderProps): ReactElement {
+}: MapScreenProviderProps): ReactElement {
   return (
-    <MapContext value={useMapController(initialBounds)}>
+    <MapControllerContext value={useMapController(initialBounds)}>
       <DraftToolProvider projectId={projectId}>
         <OverlayHost>{children}</OverlayHost>
       </DraftToolProvider>
-    </MapContext>
+    </MapControllerContext>
   );
 }
