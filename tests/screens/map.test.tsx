@@ -25,6 +25,11 @@ async function openProjectWithTwoLayers() {
   });
   await openProject('Test');
   await waitFor(() => expect(listMapFeatures(layerIds.valves)).toHaveLength(1));
+  // Positioning starts asynchronously, and misses the epochs emitted before that.
+  await waitFor(() => {
+    app.platform.operator.emitEpochs(1);
+    expect(app.services.positioning.getFreshPosition()).not.toBeNull();
+  });
   return { app, ...layerIds };
 }
 
