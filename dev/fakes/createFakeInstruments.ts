@@ -11,8 +11,14 @@ import {
   type FakeTransports,
 } from './createFakeTransports';
 import { createSimulatedCaster } from './createSimulatedCaster';
+import { createSimulatedGasTracker, type SimulatedGasTracker } from './createSimulatedGasTracker';
+import { createSimulatedLocator, type SimulatedLocator } from './createSimulatedLocator';
 import { createSimulatedMobileManager } from './createSimulatedMobileManager';
 import { createSimulatedOperator, type SimulatedOperator } from './createSimulatedOperator';
+import {
+  createSimulatedRangefinder,
+  type SimulatedRangefinder,
+} from './createSimulatedRangefinder';
 import { createSimulatedReceiver, type SimulatedReceiver } from './createSimulatedReceiver';
 
 /** The platform's position and transport members, with the simulators that drive them. */
@@ -25,6 +31,9 @@ export interface FakeInstruments {
   operator: SimulatedOperator;
   receiver: SimulatedReceiver;
   caster: FakeInstrument;
+  rangefinder: SimulatedRangefinder;
+  locator: SimulatedLocator;
+  gasTracker: SimulatedGasTracker;
 }
 
 export function createFakeInstruments(): FakeInstruments {
@@ -33,7 +42,11 @@ export function createFakeInstruments(): FakeInstruments {
   const receiver = createSimulatedReceiver(operator);
   const { transports, bluetooth } = createFakeTransports();
   const caster = createSimulatedCaster(operator);
+  const rangefinder = createSimulatedRangefinder();
+  const gasTracker = createSimulatedGasTracker();
   transports.addInstrument(receiver);
+  transports.addInstrument(rangefinder);
+  transports.addInstrument(gasTracker);
   transports.addInstrument(caster);
   transports.addInstrument(createSimulatedMobileManager(operator));
   return {
@@ -45,5 +58,8 @@ export function createFakeInstruments(): FakeInstruments {
     operator,
     receiver,
     caster,
+    rangefinder,
+    locator: createSimulatedLocator(transports),
+    gasTracker,
   };
 }

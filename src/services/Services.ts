@@ -9,10 +9,13 @@ import {
   createBackgroundService,
 } from '@/services/backgrounds/backgroundService';
 import { deleteInterruptedWork } from '@/services/cleanup/deleteInterruptedWork';
+import { createDetectorService, type DetectorService } from '@/services/detector/detectorService';
 import { createDeviceService, type DeviceService } from '@/services/devices/deviceService';
 import { createEditingService, type EditingService } from '@/services/editing/editingService';
+import { createGasService, type GasService } from '@/services/gas/gasService';
 import { createNtripService, type NtripService } from '@/services/ntrip/ntripService';
 import { repairMediaFiles } from '@/services/media/repairMediaFiles';
+import { createOffsetService, type OffsetService } from '@/services/offset/offsetService';
 import {
   createPositioningService,
   type PositioningService,
@@ -37,6 +40,9 @@ export interface Services extends ServiceContext {
   ntrip: NtripService;
   averaging: AveragingService;
   recording: RecordingService;
+  offset: OffsetService;
+  detector: DetectorService;
+  gas: GasService;
   editing: EditingService;
   stakeOut: StakeOutStore;
   tracks: TrackService;
@@ -56,6 +62,9 @@ export async function createServices(platform: Platform): Promise<Services> {
   const ntrip = createNtripService(context, devices, positioning);
   const averaging = createAveragingService(context, positioning);
   const recording = createRecordingService(context, positioning, averaging);
+  const offset = createOffsetService(context, { devices, positioning, averaging, recording });
+  const detector = await createDetectorService(context, { devices, positioning, recording });
+  const gas = createGasService(context, { devices, positioning });
   const editing = createEditingService(context, averaging);
   const tracks = createTrackService(context, { positioning, devices });
   const rasterImport = createRasterImportService(context);
@@ -69,6 +78,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     ntrip,
     averaging,
     recording,
+    offset,
+    detector,
+    gas,
     editing,
     stakeOut: createStakeOutStore(),
     tracks,
@@ -78,6 +90,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     async dispose() {
       backgrounds.dispose();
       editing.dispose();
+      gas.dispose();
+      offset.dispose();
+      const detectorDisposal = detector.dispose();
       recording.dispose();
       averaging.clearAverage();
       await tracks.dispose();
@@ -85,6 +100,7 @@ export async function createServices(platform: Platform): Promise<Services> {
       positioning.dispose();
       devices.dispose();
       await rasterImport.dispose();
+      await detectorDisposal;
       await mediaRepair;
       await context.database.close();
     },

@@ -3,8 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { BackgroundLocationSection } from './BackgroundLocationSection';
 import { CasterSection } from './CasterSection';
 import { CompassSection } from './CompassSection';
+import { GasTrackerSection } from './GasTrackerSection';
+import { LocatorSection } from './LocatorSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
+import { RangefinderSection } from './RangefinderSection';
 import { ReceiverSection } from './ReceiverSection';
 import { CameraSection } from './CameraSection';
 import type { SectionProps } from './SimulatorSection';
@@ -29,6 +32,9 @@ export function SimulatorPanel({ platform, children }: SimulatorPanelProps): Rea
       <CompassSection platform={platform} />
       <ReceiverSection platform={platform} />
       <CasterSection platform={platform} />
+      <RangefinderSection platform={platform} />
+      <LocatorSection platform={platform} />
+      <GasTrackerSection platform={platform} />
       <PermissionsSection platform={platform} />
       <BackgroundLocationSection platform={platform} />
       <CameraSection platform={platform} />

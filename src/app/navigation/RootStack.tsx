@@ -5,6 +5,7 @@ import { AboutScreen } from '@/app/screens/AboutScreen';
 import { FeatureFormScreen } from '@/app/screens/FeatureFormScreen';
 import { FeatureListScreen } from '@/app/screens/FeatureListScreen';
 import { ExportScreen } from '@/app/screens/ExportScreen';
+import { GasImportScreen } from '@/app/screens/GasImportScreen';
 import { ImportScreen } from '@/app/screens/ImportScreen';
 import { AddDeviceScreen } from '@/app/screens/AddDeviceScreen';
 import { DeviceScreen } from '@/app/screens/DeviceScreen';
@@ -45,6 +46,7 @@ const RootStack = createNativeStackNavigator({
     TemplateEditor: TemplateEditorScreen,
     StakeTargets: StakeTargetsScreen,
     StakeOut: StakeOutScreen,
+    GasImport: GasImportScreen,
     Tracks: TracksScreen,
     Export: ExportScreen,
     Import: ImportScreen,

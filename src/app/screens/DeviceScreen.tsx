@@ -8,9 +8,12 @@ import { DeviceActions } from '@/components/devices/DeviceActions';
 import { DEVICE_ICONS } from '@/components/devices/deviceIcons';
 import { DeviceLogSection } from '@/components/devices/DeviceLogSection';
 import { ReceiverSettings } from '@/components/devices/ReceiverSettings';
+import { GasTrackerSettings } from '@/components/gas/GasTrackerSettings';
+import { RangefinderSettings } from '@/components/offset/RangefinderSettings';
 import { Button } from '@/components/shared/Button';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { useKnownDevice, useSetDeviceEnabled } from '@/hooks/devices/useDevices';
@@ -57,6 +60,9 @@ export function DeviceScreen({
         </ListCard>
         <ConnectionFailure error={device.status.error} />
         {device.kind === 'gnss' && <ReceiverSettings receiver={device} />}
+        {device.kind === 'rangefinder' && <RangefinderSettings rangefinder={device} />}
+        {device.kind === 'detector' && <Notice intent="info" message={t('detector.usage')} />}
+        {device.kind === 'gasTracker' && <GasTrackerSettings tracker={device} />}
         <DeviceLogSection deviceId={deviceId} />
         <DeviceActions device={device} />
       </ScrollBody>

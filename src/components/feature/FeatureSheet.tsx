@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DepthSection } from '@/components/detector/DepthSection';
 import type { MapPartProps } from '@/components/map/types';
 import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
@@ -60,6 +61,7 @@ export function FeatureSheet({ project }: MapPartProps): ReactElement {
       <FeatureActions {...partProps} />
       <FeatureFigures {...partProps} />
       <FeatureAttributes {...partProps} />
+      <DepthSection {...partProps} />
       <PositionSection {...partProps} />
     </Panel>
   );

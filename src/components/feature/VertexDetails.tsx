@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ListCard } from '@/components/shared/ListCard';
 import type { Vertex } from '@/domain/features/types';
+import { useReadingFormatters } from '@/hooks/detector/useDetector';
 import { usePositionAxes } from '@/hooks/position/usePositionAxes';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/i18n/formatters';
@@ -47,6 +48,7 @@ function listMeasurementRows(
 export function VertexDetails({ vertex, crsCode }: VertexDetailsProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const { formatSignal } = useReadingFormatters();
   const axes = usePositionAxes(vertex, crsCode, DECIMAL_COUNT);
 
   return (
@@ -60,6 +62,9 @@ export function VertexDetails({ vertex, crsCode }: VertexDetailsProps): ReactEle
           value={formatters.formatLength(vertex.reading.depthM)}
         />
       )}
+      {vertex.reading?.raw ? (
+        <DetailRow label={t('detector.signal')} value={formatSignal(vertex.reading)} />
+      ) : null}
       <DetailRow
         label={t('features.vertex.origin')}
         value={t(`features.origin.${vertex.origin}`)}

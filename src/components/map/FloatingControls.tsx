@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackgroundChip } from '@/components/backgrounds/BackgroundChip';
 import { MapAttribution } from '@/components/backgrounds/MapAttribution';
+import { InstrumentChips } from '@/components/devices/InstrumentChips';
 import { DigitizeButton } from '@/components/recording/DigitizeButton';
 import { RecordingRail } from '@/components/recording/RecordingRail';
 import { UnfinishedWorkBanner } from '@/components/recording/UnfinishedWorkBanner';
@@ -49,6 +50,7 @@ export function FloatingControls({ project, layers }: MapPartProps): ReactElemen
             )}
             {tool && <RunningTrackRail projectId={project.id} />}
             <View style={styles.chips}>
+              <InstrumentChips project={project} />
               <MatchesChip />
               {layers.map((layer) => (
                 <BackgroundChip key={layer.id} layer={layer} />

@@ -6,6 +6,7 @@ import { LostDeviceBanner } from '@/components/position/LostDeviceBanner';
 import { PositionStatusBar } from '@/components/position/PositionStatusBar';
 import { SafeArea } from '@/components/shared/SafeArea';
 import type { MapRequest } from '@/domain/map/types';
+import { useInstrumentProject } from '@/hooks/devices/useInstrumentProject';
 import { useCloseToolOnBack } from '@/hooks/map/useCloseToolOnBack';
 import { useMap } from '@/hooks/map/useMap';
 import { useMapRequest } from '@/hooks/map/useMapRequest';
@@ -34,6 +35,7 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   const hasBottomPanel = tool !== undefined && !isWideLayout;
   const mapEdges: Edge[] = tool && isWideLayout ? ['left'] : ['left', 'right'];
   useProjectPositioning(partProps.project);
+  useInstrumentProject(partProps.project);
   useMapRequest(request);
   useCloseToolOnBack();
 

@@ -41,6 +41,12 @@ export function MapMenu({ project, onClose }: MapMenuProps): ReactElement {
           onPress={closeBefore(() => navigation.navigate('Import', { projectId }))}
         />
         <ListRow
+          icon="gas-cylinder"
+          title={t('gas.import.title')}
+          control="chevron"
+          onPress={closeBefore(() => navigation.navigate('GasImport', { projectId }))}
+        />
+        <ListRow
           icon="tune-variant"
           title={t('map.projectSettings')}
           control="chevron"

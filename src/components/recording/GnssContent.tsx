@@ -6,6 +6,7 @@ import { ToolButton } from '@/components/shared/ToolButton';
 import { getLastVertex } from '@/domain/recording/draft';
 import { useLivePosition } from '@/hooks/recording/useLivePosition';
 import { useRecordingOptions } from '@/hooks/recording/useRecording';
+import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import type { RecordingSession } from '@/services/recording/recordingSession';
 
 import { AutomaticVerticesStatus } from './AutomaticVerticesStatus';
@@ -19,6 +20,7 @@ interface GnssContentProps {
 
 export function GnssContent({ session }: GnssContentProps): ReactElement {
   const { t } = useTranslation();
+  const actions = useRecordingActions();
   const liveEnd = useLivePosition();
   const [{ averagesVertices }, updateOptions] = useRecordingOptions();
   const { crsCode, precisionThresholdM } = session.project;
@@ -41,6 +43,11 @@ export function GnssContent({ session }: GnssContentProps): ReactElement {
           label={t('recording.actions.average')}
           isSelected={averagesVertices}
           onPress={() => updateOptions({ averagesVertices: !averagesVertices })}
+        />
+        <ToolButton
+          icon="target"
+          label={t('offset.title')}
+          onPress={() => actions.setInputMode('offset')}
         />
       </DraftTools>
     </>

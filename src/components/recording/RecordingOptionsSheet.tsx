@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LastVertexDepthDialog } from '@/components/detector/LastVertexDepthDialog';
 import type { IconName } from '@/components/shared/Icon';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
+import { getLastVertex } from '@/domain/recording/draft';
+import { useReadingFormatters } from '@/hooks/detector/useDetector';
 import { useOpenDraftForm } from '@/hooks/recording/useOpenDraftForm';
 import { useRecordingOptions } from '@/hooks/recording/useRecording';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
@@ -34,7 +37,10 @@ export function RecordingOptionsSheet({
   const openDraftForm = useOpenDraftForm();
   const [, updateOptions] = useRecordingOptions();
   const [isChoosingInterval, setIsChoosingInterval] = useState(false);
+  const [isTypingDepth, setIsTypingDepth] = useState(false);
+  const { formatDepth } = useReadingFormatters();
   const { project, stored, sourceFeatureId, value } = session;
+  const lastVertex = getLastVertex(value.draft);
   const otherInputMode = value.inputMode === 'gnss' ? 'digitize' : 'gnss';
 
   /** An option without `onPress` needs a stored draft, and says so. */
@@ -64,6 +70,9 @@ export function RecordingOptionsSheet({
     });
   }
 
+  if (isTypingDepth && lastVertex) {
+    return <LastVertexDepthDialog reading={lastVertex.reading} onClose={onClose} />;
+  }
   if (isChoosingInterval) {
     return (
       <AutomaticVerticesDialog
@@ -83,6 +92,15 @@ export function RecordingOptionsSheet({
             onPress={() => setIsChoosingInterval(true)}
           />
         )}
+        <ListRow
+          icon="arrow-collapse-down"
+          title={t('detector.lastVertexDepth')}
+          subtitle={
+            lastVertex ? formatDepth(lastVertex.reading) : t('recording.options.needsVertex')
+          }
+          isDisabled={!lastVertex}
+          onPress={() => setIsTypingDepth(true)}
+        />
         {renderOption('recordPoint', stored && handleRecordPoint)}
         {sourceFeatureId === null &&
           renderOption(

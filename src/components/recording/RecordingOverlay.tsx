@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { OffsetOverlay } from '@/components/offset/OffsetOverlay';
 import { listOpenEndNeighbors } from '@/domain/recording/draft';
 import { useRecordingState } from '@/hooks/recording/useRecording';
 
@@ -16,12 +17,12 @@ export function RecordingOverlay(): ReactElement | null {
   const neighbors = listOpenEndNeighbors(draft);
   return (
     <>
-      {inputMode === 'gnss' ? (
-        <PositionPreview neighbors={neighbors} />
-      ) : (
+      {inputMode === 'gnss' && <PositionPreview neighbors={neighbors} />}
+      {inputMode === 'digitize' && (
         <CrosshairPreview projectId={session.project.id} neighbors={neighbors} />
       )}
       <ShapeOverlay shape={draft.shape} />
+      {inputMode === 'offset' && <OffsetOverlay />}
     </>
   );
 }

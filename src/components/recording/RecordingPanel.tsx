@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AverageActions } from '@/components/averaging/AverageActions';
 import { AverageProgress } from '@/components/averaging/AverageProgress';
+import { OffsetPanel } from '@/components/offset/OffsetPanel';
+import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { Panel } from '@/components/shared/Panel';
 import { countAddedVertices, countMissingVertices } from '@/domain/recording/draft';
@@ -26,7 +28,7 @@ export function RecordingPanel(): ReactElement | null {
   const { session, failedWrite } = useRecordingState();
   const isAveraging = useIsAveraging();
   const closeRecording = useCloseRecording();
-  useInitialFollowMode(session?.value.inputMode === 'gnss');
+  useInitialFollowMode(session?.value.inputMode !== 'digitize');
   useBackButton(closeRecording, useIsFocused());
   const [isShowingOptions, setIsShowingOptions] = useState(false);
   if (!session) {
@@ -60,9 +62,24 @@ export function RecordingPanel(): ReactElement | null {
       />
     );
   }
+  if (value.inputMode === 'offset') {
+    return <OffsetPanel session={session} title={headerProps.title} />;
+  }
   if (isAveraging || (geometryType === 'point' && !isDigitizing)) {
     return (
-      <Panel {...headerProps} footer={<AverageActions onAccept={actions.acceptAverage} />}>
+      <Panel
+        {...headerProps}
+        headerActions={
+          geometryType === 'point' && (
+            <Button
+              variant="text"
+              label={t('offset.title')}
+              onPress={() => actions.setInputMode('offset')}
+            />
+          )
+        }
+        footer={<AverageActions onAccept={actions.acceptAverage} />}
+      >
         <AverageProgress precisionThresholdM={project.precisionThresholdM} />
       </Panel>
     );

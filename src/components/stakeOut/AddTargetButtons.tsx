@@ -6,7 +6,7 @@ import { ToolButton } from '@/components/shared/ToolButton';
 import type { Project } from '@/domain/projects/types';
 import { useReturnToMap } from '@/hooks/map/useReturnToMap';
 import { usePickTargetFile } from '@/hooks/stakeOut/useStakeTargets';
-import type { TargetFile } from '@/services/stakeOut/targetFile';
+import type { CsvFile } from '@/services/import/pickCsvFile';
 
 import { TargetImport } from './TargetImport';
 import { TypedTargetDialog } from './TypedTargetDialog';
@@ -19,7 +19,7 @@ export function AddTargetButtons({ project }: AddTargetButtonsProps): ReactEleme
   const { t } = useTranslation();
   const returnToMap = useReturnToMap(project.id);
   const picking = usePickTargetFile();
-  const [file, setFile] = useState<TargetFile | null>(null);
+  const [file, setFile] = useState<CsvFile | null>(null);
   const [isTyping, setIsTyping] = useState(false);
 
   return (

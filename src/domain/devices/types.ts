@@ -1,3 +1,6 @@
+import { createGasScale } from '@/domain/gas/gasReadings';
+import type { GasField, GasScale } from '@/domain/gas/types';
+
 export const DEVICE_KINDS = ['gnss', 'rangefinder', 'detector', 'gasTracker'] as const;
 
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
@@ -11,12 +14,27 @@ export interface DeviceSettings {
   isAntennaHeightApplied: boolean;
   /** The receiver sends ITRF coordinates, as PPP services do. */
   isItrf: boolean;
+  /** The rangefinder sends true azimuths. */
+  isDeclinationApplied: boolean;
+  /** The height of the rangefinder above the ground. */
+  instrumentHeightM: number | null;
+  /** These two are inferred from the sentences of the rangefinder. */
+  hasCompass: boolean;
+  reportsHundredths: boolean;
+  gasField: GasField | null;
+  gasScale: GasScale;
 }
 
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   antennaHeightM: 0,
   isAntennaHeightApplied: false,
   isItrf: false,
+  isDeclinationApplied: false,
+  instrumentHeightM: null,
+  hasCompass: false,
+  reportsHundredths: false,
+  gasField: null,
+  gasScale: createGasScale('ppm'),
 };
 
 export interface DeviceEndpoint {

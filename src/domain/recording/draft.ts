@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
-import type { Vertex } from '@/domain/features/types';
+import type { DetectorReading, Vertex } from '@/domain/features/types';
 import type { Coordinate, GeometryType } from '@/domain/geometry/types';
 
 import {
@@ -23,7 +23,10 @@ export interface Draft {
   initialVertexCount: number;
 }
 
-export type DraftAction = { type: 'append'; vertex: Vertex } | { type: 'undo' };
+export type DraftAction =
+  | { type: 'append'; vertex: Vertex }
+  | { type: 'undo' }
+  | { type: 'setLastReading'; reading: DetectorReading };
 
 export function createDraft(geometryType: GeometryType): Draft {
   return { shape: createShape(geometryType), openEnd: 'end', initialVertexCount: 0 };
@@ -88,6 +91,15 @@ export function reduceDraft(draft: Draft, action: DraftAction): Draft {
     case 'append': {
       const isCompletePoint = draft.shape.geometryType === 'point' && vertices.length > 0;
       return isCompletePoint ? draft : replaceOpenPath(draft, [...vertices, action.vertex]);
+    }
+    case 'setLastReading': {
+      const lastVertex = vertices.at(-1);
+      return lastVertex
+        ? replaceOpenPath(draft, [
+            ...vertices.slice(0, -1),
+            { ...lastVertex, reading: action.reading },
+          ])
+        : draft;
     }
     case 'undo':
       return countAddedVertices(draft) > 0 ? replaceOpenPath(draft, vertices.slice(0, -1)) : draft;

@@ -3,8 +3,8 @@ import type { GeometryType } from '@/domain/geometry/types';
 
 import type { LineEnd } from './draft';
 
-/** Where the live end of a draft is: at the GNSS position, or under the crosshair. */
-export type InputMode = 'gnss' | 'digitize';
+/** Where the live end of a draft is: at the GNSS position, under the crosshair, or at an offset. */
+export type InputMode = 'gnss' | 'digitize' | 'offset';
 
 /** What reopens the tool of a draft. A draft without it only waits for its form. */
 export type DraftToolState =

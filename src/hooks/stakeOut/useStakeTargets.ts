@@ -9,13 +9,9 @@ import { useLocaleCsvDialect } from '@/hooks/export/useExport';
 import type { DeliverableFile } from '@/hooks/export/useFileDelivery';
 import { type ServiceMutation, useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
+import type { CsvFile } from '@/services/import/pickCsvFile';
 import { exportResiduals } from '@/services/stakeOut/exportResiduals';
-import {
-  type ParsedTargets,
-  parseTargets,
-  pickTargetFile,
-  type TargetFile,
-} from '@/services/stakeOut/targetFile';
+import { type ParsedTargets, parseTargets, pickTargetFile } from '@/services/stakeOut/targetFile';
 import { updateProject } from '@/storage/projects/projectRepository';
 import {
   deleteStakeTargets,
@@ -57,7 +53,7 @@ export function useSetTolerance(projectId: string): ServiceMutation<number> {
   );
 }
 
-export function usePickTargetFile(): ServiceMutation<void, TargetFile | null> {
+export function usePickTargetFile(): ServiceMutation<void, CsvFile | null> {
   return useServiceMutation(pickTargetFile);
 }
 
@@ -67,7 +63,7 @@ export function useExportResiduals(projectId: string): ServiceMutation<void, Del
 }
 
 export function useParsedTargets(
-  file: TargetFile,
+  file: CsvFile,
   mapping: CsvColumnMapping,
   crsCode: string,
 ): ParsedTargets {

@@ -51,6 +51,13 @@ export const formatsTexts = {
     outsideProjectArea_one: '{{count}} row is skipped: outside the area of the coordinate system',
     outsideProjectArea_other:
       '{{count, integer}} rows are skipped: outside the area of the coordinate system',
+    invalidValue_one: '{{count}} row is skipped: the value is not a number',
+    invalidValue_other: '{{count, integer}} rows are skipped: the value is not a number',
+    invalidTime_one: '{{count}} row is skipped: no coordinates, and no readable date and time',
+    invalidTime_other:
+      '{{count, integer}} rows are skipped: no coordinates, and no readable date and time',
+    outsideTrack_one: '{{count}} row is skipped: no track was logged at that time',
+    outsideTrack_other: '{{count, integer}} rows are skipped: no track was logged at that time',
     invalidZ_one: '{{count}} row is skipped: Z is not a number',
     invalidZ_other: '{{count, integer}} rows are skipped: Z is not a number',
     extraCells_one: '{{count}} row has more values than the header and is skipped',

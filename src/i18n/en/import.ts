@@ -95,6 +95,7 @@ export const importTexts = {
     },
   },
   errors: {
+    notCsv: '{{fileName}} is not a CSV file. Save the list as CSV, with a header row.',
     unsupported: 'Jalon cannot read {{fileName}}. Save it in one of these formats: {{formats}}.',
     shpMissing:
       'The .shp file is missing. Select all the parts of the shapefile together, or a ZIP of them.',

@@ -141,7 +141,6 @@ export const stakeOutTexts = {
       'A CSV file with the design coordinates, measured coordinates and residual of each target.',
   },
   errors: {
-    notCsv: '{{fileName}} is not a CSV file. Save the list as CSV, with a header row.',
     tooManyRows:
       '{{fileName}} has more than {{limit, integer}} rows. Split it, or import it as a layer and stake out its points from the map.',
   },

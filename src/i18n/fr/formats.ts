@@ -54,6 +54,13 @@ export const formatsTexts: typeof englishTexts = {
       '{{count}} ligne est ignorée : hors de la zone du système de coordonnées',
     outsideProjectArea_other:
       '{{count, integer}} lignes sont ignorées : hors de la zone du système de coordonnées',
+    invalidValue_one: '{{count}} ligne est ignorée : la valeur n’est pas un nombre',
+    invalidValue_other: '{{count, integer}} lignes sont ignorées : la valeur n’est pas un nombre',
+    invalidTime_one: '{{count}} ligne est ignorée : ni coordonnées, ni date et heure lisibles',
+    invalidTime_other:
+      '{{count, integer}} lignes sont ignorées : ni coordonnées, ni date et heure lisibles',
+    outsideTrack_one: '{{count}} ligne est ignorée : aucune trace à cette heure',
+    outsideTrack_other: '{{count, integer}} lignes sont ignorées : aucune trace à cette heure',
     invalidZ_one: '{{count}} ligne est ignorée : Z n’est pas un nombre',
     invalidZ_other: '{{count, integer}} lignes sont ignorées : Z n’est pas un nombre',
     extraCells_one: '{{count}} ligne a plus de valeurs que l’en-tête et est ignorée',

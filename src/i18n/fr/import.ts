@@ -99,6 +99,8 @@ export const importTexts: typeof englishTexts = {
     },
   },
   errors: {
+    notCsv:
+      '{{fileName}} n’est pas un fichier CSV. Enregistrez la liste en CSV, avec une ligne d’en-tête.',
     unsupported:
       'Jalon ne lit pas {{fileName}}. Enregistrez-le dans l’un de ces formats : {{formats}}.',
     shpMissing:

@@ -147,8 +147,6 @@ export const stakeOutTexts: typeof englishTexts = {
       'Un fichier CSV avec les coordonnées théoriques, les coordonnées mesurées et l’écart de chaque cible.',
   },
   errors: {
-    notCsv:
-      '{{fileName}} n’est pas un fichier CSV. Enregistrez la liste en CSV, avec une ligne d’en-tête.',
     tooManyRows:
       '{{fileName}} compte plus de {{limit, integer}} lignes. Scindez-le, ou importez-le comme couche et implantez ses points depuis la carte.',
   },

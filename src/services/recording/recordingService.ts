@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { averagePositions } from '@/domain/averaging/averagePositions';
 import { AppError } from '@/domain/errors/AppError';
-import type { FeatureId, Vertex } from '@/domain/features/types';
+import type { DetectorReading, FeatureId, Vertex } from '@/domain/features/types';
 import type { GroundPosition } from '@/domain/position/types';
 import { type AutomaticInterval, isAutomaticVertexDue } from '@/domain/recording/automaticVertices';
 import {
@@ -58,6 +58,8 @@ export interface RecordingService {
   isDoubleTap: DoubleTapGuard['isDoubleTap'];
   retryWrite(): Promise<void>;
   undoVertex(): Promise<void>;
+  /** Replaces the detector reading of the last vertex. */
+  setLastReading(reading: DetectorReading): Promise<void>;
   setInputMode(inputMode: InputMode): Promise<void>;
   finishDraft(): Promise<void>;
   /** Closes the tool and keeps the draft. */
@@ -211,6 +213,15 @@ export function createRecordingService(
     async undoVertex() {
       tapGuard.clearTap();
       await commitChange((recording) => applyAction(recording, { type: 'undo' }));
+    },
+    async setLastReading(reading) {
+      const { session } = store.getState();
+      if (!session || !getLastVertex(session.value.draft)) {
+        throw new AppError('detector.errors.noVertex', 'No open draft has a vertex');
+      }
+      await commitVertices((recording) =>
+        applyAction(recording, { type: 'setLastReading', reading }),
+      );
     },
     async setInputMode(inputMode) {
       await commitChange((recording) => ({ ...recording, inputMode }));

@@ -1,37 +1,18 @@
-import { AppError } from '@/domain/errors/AppError';
 import { isInAreaOfUse } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
 import type { TargetDefinition } from '@/domain/stakeOut/types';
-import {
-  detectCsvLayout,
-  isCompleteMapping,
-  isGeographicMapping,
-} from '@/formats/csv/columnMapping';
-import { csvReader } from '@/formats/csv/csvReader';
-import { type CsvRow, type CsvTable, openCsvTable } from '@/formats/csv/csvTable';
+import { isCompleteMapping, isGeographicMapping } from '@/formats/csv/columnMapping';
+import type { CsvRow } from '@/formats/csv/csvTable';
 import { unescapeFormula } from '@/formats/csv/csvText';
 import { getCellText, readRowGeometry } from '@/formats/csv/rowGeometry';
-import type { CsvColumnMapping, CsvLayout } from '@/formats/csv/types';
-import { assertFileSize } from '@/formats/errors';
-import { MAX_TEXT_FILE_BYTES } from '@/formats/limits';
+import type { CsvColumnMapping } from '@/formats/csv/types';
 import { createNoticeLog, type Notice } from '@/formats/notices';
-import { getExtension } from '@/formats/shared/fileNames';
-import type { ByteSource } from '@/platform/files';
-import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { type CsvFile, pickCsvFile } from '@/services/import/pickCsvFile';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createTemporaryPath } from '@/storage/paths';
 
 const MAX_TARGET_COUNT = 10_000;
-
-/** A CSV file in memory, so that a new column mapping applies at once. */
-export interface TargetFile {
-  name: string;
-  table: CsvTable;
-  rows: CsvRow[];
-  layout: CsvLayout;
-}
 
 export interface ParsedTargets {
   targets: TargetDefinition[];
@@ -41,47 +22,17 @@ export interface ParsedTargets {
   hasSwappedAxes: boolean;
 }
 
-async function readTargetFile(source: ByteSource, name: string): Promise<TargetFile> {
-  const table = await openCsvTable(source, name);
-  let rows: CsvRow[] = [];
-  await table.visitRows(async (batch) => {
-    rows = rows.concat(batch);
-    if (rows.length > MAX_TARGET_COUNT) {
-      throw new AppError('stakeOut.errors.tooManyRows', `rowCount exceeds ${MAX_TARGET_COUNT}`, {
-        fileName: name,
-        limit: MAX_TARGET_COUNT,
-      });
-    }
-  });
-  return { name, table, rows, layout: detectCsvLayout(table.columnNames, table.sampleRows) };
-}
-
 /** Returns `null` when the user cancels the picker. */
-export async function pickTargetFile(context: ServiceContext): Promise<TargetFile | null> {
-  const { files, fileDialogs } = context.platform;
-  const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
-  if (!pickedFile) {
-    return null;
-  }
-  const { name, sizeBytes, uri } = pickedFile;
-  if (!csvReader.extensions.includes(getExtension(name))) {
-    throw new AppError('stakeOut.errors.notCsv', `name=${name} has no CSV extension`, {
-      fileName: name,
-    });
-  }
-  assertFileSize(name, sizeBytes ?? 0, MAX_TEXT_FILE_BYTES);
-  const path = createTemporaryPath();
-  try {
-    await files.copyFromUri(uri, path);
-    return await files.readFile(path, (source) => readTargetFile(source, name));
-  } finally {
-    await deleteUnusedFiles(context, [path]);
-  }
+export function pickTargetFile(context: ServiceContext): Promise<CsvFile | null> {
+  return pickCsvFile(context, {
+    maxRowCount: MAX_TARGET_COUNT,
+    errorCode: 'stakeOut.errors.tooManyRows',
+  });
 }
 
 /** Coordinates are in `crsCode`, unless their columns say that they are longitudes and latitudes. */
 export function parseTargets(
-  { table, rows }: TargetFile,
+  { table, rows }: CsvFile,
   mapping: CsvColumnMapping,
   crsCode: string,
 ): ParsedTargets {
@@ -128,3 +79,5 @@ export function parseTargets(
   });
   return { targets, failures: failures.listNotices(), hasSwappedAxes };
 }
+
+export type TargetFile = CsvFile;

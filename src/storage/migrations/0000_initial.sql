@@ -83,6 +83,12 @@ CREATE TABLE `last_field_values` (
 	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `kept_readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`received_at` text NOT NULL,
+	`reading` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

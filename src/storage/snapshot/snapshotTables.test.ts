@@ -4,7 +4,7 @@ import { getTableName } from 'drizzle-orm';
 import { FEATURE_TABLES, PROJECT_TABLES } from './snapshotTables';
 
 const HEADER_TABLE_NAMES = ['projects', 'layers', 'templates', 'features'];
-const DEVICE_TABLE_NAMES = ['preferences', 'devices'];
+const DEVICE_TABLE_NAMES = ['preferences', 'devices', 'kept_readings'];
 const MAP_CACHE_TABLE_NAMES = ['layer_revisions', 'feature_changes'];
 
 test('a snapshot holds every table that has project data', async () => {

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { convertFromMetres, convertToMetres } from '@/domain/units/conversions';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { QuantityDialog } from './QuantityDialog';
+
+interface LengthDialogProps {
+  title: string;
+  label: string;
+  lengthM: number | null;
+  maxLengthM: number;
+  onSubmit: (lengthM: number) => void;
+  onCancel: () => void;
+}
+
+/** Edits a stored length in the user's unit. */
+export function LengthDialog({
+  lengthM,
+  maxLengthM,
+  onSubmit,
+  ...dialogProps
+}: LengthDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatInputNumber, lengthSymbol, lengthUnit } = useFormatters();
+  return (
+    <QuantityDialog
+      {...dialogProps}
+      unit={lengthSymbol}
+      maxValue={convertFromMetres(maxLengthM, lengthUnit)}
+      initialText={formatInputNumber(lengthM && convertFromMetres(lengthM, lengthUnit))}
+      submitLabel={t('common.save')}
+      onSubmit={(length) => onSubmit(convertToMetres(length, lengthUnit))}
+    />
+  );
+}

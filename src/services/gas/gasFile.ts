@@ -1,0 +1,143 @@
+import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
+
+import { type LogClock, parseLogTime } from '@/domain/gas/parseLogTime';
+import type { GasReading } from '@/domain/gas/types';
+import { isInAreaOfUse } from '@/domain/geodesy/crs';
+import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
+import { getCrsTransform } from '@/domain/geodesy/transform';
+import type { Coordinate } from '@/domain/geometry/types';
+import type { Project } from '@/domain/projects/types';
+import { interpolateTrack, type TimedPoint } from '@/domain/tracks/interpolateTrack';
+import { isGeographicMapping } from '@/formats/csv/columnMapping';
+import { type CsvRow, isFilledCell } from '@/formats/csv/csvTable';
+import { getCellText, readRowGeometry } from '@/formats/csv/rowGeometry';
+import type { CsvColumnMapping } from '@/formats/csv/types';
+import { createNoticeLog, type Notice, type NoticeCode, type NoticeLog } from '@/formats/notices';
+import { type CsvFile, pickCsvFile } from '@/services/import/pickCsvFile';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { reportProgress } from '@/services/tasks/taskControl';
+import { visitTrackPoints } from '@/services/tracks/readTrack';
+import { listTracks } from '@/storage/tracks/trackRepository';
+
+const ROWS_PER_BATCH = 200;
+
+const HEADER_PATTERNS = {
+  value: /ppm|\blel\b|\blie\b|ch4|m[eé]thane|concentration|value|valeur/i,
+  time: /time|heure|horodat|utc/i,
+  date: /^(date|jour|day)/i,
+};
+
+export type GasColumnRole = keyof typeof HEADER_PATTERNS;
+
+export interface GasMapping {
+  columns: Partial<Record<GasColumnRole, number>>;
+  position: CsvColumnMapping;
+  clock: LogClock;
+}
+
+export interface ParsedGasFile {
+  readings: GasReading[];
+  /** The rows that are skipped, by cause. */
+  failures: Notice[];
+}
+
+interface RowContext {
+  file: CsvFile;
+  mapping: GasMapping;
+  projectCrsCode: string;
+  fileCrsCode: string;
+  trackPoints: TimedPoint[];
+  failures: NoticeLog;
+}
+
+export function pickGasFile(context: ServiceContext): Promise<CsvFile | null> {
+  return pickCsvFile(context, { maxRowCount: 100_000, errorCode: 'gas.errors.tooManyRows' });
+}
+
+export function detectGasColumns(columnNames: string[]): GasMapping['columns'] {
+  function findColumn(role: GasColumnRole): number | undefined {
+    const index = columnNames.findIndex((name) => HEADER_PATTERNS[role].test(name));
+    return index < 0 ? undefined : index;
+  }
+  const date = findColumn('date');
+  const time = findColumn('time') ?? date;
+  return { value: findColumn('value'), time, date: date === time ? undefined : date };
+}
+
+async function readTrackPoints(context: ServiceContext, projectId: string): Promise<TimedPoint[]> {
+  const points: TimedPoint[] = [];
+  for (const track of await context.database.read((session) => listTracks(session, projectId))) {
+    await visitTrackPoints(context, track, (page) => {
+      points.push(...page.map((point) => ({ ...point, timeMs: Date.parse(point.measuredAt) })));
+    });
+  }
+  return sortBy(points, 'timeMs');
+}
+
+function skipRow({ failures }: RowContext, row: CsvRow, code: NoticeCode, text = ''): null {
+  failures.addNotice(code, { lineNumber: row.lineNumber, text });
+  return null;
+}
+
+function readStatedPosition(context: RowContext, row: CsvRow): Coordinate | null {
+  const { file, mapping, failures, fileCrsCode, projectCrsCode } = context;
+  const geometry = readRowGeometry(file.table, row, mapping.position, failures);
+  if (geometry?.type !== 'Point') {
+    return geometry && skipRow(context, row, 'notAPoint');
+  }
+  const coordinate = getCrsTransform(fileCrsCode).toWgs84(geometry.coordinates);
+  return isInAreaOfUse(projectCrsCode, coordinate)
+    ? coordinate
+    : skipRow(context, row, 'outsideProjectArea', geometry.coordinates.join(' ; '));
+}
+
+function readRow(context: RowContext, row: CsvRow): GasReading | null {
+  const { table } = context.file;
+  const { columns, position, clock } = context.mapping;
+  if (row.cells.slice(table.columnNames.length).some(isFilledCell)) {
+    return skipRow(context, row, 'extraCells');
+  }
+  const valueText = getCellText(row, columns.value);
+  const value = table.parseNumber(valueText);
+  if (value === null) return skipRow(context, row, 'invalidValue', valueText);
+
+  const timeText = `${getCellText(row, columns.date)} ${getCellText(row, columns.time)}`.trim();
+  const timeMs = parseLogTime(timeText, clock);
+  const { x, y, wkt, latitudeLongitude } = position;
+  if ([x, y, wkt, latitudeLongitude].some((index) => getCellText(row, index) !== '')) {
+    const coordinate = readStatedPosition(context, row);
+    return coordinate && { coordinate, value, timeMs };
+  }
+  if (timeMs === null) return skipRow(context, row, 'invalidTime', timeText);
+
+  const coordinate = interpolateTrack(context.trackPoints, timeMs);
+  return coordinate
+    ? { coordinate, value, timeMs }
+    : skipRow(context, row, 'outsideTrack', timeText);
+}
+
+/** A row without coordinates is placed along the tracks of the project, by its time. */
+export async function parseGasFile(
+  context: ServiceContext,
+  project: Pick<Project, 'id' | 'crsCode'>,
+  file: CsvFile,
+  mapping: GasMapping,
+): Promise<ParsedGasFile> {
+  const isGeographic = isGeographicMapping(file.table.columnNames, mapping.position);
+  const rowContext: RowContext = {
+    file,
+    mapping,
+    projectCrsCode: project.crsCode,
+    fileCrsCode: isGeographic ? WGS84_CRS_CODE : project.crsCode,
+    trackPoints: await readTrackPoints(context, project.id),
+    failures: createNoticeLog(),
+  };
+  const rows = mapping.columns.value === undefined ? [] : file.rows;
+  const readings: GasReading[] = [];
+  for (const [batchIndex, batch] of chunk(rows, ROWS_PER_BATCH).entries()) {
+    readings.push(...batch.flatMap((row) => readRow(rowContext, row) ?? []));
+    await reportProgress({}, (batchIndex * ROWS_PER_BATCH) / rows.length);
+  }
+  return { readings, failures: rowContext.failures.listNotices() };
+}
