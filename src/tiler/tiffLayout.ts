@@ -19,12 +19,10 @@ const FLOAT_SAMPLE_FORMAT = 3;
 /** A TIFF colour map holds every red, then every green, then every blue, in 16 bits. */
 async function readPalette(image: GeoTIFFImage): Promise<number[]> {
   const colorMap: ArrayLike<number> = (await image.fileDirectory.loadValue('ColorMap')) ?? [];
-  // Some writers store 8-bit values, which libtiff also recognises by their range.
-  const bitShift = Array.from(colorMap).some((value) => value > 255) ? 8 : 0;
   const colorCount = colorMap.length / 3;
   return times(
     colorMap.length,
-    (index) => (colorMap[(index % 3) * colorCount + Math.floor(index / 3)] ?? 0) >> bitShift,
+    (index) => (colorMap[(index % 3) * colorCount + Math.floor(index / 3)] ?? 0) >> 8,
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/shared/Card';
+import { ListCard } from '@/components/shared/ListCard';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { Section } from '@/components/shared/Section';
 import { computePixelSizeM } from '@/domain/rasters/footprint';
@@ -19,7 +19,7 @@ export function RasterFacts({ raster }: RasterFactsProps): ReactElement {
   const { formatBytes, formatAccuracy } = useFormatters();
   return (
     <Section title={t('rasters.facts.title')}>
-      <Card>
+      <ListCard>
         <DetailRow label={t('rasters.facts.format')} value={RASTER_FORMAT_NAMES[raster.format]} />
         <DetailRow label={t('rasters.facts.fileSize')} value={formatBytes(raster.sizeBytes)} />
         {raster.format === 'mbtiles' ? (
@@ -41,7 +41,7 @@ export function RasterFacts({ raster }: RasterFactsProps): ReactElement {
             )}
           />
         )}
-      </Card>
+      </ListCard>
     </Section>
   );
 }

@@ -57,9 +57,14 @@ export function fitAffine(
   const e = center[0] - a * centerX - c * centerY;
   const f = center[1] - b * centerX - d * centerY;
   const transform: AffineTransform = [a, b, c, d, e, f];
-  const errors = listCorners(bounds).map((corner) => {
-    const exact = project(corner);
-    const fitted = applyAffine(transform, corner);
+  // Mercator's error is symmetric about the equator, and may vanish at the centre and the corners.
+  const probes = listCorners(bounds).flatMap(([x, y]): Coordinate[] => [
+    [x, y],
+    [(x + centerX) / 2, (y + centerY) / 2],
+  ]);
+  const errors = probes.map((probe) => {
+    const exact = project(probe);
+    const fitted = applyAffine(transform, probe);
     return Math.hypot(exact[0] - fitted[0], exact[1] - fitted[1]);
   });
   return { transform, maxError: Math.max(...errors) };

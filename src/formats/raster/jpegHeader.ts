@@ -71,7 +71,8 @@ export async function readJpegHeader(source: ByteSource): Promise<ImageHeader> {
     ...NO_GEOREFERENCING,
     decodingCost: {
       fixedBytes: 2 * source.sizeBytes + coefficientBytes,
-      scalableBytes: 2 * widthPx * heightPx * 4,
+      // Chromium holds about three RGBA copies while it draws the image onto a canvas.
+      scalableBytes: 3 * widthPx * heightPx * 4,
       maxReductionLevel: 3,
     },
   };

@@ -7,7 +7,9 @@ import { buildSiteTiff, openRasterImport, pickRaster } from '../support/rasterIm
 const FILE_NAME = '75-2026-0652-6863-LA93-0M20-E080.tif';
 
 async function startEndlessImport(preview: PreviewDriver): Promise<void> {
-  await pickRaster(preview, { [FILE_NAME]: buildSiteTiff() });
+  await pickRaster(preview, {
+    [FILE_NAME]: buildSiteTiff(buildGeoTags({ x: 652_330, pixelSizeM: 1 })),
+  });
   await preview.page.evaluate(() => {
     const { tiler } = window.simulator;
     const { openPage } = tiler;

@@ -30,4 +30,5 @@ export async function pickRaster(
   await openRasterImport(preview);
   const files = Object.entries(contents).map(([name, content]) => ({ name, content }));
   await preview.pickFiles(preview.t('rasters.choose.action'), files);
+  await preview.waitForText(new RegExp(files[0].name));
 }
