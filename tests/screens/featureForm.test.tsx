@@ -27,6 +27,7 @@ test('a repeat point takes three taps: Point, Accept and Save', async () => {
   await saveForm(formApp);
 
   await pressButton('Record point');
+  await screen.findByRole('button', { name: 'Stop' });
   await formApp.app.emitEpochs(5);
   await pressButton('Accept');
   await pressButton('Save');

@@ -32,6 +32,7 @@ export async function renderAppWithForm(fields: FieldDefinition[], rows: Attribu
 export async function measurePoint(app: TestApp): Promise<void> {
   await app.emitEpochs(1);
   await pressButton('Record point');
+  await screen.findByRole('button', { name: 'Stop' });
   await app.emitEpochs(5);
   await pressButton('Accept');
 }
