@@ -1,1 +1,39 @@
-export const checkTexts = {};
+export const checkTexts = {
+  title: 'Project check',
+  progress: 'Checking the project…',
+  failed: 'The check did not finish',
+  checkedCount_one: '{{count}} feature checked',
+  checkedCount_other: '{{count, integer}} features checked',
+  noFindings: 'Ready to deliver',
+  findingCount_one: '{{count}} item to review',
+  findingCount_other: '{{count, integer}} items to review',
+  findingHint: 'Tap a row to see it on the map. Nothing here prevents an export.',
+  passed: 'Passed',
+  scopeHint: 'Read-only imported layers are not checked.',
+  showList: 'Show the list',
+  listedCount: 'The first {{count, integer}}',
+  vertexAndOthers_one: 'Vertex {{number}} and {{count}} other',
+  vertexAndOthers_other: 'Vertex {{number}} and {{count, integer}} others',
+  distanceFrom: '{{distance}} from {{title}}',
+  empty: {
+    title: 'Nothing to check yet',
+    message: 'Record or draw features, then check them here before you export.',
+  },
+  kind: {
+    draft: { title: 'Unsaved drafts', passed: 'No unsaved drafts' },
+    emptyRequiredField: { title: 'Empty required fields', passed: 'Required fields are filled in' },
+    selfIntersection: { title: 'Self-intersections', passed: 'No self-intersections' },
+    duplicatePoint: { title: 'Duplicate points', passed: 'No duplicate points' },
+    repeatedVertex: { title: 'Repeated vertices', passed: 'No repeated vertices' },
+    lineEndGap: { title: 'Line ends that nearly meet', passed: 'No gaps between line ends' },
+    missingZ: { title: 'Missing heights', passed: 'Every vertex has a height' },
+    mixedHeightReference: {
+      title: 'Mixed height references',
+      passed: 'No mixed height references',
+    },
+    accuracyOverThreshold: {
+      title: 'Accuracy over the threshold',
+      passed: 'Accuracy is within the threshold',
+    },
+  },
+};
