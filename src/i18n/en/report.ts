@@ -1,1 +1,85 @@
-export const reportTexts = {};
+export const reportTexts = {
+  title: 'Survey report',
+  link: 'Survey report (PDF)',
+  create: 'Create the report',
+  progress: 'Creating the report…',
+  ready: 'Your report is ready',
+  edit: 'Change the report',
+  missingPhotos_one: '{{count}} photo is no longer on this device, and was left out.',
+  missingPhotos_other: '{{count, integer}} photos are no longer on this device, and were left out.',
+  empty: {
+    title: 'Nothing to report yet',
+    message: 'Record features or stake out targets, then create the report here.',
+  },
+  job: { title: 'Job', client: 'Client', reference: 'Job reference', operator: 'Operator' },
+  options: {
+    title: 'Content',
+    hint: 'The summary, the plan and the tables of features are always included.',
+    vertices: 'Each vertex with its accuracy and depth',
+    stakedCount_one: '{{count}} staked target',
+    stakedCount_other: '{{count, integer}} staked targets',
+    photoCount_one: '{{count}} thumbnail',
+    photoCount_other: '{{count, integer}} thumbnails',
+  },
+  issuedOn: 'Issued on',
+  references: {
+    title: 'Survey parameters',
+    crs: 'Coordinate system',
+    heights: 'Heights',
+    geoidHeights: '{{datum}}, from the {{geoidId}} geoid grid',
+    ellipsoidalHeights: 'Ellipsoidal, without a geoid',
+    threshold: 'Precision threshold',
+    surveyDates: 'Surveyed on',
+  },
+  instruments: 'Instruments',
+  contents: 'Layers',
+  coordinates: 'Coordinates',
+  photos: 'Photos and sketches',
+  unclassified: 'None',
+  unknownReference: 'unknown datum',
+  classLimits:
+    'Indicative classes: A up to {{classA}}, B up to {{classB}}, with a detection uncertainty of {{detection}}.',
+  column: {
+    layer: 'Layer',
+    features: 'Features',
+    measurements: 'Measured points',
+    vertexNumber: 'No.',
+    depth: 'Depth',
+    networkZ: 'Network Z',
+    horizontalAccuracyM: 'Accuracy XY',
+    verticalAccuracyM: 'Accuracy Z',
+    accuracyClass: 'Class',
+  },
+  plan: {
+    title: 'Plan',
+    legend: 'Legend',
+    stakes: 'Staked targets',
+    gridCaption: 'Grid in metres, {{crsName}}. The arrow points to grid north.',
+    geographicCaption: 'Local transverse Mercator projection. The arrow points to true north.',
+  },
+  stakeOut: {
+    title: 'Stake-out residuals',
+    summary:
+      'Staked: {{stakedCount, integer}} of {{targetCount, integer}}. Within the tolerance of {{tolerance}}: {{withinCount, integer}}. Coordinates are the design’s, and Δ is measured − design.',
+    target: 'Target',
+    residual: 'Residual',
+    tolerance: 'Tolerance',
+    within: 'Within',
+    outside: 'Exceeded',
+  },
+  notes: {
+    title: 'Notes',
+    accuracy:
+      'Accuracies are those that the instrument reported, at one standard deviation. A feature’s accuracy is the mean of its measured vertices. ≈ marks a value estimated from the fix type and the satellite geometry.',
+    measures: 'Lengths and areas are horizontal, in the plane of the projection.',
+    depth: 'Z is the ground level. The network Z is the ground level less the depth.',
+    accuracyClass:
+      'Accuracy classes compare the uncertainty at 95\u00a0%, in plan and in height, with the limits of the layer. A feature has the class of its worst vertex.',
+  },
+  errors: {
+    noContent: 'The selected layers have no saved features.',
+    tooManyVertices:
+      'A report holds up to {{maxCount, integer}} vertices. Select fewer layers, or export the data as a file.',
+    tooLarge: 'This report is too large to print. Leave out the photos, or select fewer layers.',
+  },
+};
