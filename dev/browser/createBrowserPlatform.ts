@@ -19,6 +19,7 @@ import { createBrowserFeedback } from './createBrowserFeedback';
 import { type BrowserFileDialogs, createBrowserFileDialogs } from './createBrowserFileDialogs';
 import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
+import { createBrowserPrinter } from './createBrowserPrinter';
 import { createBrowserSqlEngine } from './createBrowserSqlEngine';
 import { createBrowserTiler } from './createBrowserTiler';
 import { createBrowserMapViews } from './map/createBrowserMapViews';
@@ -64,6 +65,7 @@ export async function createBrowserPlatform({
     tiler: createBrowserTiler(),
     mapViews: createBrowserMapViews(sql, mapTiles, instruments.operator),
     mapTiles,
+    printer: createBrowserPrinter(files),
     feedback: createBrowserFeedback(),
     network,
     secrets: createFakeSecretStore(),

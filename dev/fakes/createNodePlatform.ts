@@ -17,6 +17,7 @@ import { createFakeTiler, type FakeTiler } from './createFakeTiler';
 import { createNodeFileDialogs, type NodeFileDialogs } from './createNodeFileDialogs';
 import { createNodeFileStore } from './createNodeFileStore';
 import { createNodeGeoidAssets } from './createNodeGeoidAssets';
+import { createNodePrinter } from './createNodePrinter';
 import { createNodeSqlEngine } from './createNodeSqlEngine';
 import { fetchFromLoopback } from './fetchFromLoopback';
 import {
@@ -63,6 +64,7 @@ export function createNodePlatform(
     mapViews: EMPTY_MAP_VIEWS,
     mapTiles: createFakeMapTiles(),
     tiler: createFakeTiler(),
+    printer: createNodePrinter(files),
     feedback: createFakeFeedback(),
     network: createFakeNetwork(fetchFromLoopback),
     secrets: createFakeSecretStore(),

@@ -6,6 +6,7 @@ import type { GeoidAssets } from './geoidAssets';
 import type { PhoneGps } from './location';
 import type { MapTiles, MapViews } from './map';
 import type { FormViews, Images, PhotoCamera } from './media';
+import type { Printer } from './printer';
 import type { SqlEngine } from './sql';
 import type { Tiler } from './tiler';
 import type { Bluetooth, Transports } from './transports';
@@ -27,6 +28,7 @@ export interface Platform {
   mapViews: MapViews;
   mapTiles: MapTiles;
   tiler: Tiler;
+  printer: Printer;
   feedback: Feedback;
   network: Network;
   secrets: SecretStore;

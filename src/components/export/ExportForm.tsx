@@ -16,6 +16,7 @@ import type { ExportCandidate } from '@/services/export/listExportCandidates';
 import type { ExportResult } from '@/services/export/types';
 
 import { ContentSection } from './ContentSection';
+import { DeliveryLinks } from './DeliveryLinks';
 import { ExportSummary } from './ExportSummary';
 import { FormatSection } from './FormatSection';
 import { LayerChecklist } from './LayerChecklist';
@@ -80,6 +81,7 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
   return (
     <Screen title={t('export.title')} footer={footer}>
       <ScrollBody>
+        <DeliveryLinks projectId={project.id} />
         <FormatSection
           projectCrsCode={project.crsCode}
           onArchivePress={hasSelection ? undefined : () => setIsBackupOpen(true)}

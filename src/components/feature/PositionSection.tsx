@@ -12,7 +12,7 @@ import { VertexList } from './VertexList';
 
 export function PositionSection({
   project: { crsCode },
-  details: { feature, title },
+  details: { feature, layer, title },
 }: FeaturePartProps): ReactElement {
   const { vertices } = feature;
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ export function PositionSection({
           title={title}
           vertices={vertices}
           crsCode={crsCode}
+          classSettings={layer.accuracyClassSettings}
           onClose={() => setIsListOpen(false)}
         />
       )}

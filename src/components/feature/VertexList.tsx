@@ -2,10 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClassBadge } from '@/components/accuracyClass/ClassBadge';
+import { ClassSummary } from '@/components/accuracyClass/ClassSummary';
 import { Divider } from '@/components/shared/Divider';
 import { FullScreenLayer } from '@/components/shared/FullScreenLayer';
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
+import { classifyVertex } from '@/domain/accuracyClass/classify';
+import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { Vertex } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -18,10 +22,17 @@ interface VertexListProps {
   title: string;
   vertices: Vertex[];
   crsCode: string;
+  classSettings: AccuracyClassSettings | null;
   onClose: () => void;
 }
 
-export function VertexList({ title, vertices, crsCode, onClose }: VertexListProps): ReactElement {
+export function VertexList({
+  title,
+  vertices,
+  crsCode,
+  classSettings,
+  onClose,
+}: VertexListProps): ReactElement {
   const { t } = useTranslation();
   const { formatAccuracy } = useFormatters();
   const [openIndex, setOpenIndex] = useState(-1);
@@ -52,7 +63,13 @@ export function VertexList({ title, vertices, crsCode, onClose }: VertexListProp
           <ListRow
             title={getVertexName(index)}
             subtitle={summarizeVertex(item)}
-            trailing={item.measurement && <FixBadge fixType={item.measurement.fixType} />}
+            trailing={
+              classSettings ? (
+                <ClassBadge accuracyClass={classifyVertex(item, classSettings)} />
+              ) : (
+                item.measurement && <FixBadge fixType={item.measurement.fixType} />
+              )
+            }
             onPress={() => setOpenIndex(index)}
           />
         )}
@@ -63,6 +80,7 @@ export function VertexList({ title, vertices, crsCode, onClose }: VertexListProp
           subtitle={getCrs(crsCode).shortName}
           onClose={() => setOpenIndex(-1)}
         >
+          {classSettings && <ClassSummary vertices={[openVertex]} settings={classSettings} />}
           <VertexDetails vertex={openVertex} crsCode={crsCode} />
         </Sheet>
       )}

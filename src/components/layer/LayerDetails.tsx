@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClassSettingsSection } from '@/components/accuracyClass/ClassSettingsSection';
 import { Card } from '@/components/shared/Card';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
@@ -33,6 +34,7 @@ export function LayerDetails({ layer }: LayerProps): ReactElement {
           </Card>
         </Section>
         {hasFeatures && <LayerAttributesSection layer={layer} />}
+        {layer.editable && <ClassSettingsSection layer={layer} />}
         <DeleteLayerButton layer={layer} />
       </ScrollBody>
     </Screen>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode, useEffect } from 'react';
 
+import { getLineColoringSettings } from '@/domain/accuracyClass/classSections';
 import type { Layer } from '@/domain/layers/types';
 import type { SourceData } from '@/domain/map/types';
 import {
@@ -43,7 +44,8 @@ export const FeatureLayer = memo(function FeatureLayer({
     return null;
   }
   const { colorFieldKey, labelFieldKey, lineDash } = getSymbology(layer);
-  const legend = createLegend(fields ?? [], colorFieldKey);
+  // Class colours arrive as the features' own colours, which a legend would override.
+  const legend = getLineColoringSettings(layer) ? [] : createLegend(fields ?? [], colorFieldKey);
 
   function renderSource(name: string, data: SourceData, hiddenIds: number[]): ReactNode {
     const isShown = createIdFilter(hiddenIds, 'exclude');

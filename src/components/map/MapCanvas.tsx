@@ -8,6 +8,7 @@ import { useMapPressHandler } from '@/hooks/map/useMapPressHandler';
 import { mapColors } from '@/theme/mapColors';
 
 import { BlankGrid } from './BlankGrid';
+import { LocationMarker } from './LocationMarker';
 import { useActiveTool } from './mapTools';
 import { ProjectLayers } from './ProjectLayers';
 import { SelectionHalo } from './SelectionHalo';
@@ -35,6 +36,7 @@ export function MapCanvas({ project, layers }: MapPartProps): ReactElement {
       <ProjectLayers layers={layers} />
       <TrackOverlays projectId={project.id} />
       {canSelect && selectedFeatureId !== null && <SelectionHalo featureId={selectedFeatureId} />}
+      {canSelect && selectedFeatureId !== null && <LocationMarker />}
       {tool?.Overlay && <tool.Overlay project={project} layers={layers} />}
       <PositionOverlay />
     </MapView>

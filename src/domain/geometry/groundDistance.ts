@@ -4,7 +4,7 @@ import { toRadians } from './angles';
 import { getGeometryType, listPaths, mapVertices } from './coordinates';
 import type { Coordinate, Geometry } from './types';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 
 /** Returns the distance from the origin to the segment. */
 export function computeOriginDistance(start: Coordinate, end: Coordinate): number {

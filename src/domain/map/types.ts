@@ -86,6 +86,8 @@ export interface MapMatches {
 /** What another screen asks of the map when it returns to it. */
 export type MapRequest =
   | { type: 'showFeature'; featureId: FeatureId }
+  /** Circles `coordinate`, and opens the Feature sheet of `featureId`. */
+  | { type: 'showLocation'; coordinate: Coordinate; featureId: FeatureId | null }
   | { type: 'fitBounds'; bounds: Bounds }
   | { type: 'highlightMatches'; matches: MapMatches; bounds: Bounds | null }
   | { type: 'startTool'; toolId: MapToolId };

@@ -22,8 +22,9 @@ function listRingSegments(ring: Coordinate[]): Segment[] {
     }
     start = end;
   }
+  const isClosed = ring[0]?.[0] === start?.[0] && ring[0]?.[1] === start?.[1];
   segments.forEach((segment, index) => {
-    segment.next = segments[(index + 1) % segments.length] ?? null;
+    segment.next = segments[isClosed ? (index + 1) % segments.length : index + 1] ?? null;
   });
   return segments;
 }
@@ -51,14 +52,11 @@ function intersectSegments(first: Segment, second: Segment): Coordinate | null {
 }
 
 /**
- * Returns a point where the outline of a surface crosses itself, or `null`. A sweep along X compares
- * only the segments whose X ranges overlap, because the check runs after each added vertex.
+ * A sweep along X compares only the segments whose X ranges overlap, because the check runs after
+ * each added vertex.
  */
-export function findSelfIntersection(geometry: Geometry): Coordinate | null {
-  if (getGeometryType(geometry) !== 'polygon') {
-    return null;
-  }
-  const segments = listPaths(geometry).flatMap(listRingSegments);
+function findIntersection(paths: Coordinate[][]): Coordinate | null {
+  const segments = paths.flatMap(listRingSegments);
   segments.sort((first, second) => first.minX - second.minX);
 
   let activeSegments: Segment[] = [];
@@ -74,4 +72,14 @@ export function findSelfIntersection(geometry: Geometry): Coordinate | null {
     activeSegments.push(segment);
   }
   return null;
+}
+
+/** Returns a point where the outline of a surface crosses itself, or `null`. */
+export function findSelfIntersection(geometry: Geometry): Coordinate | null {
+  return getGeometryType(geometry) === 'polygon' ? findIntersection(listPaths(geometry)) : null;
+}
+
+/** Returns a point where a line crosses itself, or `null`. */
+export function findLineCrossing(geometry: Geometry): Coordinate | null {
+  return getGeometryType(geometry) === 'line' ? findIntersection(listPaths(geometry)) : null;
 }

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { getLineColoringSettings } from '@/domain/accuracyClass/classSections';
 import type { FeatureId } from '@/domain/features/types';
 import type { Bounds, Geometry } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
@@ -35,7 +36,8 @@ export function useAreGlyphsInstalled(): boolean {
 /** Two queries, so that an edit shows at once, also while a new file is being written. */
 export function useLayerSources(layer: Layer): { sources?: LayerSources; error: Error | null } {
   const { labelFieldKey, colorFieldKey } = getSymbology(layer);
-  const sourceKey = { layerId: layer.id, labelFieldKey, colorFieldKey };
+  const classSettings = getLineColoringSettings(layer);
+  const sourceKey = { layerId: layer.id, labelFieldKey, colorFieldKey, classSettings };
   const fileQuery = useServiceQuery({
     queryKey: ['layerFile', sourceKey],
     topics: ['features'],

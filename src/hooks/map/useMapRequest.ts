@@ -21,6 +21,8 @@ export function useMapRequest(request: MapRequest | undefined): void {
             map.fitBounds(computeBounds(geometry));
           }
         });
+      case 'showLocation':
+        return map.showLocation(newRequest.coordinate, newRequest.featureId);
       case 'fitBounds':
         return map.fitBounds(newRequest.bounds);
       case 'highlightMatches':

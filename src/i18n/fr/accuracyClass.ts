@@ -36,7 +36,8 @@ export const accuracyClassTexts: typeof englishTexts = {
     },
     valueLabel: 'Incertitude à 95\u00a0%',
     negativeUncertainty: 'Saisissez 0 ou plus.',
-    limitOrder: 'La limite de la classe A doit être supérieure à 0 et inférieure à celle de la classe B.',
+    limitOrder:
+      'La limite de la classe A doit être supérieure à 0 et inférieure à celle de la classe B.',
     colorsLines: 'Colorer les lignes par classe',
   },
 };

@@ -1,3 +1,4 @@
+import { accuracyClassTexts } from './accuracyClass';
 import { archiveTexts } from './archive';
 import { backgroundsTexts } from './backgrounds';
 import { checkTexts } from './check';
@@ -29,6 +30,7 @@ import { templatesTexts } from './templates';
 import { tracksTexts } from './tracks';
 
 export const fr = {
+  accuracyClass: accuracyClassTexts,
   archive: archiveTexts,
   backgrounds: backgroundsTexts,
   check: checkTexts,

@@ -83,7 +83,6 @@ export const reportTexts: typeof englishTexts = {
     noContent: 'Les couches choisies n’ont aucun objet enregistré.',
     tooManyVertices:
       'Un rapport contient au plus {{maxCount, integer}} sommets. Choisissez moins de couches, ou exportez les données dans un fichier.',
-    tooLarge:
-      'Ce rapport est trop volumineux. Retirez les photos, ou choisissez moins de couches.',
+    tooLarge: 'Ce rapport est trop volumineux. Retirez les photos, ou choisissez moins de couches.',
   },
 };

@@ -10,6 +10,7 @@ import { createNativeGeoidAssets } from './createNativeGeoidAssets';
 import { createNativeImages } from './createNativeImages';
 import { createNativeLocation } from './createNativeLocation';
 import { createNativeNetwork } from './createNativeNetwork';
+import { createNativePrinter } from './createNativePrinter';
 import { createNativeSecretStore } from './createNativeSecretStore';
 import { createNativeSqlEngine } from './createNativeSqlEngine';
 import { createNativeSystem } from './createNativeSystem';
@@ -39,6 +40,7 @@ export function createNativePlatform(): Platform {
     mapViews: nativeMapViews,
     mapTiles: createNativeMapTiles(),
     tiler: createNativeTiler(TILER_PAGE_HTML),
+    printer: createNativePrinter(files),
     feedback: createNativeFeedback(),
     network: createNativeNetwork(),
     secrets: createNativeSecretStore(),

@@ -76,7 +76,10 @@ test('names the empty required fields, a photo among them', async () => {
 test('requires a conditional field only where its condition shows it', async () => {
   layer = await insertLayerWithForm(context, [
     buildField('Leaks', 'boolean', { key: 'leaks' }),
-    buildField('Flow', 'number', { required: true, visibleWhen: { fieldKey: 'leaks', value: true } }),
+    buildField('Flow', 'number', {
+      required: true,
+      visibleWhen: { fieldKey: 'leaks', value: true },
+    }),
   ]);
   await insertShape('point', { leaks: false }, [0, 0]);
   const featureId = await insertShape('point', { leaks: true }, [5, 0]);

@@ -47,7 +47,7 @@ export async function exportLayers(
     sources.push(source);
     attachments = attachments.concat(media.attachments);
     if (settings.includesVertexTable) {
-      vertexSources.push(createVertexSource(context, scope, source));
+      vertexSources.push(createVertexSource(context, sourceRequest, source));
     }
   }
   return exportSources(

@@ -23,6 +23,7 @@ import {
   summarizeGeometries,
 } from '@/storage/features/featureStatistics';
 
+import { listFeatureClassColumns, listVertexClassColumns } from './classColumns';
 import { getDepthM, hasDepth, toNetworkGeometry } from './networkLevel';
 import {
   computeAttributes,
@@ -85,7 +86,12 @@ function addComputedColumns(
   const allocateName = createNameAllocator();
   attributeColumns.forEach((column) => allocateName(column.name));
   const levelColumns = zLevel === 'network' ? [Z_LEVEL_COLUMN] : [];
-  const computedColumns = [...mediaColumns, ...QUALITY_COLUMNS, ...levelColumns].map((column) => ({
+  const computedColumns = [
+    ...mediaColumns,
+    ...QUALITY_COLUMNS,
+    ...listFeatureClassColumns(layer.accuracyClassSettings),
+    ...levelColumns,
+  ].map((column) => ({
     ...column,
     name: allocateName(column.name),
   }));
@@ -152,13 +158,14 @@ export async function createLayerSource(
 /** Returns a point for each vertex of `layerSource`. Its `feature_id` column joins the two. */
 export function createVertexSource(
   context: ServiceContext,
-  scope: FeatureScope,
+  { layer, scope }: LayerSourceRequest,
   layerSource: ExportSource,
 ): ExportSource {
+  const columns = [...VERTEX_COLUMNS, ...listVertexClassColumns(layer.accuracyClassSettings)];
   return {
     ...layerSource,
     geometryTypes: ['Point'],
-    columns: VERTEX_COLUMNS.map(({ name, type }) => ({ name, type })),
+    columns: columns.map(({ name, type }) => ({ name, type })),
     labelColumnName: 'vertex',
     visitBatches: (visitBatch) =>
       visitScopePagesWithVertices(context, scope, async (page) => {
@@ -169,7 +176,7 @@ export function createVertexSource(
           await visitBatch(
             batchRows.map((row) => ({
               geometry: { type: 'Point', coordinates: row.coordinate },
-              attributes: computeAttributes(VERTEX_COLUMNS, row),
+              attributes: computeAttributes(columns, row),
             })),
           );
         }

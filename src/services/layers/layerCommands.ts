@@ -11,7 +11,7 @@ export interface NewCaptureLayer extends Pick<Layer, 'projectId' | 'name' | 'tem
 }
 
 export type LayerEdit = Partial<
-  Pick<Layer, 'name' | 'visible' | 'opacity' | 'color' | 'templateId'>
+  Pick<Layer, 'name' | 'visible' | 'opacity' | 'color' | 'templateId' | 'accuracyClassSettings'>
 > & {
   /** Merged into the stored symbology. */
   symbology?: Partial<Symbology>;

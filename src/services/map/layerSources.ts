@@ -66,13 +66,13 @@ async function findOrWriteFile(
   context: ServiceContext,
   sourceKey: LayerSourceKey,
 ): Promise<LayerFile> {
-  const { layerId, labelFieldKey, colorFieldKey } = sourceKey;
+  const { layerId, labelFieldKey, colorFieldKey, classSettings } = sourceKey;
   const { database, platform } = context;
   const { revision, baseRevision } = await database.read((session) =>
     readLayerRevision(session, layerId),
   );
   const fieldHash = createNameUuid(
-    JSON.stringify([labelFieldKey, colorFieldKey]),
+    JSON.stringify([labelFieldKey, colorFieldKey, classSettings]),
     createNameUuid.URL,
   );
   const directory = getLayerCacheDirectory(layerId);

@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FeatureId } from '@/domain/features/types';
-import type { Bounds } from '@/domain/geometry/types';
+import type { Bounds, Coordinate } from '@/domain/geometry/types';
 import { computeFittingCamera } from '@/domain/map/camera';
 import type {
   MapCamera,
@@ -22,6 +22,8 @@ export interface MapState {
   /** The features under the last press, nearest first, while the user chooses one of them. */
   hitFeatureIds: FeatureId[];
   matches: MapMatches | null;
+  /** A location that the map circles on the selected feature. */
+  markedCoordinate: Coordinate | null;
   isFollowing: boolean;
   /** Changes on each frame of a gesture. During an animation, it is the destination. */
   camera: MapCamera;
@@ -43,6 +45,8 @@ export interface MapController {
   /** A new `center` ends follow mode, unless `keepsFollowing` is set. */
   moveCamera(changes: Partial<MapCamera>, options?: { keepsFollowing: boolean }): void;
   fitBounds(bounds: Bounds): void;
+  /** Zooms to `coordinate`. With a `featureId`, also selects that feature and circles the location. */
+  showLocation(coordinate: Coordinate, featureId: FeatureId | null): void;
   setCameraHandle(handle: CameraHandle | null): void;
   handleGesture(camera: MapCamera): void;
   handleViewportChange(viewport: MapViewport): void;
@@ -57,6 +61,7 @@ export function createMapController(initialState: InitialMapState): MapControlle
     selectedFeatureId: null,
     hitFeatureIds: [],
     matches: null,
+    markedCoordinate: null,
     viewport: null,
     pressHandler: null,
     ...initialState,
@@ -84,15 +89,30 @@ export function createMapController(initialState: InitialMapState): MapControlle
     fittedBounds = bounds;
   }
 
+  function selectFeature(featureId: FeatureId): void {
+    store.setState({
+      activeToolId: 'feature',
+      selectedFeatureId: featureId,
+      hitFeatureIds: [],
+      markedCoordinate: null,
+    });
+  }
+
   return {
     store,
     startTool: (toolId) => store.setState({ activeToolId: toolId }),
     closeTool: () =>
       store.setState({ activeToolId: null, selectedFeatureId: null, hitFeatureIds: [] }),
-    selectFeature: (featureId) =>
-      store.setState({ activeToolId: 'feature', selectedFeatureId: featureId, hitFeatureIds: [] }),
+    selectFeature,
     moveCamera,
     fitBounds,
+    showLocation(coordinate, featureId) {
+      if (featureId !== null) {
+        selectFeature(featureId);
+        store.setState({ markedCoordinate: coordinate });
+      }
+      fitBounds([coordinate[0], coordinate[1], coordinate[0], coordinate[1]]);
+    },
     handleGesture(camera) {
       // A pinch keeps following, so that the user can zoom while walking. A pan ends it.
       const { camera: previousCamera, viewport, isFollowing } = store.getState();

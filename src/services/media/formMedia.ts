@@ -21,7 +21,7 @@ export const MEDIA_FILE_NAME_PATTERN = /^(photo|sketch)-[0-9a-f-]{36}/;
 
 const PHOTO_CONVERSION: ImageConversion = { format: 'jpeg', maxSidePx: 2560 };
 const SKETCH_CONVERSION: ImageConversion = { format: 'png', maxSidePx: 1600 };
-const THUMBNAIL_CONVERSION: ImageConversion = { format: 'jpeg', maxSidePx: 400 };
+export const THUMBNAIL_CONVERSION: ImageConversion = { format: 'jpeg', maxSidePx: 400 };
 
 export interface MediaTarget {
   featureId: FeatureId;

@@ -1,11 +1,16 @@
+import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { FeatureId } from '@/domain/features/types';
 import type { Bounds } from '@/domain/geometry/types';
 import type { SymbologyFieldKeys } from '@/domain/symbology/types';
 import type { SqlValue } from '@/platform/sql';
 import type { SqlSession } from '@/storage/Database';
 
+import { splitLinesByClass } from './splitLinesByClass';
+
 export interface LayerSourceKey extends SymbologyFieldKeys {
   layerId: string;
+  /** Colours the lines by accuracy class. */
+  classSettings?: AccuracyClassSettings | null;
 }
 
 export interface FeatureTextPage {
@@ -24,7 +29,7 @@ function selectAttribute(keyParameter: string): string {
 /** SQLite joins the stored GeoJSON texts, so that no geometry is parsed. */
 async function readFeatureTexts(
   session: SqlSession,
-  { labelFieldKey, colorFieldKey }: SymbologyFieldKeys,
+  { labelFieldKey, colorFieldKey, classSettings }: LayerSourceKey,
   rowQuery: string,
   parameters: SqlValue[],
 ): Promise<FeatureTextPage> {
@@ -40,6 +45,9 @@ async function readFeatureTexts(
     [labelFieldKey, colorFieldKey, ...parameters],
   );
   const [lastId, featureList] = row as [FeatureId | null, string | null];
+  if (featureList && classSettings) {
+    return { lastId, featureList: await splitLinesByClass(session, featureList, classSettings) };
+  }
   return { lastId, featureList: featureList ?? '' };
 }
 

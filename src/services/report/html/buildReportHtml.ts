@@ -33,7 +33,9 @@ function renderPhotoSection({ photos, t, formatters }: Report): Markup {
       markup`<figure><img alt="" src="data:image/jpeg;base64,${jpegBase64}">
 <figcaption><b>${featureTitle}</b> · ${layerName}<div class="muted">${formatters.formatDateTime(takenAt)}</div></figcaption></figure>`,
   );
-  const rows = chunk(figures, PHOTOS_PER_ROW).map((row) => markup`<div class="photos">${row}</div>`);
+  const rows = chunk(figures, PHOTOS_PER_ROW).map(
+    (row) => markup`<div class="photos">${row}</div>`,
+  );
   return markup`<h2>${t('report.photos')}</h2>${rows}`;
 }
 

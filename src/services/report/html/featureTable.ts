@@ -27,7 +27,9 @@ function listAttributeColumns(
   const shownFields = fields.filter(
     (field) =>
       !isMediaField(field) &&
-      features.some((feature) => (describeValue(field, feature) ?? feature.title) !== feature.title),
+      features.some(
+        (feature) => (describeValue(field, feature) ?? feature.title) !== feature.title,
+      ),
   );
   if (shownFields.length <= MAX_ATTRIBUTE_COLUMN_COUNT) {
     return shownFields.map((field) => ({

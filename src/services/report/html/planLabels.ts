@@ -36,14 +36,19 @@ function listCandidateBoxes([x, y]: Coordinate, widthPt: number): Bounds[] {
   return [x + OFFSET_PT, x - OFFSET_PT - widthPt]
     .filter((left) => left > 0 && left + widthPt < PLAN_WIDTH_PT)
     .flatMap((left) =>
-      [y - OFFSET_PT / 2 - TEXT_HEIGHT_PT, y + OFFSET_PT / 2].map(
-        (top): Bounds => [left, top, left + widthPt, top + TEXT_HEIGHT_PT],
-      ),
+      [y - OFFSET_PT / 2 - TEXT_HEIGHT_PT, y + OFFSET_PT / 2].map((top): Bounds => [
+        left,
+        top,
+        left + widthPt,
+        top + TEXT_HEIGHT_PT,
+      ]),
     );
 }
 
 function doBoxesOverlap(first: Bounds, second: Bounds): boolean {
-  return first[0] < second[2] && second[0] < first[2] && first[1] < second[3] && second[1] < first[3];
+  return (
+    first[0] < second[2] && second[0] < first[2] && first[1] < second[3] && second[1] < first[3]
+  );
 }
 
 /** Puts each label at the first free corner of its anchor, and leaves it out when none is free. */

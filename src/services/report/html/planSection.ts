@@ -72,7 +72,9 @@ function renderDrawing(report: Report, layers: PlanLayer[], stakes: PlanStake[])
   const plane = getWorkingPlane(project.crsCode, firstVertex ?? [0, 0]);
   const frame = createPlanFrame(
     items
-      .map(({ geometry }) => computeBounds(mapVertices(geometry, (point) => plane.fromWgs84(point))))
+      .map(({ geometry }) =>
+        computeBounds(mapVertices(geometry, (point) => plane.fromWgs84(point))),
+      )
       .reduce(mergeBounds),
   );
   const toPageGeometry = (geometry: Geometry): Geometry =>
@@ -83,7 +85,10 @@ function renderDrawing(report: Report, layers: PlanLayer[], stakes: PlanStake[])
       renderGeometry(toPageGeometry(geometry), getSymbology(layer), color),
     ),
   );
-  const labels = items.map((item) => ({ text: item.title, geometry: toPageGeometry(item.geometry) }));
+  const labels = items.map((item) => ({
+    text: item.title,
+    geometry: toPageGeometry(item.geometry),
+  }));
   return markup`<svg class="plan" viewBox="0 0 ${PLAN_WIDTH_PT} ${PLAN_HEIGHT_PT}">
 ${!getCrs(project.crsCode).isGeographic && renderGrid(frame, formatters)}
 ${layerDrawings.reverse()}
@@ -106,12 +111,10 @@ export function renderPlanSection(report: Report): Markup {
   const layers = report.layers.map((layer) => ({ ...layer, shapes: listShapes(report, layer) }));
   const stakes = report.stakeTargets
     .filter((target) => target.staked)
-    .map(
-      (target): PlanStake => ({
-        title: target.name,
-        geometry: { type: 'Point', coordinates: getTargetCoordinate(target, project.crsCode) },
-      }),
-    );
+    .map((target): PlanStake => ({
+      title: target.name,
+      geometry: { type: 'Point', coordinates: getTargetCoordinate(target, project.crsCode) },
+    }));
   const crs = getCrs(project.crsCode);
   const caption = crs.isGeographic
     ? t('report.plan.geographicCaption')
