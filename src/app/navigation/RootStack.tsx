@@ -15,7 +15,9 @@ import { LayersScreen } from '@/app/screens/LayersScreen';
 import { MapScreen } from '@/app/screens/MapScreen';
 import { NewLayerScreen } from '@/app/screens/NewLayerScreen';
 import { NtripScreen } from '@/app/screens/NtripScreen';
+import { ProjectCheckScreen } from '@/app/screens/ProjectCheckScreen';
 import { QueryScreen } from '@/app/screens/QueryScreen';
+import { ReportScreen } from '@/app/screens/ReportScreen';
 import { StakeOutScreen } from '@/app/screens/StakeOutScreen';
 import { StakeTargetsScreen } from '@/app/screens/StakeTargetsScreen';
 import { TemplateEditorScreen } from '@/app/screens/TemplateEditorScreen';
@@ -49,6 +51,8 @@ const RootStack = createNativeStackNavigator({
     GasImport: GasImportScreen,
     Tracks: TracksScreen,
     Export: ExportScreen,
+    ProjectCheck: ProjectCheckScreen,
+    Report: ReportScreen,
     Import: ImportScreen,
     RasterImport: RasterImportScreen,
     Devices: DevicesScreen,

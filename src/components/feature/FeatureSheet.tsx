@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ClassSummary } from '@/components/accuracyClass/ClassSummary';
 import { DepthSection } from '@/components/detector/DepthSection';
 import type { MapPartProps } from '@/components/map/types';
 import { IconButton } from '@/components/shared/IconButton';
@@ -60,6 +61,9 @@ export function FeatureSheet({ project }: MapPartProps): ReactElement {
     >
       <FeatureActions {...partProps} />
       <FeatureFigures {...partProps} />
+      {layer.accuracyClassSettings && (
+        <ClassSummary vertices={feature.vertices} settings={layer.accuracyClassSettings} />
+      )}
       <FeatureAttributes {...partProps} />
       <DepthSection {...partProps} />
       <PositionSection {...partProps} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeliveryLinks } from '@/components/export/DeliveryLinks';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
@@ -53,6 +54,7 @@ export function MapMenu({ project, onClose }: MapMenuProps): ReactElement {
           onPress={closeBefore(() => navigation.navigate('ProjectEditor', { projectId }))}
         />
       </ListCard>
+      <DeliveryLinks projectId={projectId} onNavigate={onClose} />
     </Sheet>
   );
 }

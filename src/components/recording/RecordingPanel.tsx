@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LiveClass } from '@/components/accuracyClass/LiveClass';
 import { AverageActions } from '@/components/averaging/AverageActions';
 import { AverageProgress } from '@/components/averaging/AverageProgress';
 import { OffsetPanel } from '@/components/offset/OffsetPanel';
@@ -44,6 +45,9 @@ export function RecordingPanel(): ReactElement | null {
     }),
     onClose: closeRecording,
   };
+  const liveClass = layer.accuracyClassSettings && !isDigitizing && (
+    <LiveClass settings={layer.accuracyClassSettings} crsCode={project.crsCode} />
+  );
 
   function getHint(): string | undefined {
     const missingCount = countMissingVertices(value.draft);
@@ -81,6 +85,7 @@ export function RecordingPanel(): ReactElement | null {
         footer={<AverageActions onAccept={actions.acceptAverage} />}
       >
         <AverageProgress precisionThresholdM={project.precisionThresholdM} />
+        {liveClass}
       </Panel>
     );
   }
@@ -99,6 +104,7 @@ export function RecordingPanel(): ReactElement | null {
       }
       footer={<DraftActions session={session} />}
     >
+      {liveClass}
       <Content session={session} />
       {isShowingOptions && (
         <RecordingOptionsSheet session={session} onClose={() => setIsShowingOptions(false)} />

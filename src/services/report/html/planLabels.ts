@@ -77,7 +77,9 @@ function listCandidateBoxes([x, y]: Coordinate, widthPt: number): Bounds[] {
   const tops = [y - OFFSET_PT / 2 - TEXT_HEIGHT_PT, y + OFFSET_PT / 2];
   return [x + OFFSET_PT, x - OFFSET_PT - widthPt]
     .filter((left) => left > 0 && left + widthPt < PLAN_WIDTH_PT)
-    .flatMap((left) => tops.map((top): Bounds => [left, top, left + widthPt, top + TEXT_HEIGHT_PT]));
+    .flatMap((left) =>
+      tops.map((top): Bounds => [left, top, left + widthPt, top + TEXT_HEIGHT_PT]),
+    );
 }
 
 /**
@@ -97,7 +99,10 @@ export function renderLabels(labels: PlanLabel[]): Markup[] {
     const freeCandidates = listCandidateBoxes(anchor, text.length * CHARACTER_WIDTH_PT)
       .map((box) => ({ box, cells: listBoxCells(box) }))
       .filter(({ cells }) => !cells.some((cell) => usedCells.has(cell)));
-    const best = minBy(freeCandidates, ({ cells }) => cells.filter((cell) => lineCells.has(cell)).length);
+    const best = minBy(
+      freeCandidates,
+      ({ cells }) => cells.filter((cell) => lineCells.has(cell)).length,
+    );
     if (!best) return [];
     best.cells.forEach((cell) => usedCells.add(cell));
     const [left, , right, bottom] = best.box;
