@@ -24,7 +24,7 @@ export function GoalActions({ project, goal }: GoalProps): ReactElement {
       {selection.type !== 'target' && getGeometryType(selection.feature.geometry) !== 'point' && (
         <Button
           variant="outline"
-          icon={isLine ? 'vector-point' : 'vector-line'}
+          icon={isLine ? 'map-marker-multiple-outline' : 'vector-line'}
           label={t(isLine ? 'stakeOut.actions.vertices' : 'stakeOut.actions.line')}
           accessibilityLabel={t(
             isLine ? 'stakeOut.actions.stakeVertices' : 'stakeOut.actions.stakeLine',

@@ -13,9 +13,9 @@ export function MarkerOverlay({ project }: Pick<MapPartProps, 'project'>): React
   const areGlyphsInstalled = useAreGlyphsInstalled();
   const features = useMemo<OverlayFeature[]>(
     () =>
-      markers.map(({ coordinate, label, isStaked }) => ({
+      markers.map(({ coordinate, label, isStaked, selection }) => ({
         geometry: { type: 'Point', coordinates: coordinate },
-        properties: { label, isStaked },
+        properties: { label, isStaked, type: selection.type },
       })),
     [markers],
   );

@@ -38,6 +38,7 @@ export function TargetImport({ project, file, onClose }: TargetImportProps): Rea
     <FullScreenLayer
       title={t('stakeOut.import.title')}
       subtitle={file.name}
+      background="light"
       onClose={onClose}
       footer={
         <Button

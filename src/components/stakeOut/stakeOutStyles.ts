@@ -1,15 +1,15 @@
-import { createMarkerLayer } from '@/components/recording/draftStyles';
-import { IS_LINE, MAP_FONT } from '@/domain/map/styleFilters';
+import { IS_LINE, IS_POINT, MAP_FONT } from '@/domain/map/styleFilters';
 import type { StyleLayer } from '@/domain/map/types';
 import { colors } from '@/theme/colors';
 import { mapColors } from '@/theme/mapColors';
 
+/** A vertex holds its number, and a target has its name under it. */
 export const MARKER_LAYERS: StyleLayer[] = [
   {
     id: 'marker',
     type: 'circle',
     paint: {
-      'circle-radius': 6,
+      'circle-radius': ['match', ['get', 'type'], 'vertex', 10, 6],
       'circle-color': ['case', ['==', ['get', 'isStaked'], true], colors.success, colors.accent],
       'circle-stroke-color': mapColors.casing,
       'circle-stroke-width': 2,
@@ -24,14 +24,14 @@ export const MARKER_LABEL_LAYERS: StyleLayer[] = [
     layout: {
       'text-field': ['get', 'label'],
       'text-font': [MAP_FONT],
-      'text-size': 15,
-      'text-anchor': 'top',
-      'text-offset': [0, 1],
+      'text-size': 14,
+      'text-anchor': ['match', ['get', 'type'], 'vertex', 'center', 'top'],
+      'text-radial-offset': ['match', ['get', 'type'], 'vertex', 0, 1.2],
     },
     paint: {
       'text-color': mapColors.outline,
       'text-halo-color': mapColors.casing,
-      'text-halo-width': 2,
+      'text-halo-width': ['match', ['get', 'type'], 'vertex', 0, 2],
     },
   },
 ];
@@ -43,5 +43,15 @@ export const GUIDE_LAYERS: StyleLayer[] = [
     filter: IS_LINE,
     paint: { 'line-color': colors.brand, 'line-width': 3, 'line-dasharray': [1.6, 1.2] },
   },
-  createMarkerLayer('snap'),
+  {
+    id: 'ring',
+    type: 'circle',
+    filter: IS_POINT,
+    paint: {
+      'circle-radius': 17,
+      'circle-color': mapColors.highlightFill,
+      'circle-stroke-color': mapColors.outline,
+      'circle-stroke-width': 2,
+    },
+  },
 ];

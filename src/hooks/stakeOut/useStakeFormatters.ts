@@ -30,7 +30,10 @@ export function useStakeFormatters({ stakeToleranceM }: GuidanceSettings): Stake
     formatDistance: (distanceM) => formatLength(distanceM, getDecimalCount(distanceM)),
     describeDistance,
     describeDelta(deltaM) {
-      const { value, unit } = describeDistance(deltaM);
+      // From 10 m, the sign takes the width of one decimal.
+      const isLong = Math.abs(deltaM ?? 0) >= 10;
+      const decimalCount = Math.max(0, getDecimalCount(deltaM) - (isLong ? 1 : 0));
+      const { value, unit } = describeLength(deltaM, decimalCount);
       const isPositive = (deltaM ?? 0) > 0 && /[1-9]/.test(value);
       return { value: isPositive ? `+${value}` : value, unit };
     },

@@ -4,6 +4,7 @@ import { computeBounds, listVertexCoordinates } from '@/domain/geometry/coordina
 import { HIT_RADIUS_PT } from '@/domain/map/hitTest';
 import type { Project } from '@/domain/projects/types';
 import type { StakeGoal } from '@/domain/stakeOut/goals';
+import { createGuide } from '@/domain/stakeOut/guidance';
 import { findNearestMarker } from '@/domain/stakeOut/markers';
 import { useMap, useMapPress, useMapState } from '@/hooks/map/useMap';
 import { useServices } from '@/hooks/useServices';
@@ -30,11 +31,11 @@ export function useStakeOutMap(project: Project, goal: StakeGoal | null): void {
   useEffect(() => {
     if (goal && !map.store.getState().isFollowing) {
       const position = positioning.getFreshPosition();
-      const coordinates = [
-        ...listVertexCoordinates(goal.design.geometry),
-        ...(position ? [position.coordinate] : []),
-      ];
+      const guidance = position && createGuide(goal.design, project)(position);
+      const coordinates = guidance
+        ? [position.coordinate, guidance.destination]
+        : listVertexCoordinates(goal.design.geometry);
       map.fitBounds(computeBounds({ type: 'MultiPoint', coordinates }));
     }
-  }, [goal, map, positioning, size]);
+  }, [goal, map, positioning, project, size]);
 }

@@ -20,6 +20,7 @@ async function logTrack(preview: PreviewDriver): Promise<void> {
   for (const point of ROUTE) {
     await preview.emitEpochs(25, { destination: convertSitePointToWgs84(point) });
   }
+  await preview.waitForText(/0:01:/);
 }
 
 async function openTrackMenu(preview: PreviewDriver): Promise<void> {
@@ -44,7 +45,6 @@ defineScreenshots('tracks', {
   },
   async interrupted(preview) {
     await logTrack(preview);
-    await preview.waitForText(/0:01:/);
     await preview.page.reload();
     await preview.openProject();
     await preview.waitForText(preview.t('tracks.interrupted.message'));

@@ -5,9 +5,9 @@ import type { PreviewDriver } from './createPreviewDriver';
 
 /** Lambert 93 coordinates in the street of the sample project. */
 const TARGETS = {
-  'Borne 11': [652_470, 6_862_036, 37.0],
-  'Borne 12': [652_462, 6_862_064, 37.3],
-  'Borne 13': [652_472, 6_862_046, 37.2],
+  'Borne 11': [652_470, 6_862_036, 35],
+  'Borne 12': [652_462, 6_862_064, 35.3],
+  'Borne 13': [652_472, 6_862_046, 35.2],
 } satisfies Record<string, Coordinate>;
 
 export type TargetName = keyof typeof TARGETS;
@@ -32,6 +32,7 @@ export async function previewTargetFile(preview: PreviewDriver): Promise<void> {
 export async function importTargetFile(preview: PreviewDriver): Promise<void> {
   await previewTargetFile(preview);
   await preview.press(preview.t('stakeOut.import.action', { count: 3 }));
+  await preview.page.getByText('bornes.csv').waitFor({ state: 'hidden' });
 }
 
 export async function measureStake(preview: PreviewDriver): Promise<void> {
