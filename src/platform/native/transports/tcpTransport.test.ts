@@ -61,6 +61,14 @@ test.each(['close', 'error'])(
   },
 );
 
+test('rejects a write after the peer has ended the stream', async () => {
+  const { connection, emitEvent } = await connectSocket();
+
+  emitEvent('end');
+
+  await expect(connection.write(Uint8Array.of(0xd3))).rejects.toThrow('Socket is closed');
+});
+
 test('rejects a refused connection', async () => {
   const { connecting, emitEvent } = startConnecting();
 

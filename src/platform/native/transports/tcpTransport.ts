@@ -36,6 +36,9 @@ export function createTcpTransport(): ByteTransport {
 
         // Data is text only after `setEncoding`, which is never called.
         socket.on('data', (data) => listener.onData(data as Uint8Array));
+        // At the end of the stream, the library frees the native socket but still accepts writes,
+        // which then throw in Java and crash the app. A destroyed socket rejects them.
+        socket.on('end', () => socket.destroy());
         socket.on('error', handleEnd);
         socket.on('close', handleEnd);
       }),
