@@ -11,6 +11,7 @@ import { useCloseToolOnBack } from '@/hooks/map/useCloseToolOnBack';
 import { useMap } from '@/hooks/map/useMap';
 import { useMapRequest } from '@/hooks/map/useMapRequest';
 import { useProjectPositioning } from '@/hooks/position/usePosition';
+import { useBackGestureLock } from '@/hooks/useBackGestureLock';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { colors } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
@@ -38,6 +39,8 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   useInstrumentProject(partProps.project);
   useMapRequest(request);
   useCloseToolOnBack();
+  // A pan that starts at the left edge would close the project.
+  useBackGestureLock();
 
   function handleMapLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     map.handleResize({ widthPt: layout.width, heightPt: layout.height });

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBackGestureLock } from '@/hooks/useBackGestureLock';
 
 import { OverlayHost } from './OverlayHost';
 import { Portal } from './Portal';
@@ -24,14 +24,10 @@ export function FullScreenLayer({
   onClose,
   ...screenProps
 }: FullScreenLayerProps): ReactElement {
-  const navigation = useNavigation();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   // The iOS back gesture would close the screen underneath, and this page with its changes.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
+  useBackGestureLock();
 
   return (
     <Portal>

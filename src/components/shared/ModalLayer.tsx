@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-nat
 
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBackGestureLock } from '@/hooks/useBackGestureLock';
 import { colors, lightPalette } from '@/theme/colors';
 
 import { Portal } from './Portal';
@@ -24,6 +25,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   useBackButton(onDismiss);
+  useBackGestureLock();
   // Runs before the portal mounts `children`, so an input among them can still take the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
