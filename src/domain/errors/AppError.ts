@@ -18,3 +18,7 @@ export class AppError extends Error {
     this.values = values;
   }
 }
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof AppError && error.code === code;
+}

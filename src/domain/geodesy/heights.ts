@@ -38,3 +38,10 @@ export function computeGroundHeight(
     ellipsoidalHeightM: groundEllipsoidalHeightM,
   };
 }
+
+/** Returns `vertex` with its Z above `geoid`. An imported or typed Z is left as it is. */
+export function recomputeVertexHeight(vertex: Vertex, geoid: GeoidGrid | null): Vertex {
+  return vertex.ellipsoidalHeightM === null
+    ? vertex
+    : { ...vertex, ...computeGroundHeight(vertex.coordinate, vertex.ellipsoidalHeightM, 0, geoid) };
+}

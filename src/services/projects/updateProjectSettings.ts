@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import type { FeatureWithVertices } from '@/domain/features/types';
-import { computeGroundHeight } from '@/domain/geodesy/heights';
+import { recomputeVertexHeight } from '@/domain/geodesy/heights';
 import type { GeoidGrid } from '@/domain/geodesy/types';
 import { mapVertices } from '@/domain/geometry/coordinates';
 import type { ProjectSettings } from '@/domain/projects/types';
@@ -25,14 +25,7 @@ function recomputeFeatureHeights(
   feature: FeatureWithVertices,
   geoid: GeoidGrid | null,
 ): FeatureWithVertices {
-  const vertices = feature.vertices.map((vertex) =>
-    vertex.ellipsoidalHeightM === null
-      ? vertex
-      : {
-          ...vertex,
-          ...computeGroundHeight(vertex.coordinate, vertex.ellipsoidalHeightM, 0, geoid),
-        },
-  );
+  const vertices = feature.vertices.map((vertex) => recomputeVertexHeight(vertex, geoid));
   const geometry = mapVertices(
     feature.geometry,
     (coordinate, vertexIndex) => vertices[vertexIndex]?.coordinate ?? coordinate,

@@ -1,11 +1,13 @@
 import isEmpty from 'lodash/isEmpty';
 
 import type { FeatureId } from '@/domain/features/types';
+import { recomputeVertexHeight } from '@/domain/geodesy/heights';
 import type { Layer } from '@/domain/layers/types';
 import type { Project } from '@/domain/projects/types';
 import { countShapeVertices, type Shape } from '@/domain/recording/shape';
 import type { DraftToolState } from '@/domain/recording/types';
 import { deleteFeature } from '@/services/features/deleteFeature';
+import { loadGeoid } from '@/services/geodesy/loadGeoid';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
 import {
@@ -84,16 +86,36 @@ async function deleteEmptyDraft(
   return null;
 }
 
+/** A write that waited behind a change of geoid must not restore the previous heights. */
+async function applyCurrentGeoid(
+  context: ServiceContext,
+  session: SqlSession,
+  project: Project,
+  shape: Shape,
+): Promise<Shape> {
+  const { geoidId } = await getProject(session, project.id);
+  if (geoidId === project.geoidId) {
+    return shape;
+  }
+  const geoid = await loadGeoid(context, geoidId);
+  const paths = shape.paths.map((path) => ({
+    ...path,
+    vertices: path.vertices.map((vertex) => recomputeVertexHeight(vertex, geoid)),
+  }));
+  return { ...shape, paths };
+}
+
 /** Commits `content`, and returns the new value of `target.stored`. */
 export async function writeDraft(
   context: ServiceContext,
-  { layer, sourceFeatureId, stored }: DraftTarget,
-  { shape, toolState }: DraftContent,
+  { project, layer, sourceFeatureId, stored }: DraftTarget,
+  { shape: toolShape, toolState }: DraftContent,
 ): Promise<DraftTarget['stored']> {
-  if (countShapeVertices(shape) === 0) {
+  if (countShapeVertices(toolShape) === 0) {
     return stored && deleteEmptyDraft(context, stored);
   }
   return context.database.write(async (transaction) => {
+    const shape = await applyCurrentGeoid(context, transaction, project, toolShape);
     if (stored && toolState) {
       await updateDraft(transaction, stored.featureId, { shape, toolState }, stored.shape);
       return { featureId: stored.featureId, shape };

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { averagePositions } from '@/domain/averaging/averagePositions';
-import { AppError } from '@/domain/errors/AppError';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import type { DetectorReading, FeatureId, Vertex } from '@/domain/features/types';
 import type { GroundPosition } from '@/domain/position/types';
 import { type AutomaticInterval, isAutomaticVertexDue } from '@/domain/recording/automaticVertices';
@@ -98,7 +98,15 @@ export function createRecordingService(
   async function takeInterruptedSession(): Promise<RecordingSession | null> {
     const featureId = interruptedDraftId;
     interruptedDraftId = null;
-    return featureId === null ? null : loadRecordingSession(context, featureId);
+    try {
+      return featureId === null ? null : await loadRecordingSession(context, featureId);
+    } catch (error) {
+      // The user may have deleted the layer of the interrupted draft.
+      if (hasErrorCode(error, 'common.errors.notFound')) {
+        return null;
+      }
+      throw error;
+    }
   }
 
   /** A point is averaged as soon as its panel opens. A vertex waits for Add vertex. */
@@ -228,7 +236,11 @@ export function createRecordingService(
       resetAverage();
     },
     finishDraft,
-    pauseDraft: () => replaceSession(async () => null),
+    pauseDraft() {
+      // After a failed write the session stays open, even when the user has left its project.
+      optionStore.setState({ automaticInterval: null });
+      return replaceSession(async () => null);
+    },
     async discardDraft() {
       await controller.discardSession(await takeInterruptedSession());
       resetAverage();

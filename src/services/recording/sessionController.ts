@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { AppError } from '@/domain/errors/AppError';
+import { hasErrorCode } from '@/domain/errors/AppError';
 import type { Unsubscribe } from '@/platform/device';
 import { deleteFeature } from '@/services/features/deleteFeature';
 import { playRefusal } from '@/services/feedback/playOutcome';
@@ -71,9 +71,10 @@ export function createSessionController<Value>(
   /**
    * Follows the settings of the project. The session closes when its layer is deleted, and when a
    * new geoid makes its heights differ from the stored ones. The map then offers to resume it.
+   * A session with a vertex that cannot be stored stays open.
    */
   async function refreshTarget(): Promise<void> {
-    const { session } = store.getState();
+    const { session, failedWrite } = store.getState();
     if (!session) {
       return;
     }
@@ -83,11 +84,14 @@ export function createSessionController<Value>(
       );
       if (target.project.geoidId === session.project.geoidId) {
         store.setState({ session: { ...session, ...target } });
-      } else {
-        setSession(null);
+        return;
       }
+      if (failedWrite) {
+        await commitValue(session, failedWrite.value);
+      }
+      setSession(null);
     } catch (error) {
-      if (error instanceof AppError && error.code === 'common.errors.notFound') {
+      if (hasErrorCode(error, 'common.errors.notFound')) {
         setSession(null);
       }
     }
