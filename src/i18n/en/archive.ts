@@ -19,6 +19,7 @@ export const archiveTexts = {
     outdated: 'Backed up {{time}}, edited since',
   },
   errors: {
+    projectChanged: 'The project changed while it was being copied. Try again.',
     notArchive:
       '{{fileName}} is not a Jalon project file. To load GIS or CAD data, open a project and choose Import.',
     newerVersion: '{{fileName}} was made by a newer version of Jalon. Update the app to open it.',

@@ -21,6 +21,7 @@ export const archiveTexts: typeof englishTexts = {
     outdated: 'Sauvegardé {{time}}, modifié depuis',
   },
   errors: {
+    projectChanged: 'Le projet a été modifié pendant la copie. Réessayez.',
     notArchive:
       '{{fileName}} n’est pas un fichier projet Jalon. Pour charger des données SIG ou DAO, ouvrez un projet et choisissez Importer.',
     newerVersion:

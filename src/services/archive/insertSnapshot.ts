@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import { toWriteError } from '@/domain/errors/writeError';
 import { deleteProject } from '@/services/projects/deleteProject';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -65,7 +67,8 @@ export async function insertSnapshot(
     await context.database.write(writer.publishProject);
     return writer.getNewId;
   } catch (error) {
-    await deleteProject(context, writer.getNewId(snapshot.header.project.id));
+    // If this fails too, as on a full disk, the project stays hidden and start-up deletes it.
+    await deleteProject(context, writer.getNewId(snapshot.header.project.id)).catch(noop);
     throw toWriteError(error);
   }
 }

@@ -18,10 +18,11 @@ import { toSafeBaseName } from '@/formats/shared/fileNames';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import { assertZipLimits, writeZip, type ZipWriter } from '@/formats/zip/writeZip';
 import type { FileStore } from '@/platform/files';
+import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import { GEOIDS_DIRECTORY } from '@/services/geodesy/loadGeoid';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { TaskControl } from '@/services/tasks/taskControl';
-import { createTemporaryPath } from '@/storage/paths';
+import { TEMPORARY_DIRECTORY } from '@/storage/paths';
 import { PROJECT_TABLE_NAMES } from '@/storage/snapshot/snapshotTables';
 
 import { type Manifest, toArchiveFeature } from './archiveSchemas';
@@ -104,13 +105,15 @@ async function addFileEntries(
   }
 }
 
-/** Writes the whole project to a temporary `.jalon` file. */
+/** Writes the whole project to a temporary `.jalon` file, which replaces its previous one. */
 export async function writeArchive(
   context: ServiceContext,
   request: ArchiveRequest,
   control: TaskControl = {},
 ): Promise<WrittenArchive> {
   const { files } = context.platform;
+  const outputDirectory = `${TEMPORARY_DIRECTORY}/archives/${request.projectId}`;
+  await deleteUnusedFiles(context, [outputDirectory]);
   const snapshot = await readStoredSnapshot(context, request.projectId, request);
   const fileBytes = sumBy(snapshot.layerFiles, 'sizeBytes');
   assertZipLimits(snapshot.layerFiles.length, fileBytes);
@@ -122,7 +125,7 @@ export async function writeArchive(
     null,
     2,
   );
-  const path = `${createTemporaryPath()}/${toSafeBaseName(manifest.project.name)}.${ARCHIVE_EXTENSION}`;
+  const path = `${outputDirectory}/${toSafeBaseName(manifest.project.name)}.${ARCHIVE_EXTENSION}`;
 
   async function addEntries(zip: ZipWriter): Promise<void> {
     const job = { zip, snapshot, manifest, progress: createSnapshotProgress(snapshot, control) };

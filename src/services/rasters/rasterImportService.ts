@@ -4,9 +4,11 @@ import noop from 'lodash/noop';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { hasErrorCode } from '@/domain/errors/AppError';
 import type { Layer } from '@/domain/layers/types';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { getProject } from '@/storage/projects/projectRepository';
 
 import { importRaster } from './importRaster';
 import type { RasterImportRequest, StagedFile } from './types';
@@ -65,6 +67,22 @@ export function createRasterImportService(context: ServiceContext): RasterImport
     }
   }
 
+  async function cancelJobOfDeletedProject({ projectId, cancel }: RasterImportJob): Promise<void> {
+    try {
+      await context.database.read((session) => getProject(session, projectId));
+    } catch (error) {
+      if (hasErrorCode(error, 'common.errors.notFound')) {
+        cancel();
+      }
+    }
+  }
+
+  const unsubscribe = context.database.subscribeToChanges((topics) => {
+    if (topics.has('projects')) {
+      store.getState().jobs.forEach((job) => void cancelJobOfDeletedProject(job));
+    }
+  });
+
   return {
     store,
     startImport: memoize(startImport, ({ raster }) => raster.path),
@@ -74,6 +92,7 @@ export function createRasterImportService(context: ServiceContext): RasterImport
       }
     },
     async dispose() {
+      unsubscribe();
       store.getState().jobs.forEach((job) => job.cancel());
       await enqueue(noop);
     },
