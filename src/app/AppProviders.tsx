@@ -21,12 +21,18 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const [queryClient] = useState(() => createQueryClient(services.database));
   const [notificationStore] = useState(createNotificationStore);
+
+  /** A question of a crashed screen must not reappear over the project list. */
+  function handleReset(): void {
+    notificationStore.setState(notificationStore.getInitialState());
+  }
+
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
         <QueryClientProvider client={queryClient}>
           <NotificationContext value={notificationStore}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={handleReset}>
               <OverlayHost>
                 {children}
                 <ConfirmationHost />

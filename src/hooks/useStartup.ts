@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+import once from 'lodash/once';
 import { useEffect, useState } from 'react';
 
 import type { Platform } from '@/platform/Platform';
@@ -15,17 +17,24 @@ export function useStartup(platform: Platform): Startup {
 
   useEffect(() => {
     const servicesPromise = createServices(platform);
-    servicesPromise.then(
-      (services) => setStartup({ status: 'ready', services }),
-      (error: unknown) =>
-        setStartup({ status: 'failed', error, retry: () => setAttemptCount(attemptCount + 1) }),
+    const disposeServices = once(() =>
+      servicesPromise.then((services) => services.dispose(), noop),
     );
-    return () => {
-      void servicesPromise.then(
-        (services) => services.dispose(),
-        () => undefined,
-      );
-    };
+
+    function showRecovery(error: unknown): void {
+      setStartup({ status: 'failed', error, retry: () => setAttemptCount(attemptCount + 1) });
+    }
+
+    servicesPromise.then((services) => {
+      // Only once a launch: after Retry, the user can back up the projects that are still readable.
+      if (attemptCount === 1) {
+        services.database.subscribeToCorruption((error) => {
+          void disposeServices().finally(() => showRecovery(error));
+        });
+      }
+      setStartup({ status: 'ready', services });
+    }, showRecovery);
+    return () => void disposeServices();
   }, [platform, attemptCount]);
 
   return startup;

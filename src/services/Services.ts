@@ -30,6 +30,7 @@ import {
 } from '@/services/recording/recordingService';
 import { createStakeOutStore, type StakeOutStore } from '@/services/stakeOut/stakeOutStore';
 import { createTrackService, type TrackService } from '@/services/tracks/trackService';
+import { closeOnFailure } from '@/storage/Database';
 
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
@@ -54,8 +55,7 @@ export interface Services extends ServiceContext {
   dispose(): Promise<void>;
 }
 
-export async function createServices(platform: Platform): Promise<Services> {
-  const context = await createServiceContext(platform);
+async function startServices(context: ServiceContext): Promise<Services> {
   await deleteInterruptedWork(context);
   const devices = await createDeviceService(context);
   const positioning = createPositioningService(context, devices);
@@ -105,4 +105,9 @@ export async function createServices(platform: Platform): Promise<Services> {
       await context.database.close();
     },
   };
+}
+
+export async function createServices(platform: Platform): Promise<Services> {
+  const context = await createServiceContext(platform);
+  return closeOnFailure(context.database, startServices(context));
 }

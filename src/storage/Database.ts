@@ -1,7 +1,8 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
-import { toWriteError } from '@/domain/errors/writeError';
+import { AppError } from '@/domain/errors/AppError';
+import { matchesRootCause, toWriteError } from '@/domain/errors/writeError';
 import type { Unsubscribe } from '@/platform/device';
 import type { SqlConnection, SqlValue } from '@/platform/sql';
 
@@ -31,6 +32,9 @@ export interface Transaction extends SqlSession {
   reportChange(...topics: ChangeTopic[]): void;
 }
 
+// The messages of SQLITE_CORRUPT and SQLITE_NOTADB.
+const CORRUPTION_PATTERN = /disk image is malformed|file is not a database/;
+
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
 /** One connection behind a queue. A callback that calls `read` or `write` again deadlocks. */
@@ -39,6 +43,8 @@ export interface Database {
   /** Runs `task` in a transaction, and resolves after the commit. */
   write<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   subscribeToChanges(listener: ChangeListener): Unsubscribe;
+  /** Calls `listener` when a read or a write reaches a corrupt page. */
+  subscribeToCorruption(listener: (error: AppError) => void): Unsubscribe;
   close(): Promise<void>;
 }
 
@@ -76,6 +82,25 @@ export function createDatabase(connection: SqlConnection): Database {
   const enqueue = pLimit(1);
   const session = createSession(connection);
   const listeners = new Set<ChangeListener>();
+  const corruptionListeners = new Set<(error: AppError) => void>();
+
+  async function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    try {
+      return await enqueue(task);
+    } catch (cause) {
+      if (!matchesRootCause(cause, CORRUPTION_PATTERN)) {
+        throw cause;
+      }
+      const error = new AppError(
+        'storage.errors.partlyDamaged',
+        'A database page is corrupt',
+        {},
+        cause,
+      );
+      corruptionListeners.forEach((listener) => listener(error));
+      throw error;
+    }
+  }
 
   async function write<Result>(
     task: (transaction: Transaction) => Promise<Result>,
@@ -87,7 +112,7 @@ export function createDatabase(connection: SqlConnection): Database {
     };
     let result: Result;
     try {
-      result = await enqueue(() => runInTransaction(connection, () => task(transaction)));
+      result = await runTask(() => runInTransaction(connection, () => task(transaction)));
     } catch (error) {
       throw toWriteError(error);
     }
@@ -98,12 +123,29 @@ export function createDatabase(connection: SqlConnection): Database {
   }
 
   return {
-    read: (task) => enqueue(() => task(session)),
+    read: (task) => runTask(() => task(session)),
     write,
     subscribeToChanges(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    subscribeToCorruption(listener) {
+      corruptionListeners.add(listener);
+      return () => corruptionListeners.delete(listener);
+    },
     close: () => enqueue(() => connection.close()),
   };
+}
+
+/** For start-up, after whose failure the Recovery screen shares the file or opens it again. */
+export async function closeOnFailure<Result>(
+  database: Database,
+  task: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await task;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }

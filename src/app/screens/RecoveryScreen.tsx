@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/shared/Button';
 import { FailurePage } from '@/components/shared/FailurePage';
 import { Notice } from '@/components/shared/Notice';
+import { useDatabaseSharing } from '@/hooks/useDatabaseSharing';
 import { createI18n, resolveLanguage } from '@/i18n/createI18n';
 import { describeError } from '@/i18n/describeError';
 import type { Platform } from '@/platform/Platform';
@@ -18,14 +19,7 @@ export function RecoveryScreen({ platform, error, onRetry }: RecoveryScreenProps
   const [{ t }] = useState(() =>
     createI18n(resolveLanguage(null, platform.system.getLanguageTags())),
   );
-  const [hasShareFailed, setHasShareFailed] = useState(false);
-
-  function handleShare(): void {
-    setHasShareFailed(false);
-    platform.fileDialogs
-      .shareFile(platform.sql.appDatabasePath, 'application/vnd.sqlite3')
-      .catch(() => setHasShareFailed(true));
-  }
+  const sharing = useDatabaseSharing(platform);
 
   return (
     <FailurePage
@@ -39,9 +33,12 @@ export function RecoveryScreen({ platform, error, onRetry }: RecoveryScreenProps
         variant="outline"
         icon="export-variant"
         label={t('storage.recovery.share')}
-        onPress={handleShare}
+        isBusy={sharing.status === 'pending'}
+        onPress={sharing.shareDatabase}
       />
-      {hasShareFailed && <Notice intent="danger" message={t('storage.recovery.shareFailed')} />}
+      {sharing.status === 'failed' && (
+        <Notice intent="danger" message={t('storage.recovery.shareFailed')} />
+      )}
     </FailurePage>
   );
 }

@@ -15,6 +15,8 @@ export const storageTexts: typeof englishTexts = {
   },
   errors: {
     damaged: 'Jalon ne peut pas lire son fichier de données. Le fichier n’a pas été modifié.',
+    partlyDamaged:
+      'Une partie du fichier de données de Jalon est endommagée. Sauvegardez les projets qui s’ouvrent encore.',
     newerVersion:
       'Vos données ont été enregistrées par une version plus récente de Jalon. Mettez l’application à jour pour les ouvrir.',
     migrationFailed:
