@@ -54,7 +54,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'core',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,dev,tests/integration}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,tests/integration,tests/faults}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/native/'],
     },
     createNativeProject('android'),
