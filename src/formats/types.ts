@@ -13,6 +13,8 @@ export interface FileFeature {
   attributes: Attributes;
   /** `#RRGGBB`, when the feature does not take the colour of its layer. */
   color?: string | null;
+  /** For a logged track, the ISO 8601 time of each vertex, grouped by path. */
+  vertexTimes?: string[][];
 }
 
 /** A reader passes the same object with every batch of a layer. */

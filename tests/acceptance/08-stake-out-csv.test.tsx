@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSurvey } from '@tests/support/openSurvey';
-import { pressButton } from '@tests/support/renderApp';
+import { flushPendingWork, pressButton } from '@tests/support/renderApp';
 
 test('a CSV of 3 targets with one malformed Y loads 2 targets and lists 1 row error', async () => {
   const { app } = await openSurvey();
@@ -15,6 +15,7 @@ test('a CSV of 3 targets with one malformed Y loads 2 targets and lists 1 row er
   expect(screen.getByText('Line 3 · 66OOOO2')).toBeOnTheScreen();
 
   await pressButton('Import 2 targets');
+  await flushPendingWork();
 
   expect(await screen.findByText('0 of 2 staked')).toBeOnTheScreen();
 });

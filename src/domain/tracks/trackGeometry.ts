@@ -36,21 +36,24 @@ export function appendToChunks(
     : { fullChunks: [...fullChunks, lastChunk], lastChunk: lastChunk.slice(-1).concat(vertex) };
 }
 
-function splitIntoSegments(vertices: TrackVertex[]): Coordinate[][] {
-  const segments: Coordinate[][] = [];
-  for (const vertex of vertices) {
+/** Leaves out the segments of a single point. */
+export function listLineParts<Point extends TrackVertex>(points: Point[]): Point[][] {
+  const segments: Point[][] = [];
+  for (const point of points) {
     const segment = segments[segments.length - 1];
-    if (segment && !vertex.startsSegment) {
-      segment.push(vertex.coordinate);
+    if (segment && !point.startsSegment) {
+      segment.push(point);
     } else {
-      segments.push([vertex.coordinate]);
+      segments.push([point]);
     }
   }
-  return segments;
+  return segments.filter((segment) => segment.length > 1);
 }
 
-/** Leaves out the segments of a single point. Returns `null` when no segment remains. */
+/** Returns `null` when no segment has two points. */
 export function buildTrackLine(vertices: TrackVertex[]): Geometry | null {
-  const coordinates = splitIntoSegments(vertices).filter((segment) => segment.length > 1);
+  const coordinates = listLineParts(vertices).map((part) =>
+    part.map((vertex) => vertex.coordinate),
+  );
   return coordinates.length > 0 ? { type: 'MultiLineString', coordinates } : null;
 }

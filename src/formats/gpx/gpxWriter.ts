@@ -19,6 +19,13 @@ function formatPoint(name: string, position: Coordinate, content = ''): string {
   return `<${name} lat="${position[1].toFixed(9)}" lon="${position[0].toFixed(9)}">${elevation}${content}</${name}>\n`;
 }
 
+function formatSegment(path: Coordinate[], times: string[] = []): string {
+  const points = path.map((position, index) =>
+    formatPoint('trkpt', position, formatTextElement('time', times[index] ?? '')),
+  );
+  return `<trkseg>${points.join('')}</trkseg>`;
+}
+
 function createFeatureFormatter(
   layer: OutputLayer,
   losses: NoticeLog,
@@ -46,10 +53,7 @@ function createFeatureFormatter(
         .join('');
     }
     if (geometryType === 'polygon') losses.addNotice('surfaceAsLine', { text: layer.name });
-    const segments = paths.map(
-      (path) =>
-        `<trkseg>${path.map((position) => formatPoint('trkpt', position)).join('')}</trkseg>`,
-    );
+    const segments = paths.map((path, index) => formatSegment(path, feature.vertexTimes?.[index]));
     return `<trk>${content}${segments.join('')}</trk>\n`;
   };
 }

@@ -86,6 +86,7 @@ function toOutputLayer(
               geometry: mapVertices(feature.geometry, transform),
               attributes: feature.attributes,
               color: feature.color,
+              vertexTimes: feature.vertexTimes,
             })),
           );
         }

@@ -4,7 +4,7 @@ import meanBy from 'lodash/meanBy';
 import { computeGroundHeight, type GroundHeight } from '@/domain/geodesy/heights';
 import type { Geometry } from '@/domain/geometry/types';
 import { FIX_TYPES } from '@/domain/position/types';
-import { buildTrackLine, toTrackVertex } from '@/domain/tracks/trackGeometry';
+import { buildTrackLine, listLineParts, toTrackVertex } from '@/domain/tracks/trackGeometry';
 import { type Track, TRACK_COLOR, type TrackPoint } from '@/domain/tracks/types';
 import type { FileFeature } from '@/formats/types';
 import { exportSources } from '@/services/export/exportSources';
@@ -61,6 +61,9 @@ const POINT_COLUMNS: ComputedColumn<PointRow>[] = [
 ];
 
 function createLineSource(row: LineRow, geometry: Geometry): ExportSource {
+  const vertexTimes = listLineParts(row.points).map((part) =>
+    part.map((point) => point.measuredAt),
+  );
   return {
     name: row.name,
     color: TRACK_COLOR,
@@ -69,7 +72,7 @@ function createLineSource(row: LineRow, geometry: Geometry): ExportSource {
     labelColumnName: 'name',
     featureCount: 1,
     visitBatches: (visitBatch) =>
-      visitBatch([{ geometry, attributes: computeAttributes(LINE_COLUMNS, row) }]),
+      visitBatch([{ geometry, vertexTimes, attributes: computeAttributes(LINE_COLUMNS, row) }]),
   };
 }
 

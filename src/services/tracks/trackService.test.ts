@@ -173,3 +173,20 @@ test('exports a line with its length and duration', async () => {
     },
   ]);
 });
+
+test('a GPX export gives the time of each track point', async () => {
+  const context = await createTestContext();
+  const track = await startLogging(context);
+  await walkEpochs(context, 2);
+  const settings = { ...DEFAULT_EXPORT_SETTINGS, formatId: 'gpx' as const };
+
+  const { path } = await exportTrack(context, {
+    trackId: track.id,
+    settings,
+    includesPoints: false,
+  });
+
+  const text = new TextDecoder().decode(await context.platform.files.readBytes(path));
+  const expectedTimes = (await readPoints(context, track)).map((point) => point.measuredAt);
+  expect(text.match(/(?<=<time>)[^<]+/g)).toEqual(expectedTimes);
+});
