@@ -1,6 +1,8 @@
 import { createNodeGeoidAssets } from '@dev/fakes/createNodeGeoidAssets';
+import { decodeMessages } from '@tests/support/byteStreams';
 import Papa from 'papaparse';
 
+import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { computeDeclinationDeg } from '@/domain/geodesy/declination';
 import { solveGeodesicDirect } from '@/domain/geodesy/geodesic';
 import { BUNDLED_GEOIDS } from '@/domain/geodesy/geoidCatalogue';
@@ -9,7 +11,10 @@ import { transformItrfToEtrf } from '@/domain/geodesy/referenceFrames';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import { computeConvergenceDeg } from '@/domain/geodesy/workingPlane';
 import type { Coordinate } from '@/domain/geometry/types';
+import { solveSingleOffset } from '@/domain/offset/solveOffset';
 import { readPackedGrid } from '@/formats/geoid/packedGrid';
+import { formatSentence } from '@/protocols/nmea/sentences';
+import { createTruPulseDecoder, interpretVector } from '@/protocols/truPulse/truPulseDecoder';
 
 import { listDataFiles, readDataText } from './support/conformanceData';
 
@@ -144,4 +149,31 @@ test('solves the direct geodesic problem within 1 mm', () => {
   });
 
   expect(errorDeg * METRES_PER_DEGREE).toBeLessThan(TOLERANCE_M);
+});
+
+test('places a single offset from a TruPulse sentence within 2 mm', () => {
+  const errorM = computeMaxError(readRows('geodesy/vectors/laser_single_offset.csv'), (row) => {
+    const station = readCoordinate(row, 'station_lon_deg', 'station_lat_deg');
+    const timeMs = convertDecimalYearToMs(Number(row.decimal_year));
+    const body = `PLTIT,HV,${row.horizontal_distance_m},M,${row.magnetic_azimuth_deg},D,0.00,D,,`;
+    const [result] = decodeMessages(createTruPulseDecoder, [formatSentence(body)]).map((vector) =>
+      solveSingleOffset({
+        station: createUnmeasuredVertex(station, 'gnss'),
+        declinationDeg: computeDeclinationDeg(station, timeMs),
+        shot: {
+          ...interpretVector(vector, { hasCompass: true, reportsHundredths: true }),
+          isAzimuthTrue: false,
+          instrumentHeightM: null,
+          instrumentName: null,
+        },
+      }),
+    );
+    const target = result?.solution?.vertex.coordinate ?? station;
+    return computeDistance(
+      getCrsTransform(`EPSG:${row.epsg}`).fromWgs84(target),
+      readCoordinate(row, 'target_easting_m', 'target_northing_m'),
+    );
+  });
+
+  expect(errorM).toBeLessThan(0.002);
 });

@@ -34,3 +34,18 @@ export function createRecordingListener() {
     onClose: jest.fn(),
   };
 }
+
+export function decodeMessages<Message>(
+  createDecoder: (onMessage: (message: Message) => void) => (bytes: Uint8Array) => void,
+  chunks: (Uint8Array | string)[],
+): Message[] {
+  const messages: Message[] = [];
+  const pushBytes = createDecoder((message) => messages.push(message));
+  chunks.forEach((chunk) => pushBytes(Buffer.from(chunk)));
+  return messages;
+}
+
+export function flipBit(bytes: Uint8Array, bitIndex: number): Uint8Array {
+  const byteIndex = Math.floor(bitIndex / 8) % bytes.length;
+  return bytes.map((byte, index) => (index === byteIndex ? byte ^ (1 << (bitIndex % 8)) : byte));
+}

@@ -1,8 +1,9 @@
 declare module 'magvar' {
-  export function magvar(
+  /** Returns the north (`x`) and east (`y`) components, in nanoteslas. */
+  export function magneticField(
     latitudeDeg: number,
     longitudeDeg: number,
     heightKm: number,
     time: Date,
-  ): number;
+  ): { x: number; y: number };
 }

@@ -1,0 +1,68 @@
+import { SIMULATED_RANGEFINDER_ENDPOINT } from '@dev/fakes/createSimulatedRangefinder';
+import { startInstrumentSurvey } from '@tests/support/instrumentFixture';
+import { readDrafts } from '@tests/support/surveyFixture';
+
+async function startOffsetLine() {
+  const survey = await startInstrumentSurvey({
+    ...SIMULATED_RANGEFINDER_ENDPOINT,
+    kind: 'rangefinder',
+  });
+  const { context, projectId } = survey;
+  await context.recording.startDraft({ projectId, geometryType: 'line', inputMode: 'offset' });
+  return {
+    ...survey,
+    rangefinder: context.platform.rangefinder,
+    getObservations: () => context.offset.store.getState().observations,
+  };
+}
+
+test('a double tap on Accept adds one offset vertex', async () => {
+  const { context, projectId, rangefinder } = await startOffsetLine();
+  rangefinder.sendShot(20, 90);
+
+  await Promise.all([context.offset.acceptOffset(), context.offset.acceptOffset()]);
+
+  expect(await readDrafts(context, projectId)).toMatchObject([
+    { vertices: [{ origin: 'offset' }] },
+  ]);
+});
+
+test('a shot from a rejected position is refused', async () => {
+  const { context, standAt, rangefinder, getObservations } = await startOffsetLine();
+  standAt(0, 3);
+
+  rangefinder.sendShot(20, 90);
+
+  expect(getObservations()).toEqual([]);
+  expect(context.platform.feedback.playedTones.at(-1)).toBe('refusal');
+});
+
+test('a shot outside Offset mode is ignored', async () => {
+  const { context, rangefinder, getObservations } = await startOffsetLine();
+  await context.recording.setInputMode('gnss');
+
+  rangefinder.sendShot(20, 90);
+
+  expect(getObservations()).toEqual([]);
+});
+
+test('an average replaces the station of the last shot', async () => {
+  const { context, project, rangefinder, getObservations } = await startOffsetLine();
+  rangefinder.sendShot(20, 90);
+  context.averaging.startAverage(project);
+  context.platform.operator.emitEpochs(6);
+
+  context.offset.acceptStationAverage();
+
+  expect(getObservations()[0]?.station.measurement?.sampleCount).toBe(6);
+});
+
+test('a setting that changes during the connection applies to the next shot', async () => {
+  const { context, device, rangefinder, getObservations } = await startOffsetLine();
+  rangefinder.sendShot(20, 90);
+  await context.devices.updateDevice(device.id, { settings: { isDeclinationApplied: true } });
+
+  rangefinder.sendShot(20, 90);
+
+  expect(getObservations()).toMatchObject([{ shot: { isAzimuthTrue: true } }]);
+});

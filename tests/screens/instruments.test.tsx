@@ -1,0 +1,70 @@
+import { SIMULATED_GAS_TRACKER_ENDPOINT } from '@dev/fakes/createSimulatedGasTracker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { convertFromGridOffset, expectGridOffset } from '@tests/support/lambertGrid';
+import { openSurvey, recordVertex } from '@tests/support/openSurvey';
+import { pressButton, typeText } from '@tests/support/renderApp';
+import { readDrafts } from '@tests/support/surveyFixture';
+
+test('a typed offset adds a vertex to a line', async () => {
+  const { app, projectId } = await openSurvey();
+  await pressButton('Record line');
+  await pressButton('Offset');
+  await app.emitEpochs(1, { coordinate: convertFromGridOffset(0, 0) });
+  await pressButton('Type');
+
+  await typeText(/^Horizontal distance/, '12,5');
+  await typeText(/^Azimuth/, '0');
+  fireEvent.press(screen.getByText('True north'));
+  await app.emitEpochs(1);
+  await pressButton('Apply');
+  await pressButton('Accept');
+
+  const [draft] = await readDrafts(app.services, projectId);
+  // The scale factor of Lambert 93 is 0.99905109 at its origin.
+  expectGridOffset(draft?.vertices[0]?.coordinate, 0, 12.48814);
+});
+
+test('a typed depth goes to the last vertex', async () => {
+  const { app, projectId } = await openSurvey();
+  await pressButton('Record line');
+  await recordVertex(app, 0, 0);
+
+  await pressButton('More recording options');
+  fireEvent.press(await screen.findByText('Depth at the last vertex'));
+  await typeText('Depth', '0,8');
+  await pressButton('Save');
+
+  expect(await readDrafts(app.services, projectId)).toMatchObject([
+    { vertices: [{ reading: { depthM: 0.8, raw: null } }] },
+  ]);
+});
+
+test('a gas tracker raises its alarm on the map once its value is chosen', async () => {
+  const { app } = await openSurvey(({ devices }) =>
+    devices.addDevice({ ...SIMULATED_GAS_TRACKER_ENDPOINT, kind: 'gasTracker' }),
+  );
+  act(() => app.platform.gasTracker.sendValue(2));
+
+  await pressButton('Set up the gas tracker');
+  fireEvent.press(await screen.findByText('Value to record'));
+  fireEvent.press(await screen.findByText('CH4=2 ppm'));
+  await screen.findByText(/^Field 2 · now/);
+  await pressButton('Back');
+  await act(async () => app.platform.gasTracker.sendValue(120));
+
+  expect(await screen.findByText('Alarm: 120 ppm')).toBeOnTheScreen();
+});
+
+test('a gas log is imported from the map menu', async () => {
+  const { app } = await openSurvey();
+  app.platform.fileDialogs.setNextPickedFiles([
+    { name: 'leaks.csv', content: 'lon,lat,ppm\n3,46.5,2\n3.0001,46.5,80\n' },
+  ]);
+
+  await pressButton('More');
+  fireEvent.press(await screen.findByText('Import gas readings'));
+  await pressButton('Choose a CSV file');
+  await pressButton('Import 2 readings');
+
+  expect(await screen.findByText('2 readings imported')).toBeOnTheScreen();
+});
