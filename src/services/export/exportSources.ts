@@ -2,19 +2,12 @@ import sumBy from 'lodash/sumBy';
 
 import { AppError } from '@/domain/errors/AppError';
 import { toWriteError } from '@/domain/errors/writeError';
-import { getCrs } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
-import { getCrsTransform } from '@/domain/geodesy/transform';
-import { mapVertices } from '@/domain/geometry/coordinates';
-import type { Coordinate } from '@/domain/geometry/types';
 import { assertFreeSpace } from '@/formats/errors';
 import { createNoticeLog, type NoticeLog } from '@/formats/notices';
 import { FORMAT_WRITERS, resolveOutputCrs } from '@/formats/registry';
-import { splitByVertexCount } from '@/formats/shared/batches';
 import { getFileName, toSafeBaseName } from '@/formats/shared/fileNames';
-import { DEGREE_SCALE, METRE_SCALE, roundToScale } from '@/formats/shared/precision';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
-import type { OutputLayer } from '@/formats/types';
 import { assertZipLimits, writeZip } from '@/formats/zip/writeZip';
 import type { FileStore } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
@@ -23,6 +16,7 @@ import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { createTemporaryPath, TEMPORARY_DIRECTORY } from '@/storage/paths';
 
 import { mergeSources } from './mergeSources';
+import { toOutputLayer } from './outputLayer';
 import type { Attachment, ExportResult, ExportSource, FormatSettings } from './types';
 
 /** Another app may read a shared file after the share sheet closes, so it stays until a restart. */
@@ -39,25 +33,6 @@ interface SourceExport {
   losses?: NoticeLog;
 }
 
-function createOutputTransform(
-  crsCode: string,
-  layerName: string,
-): (wgs84: Coordinate) => Coordinate {
-  const { fromWgs84 } = getCrsTransform(crsCode);
-  const { isGeographic, shortName } = getCrs(crsCode);
-  const scale = isGeographic ? DEGREE_SCALE : METRE_SCALE;
-  return (wgs84) => {
-    const coordinate = fromWgs84(wgs84);
-    const x = roundToScale(coordinate[0], scale);
-    const y = roundToScale(coordinate[1], scale);
-    if (!Number.isFinite(x + y)) {
-      const message = `coordinate=${wgs84.join(',')} is outside the domain of crsCode=${crsCode}`;
-      throw new AppError('export.errors.outsideCrs', message, { layerName, crsName: shortName });
-    }
-    return wgs84.length === 3 ? [x, y, roundToScale(wgs84[2], METRE_SCALE)] : [x, y];
-  };
-}
-
 function listTables({ name, settings, sources, vertexSources = [] }: SourceExport): ExportSource[] {
   const isMerged = settings.mergesLayers && FORMAT_WRITERS[settings.formatId].canMergeLayers;
   const allocateName = createNameAllocator();
@@ -67,31 +42,6 @@ function listTables({ name, settings, sources, vertexSources = [] }: SourceExpor
       name: allocateName(toSafeBaseName(source.name) + suffix),
     }));
   return [...nameTables(sources, ''), ...nameTables(vertexSources, '_vertices')];
-}
-
-function toOutputLayer(
-  source: ExportSource,
-  crsCode: string,
-  onBatch: (featureCount: number) => Promise<void>,
-): OutputLayer {
-  const transform = createOutputTransform(crsCode, source.name);
-  return {
-    ...source,
-    visitBatches: (visitBatch) =>
-      source.visitBatches(async (features) => {
-        for (const batch of splitByVertexCount(features)) {
-          await onBatch(batch.length);
-          await visitBatch(
-            batch.map((feature) => ({
-              geometry: mapVertices(feature.geometry, transform),
-              attributes: feature.attributes,
-              color: feature.color,
-              vertexTimes: feature.vertexTimes,
-            })),
-          );
-        }
-      }),
-  };
 }
 
 async function describeFile(files: FileStore, path: string): Promise<Attachment> {
