@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PositionOverlay } from '@/components/position/PositionOverlay';
+import { UnfinishedWorkOverlay } from '@/components/recording/UnfinishedWorkOverlay';
 import { TrackOverlays } from '@/components/tracks/TrackOverlays';
 import { useFollowPosition } from '@/hooks/map/useFollowPosition';
 import { useMap, useMapState, useMapViews } from '@/hooks/map/useMap';
@@ -35,6 +36,7 @@ export function MapCanvas({ project, layers }: MapPartProps): ReactElement {
       <BlankGrid />
       <ProjectLayers layers={layers} />
       <TrackOverlays projectId={project.id} />
+      {canSelect && <UnfinishedWorkOverlay projectId={project.id} />}
       {canSelect && selectedFeatureId !== null && <SelectionHalo featureId={selectedFeatureId} />}
       {canSelect && selectedFeatureId !== null && <LocationMarker />}
       {tool?.Overlay && <tool.Overlay project={project} layers={layers} />}

@@ -7,6 +7,7 @@ import { mapColors } from '@/theme/mapColors';
 const MARKER_STYLES = {
   vertex: { radius: 5, fill: colors.surfaceRaised, stroke: colors.brand },
   midpoint: { radius: 4.5, fill: colors.accent, stroke: colors.surfaceRaised },
+  unfinished: { radius: 3.5, fill: colors.surfaceRaised, stroke: colors.accent },
   crossing: { radius: 7, fill: colors.danger, stroke: colors.surfaceRaised },
   snap: { radius: 13, fill: mapColors.highlightFill, stroke: mapColors.highlight },
 };
@@ -55,12 +56,13 @@ export const SHAPE_LAYERS: StyleLayer[] = [
   createMarkerLayer('crossing'),
 ];
 
-export const PREVIEW_LAYERS: StyleLayer[] = [
-  {
-    id: 'line',
-    type: 'line',
-    filter: IS_LINE,
-    paint: { 'line-color': colors.accent, 'line-width': 3, 'line-dasharray': [1.6, 1.4] },
-  },
-  createMarkerLayer('snap'),
-];
+const DASHED_LINE_LAYER: StyleLayer = {
+  id: 'line',
+  type: 'line',
+  filter: IS_LINE,
+  paint: { 'line-color': colors.accent, 'line-width': 3, 'line-dasharray': [1.6, 1.4] },
+};
+
+export const PREVIEW_LAYERS: StyleLayer[] = [DASHED_LINE_LAYER, createMarkerLayer('snap')];
+
+export const UNFINISHED_LAYERS: StyleLayer[] = [DASHED_LINE_LAYER, createMarkerLayer('unfinished')];

@@ -1,5 +1,5 @@
 import type { FeatureId } from '@/domain/features/types';
-import type { GeometryType } from '@/domain/geometry/types';
+import type { Geometry, GeometryType } from '@/domain/geometry/types';
 
 import type { LineEnd } from './draft';
 
@@ -15,6 +15,7 @@ export type DraftToolState =
 export interface UnfinishedWork {
   featureId: FeatureId;
   layerName: string;
+  geometry: Geometry;
   geometryType: GeometryType;
   vertexCount: number;
   stage: 'record' | 'continue' | 'edit' | 'form' | 'attributes';

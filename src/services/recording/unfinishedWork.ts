@@ -32,6 +32,7 @@ export function listUnfinishedWork(
     return [...drafts, ...editedFeatures].map((feature) => ({
       featureId: feature.id,
       layerName: layerById[feature.layerId]?.name ?? '',
+      geometry: feature.geometry,
       geometryType: getGeometryType(feature.geometry),
       vertexCount: listVertexCoordinates(feature.geometry).length,
       stage: getStage(feature, stateById[feature.id]),
