@@ -44,6 +44,7 @@ const diameterField = createField({
   unit: 'mm',
   min: 15,
   max: 1200,
+  remembersLastValue: true,
 });
 const commentField = createField({
   key: 'comment',
@@ -58,8 +59,12 @@ function createValve(
   type: string,
   diameter: number,
   depth: number,
+  installedOn: string,
 ): SampleFeature {
-  return { points: [point], attributes: { reference, type, diameter, depth } };
+  return {
+    points: [point],
+    attributes: { reference, type, diameter, depth, installed_on: installedOn },
+  };
 }
 
 function createPipe(
@@ -107,12 +112,13 @@ export const SAMPLE_LAYERS: SampleLayer[] = [
     labelFieldKey: null,
     templateName: 'Water pipe',
     fields: [
-      referenceField,
+      { ...referenceField, isAutoNumbered: true, defaultValue: 'P-01' },
       createField({
         key: 'material',
         label: 'Material',
         type: 'choice',
         options: ['Ductile iron', 'Cast iron', 'HDPE', 'PVC'],
+        remembersLastValue: true,
       }),
       diameterField,
       commentField,
@@ -140,25 +146,28 @@ export const SAMPLE_LAYERS: SampleLayer[] = [
     labelFieldKey: 'reference',
     templateName: 'Water valve',
     fields: [
-      referenceField,
+      { ...referenceField, isAutoNumbered: true, defaultValue: 'V-101' },
       createField({
         key: 'type',
         label: 'Type',
         type: 'choice',
-        options: ['Gate', 'Butterfly', 'Hydrant', 'Service'],
+        options: ['Gate', 'Butterfly', 'Hydrant'],
+        required: true,
+        remembersLastValue: true,
       }),
       diameterField,
       createField({ key: 'depth', label: 'Depth', type: 'number', unit: 'm', min: 0, max: 10 }),
-      createField({ key: 'photo', label: 'Photo', type: 'photo' }),
+      createField({ key: 'installed_on', label: 'Installed on', type: 'date' }),
+      createField({ key: 'photos', label: 'Photos', type: 'photo' }),
       commentField,
     ],
     features: [
-      createValve([-2, 26], 'V-101', 'Gate', 200, 1.15),
-      createValve([-2, 1], 'V-102', 'Butterfly', 200, 1.3),
-      createValve([-17, 1.1], 'V-103', 'Gate', 100, 0.95),
-      createValve([-2.1, -28], 'V-104', 'Gate', 200, 1.2),
-      createValve([4.8, 37], 'V-105', 'Hydrant', 100, 0.9),
-      createValve([-5, -40], 'V-106', 'Service', 32, 0.75),
+      createValve([-2, 26], 'V-101', 'Gate', 200, 1.15, '2019-03-12'),
+      createValve([-2, 1], 'V-102', 'Butterfly', 200, 1.3, '2019-03-14'),
+      createValve([-17, 1.1], 'V-103', 'Gate', 100, 0.95, '1987-06-02'),
+      createValve([-2.1, -28], 'V-104', 'Gate', 200, 1.2, '2019-03-18'),
+      createValve([4.8, 37], 'V-105', 'Hydrant', 100, 0.9, '2021-10-05'),
+      createValve([-5, -40], 'V-106', 'Gate', 32, 0.75, '2024-05-22'),
     ],
   },
 ];

@@ -7,10 +7,14 @@ import type { GeoidGrid } from '@/domain/geodesy/types';
 import { convertToGeometry, createShape } from '@/domain/recording/shape';
 import type { Platform } from '@/platform/Platform';
 import { loadGeoid } from '@/services/geodesy/loadGeoid';
+import { capturePhotos, type MediaTarget } from '@/services/media/formMedia';
 import { createServices } from '@/services/Services';
 import type { Transaction } from '@/storage/Database';
 import { insertFeature } from '@/storage/features/featureMutations';
+import { deleteFormDraft } from '@/storage/forms/formDraftRepository';
+import { upsertLastValues } from '@/storage/forms/lastValueRepository';
 import { insertLayer } from '@/storage/layers/layerRepository';
+import { commitMediaChanges } from '@/storage/media/mediaRepository';
 import { insertProject, updateProject } from '@/storage/projects/projectRepository';
 import { insertTemplate } from '@/storage/templates/templateRepository';
 
@@ -18,6 +22,8 @@ import { SAMPLE_LAYERS, SAMPLE_PROJECT, type SampleLayer } from './sampleProject
 import { convertSitePointToWgs84, type SitePoint } from './sampleSite';
 
 const ANTENNA_HEIGHT_M = 2;
+/** Each photo delays the first start of the preview. */
+const PHOTO_COUNT = 2;
 const VERTEX_INTERVAL_MS = 4 * 60_000;
 const SURVEY_AGE_MS = 3 * 3_600_000;
 
@@ -57,12 +63,13 @@ function createVertexMeasurer(geoid: GeoidGrid | null): MeasureVertex {
   };
 }
 
+/** Returns the photo fields of the inserted features. */
 async function insertSampleLayer(
   transaction: Transaction,
   projectId: string,
   { name, geometryType, color, labelFieldKey, templateName, fields, features }: SampleLayer,
   measureVertex: MeasureVertex,
-): Promise<void> {
+): Promise<MediaTarget[]> {
   const template = await insertTemplate(transaction, { name: templateName, geometryType, fields });
   const layer = await insertLayer(transaction, {
     projectId,
@@ -73,9 +80,11 @@ async function insertSampleLayer(
     templateId: template.id,
     symbology: { labelFieldKey },
   });
+  const photoFields = fields.filter((field) => field.type === 'photo');
+  const photoTargets: MediaTarget[] = [];
   for (const { points, attributes } of features) {
     const vertices = points.map(measureVertex);
-    await insertFeature(transaction, {
+    const featureId = await insertFeature(transaction, {
       layerId: layer.id,
       geometry: convertToGeometry(createShape(geometryType, vertices)),
       vertices,
@@ -83,14 +92,18 @@ async function insertSampleLayer(
       status: 'saved',
       createdAt: vertices[0]?.measurement?.measuredAt,
     });
+    await upsertLastValues(transaction, layer.id, attributes);
+    photoTargets.push(...photoFields.map((field) => ({ featureId, fieldKey: field.key })));
   }
   await updateProject(transaction, projectId, { activeLayerId: layer.id });
+  return photoTargets;
 }
 
 /** Fills a new install with one surveyed project, and selects the simulated receiver. */
 export async function seedSampleScenario(platform: Platform): Promise<void> {
   const services = await createServices(platform);
   const measureVertex = createVertexMeasurer(await loadGeoid(services, SAMPLE_PROJECT.geoidId));
+  const photoTargets: MediaTarget[] = [];
   await services.database.write(async (transaction) => {
     const { id: projectId } = await insertProject(transaction, SAMPLE_PROJECT);
     await insertLayer(transaction, {
@@ -101,9 +114,18 @@ export async function seedSampleScenario(platform: Platform): Promise<void> {
       color: '#219DBB',
     });
     for (const sampleLayer of SAMPLE_LAYERS) {
-      await insertSampleLayer(transaction, projectId, sampleLayer, measureVertex);
+      photoTargets.push(
+        ...(await insertSampleLayer(transaction, projectId, sampleLayer, measureVertex)),
+      );
     }
   });
+  for (const target of photoTargets.slice(0, PHOTO_COUNT)) {
+    await capturePhotos(services, target, 'camera');
+    await services.database.write(async (transaction) => {
+      await deleteFormDraft(transaction, target.featureId);
+      await commitMediaChanges(transaction, target.featureId);
+    });
+  }
   const receiver = await connectSimulatedReceiver(services);
   await services.positioning.setAntennaHeight(receiver.id, ANTENNA_HEIGHT_M);
   await services.dispose();
