@@ -12,11 +12,11 @@ import { getCrs } from '@/domain/geodesy/crs';
 import type { Project } from '@/domain/projects/types';
 import { useImportTargets, useParsedTargets } from '@/hooks/stakeOut/useStakeTargets';
 import { useNotifications } from '@/hooks/useNotifications';
-import type { TargetFile } from '@/services/stakeOut/targetFile';
+import type { CsvFile } from '@/services/import/pickCsvFile';
 
 interface TargetImportProps {
   project: Project;
-  file: TargetFile;
+  file: CsvFile;
   onClose: () => void;
 }
 

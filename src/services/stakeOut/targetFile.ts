@@ -80,4 +80,3 @@ export function parseTargets(
   return { targets, failures: failures.listNotices(), hasSwappedAxes };
 }
 
-export type TargetFile = CsvFile;
