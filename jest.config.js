@@ -14,7 +14,6 @@ const transformedPackages = [
   'standard-navigation',
   '@maplibre',
   '@shopify/flash-list',
-  '@gorhom',
   '@exodus/bytes',
   'ensure-string',
   'magvar',
@@ -24,6 +23,7 @@ const transformedPackages = [
 ];
 
 const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
   moduleNameMapper,
   transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
 };
