@@ -7,7 +7,7 @@ import {
 } from '@tests/faults/support/databaseDamage';
 import { createAppPlatform } from '@tests/support/createAppPlatform';
 import { openSurvey, recordVertex } from '@tests/support/openSurvey';
-import { mountApp, openProject, pressButton } from '@tests/support/renderApp';
+import { flushPendingWork, mountApp, openProject, pressButton } from '@tests/support/renderApp';
 
 import { AppProviders } from '@/app/AppProviders';
 
@@ -37,6 +37,7 @@ test('asks for an update when the database is from a newer version', async () =>
 test('reports damage that a later read finds, and lists the projects again after Retry', async () => {
   await mountDamagedApp((platform) => corruptTable(platform, 'stake_targets'));
   await screen.findByText('Réseau / eau');
+  await flushPendingWork();
   const { database } = screen.UNSAFE_getByType(AppProviders).props.services;
 
   await act(() =>
@@ -44,6 +45,7 @@ test('reports damage that a later read finds, and lists the projects again after
   );
   await screen.findByText(/data file is damaged/);
   await pressButton('Retry');
+  await flushPendingWork();
 
   expect(await screen.findByText('Réseau / eau')).toBeOnTheScreen();
 });

@@ -89,6 +89,20 @@ test('carries the geoid grid that the user imported', async () => {
   expect(strFromU8(await otherDevice.platform.files.readBytes('geoids/alps.gtx'))).toBe('grid');
 });
 
+test('keeps its own geoid grid on a device that has another of the same name', async () => {
+  const context = await createTestContext();
+  const otherDevice = await createTestContext();
+  const { files } = otherDevice.platform;
+  await context.platform.files.writeFile('geoids/alps.gtx', (sink) => writeText(sink, 'grid'));
+  await files.writeFile('geoids/alps.gtx', (sink) => writeText(sink, 'other grid'));
+  const project = await insertTestProject(context, { geoidId: 'alps.gtx' });
+
+  const projectId = await openBytes(otherDevice, await exportProject(context, project.id));
+
+  const { geoidId } = await otherDevice.database.read((session) => getProject(session, projectId));
+  expect(strFromU8(await files.readBytes(`geoids/${geoidId}`))).toBe('grid');
+});
+
 test('sharing an archive records the backup time and not an edit', async () => {
   const context = await createTestContext();
   const project = await insertTestProject(context);

@@ -1,11 +1,11 @@
 import { toWriteError } from '@/domain/errors/writeError';
 import { GEOID_ENTRY_NAME } from '@/formats/jalon/archiveLayout';
-import { baseNameSchema, readManifest } from '@/formats/jalon/readManifest';
+import { readManifest } from '@/formats/jalon/readManifest';
 import { toSafeBaseName } from '@/formats/shared/fileNames';
 import { extractZip } from '@/formats/zip/extractZip';
 import type { FileStore, PickedFile } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
-import { GEOIDS_DIRECTORY } from '@/services/geodesy/loadGeoid';
+import { storeGeoidFile } from '@/services/geodesy/geodesyFiles';
 import { findUnusedProjectName } from '@/services/projects/findUnusedProjectName';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createStageControl, reportProgress, type TaskControl } from '@/services/tasks/taskControl';
@@ -15,18 +15,20 @@ import { manifestSchema } from './archiveSchemas';
 import { insertSnapshot } from './insertSnapshot';
 import { readArchiveSnapshot } from './readArchiveSnapshot';
 
-/** Adds the geoid grid that the user had imported, unless this device has one of that name. */
+/**
+ * Adds the geoid grid that the user had imported, and returns its id on this device. The id changes
+ * when a different grid has that name, which would give the project wrong heights.
+ */
 async function installGeoid(
   files: FileStore,
   directory: string,
   geoidId: string | null,
-): Promise<void> {
-  const fileName = baseNameSchema.safeParse(geoidId).data;
+): Promise<string | null> {
   const entry = await files.getEntry(`${directory}/${GEOID_ENTRY_NAME}`);
-  const targetPath = `${GEOIDS_DIRECTORY}/${fileName}`;
-  if (fileName && entry && !(await files.getEntry(targetPath))) {
-    await files.moveFile(entry.path, targetPath);
+  if (geoidId === null || !entry) {
+    return geoidId;
   }
+  return storeGeoidFile(files, { name: geoidId, bytes: await files.readBytes(entry.path) });
 }
 
 async function restoreArchive(
@@ -45,6 +47,7 @@ async function restoreArchive(
   const project = {
     ...manifest.project,
     name: await findUnusedProjectName(context, manifest.project.name),
+    geoidId: await installGeoid(files, directory, manifest.project.geoidId),
     lastBackupAt: manifest.createdAt,
   };
   const snapshot = await readArchiveSnapshot(files, {
@@ -52,7 +55,6 @@ async function restoreArchive(
     directory,
     manifest: { ...manifest, project },
   });
-  await installGeoid(files, directory, project.geoidId);
   const getNewId = await insertSnapshot(context, snapshot, {
     control: createStageControl(control, 0.4, 1),
     transferFile: files.moveFile,

@@ -2,6 +2,7 @@ import { ensureString } from 'ensure-string';
 
 import { AppError } from '@/domain/errors/AppError';
 import { readGtx } from '@/formats/geoid/gtx';
+import type { FileStore } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createTemporaryPath } from '@/storage/paths';
@@ -15,10 +16,15 @@ const MAX_GTX_MEGABYTES = 50;
 
 const MAX_GEOID_NAME_LENGTH = 40;
 
+interface FileContent {
+  name: string;
+  bytes: Uint8Array;
+}
+
 async function pickFileContent(
   context: ServiceContext,
   maxMegabytes: number,
-): Promise<{ name: string; bytes: Uint8Array } | null> {
+): Promise<FileContent | null> {
   const { files, fileDialogs } = context.platform;
   const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
   if (!pickedFile) {
@@ -53,16 +59,10 @@ export async function listImportedGeoidIds({ platform }: ServiceContext): Promis
 }
 
 /**
- * Stores the GTX grid that the user picks, and returns its id. It never replaces a different grid,
+ * Stores a GTX grid, and returns its id. It never replaces a different grid of the same name,
  * because stored heights refer to the id.
  */
-export async function importGeoid(context: ServiceContext): Promise<string | null> {
-  const { files } = context.platform;
-  const file = await pickFileContent(context, MAX_GTX_MEGABYTES);
-  if (!file) {
-    return null;
-  }
-  readGtx(file.bytes);
+export async function storeGeoidFile(files: FileStore, file: FileContent): Promise<string> {
   const baseName = file.name
     .replace(/\.gtx$/i, '')
     .replace(/[^\w-]/g, '_')
@@ -82,4 +82,14 @@ export async function importGeoid(context: ServiceContext): Promise<string | nul
       return geoidId;
     }
   }
+}
+
+/** Stores the GTX grid that the user picks, and returns its id. */
+export async function importGeoid(context: ServiceContext): Promise<string | null> {
+  const file = await pickFileContent(context, MAX_GTX_MEGABYTES);
+  if (!file) {
+    return null;
+  }
+  readGtx(file.bytes);
+  return storeGeoidFile(context.platform.files, file);
 }
