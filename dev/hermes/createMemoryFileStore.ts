@@ -1,16 +1,5 @@
-import sumBy from 'lodash/sumBy';
-
+import { concatenateBytes } from '@/formats/raster/byteViews';
 import type { FileStore } from '@/platform/files';
-
-function concatBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
-  let byteOffset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, byteOffset);
-    byteOffset += chunk.length;
-  }
-  return bytes;
-}
 
 function rejectUnsupportedCall(): never {
   throw new Error('The memory file store implements only what readers and writers call');
@@ -50,7 +39,7 @@ export function createMemoryFileStore(): FileStore {
     async writeFile(path, write) {
       const chunks: Uint8Array[] = [];
       const result = await write({ writeBytes: async (bytes) => void chunks.push(bytes.slice()) });
-      bytesByPath.set(path, concatBytes(chunks));
+      bytesByPath.set(path, concatenateBytes(chunks));
       return result;
     },
     deleteEntry: async (path) => void bytesByPath.delete(path),

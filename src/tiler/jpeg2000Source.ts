@@ -10,12 +10,14 @@ import { type Jp2Box, listJp2Boxes, openRequiredBox } from '@/formats/raster/jp2
 import type { ByteSource } from '@/platform/files';
 
 import { type BlockSource, computeReducedSize, listBlocks } from './blockSource';
-import { createCanvasFromPixels } from './canvas';
+import { createCanvasFromPixels, releaseBuffer } from './canvas';
 import { createDecoderPool } from './decoderPool';
 import { type ColorModel, convertToRgba, findValueRange, type SampleLayout } from './sampleColors';
 
+type Samples = ArrayLike<number> & ArrayBufferView<ArrayBuffer>;
+
 const SYCC_COLOR_SPACE = 18;
-const WORKER_COUNT = 3;
+const WORKER_COUNT = 2;
 
 /** Larger tiles are decoded one at a time, to stay within the memory limit. */
 const MAX_PARALLEL_TILE_PIXELS = 1024 * 1024;
@@ -50,10 +52,7 @@ async function readLayout(
   };
 }
 
-function createSampleArray(
-  buffer: ArrayBuffer,
-  { bitsPerSample, isSigned }: Codestream,
-): ArrayLike<number> {
+function createSampleArray(buffer: ArrayBuffer, { bitsPerSample, isSigned }: Codestream): Samples {
   if (bitsPerSample <= 8) {
     return new Uint8Array(buffer);
   }
@@ -85,7 +84,7 @@ export async function openJpeg2000Source(
     return extractTile(codestream, tileParts, computeReducedSize(block, 0));
   }
 
-  async function readSamples(block: Bounds): Promise<ArrayLike<number>> {
+  async function readSamples(block: Bounds): Promise<Samples> {
     const bytes = await (isSplittable ? readTile(block) : source.readBytes(0, source.sizeBytes));
     const samples = createSampleArray(await decode({ bytes, reductionLevel }), codestream);
     const size = computeReducedSize(block, reductionLevel);
@@ -105,7 +104,9 @@ export async function openJpeg2000Source(
     ...grid,
     isLineArt: layout.colorModel === 'palette',
     async decodeBlock(block) {
-      const pixels = convertToRgba(await readSamples(block), layout, valueRange);
+      const samples = await readSamples(block);
+      const pixels = convertToRgba(samples, layout, valueRange);
+      releaseBuffer(samples);
       return createCanvasFromPixels(
         new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx),
       );

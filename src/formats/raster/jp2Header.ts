@@ -19,6 +19,9 @@ const MAX_XML_BYTES = 1e6;
 /** OpenJPEG holds 32-bit samples, and the output and its RGBA copy add to them. */
 const DECODING_BYTES_PER_SAMPLE = 8;
 
+/** OpenJPEG indexes the code blocks of every resolution, even those that it does not decode. */
+const INDEX_BYTES_PER_SAMPLE = 0.5;
+
 async function readBoxGeoreferencing(source: ByteSource, box: Jp2Box): Promise<Georeferencing> {
   if (box.type === 'xml ' && box.byteCount <= MAX_XML_BYTES) {
     return readGmlGeoreferencing(ensureString(await readRange(source, box)));
@@ -48,7 +51,7 @@ export async function readJp2Header(source: ByteSource): Promise<ImageHeader> {
     pixelToCrs: candidates.find((candidate) => candidate.pixelToCrs)?.pixelToCrs ?? null,
     crsDefinition: candidates.find((candidate) => candidate.crsDefinition)?.crsDefinition ?? null,
     decodingCost: {
-      fixedBytes: 3 * encodedTileBytes,
+      fixedBytes: 3 * encodedTileBytes + tilePixelCount * componentCount * INDEX_BYTES_PER_SAMPLE,
       scalableBytes: tilePixelCount * componentCount * DECODING_BYTES_PER_SAMPLE,
       maxReductionLevel: levelCount,
     },
