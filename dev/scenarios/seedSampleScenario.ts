@@ -18,6 +18,7 @@ import { commitMediaChanges } from '@/storage/media/mediaRepository';
 import { insertProject, updateProject } from '@/storage/projects/projectRepository';
 import { insertTemplate } from '@/storage/templates/templateRepository';
 
+import { insertSitePlan } from './insertSitePlan';
 import { SAMPLE_LAYERS, SAMPLE_PROJECT, type SampleLayer } from './sampleProject';
 import { convertSitePointToWgs84, type SitePoint } from './sampleSite';
 
@@ -104,8 +105,10 @@ export async function seedSampleScenario(platform: Platform): Promise<void> {
   const services = await createServices(platform);
   const measureVertex = createVertexMeasurer(await loadGeoid(services, SAMPLE_PROJECT.geoidId));
   const photoTargets: MediaTarget[] = [];
+  const { id: projectId } = await services.database.write((transaction) =>
+    insertProject(transaction, SAMPLE_PROJECT),
+  );
   await services.database.write(async (transaction) => {
-    const { id: projectId } = await insertProject(transaction, SAMPLE_PROJECT);
     await insertLayer(transaction, {
       projectId,
       name: 'OpenStreetMap',
@@ -119,6 +122,7 @@ export async function seedSampleScenario(platform: Platform): Promise<void> {
       );
     }
   });
+  await insertSitePlan(services, projectId);
   for (const target of photoTargets.slice(0, PHOTO_COUNT)) {
     await capturePhotos(services, target, 'camera');
     await services.database.write(async (transaction) => {

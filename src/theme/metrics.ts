@@ -10,6 +10,8 @@ export const sizes = {
   sidePanelWidth: 380,
   /** From this width on, sheets become side panels. */
   wideLayoutWidth: 640,
+  /** Below this height, the map's toolbar gives way to a bottom panel. */
+  shortLayoutHeight: 740,
 } as const;
 
 export const shadows = {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
+import { ToolRow } from '@/components/shared/ToolRow';
 import { listAdjacentMidpoints } from '@/domain/editing/midpoint';
 import { useEditingActions } from '@/hooks/editing/useEditing';
 import { useServices } from '@/hooks/useServices';
@@ -20,7 +20,7 @@ export function EditTools({ session, onMove }: EditToolsProps): ReactElement {
   const { shape, selectedIndex } = session.value;
   const [midpoint] = listAdjacentMidpoints(shape, selectedIndex, session.project.crsCode);
   return (
-    <Row>
+    <ToolRow>
       <ToolButton icon="cursor-move" label={t('editing.actions.move')} onPress={onMove} />
       <ToolButton
         icon="crosshairs-gps"
@@ -52,6 +52,6 @@ export function EditTools({ session, onMove }: EditToolsProps): ReactElement {
           onPress={() => applyAction({ type: 'delete' })}
         />
       )}
-    </Row>
+    </ToolRow>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GeometryActions } from '@/components/editing/GeometryActions';
-import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
+import { ToolRow } from '@/components/shared/ToolRow';
 import { StakeOutFeatureButton } from '@/components/stakeOut/StakeOutFeatureButton';
 import { useConvertToEditable } from '@/hooks/import/useConvertToEditable';
 
@@ -19,7 +19,7 @@ export function FeatureActions(partProps: FeaturePartProps): ReactElement {
   const { requestConversion, isPending } = useConvertToEditable();
 
   return (
-    <Row>
+    <ToolRow>
       {layer.editable ? (
         <ToolButton
           icon="pencil-outline"
@@ -38,6 +38,6 @@ export function FeatureActions(partProps: FeaturePartProps): ReactElement {
       {layer.editable && <GeometryActions feature={feature} />}
       <StakeOutFeatureButton {...partProps} />
       {layer.editable && <DeleteFeatureButton {...partProps} />}
-    </Row>
+    </ToolRow>
   );
 }

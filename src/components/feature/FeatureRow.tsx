@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { describeFieldValue } from '@/i18n/describeField';
 import { UNKNOWN_VALUE } from '@/i18n/formatters';
 import { colors } from '@/theme/colors';
-import { radii } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { FeatureSymbol } from './FeatureSymbol';
 
@@ -44,7 +44,12 @@ export function FeatureRow({
     ({ feature }) => feature.id === featureId,
   );
   if (!details) {
-    return <View style={styles.row} />;
+    return (
+      <View style={[styles.row, styles.skeleton]}>
+        <View style={styles.emblem} />
+        <View style={styles.skeletonText} />
+      </View>
+    );
   }
 
   const { feature, layer, fields, media, title } = details;
@@ -92,6 +97,18 @@ export function FeatureRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 60, justifyContent: 'center' },
+  skeleton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  skeletonText: {
+    flex: 1,
+    height: 14,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
   emblem: {
     width: 40,
     height: 40,

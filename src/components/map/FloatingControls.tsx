@@ -14,7 +14,8 @@ import { StakeOutButton } from '@/components/stakeOut/StakeOutButton';
 import { InterruptedTrackCard } from '@/components/tracks/InterruptedTrackCard';
 import { RunningTrackRail } from '@/components/tracks/RunningTrackRail';
 import { TrackButton } from '@/components/tracks/TrackButton';
-import { spacing } from '@/theme/metrics';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { sizes, spacing } from '@/theme/metrics';
 
 import { CameraRail } from './CameraRail';
 import { MapButton } from './MapButton';
@@ -29,11 +30,17 @@ export function FloatingControls({ project, layers }: MapPartProps): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tool = useActiveTool();
+  const isWideLayout = useIsWideLayout();
+  const resumeOffers = !tool && (
+    <>
+      <UnfinishedWorkBanner projectId={project.id} />
+      <InterruptedTrackCard projectId={project.id} />
+    </>
+  );
 
   return (
     <View style={styles.frame}>
-      {!tool && <UnfinishedWorkBanner projectId={project.id} />}
-      {!tool && <InterruptedTrackCard projectId={project.id} />}
+      {!isWideLayout && resumeOffers}
       <View style={styles.columns}>
         <View style={styles.leftColumn}>
           <View style={styles.topLeft}>
@@ -49,12 +56,15 @@ export function FloatingControls({ project, layers }: MapPartProps): ReactElemen
               </Rail>
             )}
             {tool && <RunningTrackRail projectId={project.id} />}
-            <View style={styles.chips}>
-              <InstrumentChips project={project} />
-              <MatchesChip />
-              {layers.map((layer) => (
-                <BackgroundChip key={layer.id} layer={layer} />
-              ))}
+            <View style={styles.notices}>
+              {isWideLayout && resumeOffers}
+              <View style={styles.chips}>
+                <InstrumentChips project={project} />
+                <MatchesChip />
+                {layers.map((layer) => (
+                  <BackgroundChip key={layer.id} layer={layer} />
+                ))}
+              </View>
             </View>
           </View>
           {!tool?.isInspector && <CameraRail />}
@@ -100,7 +110,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  chips: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  notices: { flex: 1, maxWidth: sizes.sidePanelWidth, gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
   // On a low map, the rails stand side by side.
   rightRails: {
     flexWrap: 'wrap',

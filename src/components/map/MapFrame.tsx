@@ -12,6 +12,7 @@ import { useMap } from '@/hooks/map/useMap';
 import { useMapRequest } from '@/hooks/map/useMapRequest';
 import { useProjectPositioning } from '@/hooks/position/usePosition';
 import { useBackGestureLock } from '@/hooks/useBackGestureLock';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { colors } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/metrics';
@@ -33,7 +34,9 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   const map = useMap();
   const tool = useActiveTool();
   const isWideLayout = useIsWideLayout();
+  const isShortLayout = useIsShortLayout();
   const hasBottomPanel = tool !== undefined && !isWideLayout;
+  const hasToolbar = !hasBottomPanel || !isShortLayout;
   const mapEdges: Edge[] = tool && isWideLayout ? ['left'] : ['left', 'right'];
   useProjectPositioning(partProps.project);
   useInstrumentProject(partProps.project);
@@ -51,9 +54,11 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
       <ProjectStrip project={partProps.project} />
       <View style={[styles.body, isWideLayout && styles.wideBody]}>
         <View style={styles.body}>
-          <SafeArea edges={mapEdges} style={styles.toolbar}>
-            <MapToolbar {...partProps} />
-          </SafeArea>
+          {hasToolbar && (
+            <SafeArea edges={mapEdges} style={styles.toolbar}>
+              <MapToolbar {...partProps} />
+            </SafeArea>
+          )}
           <LostDeviceBanner />
           <View style={styles.body}>
             <View
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
   toolbar: { borderBottomWidth: 1, borderColor: colors.border },
   controls: { flex: 1, pointerEvents: 'box-none' },
   underPanelCorners: { bottom: -radii.sheet },
-  bottomPanel: { maxHeight: '68%' },
+  bottomPanel: { maxHeight: '62%' },
   sidePanel: {
     width: sizes.sidePanelWidth,
     boxSizing: 'content-box',

@@ -58,7 +58,7 @@ export function QueryBuilder({ layers, requestedLayerId }: QueryBuilderProps): R
               <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
             )}
           </View>
-          <Row>
+          <Row isSingleLine style={styles.actions}>
             <Button
               variant="outline"
               label={t('query.export')}
@@ -93,6 +93,8 @@ export function QueryBuilder({ layers, requestedLayerId }: QueryBuilderProps): R
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The count sits above the actions on a phone, and beside them in a wide layout.
+  footer: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: spacing.lg },
+  actions: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  count: { minWidth: 220, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

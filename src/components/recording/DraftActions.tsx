@@ -30,7 +30,7 @@ export function DraftActions({ session }: DraftActionsProps): ReactElement {
   }
 
   return (
-    <Row>
+    <Row isSingleLine>
       {!isPoint && (
         <Button
           variant="outline"

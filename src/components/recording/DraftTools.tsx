@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
+import { ToolRow } from '@/components/shared/ToolRow';
 import type { Coordinate } from '@/domain/geometry/types';
 import { countAddedVertices, type Draft } from '@/domain/recording/draft';
 import { countShapeVertices, MIN_VERTEX_COUNTS } from '@/domain/recording/shape';
@@ -33,7 +33,7 @@ export function DraftTools({ draft, liveEnd, children }: DraftToolsProps): React
   }
 
   return (
-    <Row>
+    <ToolRow>
       <ToolButton
         icon="undo"
         label={t('common.undo')}
@@ -54,6 +54,6 @@ export function DraftTools({ draft, liveEnd, children }: DraftToolsProps): React
       {isExtending && (
         <ExtendDialog onExtend={actions.extendDraft} onClose={() => setIsExtending(false)} />
       )}
-    </Row>
+    </ToolRow>
   );
 }

@@ -5,12 +5,11 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Row';
+import { IconButton } from '@/components/shared/IconButton';
 import type { UnfinishedWork } from '@/domain/recording/types';
 import { useUnfinishedWorkActions } from '@/hooks/recording/useUnfinishedWork';
 import { colors } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 interface UnfinishedWorkCardProps {
   work: UnfinishedWork;
@@ -28,26 +27,34 @@ export function UnfinishedWorkCard({
   const { resumeWork, discardWork } = useUnfinishedWorkActions(work);
   const stageText = t(`recording.unfinished.${work.stage}`, { count: work.vertexCount });
   return (
-    <Card style={style}>
-      <View style={styles.heading}>
-        <Icon name="progress-pencil" color={colors.action} />
+    <Card style={[styles.card, style]}>
+      <View style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{t(`recording.unfinished.${work.geometryType}`)}</AppText>
+          <AppText variant="label">{t(`recording.unfinished.${work.geometryType}`)}</AppText>
           <AppText variant="caption" isMuted numberOfLines={2}>
             {`${work.layerName} · ${stageText}`}
           </AppText>
         </View>
+        <IconButton
+          icon="trash-can-outline"
+          color={colors.danger}
+          label={t('common.discard')}
+          onPress={discardWork}
+        />
+        <Button
+          label={t('recording.unfinished.resume')}
+          onPress={resumeWork}
+          style={styles.resume}
+        />
       </View>
-      <Row>
-        <Button variant="dangerOutline" isWide label={t('common.discard')} onPress={discardWork} />
-        <Button isWide label={t('recording.unfinished.resume')} onPress={resumeWork} />
-      </Row>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  card: { gap: 0, padding: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, paddingLeft: spacing.sm },
+  resume: { minHeight: sizes.target, paddingHorizontal: spacing.md },
 });

@@ -18,9 +18,8 @@ export function PrecisionPresetChips({
   const { formatLength } = useFormatters();
   const choices = PRECISION_PRESETS.map((preset) => ({
     value: preset.thresholdM,
-    label: t(`settings.precisionPresets.${preset.name}`, {
-      threshold: formatLength(preset.thresholdM, preset.thresholdM < 1 ? 2 : 0),
-    }),
+    label: formatLength(preset.thresholdM, preset.thresholdM < 1 ? 2 : 0),
+    detail: t(`settings.precisionPresets.${preset.name}`),
   }));
   return <ChoiceChips<number> choices={choices} selectedValue={thresholdM} onSelect={onSelect} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { radii, sizes, spacing } from '@/theme/metrics';
@@ -10,12 +10,20 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** A second line. Such chips share the width of their `Row`. */
+  detail?: string;
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  detail,
+  isSelected,
+  onPress,
+  role = 'radio',
+}: ChipProps): ReactElement {
   const palette = usePalette();
   const color = isSelected ? palette.background : palette.text;
   const chipColors = isSelected
@@ -24,15 +32,22 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps):
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={detail ? `${label} ${detail}` : label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, chipColors]}
+      style={[styles.chip, chipColors, detail !== undefined && styles.twoLineChip]}
     >
-      {isSelected && <Icon name="check" size={18} color={color} />}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.firstLine}>
+        {isSelected && <Icon name="check" size={18} color={color} />}
+        <AppText variant="bodyStrong" color={color} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      {detail !== undefined && (
+        <AppText variant="caption" color={color}>
+          {detail}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -42,14 +57,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     minWidth: sizes.target,
     maxWidth: '100%',
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  twoLineChip: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
+  firstLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },
 });

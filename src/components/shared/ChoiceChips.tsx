@@ -6,6 +6,7 @@ import { Row } from './Row';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  detail?: string;
 }
 
 interface ChoiceChipsProps<Value> {
@@ -21,10 +22,11 @@ export function ChoiceChips<const Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <Row>
-      {choices.map(({ value, label }) => (
+      {choices.map(({ value, label, detail }) => (
         <Chip
           key={String(value)}
           label={label}
+          detail={detail}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
         />

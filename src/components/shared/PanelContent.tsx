@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 export interface PanelContentProps {
@@ -17,6 +18,9 @@ export function PanelContent({
   footer,
   children,
 }: PanelContentProps & { isCollapsed?: boolean }): ReactElement {
+  const [viewportHeightPt, setViewportHeightPt] = useState(Infinity);
+  const [contentHeightPt, setContentHeightPt] = useState(0);
+  const isClipped = !isCollapsed && contentHeightPt - spacing.md > viewportHeightPt;
   return (
     <>
       {hasList ? (
@@ -27,13 +31,25 @@ export function PanelContent({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          onLayout={(event) => setViewportHeightPt(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_widthPt, heightPt) => setContentHeightPt(heightPt)}
           style={isCollapsed && styles.collapsed}
           contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={[styles.content, hasList && styles.listFooter]}>{footer}</View> : null}
+      {footer ? (
+        <View
+          style={[
+            styles.content,
+            hasList && styles.listFooter,
+            isClipped && styles.separatedFooter,
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
     </>
   );
 }
@@ -43,5 +59,13 @@ const styles = StyleSheet.create({
   // A virtualized list has no height of its own. This one shrinks to the available height.
   list: { height: 640, flexGrow: 1, flexShrink: 1, paddingBottom: 0 },
   listFooter: { paddingTop: spacing.md },
+  // The negative margin keeps the height, so that the separator cannot change `isClipped`.
+  separatedFooter: {
+    marginTop: -spacing.sm - 1,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   collapsed: { display: 'none' },
 });

@@ -31,7 +31,7 @@ export function PanelHeader({
   return (
     <>
       <View style={[styles.handle, isWideLayout && styles.hiddenHandle]} />
-      <View style={styles.header}>
+      <View style={[styles.header, subtitle !== undefined && styles.subtitleInset]}>
         {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
         <View style={styles.titles}>
           <AppText role="heading" variant="title" numberOfLines={1}>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: spacing.xs,
   },
+  subtitleInset: { paddingBottom: spacing.sm },
   emblem: { marginRight: 10 },
   titles: { flex: 1 },
 });

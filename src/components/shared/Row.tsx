@@ -5,14 +5,17 @@ import { spacing } from '@/theme/metrics';
 
 interface RowProps {
   children: ReactNode;
+  /** Wraps the label of a wide button instead of the row. */
+  isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Buttons, tool buttons, figures, badges or chips side by side. It wraps when they do not fit. */
-export function Row({ children, style }: RowProps): ReactElement {
-  return <View style={[styles.row, style]}>{children}</View>;
+export function Row({ children, isSingleLine = false, style }: RowProps): ReactElement {
+  return <View style={[styles.row, !isSingleLine && styles.wrapping, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -1,8 +1,8 @@
 export const settingsTexts = {
   precisionPresets: {
-    phone: 'Phone {{threshold}}',
-    subMetre: 'Sub-metre {{threshold}}',
-    rtk: 'RTK {{threshold}}',
+    phone: 'Phone',
+    subMetre: 'Sub-metre',
+    rtk: 'RTK',
   },
   recording: {
     title: 'Recording',

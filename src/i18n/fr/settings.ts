@@ -2,9 +2,9 @@ import type { settingsTexts as englishTexts } from '@/i18n/en/settings';
 
 export const settingsTexts: typeof englishTexts = {
   precisionPresets: {
-    phone: 'Téléphone {{threshold}}',
-    subMetre: 'Submétrique {{threshold}}',
-    rtk: 'RTK {{threshold}}',
+    phone: 'Téléphone',
+    subMetre: 'Submétrique',
+    rtk: 'RTK',
   },
   recording: {
     title: 'Levé',

@@ -1,0 +1,48 @@
+import type { Bounds } from '@/domain/geometry/types';
+import { listTiles } from '@/domain/rasters/tileGrid';
+import type { TileAddress } from '@/domain/rasters/types';
+import { importRaster } from '@/services/rasters/importRaster';
+import { inspectTileset } from '@/services/rasters/inspectTileset';
+import type { ServiceContext } from '@/services/ServiceContext';
+import { createTemporaryPath } from '@/storage/paths';
+import { createMbtiles, insertTile, withMbtiles } from '@/storage/rasters/mbtiles';
+
+import { renderSiteTile } from './renderSiteTile';
+import { convertSitePointToWgs84 } from './sampleSite';
+
+const PLAN_BOUNDS: Bounds = [
+  ...convertSitePointToWgs84([-60, -75]),
+  ...convertSitePointToWgs84([60, 75]),
+];
+const ZOOM_LEVELS = [
+  { zoom: 16, sizePx: 512 },
+  { zoom: 17, sizePx: 512 },
+  { zoom: 18, sizePx: 1024 },
+];
+
+async function encodeTile(address: TileAddress, sizePx: number): Promise<Uint8Array> {
+  const canvas = new OffscreenCanvas(sizePx, sizePx);
+  canvas
+    .getContext('2d', { willReadFrequently: true })
+    ?.putImageData(new ImageData(renderSiteTile(address, sizePx), sizePx), 0, 0);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 });
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** Adds a local raster of the sample site, so that the preview has a background without a network. */
+export async function insertSitePlan(context: ServiceContext, projectId: string): Promise<void> {
+  const file = { fileName: 'Site plan.mbtiles', path: createTemporaryPath(), sizeBytes: 0 };
+  const raster = await withMbtiles(context.platform.sql, file.path, async (connection) => {
+    await createMbtiles(connection, async () => {
+      for (const { zoom, sizePx } of ZOOM_LEVELS) {
+        for (const address of listTiles(PLAN_BOUNDS, zoom)) {
+          const image = await encodeTile(address, sizePx);
+          file.sizeBytes += image.length;
+          await insertTile(connection, address, image);
+        }
+      }
+    });
+    return inspectTileset(connection, file);
+  });
+  await importRaster(context, { projectId, raster });
+}
