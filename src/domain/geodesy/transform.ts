@@ -1,11 +1,10 @@
 import memoize from 'lodash/memoize';
 import proj4 from 'proj4';
 
-import { createCoordinate, mapVertices } from '@/domain/geometry/coordinates';
-import type { Coordinate, Geometry } from '@/domain/geometry/types';
+import { createCoordinate } from '@/domain/geometry/coordinates';
+import type { Coordinate } from '@/domain/geometry/types';
 
 import { getCrs } from './crs';
-import { WGS84_CRS_CODE } from './crsCatalogue';
 import { shiftNtfToWgs84, shiftWgs84ToNtf } from './ntfShift';
 import { formatProjString } from './projString';
 import type { CrsDefinition } from './types';
@@ -53,15 +52,3 @@ export function createCrsTransform(definition: CrsDefinition): CrsTransform {
 export const getCrsTransform = memoize((crsCode: string): CrsTransform =>
   createCrsTransform(getCrs(crsCode)),
 );
-
-export function transformGeometryFromWgs84(geometry: Geometry, crsCode: string): Geometry {
-  return crsCode === WGS84_CRS_CODE
-    ? geometry
-    : mapVertices(geometry, getCrsTransform(crsCode).fromWgs84);
-}
-
-export function transformGeometryToWgs84(geometry: Geometry, crsCode: string): Geometry {
-  return crsCode === WGS84_CRS_CODE
-    ? geometry
-    : mapVertices(geometry, getCrsTransform(crsCode).toWgs84);
-}

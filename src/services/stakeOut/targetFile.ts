@@ -79,4 +79,3 @@ export function parseTargets(
   });
   return { targets, failures: failures.listNotices(), hasSwappedAxes };
 }
-
