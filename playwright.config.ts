@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromiumPath } from './dev/scripts/findChromiumPath';
+import { findChromiumPath } from '@dev/scripts/findChromiumPath';
 
 const EXPORT_PORT = 8090;
 

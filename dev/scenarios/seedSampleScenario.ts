@@ -1,10 +1,10 @@
 import { connectSimulatedReceiver } from '@dev/fakes/connectSimulatedReceiver';
 import { SIMULATED_RECEIVER_ENDPOINT } from '@dev/fakes/createSimulatedReceiver';
 
+import { convertToGeometry, createShape } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
 import { computeGroundHeight } from '@/domain/geodesy/heights';
 import type { GeoidGrid } from '@/domain/geodesy/types';
-import { convertToGeometry, createShape } from '@/domain/recording/shape';
 import type { Platform } from '@/platform/Platform';
 import { loadGeoid } from '@/services/geodesy/loadGeoid';
 import { capturePhotos, type MediaTarget } from '@/services/media/formMedia';

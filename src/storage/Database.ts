@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import noop from 'lodash/noop';
 import pLimit from 'p-limit';
 
 import { AppError } from '@/domain/errors/AppError';
@@ -59,7 +60,7 @@ export async function runInTransaction<Result>(
     return result;
   } catch (error) {
     // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already, and ROLLBACK fails.
-    await connection.execute('ROLLBACK').catch(() => undefined);
+    await connection.execute('ROLLBACK').catch(noop);
     throw error;
   }
 }

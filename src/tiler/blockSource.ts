@@ -1,11 +1,11 @@
 import range from 'lodash/range';
 
 import type { Bounds } from '@/domain/geometry/types';
-import type { PixelSize } from '@/domain/rasters/types';
+import type { ImageSize } from '@/domain/media/types';
 
 /** Divides an image into the blocks in which it is decoded. Sizes are at full resolution. */
-export interface BlockGrid extends PixelSize {
-  blockSize: PixelSize;
+export interface BlockGrid extends ImageSize {
+  blockSize: ImageSize;
 }
 
 export interface BlockSource extends BlockGrid {
@@ -31,7 +31,7 @@ export function listBlocks({ widthPx, heightPx, blockSize }: BlockGrid, window: 
 export function computeReducedSize(
   [left, top, right, bottom]: Bounds,
   reductionLevel: number,
-): PixelSize {
+): ImageSize {
   const scale = 2 ** reductionLevel;
   return {
     widthPx: Math.ceil((right - left) / scale),

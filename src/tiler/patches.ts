@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 
 import { getCrsTransform } from '@/domain/geodesy/transform';
+import { computePointBounds } from '@/domain/geometry/coordinates';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
+import type { ImageSize } from '@/domain/media/types';
 import { applyAffine, fitAffine, invertAffine, listCorners } from '@/domain/rasters/affine';
-import { computePointBounds } from '@/domain/rasters/footprint';
 import { TILE_SIZE_PX, transformTileToWgs84 } from '@/domain/rasters/tileGrid';
-import type { AffineTransform, PixelSize, TileAddress } from '@/domain/rasters/types';
+import type { AffineTransform, TileAddress } from '@/domain/rasters/types';
 
 import type { TilingJob } from './protocol';
 
@@ -39,7 +40,7 @@ function subdivideArea(project: Projection, area: Bounds): Omit<Patch, 'window'>
 }
 
 /** Adds the margin, aligns on the pixels of the reduced image, and clips to the image. */
-function computeWindow(bounds: Bounds, { widthPx, heightPx }: PixelSize, scale: number): Bounds {
+function computeWindow(bounds: Bounds, { widthPx, heightPx }: ImageSize, scale: number): Bounds {
   const roundDown = (value: number): number =>
     (Math.floor(value / scale) - WINDOW_MARGIN_PX) * scale;
   const roundUp = (value: number): number => (Math.ceil(value / scale) + WINDOW_MARGIN_PX) * scale;

@@ -1,7 +1,7 @@
 import type { GeoTIFFImage } from 'geotiff';
 
 import type { Bounds } from '@/domain/geometry/types';
-import type { PixelSize } from '@/domain/rasters/types';
+import type { ImageSize } from '@/domain/media/types';
 import { concatenateBytes, readRange } from '@/formats/raster/byteViews';
 import type { ByteSource } from '@/platform/files';
 
@@ -16,7 +16,7 @@ const JPEG_COMPRESSION = 7;
 /** Strips are often one row high, so they are decoded in groups of about this many pixels. */
 const STRIP_GROUP_PIXEL_COUNT = 500_000;
 
-function computeBlockSize(image: GeoTIFFImage, groupsStrips: boolean): PixelSize {
+function computeBlockSize(image: GeoTIFFImage, groupsStrips: boolean): ImageSize {
   const widthPx = image.getTileWidth();
   const heightPx = image.getTileHeight();
   const stripCount = groupsStrips ? Math.ceil(STRIP_GROUP_PIXEL_COUNT / (widthPx * heightPx)) : 1;

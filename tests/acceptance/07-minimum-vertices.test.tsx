@@ -6,7 +6,7 @@ import { openSurvey } from '@tests/support/openSurvey';
 import { pressButton } from '@tests/support/renderApp';
 import { buildGridVertex } from '@tests/support/surveyFixture';
 
-import { createShape } from '@/domain/recording/shape';
+import { createShape } from '@/domain/features/shape';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 
 const TRIANGLE = createShape('polygon', [

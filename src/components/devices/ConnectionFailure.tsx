@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared/Notice';
 import { OpenSettingsButton } from '@/components/shared/OpenSettingsButton';
-import { AppError } from '@/domain/errors/AppError';
+import { hasErrorCode } from '@/domain/errors/AppError';
 import { describeError } from '@/i18n/describeError';
 
 interface ConnectionFailureProps {
@@ -16,7 +16,7 @@ export function ConnectionFailure({ error }: ConnectionFailureProps): ReactEleme
   if (error === null) {
     return null;
   }
-  const isDenied = error instanceof AppError && error.code === 'devices.errors.bluetoothDenied';
+  const isDenied = hasErrorCode(error, 'devices.errors.bluetoothDenied');
   return (
     <Notice intent="warning" message={describeError(t, error)}>
       {isDenied && <OpenSettingsButton />}

@@ -6,8 +6,8 @@ import { DistanceFigure } from '@/components/recording/DistanceFigure';
 import { Button } from '@/components/shared/Button';
 import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
+import { locateVertex } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
-import { locateVertex } from '@/domain/recording/shape';
 import {
   useCrosshairVertex,
   usePlaceAtCrosshair,

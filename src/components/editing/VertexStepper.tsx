@@ -6,7 +6,7 @@ import { getEstimatePrefix } from '@/components/feature/getEstimatePrefix';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
-import { countShapeVertices, locateVertex, type Shape } from '@/domain/recording/shape';
+import { countShapeVertices, locateVertex, type Shape } from '@/domain/features/shape';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface VertexStepperProps {

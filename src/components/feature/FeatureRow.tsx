@@ -7,7 +7,7 @@ import { Badge } from '@/components/shared/Badge';
 import { ListRow } from '@/components/shared/ListRow';
 import { getAttribute } from '@/domain/features/attributes';
 import type { FeatureId } from '@/domain/features/types';
-import { estimateGroundDistanceM } from '@/domain/geometry/groundDistance';
+import { estimateDistanceToGeometryM } from '@/domain/geometry/groundDistance';
 import type { Coordinate } from '@/domain/geometry/types';
 import { useFeaturePageQuery } from '@/hooks/features/useFeatureDetails';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -64,7 +64,7 @@ export function FeatureRow({
   const summary = (showsLayerName ? [layer.name, ...values] : values)
     .slice(0, SUMMARY_VALUE_COUNT)
     .join(' · ');
-  const distanceM = origin ? estimateGroundDistanceM(origin, feature.geometry) : null;
+  const distanceM = origin ? estimateDistanceToGeometryM(origin, feature.geometry) : null;
 
   return (
     <View style={styles.row}>

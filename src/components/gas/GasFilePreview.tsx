@@ -13,7 +13,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { createGasScale, isGasAlarm } from '@/domain/gas/gasReadings';
 import { getCrs } from '@/domain/geodesy/crs';
-import { computeBounds } from '@/domain/geometry/coordinates';
+import { computePointBounds } from '@/domain/geometry/coordinates';
 import type { Project } from '@/domain/projects/types';
 import { isCompleteMapping } from '@/formats/csv/columnMapping';
 import { useGasFilePreview, useImportGasReadings } from '@/hooks/gas/useGasImport';
@@ -44,7 +44,7 @@ export function GasFilePreview({ project, file }: GasFilePreviewProps): ReactEle
   function handleImported(): void {
     const coordinates = readings.map(({ coordinate }) => coordinate);
     showToast(t('gas.import.done', { count }));
-    returnToMap({ type: 'fitBounds', bounds: computeBounds({ type: 'MultiPoint', coordinates }) });
+    returnToMap({ type: 'fitBounds', bounds: computePointBounds(coordinates) });
   }
 
   function handleCoordinatesToggle(): void {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ToolButton } from '@/components/shared/ToolButton';
 import { ToolRow } from '@/components/shared/ToolRow';
+import { countShapeVertices, MIN_VERTEX_COUNTS } from '@/domain/features/shape';
 import type { Coordinate } from '@/domain/geometry/types';
 import { countAddedVertices, type Draft } from '@/domain/recording/draft';
-import { countShapeVertices, MIN_VERTEX_COUNTS } from '@/domain/recording/shape';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useNotifications } from '@/hooks/useNotifications';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/shared/Figure';
 import { Notice } from '@/components/shared/Notice';
 import { Row } from '@/components/shared/Row';
+import { convertToGeometry, countShapeVertices, type Shape } from '@/domain/features/shape';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
-import { convertToGeometry, countShapeVertices, type Shape } from '@/domain/recording/shape';
 import { useSelfIntersection } from '@/hooks/recording/useSelfIntersection';
 import { useFormatters } from '@/hooks/useFormatters';
 

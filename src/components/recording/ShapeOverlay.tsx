@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { MapOverlay } from '@/components/map/MapOverlay';
-import { listPaths } from '@/domain/geometry/coordinates';
-import type { OverlayFeature } from '@/domain/map/types';
-import { findSelfIntersection } from '@/domain/recording/selfIntersection';
 import {
   convertToGeometry,
   listPathCoordinates,
   MIN_VERTEX_COUNTS,
   type Shape,
-} from '@/domain/recording/shape';
+} from '@/domain/features/shape';
+import { listPaths } from '@/domain/geometry/coordinates';
+import { findSelfIntersection } from '@/domain/geometry/selfIntersection';
+import type { OverlayFeature } from '@/domain/map/types';
 
 import { createMarker, SHAPE_LAYERS } from './draftStyles';
 

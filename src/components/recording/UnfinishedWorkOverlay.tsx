@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { MapOverlay } from '@/components/map/MapOverlay';
+import { MIN_VERTEX_COUNTS } from '@/domain/features/shape';
 import { listPaths, listVertexCoordinates } from '@/domain/geometry/coordinates';
 import type { OverlayFeature } from '@/domain/map/types';
-import { MIN_VERTEX_COUNTS } from '@/domain/recording/shape';
 import type { UnfinishedWork } from '@/domain/recording/types';
 import { useUnfinishedWork } from '@/hooks/recording/useUnfinishedWork';
 

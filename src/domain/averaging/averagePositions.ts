@@ -6,7 +6,8 @@ import type { Vertex } from '@/domain/features/types';
 import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
 import { createCoordinate } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
-import { FIX_TYPES, type GroundPosition } from '@/domain/position/types';
+import { findWorstFixType } from '@/domain/position/accuracy';
+import type { GroundPosition } from '@/domain/position/types';
 
 export interface Scatter {
   /** WGS84, without Z. */
@@ -52,7 +53,6 @@ export function averagePositions(positions: GroundPosition[], crsCode: string): 
   }
   const [longitudeDeg, latitudeDeg] = scatter.meanCoordinate;
   const z = averageKnownValues(positions.map((position) => position.coordinate[2]));
-  const fixTypes = new Set(samples.map((sample) => sample.fixType));
 
   return {
     coordinate: createCoordinate(longitudeDeg, latitudeDeg, z),
@@ -65,7 +65,7 @@ export function averagePositions(positions: GroundPosition[], crsCode: string): 
     reading: null,
     measurement: {
       measuredAt: new Date(lastPosition.sample.timeMs).toISOString(),
-      fixType: FIX_TYPES.find((fixType) => fixTypes.has(fixType)) ?? 'none',
+      fixType: findWorstFixType(samples) ?? 'none',
       horizontalAccuracyM,
       verticalAccuracyM: averageKnownValues(samples.map((sample) => sample.verticalAccuracyM)),
       isAccuracyEstimated: samples.some((sample) => sample.isAccuracyEstimated),

@@ -3,11 +3,14 @@ import uniq from 'lodash/uniq';
 
 import type { Crs } from '@/domain/geodesy/types';
 import { getCrsTransform } from '@/domain/geodesy/transform';
-import { computeBounds } from '@/domain/geometry/coordinates';
-import type { Bounds } from '@/domain/geometry/types';
+import { EQUATOR_LENGTH_M } from '@/domain/geodesy/webMercator';
+import { computePointBounds } from '@/domain/geometry/coordinates';
+import type { Bounds, Coordinate } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
+import { toLngLat } from '@/domain/map/camera';
 import type { LngLat, MapCamera, MapSize, SourceData } from '@/domain/map/types';
 import type { ImageSize } from '@/domain/media/types';
+import { findTile } from '@/domain/rasters/tileGrid';
 
 import { findPreset, PRESET_MAX_ZOOM } from './presets';
 import { buildWmsTileUrlTemplate, findWmsSource, isWebMercator, TILE_SIZE_PX } from './wmsRequests';
@@ -17,9 +20,11 @@ export type TileSource = Extract<SourceData, { type: 'rasterTiles' }>;
 type Corners = [LngLat, LngLat, LngLat, LngLat];
 
 const WMS_MAX_ZOOM = 22;
-const WEB_MERCATOR_HALF_WIDTH_M = 20_037_508.342789244;
+
 /** The default limit of MapServer. */
 const MAX_IMAGE_SIZE_PX = 2048;
+
+const IMAGE_PIXELS_PER_POINT = 1.5;
 
 export function isOnlineBackground(layer: Layer): boolean {
   return findPreset(layer) !== undefined || findWmsSource(layer) !== undefined;
@@ -53,12 +58,10 @@ export function buildCenterTileUrl(
 ): string {
   // The map requests 256 px tiles one level above its own zoom.
   const zoom = clamp(Math.round(camera.zoom + 1), 0, maxZoom);
-  const tileWidthM = (2 * WEB_MERCATOR_HALF_WIDTH_M) / 2 ** zoom;
-  const [x, y] = getCrsTransform('EPSG:3857').fromWgs84(camera.center);
-  const column = Math.floor((WEB_MERCATOR_HALF_WIDTH_M + x) / tileWidthM);
-  const row = Math.floor((WEB_MERCATOR_HALF_WIDTH_M - y) / tileWidthM);
-  const minX = column * tileWidthM - WEB_MERCATOR_HALF_WIDTH_M;
-  const maxY = WEB_MERCATOR_HALF_WIDTH_M - row * tileWidthM;
+  const { column, row } = findTile(camera.center, zoom);
+  const tileWidthM = EQUATOR_LENGTH_M / 2 ** zoom;
+  const minX = column * tileWidthM - EQUATOR_LENGTH_M / 2;
+  const maxY = EQUATOR_LENGTH_M / 2 - row * tileWidthM;
   return urlTemplate
     .replace('{z}', String(zoom))
     .replace('{x}', String(column))
@@ -68,9 +71,9 @@ export function buildCenterTileUrl(
 
 function mapCorners(
   [minX, minY, maxX, maxY]: Bounds,
-  transform: (corner: LngLat) => number[],
+  transform: (corner: Coordinate) => Coordinate,
 ): Corners {
-  const mapCorner = (corner: LngLat): LngLat => transform(corner) as LngLat;
+  const mapCorner = (corner: LngLat): LngLat => toLngLat(transform(corner));
   return [
     mapCorner([minX, maxY]),
     mapCorner([maxX, maxY]),
@@ -88,13 +91,13 @@ export function planViewportImage(
   const { fromWgs84, toWgs84 } = getCrsTransform(crs.code);
   // iOS reads the corners as 32-bit floats. Requesting exactly those avoids a shift of up to 0.2 m.
   const roundedBounds = viewportBounds.map(Math.fround) as Bounds;
-  const bounds = computeBounds({
-    type: 'MultiPoint',
-    coordinates: mapCorners(roundedBounds, fromWgs84),
-  });
+  const bounds = computePointBounds(mapCorners(roundedBounds, fromWgs84));
   const width = bounds[2] - bounds[0];
   const height = bounds[3] - bounds[1];
-  const longSidePx = Math.min(MAX_IMAGE_SIZE_PX, 1.5 * Math.max(mapSize.widthPt, mapSize.heightPt));
+  const longSidePx = Math.min(
+    MAX_IMAGE_SIZE_PX,
+    IMAGE_PIXELS_PER_POINT * Math.max(mapSize.widthPt, mapSize.heightPt),
+  );
   const pixelsPerUnit = longSidePx / Math.max(width, height);
   const size = {
     widthPx: Math.round(width * pixelsPerUnit),

@@ -13,12 +13,12 @@ import { listFieldMedia } from '@/domain/forms/formFields';
 import { toInputValue } from '@/domain/forms/inputValues';
 import type { FieldDefinition } from '@/domain/forms/types';
 import { getGeometryType, listPaths } from '@/domain/geometry/coordinates';
+import { estimateDistanceM } from '@/domain/geometry/groundDistance';
+import { findLineCrossing, findSelfIntersection } from '@/domain/geometry/selfIntersection';
 import type { Geometry } from '@/domain/geometry/types';
 import type { Media } from '@/domain/media/types';
 import type { ProjectSettings } from '@/domain/projects/types';
-import { findLineCrossing, findSelfIntersection } from '@/domain/recording/selfIntersection';
 
-import { estimateDistanceM } from './pointIndex';
 import { DUPLICATE_DISTANCE_M } from './tolerances';
 import type { Finding, FindingKind } from './types';
 

@@ -1,5 +1,5 @@
 import { toRadians } from '@/domain/geometry/angles';
-import { METRES_PER_DEGREE } from '@/domain/geometry/groundDistance';
+import { estimateDistanceM, METRES_PER_DEGREE } from '@/domain/geometry/groundDistance';
 import type { Coordinate } from '@/domain/geometry/types';
 
 interface Neighbor<Item> {
@@ -11,12 +11,6 @@ interface PointIndex<Item> {
   insertItem(item: Item): void;
   /** Returns the nearest item within the index's radius that `isEligible` accepts. */
   findNearest(coordinate: Coordinate, isEligible?: (item: Item) => boolean): Neighbor<Item> | null;
-}
-
-/** For two nearby WGS84 coordinates. It is computed on a sphere, within about 0.5 %. */
-export function estimateDistanceM(first: Coordinate, second: Coordinate): number {
-  const eastDeg = (second[0] - first[0]) * Math.cos(toRadians(first[1]));
-  return Math.hypot(eastDeg, second[1] - first[1]) * METRES_PER_DEGREE;
 }
 
 /** A spatial hash of WGS84 points. A search reads at most four cells, whatever the item count. */

@@ -1,8 +1,9 @@
 // These checks compare the features of one layer with each other, as its pages are read.
 import { getGeometryType, listPaths, listVertexCoordinates } from '@/domain/geometry/coordinates';
+import { estimateDistanceM } from '@/domain/geometry/groundDistance';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 
-import { createPointIndex, estimateDistanceM } from './pointIndex';
+import { createPointIndex } from './pointIndex';
 import { DUPLICATE_DISTANCE_M, JOIN_DISTANCE_M, MAX_GAP_M } from './tolerances';
 import type { FeatureReference, Finding } from './types';
 
@@ -11,7 +12,7 @@ interface FeaturePoint {
   reference: FeatureReference;
 }
 
-interface LineEnd extends FeaturePoint {
+interface LineEndpoint extends FeaturePoint {
   /** False once another end joins it, or once its gap has been reported from the other side. */
   isLoose: boolean;
   /** False when the whole line lies near this end: its two ends are then close without a gap. */
@@ -19,10 +20,10 @@ interface LineEnd extends FeaturePoint {
 }
 
 interface LineEndCheck {
-  lineEnds: LineEnd[];
+  lineEnds: LineEndpoint[];
   addLineEnds(reference: FeatureReference, geometry: Geometry): void;
   /** Call it once for each of `lineEnds`, after the last `addLineEnds`. */
-  findGap(lineEnd: LineEnd): Finding | null;
+  findGap(lineEnd: LineEndpoint): Finding | null;
 }
 
 type DuplicatePointFinder = (reference: FeatureReference, geometry: Geometry) => Finding[];
@@ -52,8 +53,8 @@ export function createDuplicatePointFinder(): DuplicatePointFinder {
 }
 
 export function createLineEndCheck(): LineEndCheck {
-  const index = createPointIndex<LineEnd>(MAX_GAP_M);
-  const lineEnds: LineEnd[] = [];
+  const index = createPointIndex<LineEndpoint>(MAX_GAP_M);
+  const lineEnds: LineEndpoint[] = [];
 
   function addLineEnd(reference: FeatureReference, path: Coordinate[], endIndex: 0 | -1): void {
     const coordinate = path.at(endIndex);

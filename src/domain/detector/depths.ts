@@ -1,6 +1,6 @@
+import { convertToShape } from '@/domain/features/shape';
 import type { DetectorReading, FeatureWithVertices } from '@/domain/features/types';
 import { computeGridVector } from '@/domain/geometry/measures';
-import { convertToShape } from '@/domain/recording/shape';
 
 export const MAX_TYPED_DEPTH_M = 100;
 

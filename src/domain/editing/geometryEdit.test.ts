@@ -3,10 +3,6 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 
 import { AppError } from '@/domain/errors/AppError';
-import type { Vertex } from '@/domain/features/types';
-import { createUnmeasuredVertex } from '@/domain/features/vertices';
-import { listVertexCoordinates } from '@/domain/geometry/coordinates';
-import { GEOMETRY_TYPES } from '@/domain/geometry/types';
 import {
   convertToGeometry,
   convertToShape,
@@ -15,7 +11,11 @@ import {
   listShapeVertices,
   MIN_VERTEX_COUNTS,
   type Shape,
-} from '@/domain/recording/shape';
+} from '@/domain/features/shape';
+import type { Vertex } from '@/domain/features/types';
+import { createUnmeasuredVertex } from '@/domain/features/vertices';
+import { listVertexCoordinates } from '@/domain/geometry/coordinates';
+import { GEOMETRY_TYPES } from '@/domain/geometry/types';
 
 import {
   createGeometryEdit,

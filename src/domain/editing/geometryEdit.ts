@@ -1,13 +1,13 @@
 import { AppError } from '@/domain/errors/AppError';
-import type { Vertex } from '@/domain/features/types';
-import { createCoordinate } from '@/domain/geometry/coordinates';
 import {
   locateVertex,
   MIN_VERTEX_COUNTS,
   replacePathVertices,
   type Shape,
   type ShapePath,
-} from '@/domain/recording/shape';
+} from '@/domain/features/shape';
+import type { Vertex } from '@/domain/features/types';
+import { createCoordinate } from '@/domain/geometry/coordinates';
 
 interface EditSnapshot {
   shape: Shape;

@@ -1,7 +1,7 @@
 import { buildVertex } from '@tests/support/builders';
 import { convertFromGridOffset, expectGridOffset, LAMBERT_93 } from '@tests/support/lambertGrid';
 
-import { createShape } from '@/domain/recording/shape';
+import { createShape } from '@/domain/features/shape';
 
 import { listAdjacentMidpoints } from './midpoint';
 

@@ -1,8 +1,8 @@
+import { locateVertex, type Shape } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
 import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
 import { createCoordinate } from '@/domain/geometry/coordinates';
-import { locateVertex, type Shape } from '@/domain/recording/shape';
 
 interface Segment {
   start: Vertex;

@@ -1,11 +1,11 @@
+import { listShapeVertices } from '@/domain/features/shape';
+import { createSearchArea, findNearestCoordinate } from '@/domain/geometry/searchArea';
 import type { MapPress } from '@/domain/map/types';
-import { listShapeVertices } from '@/domain/recording/shape';
-import { createSearchArea, findNearestCoordinate } from '@/domain/recording/snap';
 
 import type { EditAction, GeometryEdit } from './geometryEdit';
 import { listAdjacentMidpoints } from './midpoint';
 
-const PRESS_RADIUS_POINTS = 24;
+const PRESS_RADIUS_PT = 24;
 
 /** A press selects the nearest vertex, or inserts a midpoint beside the selected one. */
 export function findPressAction(
@@ -18,7 +18,7 @@ export function findPressAction(
   const candidates = [...vertices, ...midpoints.map((midpoint) => midpoint.vertex)];
   const nearest = findNearestCoordinate(
     candidates.map((vertex) => vertex.coordinate),
-    createSearchArea(coordinate, PRESS_RADIUS_POINTS * metresPerPoint),
+    createSearchArea(coordinate, PRESS_RADIUS_PT * metresPerPoint),
   );
   if (!nearest) {
     return null;

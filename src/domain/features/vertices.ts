@@ -1,7 +1,7 @@
 import meanBy from 'lodash/meanBy';
 
 import type { Coordinate } from '@/domain/geometry/types';
-import { FIX_TYPES } from '@/domain/position/types';
+import { findWorstFixType } from '@/domain/position/accuracy';
 
 import type { Feature, Vertex, VertexMetadata, VertexOrigin } from './types';
 
@@ -16,17 +16,22 @@ export function createUnmeasuredVertex(coordinate: Coordinate, origin: VertexOri
   };
 }
 
+/** Copies X, Y and Z exactly, and therefore the accuracy too. The reading stays with `target`. */
+export function createSnappedVertex(target: Vertex): Vertex {
+  return { ...target, origin: 'snapped', reading: null };
+}
+
 /** Returns the mean horizontal accuracy and the worst fix type of the measured vertices. */
 export function summarizeQuality(
   vertices: VertexMetadata[],
 ): Pick<Feature, 'meanAccuracyM' | 'fixType'> {
   const measurements = vertices.flatMap((vertex) => vertex.measurement ?? []);
-  const fixTypes = new Set(measurements.map((measurement) => measurement.fixType));
+
   return {
     meanAccuracyM:
       measurements.length === 0
         ? null
         : meanBy(measurements, (measurement) => measurement.horizontalAccuracyM),
-    fixType: FIX_TYPES.find((fixType) => fixTypes.has(fixType)) ?? null,
+    fixType: findWorstFixType(measurements),
   };
 }

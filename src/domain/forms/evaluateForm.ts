@@ -57,9 +57,10 @@ function matchesCondition(
   input: string | boolean | null | undefined,
   { value }: VisibilityCondition,
 ): boolean {
-  const normalize = (text: string): string => normalizeSearchText(text.trim()).replace(',', '.');
+  const normalizeValue = (text: string): string =>
+    normalizeSearchText(text.trim()).replace(',', '.');
   return typeof input === 'string' && typeof value === 'string'
-    ? normalize(input) === normalize(value)
+    ? normalizeValue(input) === normalizeValue(value)
     : input === value;
 }
 

@@ -113,18 +113,21 @@ export function parseFieldSettings(settings: FieldSettings, language: Language):
 }
 
 function listProblems(settings: FieldSettings, field: FieldDefinition): ParsedSettings['problems'] {
-  const checks = [
-    ['label', 'label', field.label === ''],
-    ['optionsText', 'options', hasOptions(field) && field.options.length === 0],
-    ['maxText', 'limitOrder', (field.min ?? -Infinity) > (field.max ?? Infinity)],
-    [
-      'defaultInput',
-      'firstNumber',
-      field.isAutoNumbered && incrementSequence(field.defaultValue) === null,
-    ],
-    ['conditionInput', 'conditionValue', settings.conditionFieldKey !== null && !field.visibleWhen],
-  ] as const;
-  return checks
-    .filter(([, , hasFailed]) => hasFailed)
-    .map(([name, problem]) => ({ name, problem }));
+  const problems: ParsedSettings['problems'] = [];
+  if (field.label === '') {
+    problems.push({ name: 'label', problem: 'label' });
+  }
+  if (hasOptions(field) && field.options.length === 0) {
+    problems.push({ name: 'optionsText', problem: 'options' });
+  }
+  if (field.min !== null && field.max !== null && field.min > field.max) {
+    problems.push({ name: 'maxText', problem: 'limitOrder' });
+  }
+  if (field.isAutoNumbered && incrementSequence(field.defaultValue) === null) {
+    problems.push({ name: 'defaultInput', problem: 'firstNumber' });
+  }
+  if (settings.conditionFieldKey !== null && !field.visibleWhen) {
+    problems.push({ name: 'conditionInput', problem: 'conditionValue' });
+  }
+  return problems;
 }

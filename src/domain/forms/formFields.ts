@@ -9,7 +9,7 @@ import { isDateText } from './dates';
 import { createField, hasOptions, isMediaField } from './fields';
 import type { FieldDefinition, FieldType } from './types';
 
-const FIELD_TYPE_BY_COLUMN_TYPE: Record<AttributeColumn['type'], FieldType> = {
+export const FIELD_TYPE_BY_COLUMN_TYPE: Record<AttributeColumn['type'], FieldType> = {
   text: 'text',
   integer: 'number',
   real: 'number',

@@ -2,6 +2,7 @@ import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
+import { getBoundsCenter } from '@/domain/geometry/coordinates';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
 import { isInArea, isInAreaOfUse } from './crs';
@@ -28,10 +29,6 @@ export type BoundsCheck = 'inside' | 'swapped' | 'outside';
 const NEARBY_DISTANCE_M = 200_000;
 const MAX_SUGGESTION_COUNT = 5;
 
-function getCenter([minX, minY, maxX, maxY]: Bounds): Coordinate {
-  return [(minX + maxX) / 2, (minY + maxY) / 2];
-}
-
 /** Two conic zones overlap everywhere in France. The nearer one distorts less. */
 function isDistantConicZone({ shortName, projection }: BundledCrs, position: Coordinate): boolean {
   const nearestZone = Math.min(Math.max(Math.round(position[1]), 42), 50);
@@ -53,7 +50,7 @@ export function suggestCrsForPosition(position: Coordinate): string[] {
 
 function areBoundsInAreaOfUse(bounds: Bounds, crsCode: string): boolean {
   const [minX, minY, maxX, maxY] = bounds;
-  const [centerX, centerY] = getCenter(bounds);
+  const [centerX, centerY] = getBoundsCenter(bounds);
   // The corners of a country-wide file lie outside the country, so the edge midpoints are tested.
   const midpoints: Coordinate[] = [
     [minX, centerY],
@@ -79,7 +76,7 @@ export function checkBoundsInCrs(
   // Longitude and latitude are often valid in either order, and then only the hints tell.
   const [score = 0, swappedScore = 0] = [bounds, swappedBounds].map((candidateBounds) => {
     if (!areBoundsInAreaOfUse(candidateBounds, crsCode)) return 0;
-    const center = getCrsTransform(crsCode).toWgs84(getCenter(candidateBounds));
+    const center = getCrsTransform(crsCode).toWgs84(getBoundsCenter(candidateBounds));
     const isInProjectArea = isInAreaOfUse(hints.projectCrsCode ?? crsCode, center);
     return 1 + Number(isInProjectArea) + Number(isNearby(center, hints));
   });
@@ -93,7 +90,7 @@ export function suggestCrsForBounds(bounds: Bounds, hints: LocationHints = {}): 
     (crs) => crs.region !== 'europe' && areBoundsInAreaOfUse(bounds, crs.code),
   ).map((crs) => ({
     crs,
-    center: getCrsTransform(crs.code).toWgs84(getCenter(bounds)),
+    center: getCrsTransform(crs.code).toWgs84(getBoundsCenter(bounds)),
   }));
   // The same coordinates are valid in all sixty UTM zones, so a worldwide projection needs a reason.
   const plausibleCandidates = candidates.filter(
@@ -112,7 +109,7 @@ export function suggestCrsForBounds(bounds: Bounds, hints: LocationHints = {}): 
   }
   return sortBy(
     uniq(crsCodes),
-    (crsCode) => !isNearby(getCrsTransform(crsCode).toWgs84(getCenter(bounds)), hints),
+    (crsCode) => !isNearby(getCrsTransform(crsCode).toWgs84(getBoundsCenter(bounds)), hints),
   ).slice(0, MAX_SUGGESTION_COUNT);
 }
 

@@ -48,6 +48,7 @@ export interface ParsedCrsDefinition extends CrsDefinition {
 }
 
 const MAX_DEFINITION_LENGTH = 20_000;
+const WGS84_SEMI_MINOR_AXIS_M = 6356752.314;
 
 /** Modern national frames differ from WGS84 by less than this, and count as equal to it. */
 const MAX_EQUIVALENT_SHIFT_M = 3;
@@ -114,7 +115,9 @@ function readDatumShift(parsed: ParsedProjection, text: string, datumName: strin
   if (hasShift && isShiftStated) {
     return { type: 'helmert', parameters };
   }
-  const hasWgs84Ellipsoid = parsed.a === 6378137 && Math.abs(parsed.b - 6356752.314) < 0.05;
+  const hasWgs84Ellipsoid =
+    parsed.a === WGS84.ellipsoid.semiMajorAxisM &&
+    Math.abs(parsed.b - WGS84_SEMI_MINOR_AXIS_M) < 0.05;
   if (
     hasWgs84Ellipsoid &&
     Math.hypot(...parameters.slice(0, 3)) < MAX_EQUIVALENT_SHIFT_M &&
@@ -198,7 +201,12 @@ function readProjection(parsed: ParsedProjection, datum: Datum): Projection {
 function isWebMercator(parsed: ParsedProjection): boolean {
   const isSpherical = parsed.a === parsed.b || /auxiliary.sphere|pseudo/i.test(parsed.projName);
   const hasOffset = [parsed.long0, parsed.lat_ts, parsed.x0, parsed.y0].some(Boolean);
-  return parsed.names.includes('merc') && parsed.a === 6378137 && isSpherical && !hasOffset;
+  return (
+    parsed.names.includes('merc') &&
+    parsed.a === WGS84.ellipsoid.semiMajorAxisM &&
+    isSpherical &&
+    !hasOffset
+  );
 }
 
 /** Reads WKT or a PROJ string. Throws an `AppError` that names whatever the app cannot convert. */

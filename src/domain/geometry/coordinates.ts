@@ -17,6 +17,17 @@ export function createCoordinate(x: number, y: number, z?: number | null): Coord
   return z === undefined || z === null ? [x, y] : [x, y, z];
 }
 
+/** Compares X and Y, and ignores Z. */
+export function isSameLocation(first: Coordinate, second: Coordinate): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
+export function isClosedPath(path: Coordinate[]): boolean {
+  const first = path[0];
+  const last = path[path.length - 1];
+  return first !== undefined && last !== undefined && isSameLocation(first, last);
+}
+
 /** Returns each line or closed ring of `geometry`. Points form a single path. */
 export function listPaths(geometry: Geometry): Coordinate[][] {
   switch (geometry.type) {
@@ -89,6 +100,14 @@ export function computeBounds(geometry: Geometry): Bounds {
     }
   }
   return [minX, minY, maxX, maxY];
+}
+
+export function computePointBounds(coordinates: Coordinate[]): Bounds {
+  return computeBounds({ type: 'MultiPoint', coordinates });
+}
+
+export function getBoundsCenter([minX, minY, maxX, maxY]: Bounds): Coordinate {
+  return [(minX + maxX) / 2, (minY + maxY) / 2];
 }
 
 export function mergeBounds(first: Bounds, second: Bounds): Bounds {

@@ -5,32 +5,25 @@ import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
 
 import { normalizeAzimuthDeg, toDegrees } from './angles';
 import { getGeometryType, listPaths, mapVertices } from './coordinates';
+import { computeSignedArea } from './signedArea';
 import type { Coordinate, Geometry } from './types';
 
-/** Coordinates are relative to the first vertex, so that their products keep their precision. */
-function projectToLocalPlane(geometry: Geometry, crsCode: string): Geometry {
+function projectToWorkingPlane(geometry: Geometry, crsCode: string): Geometry {
   const firstVertex = listPaths(geometry)[0]?.[0];
-  if (!firstVertex) {
-    return geometry;
-  }
-  const plane = getWorkingPlane(crsCode, firstVertex);
-  const origin = plane.fromWgs84(firstVertex);
-  return mapVertices(geometry, (coordinate) => {
-    const point = plane.fromWgs84(coordinate);
-    return [point[0] - origin[0], point[1] - origin[1]];
-  });
+  return firstVertex
+    ? mapVertices(geometry, getWorkingPlane(crsCode, firstVertex).fromWgs84)
+    : geometry;
 }
 
-function sumOverSegments(
-  path: Coordinate[],
-  measureSegment: (start: Coordinate, end: Coordinate) => number,
-): number {
-  return path.reduce((total, end, index) => total + measureSegment(path[index - 1] ?? end, end), 0);
+function computePathLength(path: Coordinate[]): number {
+  return path.reduce((length, end, index) => {
+    const start = path[index - 1] ?? end;
+    return length + Math.hypot(end[0] - start[0], end[1] - start[1]);
+  }, 0);
 }
 
-/** The shoelace formula. */
 function computeRingAreaM2(ring: Coordinate[]): number {
-  return Math.abs(sumOverSegments(ring, (start, end) => start[0] * end[1] - end[0] * start[1])) / 2;
+  return Math.abs(computeSignedArea(ring));
 }
 
 function listPolygons(geometry: Geometry): Coordinate[][][] {
@@ -43,15 +36,13 @@ export function computeLengthM(geometry: Geometry, crsCode: string): number {
   if (getGeometryType(geometry) === 'point') {
     return 0;
   }
-  return sumBy(listPaths(projectToLocalPlane(geometry, crsCode)), (path) =>
-    sumOverSegments(path, (start, end) => Math.hypot(end[0] - start[0], end[1] - start[1])),
-  );
+  return sumBy(listPaths(projectToWorkingPlane(geometry, crsCode)), computePathLength);
 }
 
 /** Returns the area of every part, less its holes. Points and lines give 0. */
 export function computeAreaM2(geometry: Geometry, crsCode: string): number {
   return sumBy(
-    listPolygons(projectToLocalPlane(geometry, crsCode)),
+    listPolygons(projectToWorkingPlane(geometry, crsCode)),
     ([outerRing = [], ...holes]) => computeRingAreaM2(outerRing) - sumBy(holes, computeRingAreaM2),
   );
 }

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
+import { canHoldFeatures } from './canHoldFeatures';
 import type { Layer, LayerKind } from './types';
 
 const KIND_RANKS: Record<LayerKind, number> = { background: 0, imported: 1, capture: 2 };
@@ -12,6 +13,6 @@ export function sortByDrawOrder(layers: Layer[]): Layer[] {
 /** Returns the visible layers that hold features, the top one first. */
 export function listVisibleFeatureLayers(layers: Layer[]): Layer[] {
   return sortByDrawOrder(
-    layers.filter((layer) => layer.visible && layer.kind !== 'background'),
+    layers.filter((layer) => layer.visible && canHoldFeatures(layer)),
   ).reverse();
 }

@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 
+import { fromMercatorDeg, toMercatorDeg } from '@/domain/geodesy/webMercator';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 
-import { fromMercatorDeg, toMercatorDeg } from './camera';
 import type { MapCamera } from './types';
 
 const CELLS_PER_TILE = 16;

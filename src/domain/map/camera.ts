@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { toDegrees, toRadians } from '@/domain/geometry/angles';
+import { computeTileWidthM, fromMercatorDeg, toMercatorDeg } from '@/domain/geodesy/webMercator';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
 import type { LngLat, MapCamera, MapSize } from './types';
@@ -15,9 +15,7 @@ export const CAMERA_ANIMATION_MS = 300;
 /** Mainland France. */
 export const DEFAULT_CAMERA: MapCamera = { center: [2.5, 46.6], zoom: 4.2, bearingDeg: 0 };
 
-const EQUATOR_LENGTH_M = 40_075_016.686;
 const WORLD_SIZE_AT_ZOOM_0_PT = 512;
-const MAX_LATITUDE_DEG = 85.051129;
 
 /** The part of each side of the map that fitted bounds fill, clear of the rails. */
 const FIT_FRACTION = 0.62;
@@ -26,20 +24,9 @@ export function toLngLat(coordinate: Coordinate): LngLat {
   return [coordinate[0], coordinate[1]];
 }
 
-/** Returns the Web Mercator ordinate, scaled to the same unit as a longitude. */
-export function toMercatorDeg(latitudeDeg: number): number {
-  const latitudeRad = toRadians(clamp(latitudeDeg, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG));
-  return toDegrees(Math.asinh(Math.tan(latitudeRad)));
-}
-
-export function fromMercatorDeg(mercatorDeg: number): number {
-  return toDegrees(Math.atan(Math.sinh(toRadians(mercatorDeg))));
-}
-
 /** Returns the ground size of one screen point at the centre of the map. */
 export function computeMetresPerPoint({ center, zoom }: MapCamera): number {
-  const parallelLengthM = EQUATOR_LENGTH_M * Math.cos(toRadians(center[1]));
-  return parallelLengthM / (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom);
+  return computeTileWidthM(zoom, center[1]) / WORLD_SIZE_AT_ZOOM_0_PT;
 }
 
 /** Returns the north-up camera that shows all of `bounds`, no closer than `SURVEY_ZOOM`. */

@@ -12,11 +12,14 @@ import type { Coordinate } from '@/domain/geometry/types';
 
 import type { Observation } from './types';
 
+// The nominal errors of a rangefinder.
+const RANGE_ERROR_M = 0.3;
+const LOW_QUALITY_RANGE_ERROR_M = 1;
 const INCLINATION_ERROR_RAD = toRadians(0.25);
 export const AZIMUTH_ERROR_RAD = toRadians(1);
 
 export function getRangeErrorM({ shot }: Observation): number {
-  return shot.isLowQuality ? 1 : 0.3;
+  return shot.isLowQuality ? LOW_QUALITY_RANGE_ERROR_M : RANGE_ERROR_M;
 }
 
 interface TargetHeight extends Pick<Vertex, 'heightReference'> {

@@ -1,4 +1,4 @@
-import type { FixType, PositionSample } from './types';
+import { FIX_TYPES, type FixType, type PositionSample } from './types';
 
 /** Metres per unit of HDOP. These are estimates, so the result is marked as estimated. */
 const RANGE_ERROR_M: Record<Exclude<FixType, 'none'>, number> = {
@@ -23,4 +23,8 @@ export function resolveHorizontalAccuracy(
     return { horizontalAccuracyM: hdop * RANGE_ERROR_M[fixType], isAccuracyEstimated: true };
   }
   return { horizontalAccuracyM: reportedAccuracyM, isAccuracyEstimated: false };
+}
+
+export function findWorstFixType(items: { fixType: FixType }[]): FixType | null {
+  return FIX_TYPES.find((fixType) => items.some((item) => item.fixType === fixType)) ?? null;
 }

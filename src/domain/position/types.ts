@@ -5,6 +5,9 @@ export const FIX_TYPES = ['none', 'autonomous', 'dgnss', 'rtkFloat', 'rtkFixed']
 
 export type FixType = (typeof FIX_TYPES)[number];
 
+/** Epochs are not exactly 1 s apart. Without this margin, a 1 s interval would skip some. */
+export const EPOCH_JITTER_MS = 50;
+
 /** One GNSS epoch with a fix. An unknown value is `null`. */
 export interface PositionSample {
   /** UTC time of the epoch, in milliseconds since 1970. */

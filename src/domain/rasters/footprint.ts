@@ -2,11 +2,13 @@ import range from 'lodash/range';
 
 import { solveGeodesicInverse } from '@/domain/geodesy/geodesic';
 import { getCrsTransform } from '@/domain/geodesy/transform';
-import { computeBounds } from '@/domain/geometry/coordinates';
+import { computePointBounds, getBoundsCenter } from '@/domain/geometry/coordinates';
+import { computeGroundScale } from '@/domain/geometry/groundDistance';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
+import type { ImageSize } from '@/domain/media/types';
 
 import { applyAffine } from './affine';
-import type { PixelSize, RasterPlacement } from './types';
+import type { RasterPlacement } from './types';
 
 /** A straight image edge is curved in another CRS. */
 const POINTS_PER_EDGE = 16;
@@ -14,11 +16,7 @@ const POINTS_PER_EDGE = 16;
 /** A worldwide image may overhang the poles and the antimeridian by part of a pixel. */
 const OVERHANG_DEG = 1;
 
-export function computePointBounds(coordinates: Coordinate[]): Bounds {
-  return computeBounds({ type: 'MultiPoint', coordinates });
-}
-
-function listOutlinePixels({ widthPx, heightPx }: PixelSize): Coordinate[] {
+function listOutlinePixels({ widthPx, heightPx }: ImageSize): Coordinate[] {
   const fractions = range(POINTS_PER_EDGE).map((index) => index / POINTS_PER_EDGE);
   return [
     ...fractions.map((fraction): Coordinate => [fraction * widthPx, 0]),
@@ -75,20 +73,17 @@ interface FlatFootprint {
 
 /** Projects a WGS84 outline for display, with the scale of its centre. */
 export function flattenFootprint(footprint: Coordinate[]): FlatFootprint {
-  const [west, south, east, north] = computePointBounds(footprint);
-  const center: Coordinate = [(west + east) / 2, (south + north) / 2];
-  const stepDeg = 0.001;
-  const measureScale = (neighbour: Coordinate): number =>
-    solveGeodesicInverse(center, neighbour).distanceM / stepDeg;
-  const eastScale = measureScale([center[0] + stepDeg, center[1]]);
-  const northScale = measureScale([center[0], center[1] + stepDeg]);
+  const bounds = computePointBounds(footprint);
+  const [west, south, east, north] = bounds;
+  const center = getBoundsCenter(bounds);
+  const { metresPerLongitudeDeg, metresPerLatitudeDeg } = computeGroundScale(center);
   return {
     center,
-    widthM: (east - west) * eastScale,
-    heightM: (north - south) * northScale,
+    widthM: (east - west) * metresPerLongitudeDeg,
+    heightM: (north - south) * metresPerLatitudeDeg,
     offsetsM: footprint.map(([x, y]) => [
-      (x - center[0]) * eastScale,
-      (y - center[1]) * northScale,
+      (x - center[0]) * metresPerLongitudeDeg,
+      (y - center[1]) * metresPerLatitudeDeg,
     ]),
   };
 }

@@ -1,9 +1,10 @@
 import range from 'lodash/range';
 
 import { AppError } from '@/domain/errors/AppError';
+import type { ImageSize } from '@/domain/media/types';
 
 import { countTiles, type TilePyramid } from './tileGrid';
-import type { DecodingCost, PixelSize } from './types';
+import type { DecodingCost } from './types';
 
 const MAX_FILE_GIGABYTES = 2;
 const MAX_MEGAPIXELS = 1000;
@@ -24,7 +25,7 @@ export function checkFileSize(fileName: string, sizeBytes: number): void {
   }
 }
 
-export function checkPixelCount(fileName: string, { widthPx, heightPx }: PixelSize): void {
+export function checkPixelCount(fileName: string, { widthPx, heightPx }: ImageSize): void {
   if (widthPx * heightPx > MAX_MEGAPIXELS * 1e6) {
     throw new AppError(
       'rasters.errors.tooManyPixels',

@@ -2,15 +2,16 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 
 import { AppError } from '@/domain/errors/AppError';
-import { toDegrees, toRadians } from '@/domain/geometry/angles';
+import {
+  clampMercatorLatitude,
+  computeTileWidthM,
+  fromMercatorDeg,
+  toMercatorDeg,
+} from '@/domain/geodesy/webMercator';
+import { computePointBounds } from '@/domain/geometry/coordinates';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
-import {
-  computeCenter,
-  computeFootprint,
-  computePixelSizeM,
-  computePointBounds,
-} from './footprint';
+import { computeCenter, computeFootprint, computePixelSizeM } from './footprint';
 import type { RasterPlacement, RasterSummary, TileAddress } from './types';
 
 export const TILE_SIZE_PX = 512;
@@ -21,23 +22,19 @@ const MAX_ZOOM = 22;
 /** The lowest zoom shows the whole image at about this size. */
 const MIN_IMAGE_SIZE_PX = 16;
 
-const EQUATOR_LENGTH_M = 2 * Math.PI * 6378137;
-const MAX_LATITUDE_DEG = 85.0511287798;
-
 export type TilePyramid = Pick<RasterSummary, 'bounds' | 'minZoom' | 'maxZoom'>;
 
 /** Returns the top-left corner of a tile. `column` and `row` may be fractional. */
 export function transformTileToWgs84({ zoom, column, row }: TileAddress): Coordinate {
   const tileCount = 2 ** zoom;
-  const latitudeRad = Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / tileCount)));
-  return [(column / tileCount) * 360 - 180, toDegrees(latitudeRad)];
+  return [(column / tileCount) * 360 - 180, fromMercatorDeg(180 - (row / tileCount) * 360)];
 }
 
-function findTile([longitudeDeg, latitudeDeg]: Coordinate, zoom: number): TileAddress {
+export function findTile([longitudeDeg, latitudeDeg]: Coordinate, zoom: number): TileAddress {
   const tileCount = 2 ** zoom;
   const toIndex = (fraction: number): number =>
     clamp(Math.floor(fraction * tileCount), 0, tileCount - 1);
-  const rowFraction = (1 - Math.asinh(Math.tan(toRadians(latitudeDeg))) / Math.PI) / 2;
+  const rowFraction = (180 - toMercatorDeg(latitudeDeg)) / 360;
   return { zoom, column: toIndex((longitudeDeg + 180) / 360), row: toIndex(rowFraction) };
 }
 
@@ -63,14 +60,13 @@ export function countChildTiles(bounds: Bounds, parent: TileAddress): number {
   return countAlongAxis('column') * countAlongAxis('row');
 }
 
-export function computeTileWidthM(zoom: number, latitudeDeg: number): number {
-  return (EQUATOR_LENGTH_M * Math.cos(toRadians(latitudeDeg))) / 2 ** zoom;
-}
-
 export function clampToWebMercator([west, south, east, north]: Bounds): Bounds {
-  const clampLatitude = (latitudeDeg: number): number =>
-    clamp(latitudeDeg, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG);
-  return [Math.max(west, -180), clampLatitude(south), Math.min(east, 180), clampLatitude(north)];
+  return [
+    Math.max(west, -180),
+    clampMercatorLatitude(south),
+    Math.min(east, 180),
+    clampMercatorLatitude(north),
+  ];
 }
 
 /** The highest zoom is the one whose resolution is nearest to the image's, as in GDAL. */

@@ -1,4 +1,5 @@
 import type { Bounds } from '@/domain/geometry/types';
+import type { ImageSize } from '@/domain/media/types';
 
 /** Describes the MBTiles file of a raster layer. */
 export interface RasterSummary {
@@ -13,13 +14,8 @@ export interface RasterSummary {
 /** `[a, b, c, d, e, f]`, as a canvas takes it: x′ = a·x + c·y + e and y′ = b·x + d·y + f. */
 export type AffineTransform = [number, number, number, number, number, number];
 
-export interface PixelSize {
-  widthPx: number;
-  heightPx: number;
-}
-
 /** Places an image on the Earth. Pixel (0, 0) is the outer corner of the top-left pixel. */
-export interface RasterPlacement extends PixelSize {
+export interface RasterPlacement extends ImageSize {
   pixelToCrs: AffineTransform;
   crsCode: string;
 }

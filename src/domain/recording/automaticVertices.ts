@@ -1,12 +1,9 @@
 import type { Vertex } from '@/domain/features/types';
 import { computeGridVector } from '@/domain/geometry/measures';
-import type { GroundPosition } from '@/domain/position/types';
+import { EPOCH_JITTER_MS, type GroundPosition } from '@/domain/position/types';
 
 export type AutomaticInterval =
   { type: 'distance'; distanceM: number } | { type: 'time'; seconds: number };
-
-/** Without it, the timing jitter of a 1 Hz source would skip every other one-second interval. */
-const TIME_TOLERANCE_MS = 50;
 
 export function isAutomaticVertexDue(
   interval: AutomaticInterval,
@@ -27,5 +24,5 @@ export function isAutomaticVertexDue(
   const lastTimeMs = lastVertex.measurement ? Date.parse(lastVertex.measurement.measuredAt) : 0;
   // The absolute value covers a switch to a source whose clock is behind.
   const elapsedMs = Math.abs(position.sample.timeMs - lastTimeMs);
-  return elapsedMs + TIME_TOLERANCE_MS >= interval.seconds * 1000;
+  return elapsedMs + EPOCH_JITTER_MS >= interval.seconds * 1000;
 }

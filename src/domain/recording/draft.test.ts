@@ -1,5 +1,7 @@
 import { buildVertex } from '@tests/support/builders';
 
+import { convertToGeometry, convertToShape, createShape } from '@/domain/features/shape';
+
 import {
   countMissingVertices,
   createContinuationDraft,
@@ -8,7 +10,6 @@ import {
   isRepeatedVertex,
   reduceDraft,
 } from './draft';
-import { convertToGeometry, convertToShape, createShape } from './shape';
 
 const SAVED_LINE = createShape('line', [buildVertex([1, 0]), buildVertex([2, 0])]);
 

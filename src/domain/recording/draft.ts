@@ -1,16 +1,16 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
-import type { DetectorReading, Vertex } from '@/domain/features/types';
-import type { Coordinate, GeometryType } from '@/domain/geometry/types';
-
 import {
   countShapeVertices,
   createShape,
   MIN_VERTEX_COUNTS,
   replacePathVertices,
   type Shape,
-} from './shape';
+} from '@/domain/features/shape';
+import type { DetectorReading, Vertex } from '@/domain/features/types';
+import { isSameLocation } from '@/domain/geometry/coordinates';
+import type { Coordinate, GeometryType } from '@/domain/geometry/types';
 
 export type LineEnd = 'start' | 'end';
 
@@ -59,10 +59,6 @@ export function countAddedVertices(draft: Draft): number {
 export function countMissingVertices({ shape, initialVertexCount }: Draft): number {
   const requiredCount = Math.max(MIN_VERTEX_COUNTS[shape.geometryType], initialVertexCount + 1);
   return Math.max(0, requiredCount - countShapeVertices(shape));
-}
-
-export function isSameLocation(first: Coordinate, second: Coordinate): boolean {
-  return first[0] === second[0] && first[1] === second[1];
 }
 
 /** Returns the vertices that the next one will join: the last, and for a surface also the first. */

@@ -2,11 +2,11 @@ import { buildVertex } from '@tests/support/builders';
 import { convertFromGridOffset, expectGridOffset, LAMBERT_93 } from '@tests/support/lambertGrid';
 import fc from 'fast-check';
 
+import { convertToGeometry, createShape } from '@/domain/features/shape';
 import { computeLengthM } from '@/domain/geometry/measures';
 
 import { createContinuationDraft, reduceDraft } from './draft';
 import { createExtendedVertex } from './extend';
-import { convertToGeometry, createShape } from './shape';
 
 const START = buildVertex(convertFromGridOffset(0, 0, 100));
 const END = buildVertex(convertFromGridOffset(3, 4, 101));

@@ -1,10 +1,11 @@
 import { AppError } from '@/domain/errors/AppError';
+import { locateVertex } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
 import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
+import { isSameLocation } from '@/domain/geometry/coordinates';
 
-import { type Draft, isSameLocation, listOpenPathVertices } from './draft';
-import { locateVertex } from './shape';
+import { type Draft, listOpenPathVertices } from './draft';
 
 export const MAX_EXTENSION_M = 10_000;
 

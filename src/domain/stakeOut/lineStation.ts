@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 
-import { createCoordinate } from '@/domain/geometry/coordinates';
+import { createCoordinate, isClosedPath } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
 
 /** Two segments are equally near within this distance, outside the corner that they share. */
@@ -30,7 +30,7 @@ export interface LineSegment {
 export function listLineSegments(paths: Coordinate[][]): LineSegment[] {
   let chainageM = 0;
   return paths.flatMap((path) => {
-    const isOpen = path[0]?.[0] !== path.at(-1)?.[0] || path[0]?.[1] !== path.at(-1)?.[1];
+    const isOpen = !isClosedPath(path);
     const segments = path.flatMap((end, index) => {
       const start = path[index - 1] ?? end;
       const lengthM = Math.hypot(end[0] - start[0], end[1] - start[1]);

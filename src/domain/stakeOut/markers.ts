@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 
 import type { FeatureWithVertices } from '@/domain/features/types';
-import { estimateGroundDistanceM } from '@/domain/geometry/groundDistance';
+import { estimateDistanceM } from '@/domain/geometry/groundDistance';
 import type { Coordinate } from '@/domain/geometry/types';
 
 import type { StakeSelection } from './goals';
@@ -41,7 +41,7 @@ export function findNearestMarker(
   radiusM = Infinity,
 ): StakeMarker | null {
   const getDistanceM = ({ coordinate }: StakeMarker): number =>
-    estimateGroundDistanceM(wgs84Position, { type: 'Point', coordinates: coordinate });
+    estimateDistanceM(wgs84Position, coordinate);
   const nearest = minBy(markers, getDistanceM);
   return nearest && getDistanceM(nearest) <= radiusM ? nearest : null;
 }

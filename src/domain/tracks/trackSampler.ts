@@ -1,14 +1,12 @@
 import { solveGeodesicInverse } from '@/domain/geodesy/geodesic';
 import { computeGroundHeight } from '@/domain/geodesy/heights';
 import type { Coordinate } from '@/domain/geometry/types';
-import type { PositionSample, PositionSource } from '@/domain/position/types';
+import { EPOCH_JITTER_MS, type PositionSample, type PositionSource } from '@/domain/position/types';
 
 import type { TrackPoint, TrackSettings, TrackTotals } from './types';
 
 /** The time without a usable sample that ends a segment, unless the time interval is longer. */
 const GAP_TIMEOUT_MS = 10_000;
-/** A phone's epochs are not exactly one second apart. */
-const EPOCH_JITTER_MS = 50;
 
 export interface TrackSampler {
   /** Returns the point to log, or `null`. Its cost does not depend on the length of the track. */

@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 
-import type { PixelSize } from '@/domain/rasters/types';
+import type { ImageSize } from '@/domain/media/types';
 import { createDataView } from '@/formats/shared/bytes';
 import type { ByteSource } from '@/platform/files';
 
@@ -25,11 +25,11 @@ const SIZ = {
 const SOT = { tileIndex: 4, length: 6, sizeBytes: 12 };
 const COD_LEVEL_COUNT = 9;
 
-export interface Codestream extends PixelSize {
+export interface Codestream extends ImageSize {
   source: ByteSource;
   /** False when the image can only be decoded whole. `tileSize` is then the size of the image. */
   isSplittable: boolean;
-  tileSize: PixelSize;
+  tileSize: ImageSize;
   componentCount: number;
   bitsPerSample: number;
   isSigned: boolean;
@@ -129,7 +129,7 @@ export async function indexTileParts({
 export async function extractTile(
   { source, headerSegments }: Codestream,
   tileParts: ByteRange[],
-  { widthPx, heightPx }: PixelSize,
+  { widthPx, heightPx }: ImageSize,
 ): Promise<Uint8Array> {
   const header = concatenateBytes(headerSegments);
   createDataView(header).setUint32(SIZ.width, widthPx);

@@ -1,4 +1,5 @@
-import type { AffineTransform, DecodingCost, PixelSize } from '@/domain/rasters/types';
+import type { ImageSize } from '@/domain/media/types';
+import type { AffineTransform, DecodingCost } from '@/domain/rasters/types';
 
 export type ImageFormat = 'tiff' | 'jpeg' | 'jpeg2000';
 
@@ -11,7 +12,7 @@ export interface Georeferencing {
 export const NO_GEOREFERENCING: Georeferencing = { pixelToCrs: null, crsDefinition: null };
 
 /** What is known about an image without decoding a pixel. */
-export interface ImageHeader extends PixelSize, Georeferencing {
+export interface ImageHeader extends ImageSize, Georeferencing {
   format: ImageFormat;
   decodingCost: DecodingCost;
 }

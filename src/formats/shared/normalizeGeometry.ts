@@ -1,4 +1,4 @@
-import { closeRing } from '@/domain/geometry/coordinates';
+import { closeRing, isClosedPath } from '@/domain/geometry/coordinates';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 
 function parseQuotedNumber(value: unknown): number {
@@ -31,9 +31,7 @@ function toLine(value: unknown): Coordinate[] | null {
 function toRing(value: unknown): Coordinate[] | null {
   const line = toLine(value);
   if (!line) return null;
-  const first = line[0];
-  const last = line[line.length - 1];
-  const ring = first?.[0] === last?.[0] && first?.[1] === last?.[1] ? line : closeRing(line);
+  const ring = isClosedPath(line) ? line : closeRing(line);
   return ring.length >= 4 ? ring : null;
 }
 

@@ -1,25 +1,9 @@
 import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 
-import { computeBounds } from '@/domain/geometry/coordinates';
+import { computePointBounds } from '@/domain/geometry/coordinates';
+import { computeSignedArea } from '@/domain/geometry/signedArea';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
-
-/** The shoelace formula. The result is positive for a counter-clockwise ring. */
-export function computeSignedArea(ring: Coordinate[]): number {
-  const origin = ring[0];
-  if (!origin) return 0;
-  let doubleArea = 0;
-  let previousX = 0;
-  let previousY = 0;
-  for (const coordinate of ring) {
-    const x = coordinate[0] - origin[0];
-    const y = coordinate[1] - origin[1];
-    doubleArea += previousX * y - x * previousY;
-    previousX = x;
-    previousY = y;
-  }
-  return doubleArea / 2;
-}
 
 /** Gives the outer ring the winding that a format requires, and the holes the opposite one. */
 export function orientRings(
@@ -75,7 +59,7 @@ export function groupRings(rings: Coordinate[][]): Coordinate[][][] {
   if (rings.length === 1) return [rings];
   const nodes: RingNode[] = [];
   for (const ring of sortBy(rings, (candidate) => -Math.abs(computeSignedArea(candidate)))) {
-    const bounds = computeBounds({ type: 'LineString', coordinates: ring });
+    const bounds = computePointBounds(ring);
     const parentPolygon = findLast(nodes, (node) => containsRing(node, ring, bounds))?.polygon;
     parentPolygon?.push(ring);
     nodes.push({ ring, bounds, polygon: parentPolygon ? null : [ring] });

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 
-import { estimateGroundDistanceM } from '@/domain/geometry/groundDistance';
-import type { Coordinate, Geometry } from '@/domain/geometry/types';
+import { estimateDistanceM } from '@/domain/geometry/groundDistance';
+import type { Coordinate } from '@/domain/geometry/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 
 /** Ordering the list again at every sample would move its rows under the thumb. */
@@ -15,8 +15,7 @@ export function useSortOrigin(isEnabled: boolean): Coordinate | null {
     if (!isEnabled || !position) {
       return null;
     }
-    const point: Geometry = { type: 'Point', coordinates: position.coordinate };
-    return origin && estimateGroundDistanceM(origin, point) < MIN_MOVE_M
+    return origin && estimateDistanceM(origin, position.coordinate) < MIN_MOVE_M
       ? origin
       : position.coordinate;
   });

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { KnownDevice } from '@/domain/devices/types';
-import { computeBounds } from '@/domain/geometry/coordinates';
+import { computePointBounds } from '@/domain/geometry/coordinates';
 import { type Offset, solveOffset, traceLocus } from '@/domain/offset/offset';
 import type { OffsetResult } from '@/domain/offset/types';
 import { useKnownDevices } from '@/hooks/devices/useDevices';
@@ -30,7 +30,7 @@ export function useFitOffset(): void {
       coordinates.push(result.solution.vertex.coordinate);
     }
     if (coordinates.length > 0) {
-      fitBounds(computeBounds({ type: 'MultiPoint', coordinates }));
+      fitBounds(computePointBounds(coordinates));
     }
   }, [fitBounds, offset, result]);
 }

@@ -1,4 +1,4 @@
-import { countShapeVertices } from '@/domain/recording/shape';
+import { countShapeVertices } from '@/domain/features/shape';
 import { useServices } from '@/hooks/useServices';
 
 import { useRecordingActions } from './useRecordingActions';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { findSelfIntersection } from '@/domain/recording/selfIntersection';
-import { convertToGeometry, type Shape } from '@/domain/recording/shape';
+import { convertToGeometry, type Shape } from '@/domain/features/shape';
+import { findSelfIntersection } from '@/domain/geometry/selfIntersection';
 import { useNotifications } from '@/hooks/useNotifications';
 
 interface ToolConfirmations {

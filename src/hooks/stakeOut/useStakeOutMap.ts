@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { computeBounds, listVertexCoordinates } from '@/domain/geometry/coordinates';
+import { computePointBounds, listVertexCoordinates } from '@/domain/geometry/coordinates';
 import { HIT_RADIUS_PT } from '@/domain/map/hitTest';
 import type { Project } from '@/domain/projects/types';
 import type { StakeGoal } from '@/domain/stakeOut/goals';
@@ -35,7 +35,7 @@ export function useStakeOutMap(project: Project, goal: StakeGoal | null): void {
       const coordinates = guidance
         ? [position.coordinate, guidance.destination]
         : listVertexCoordinates(goal.design.geometry);
-      map.fitBounds(computeBounds({ type: 'MultiPoint', coordinates }));
+      map.fitBounds(computePointBounds(coordinates));
     }
   }, [goal, map, positioning, project, size]);
 }

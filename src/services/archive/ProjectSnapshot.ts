@@ -8,22 +8,18 @@ import type { FeatureRecord, Row, SnapshotHeader } from '@/storage/snapshot/type
 export const FEATURE_STATUSES = ['saved', 'draft'] as const;
 
 /** A photo, a sketch or a raster. */
-export interface LayerFile extends FileEntry {
+export interface SnapshotFile extends FileEntry {
   layerId: string;
 }
 
 /** A whole project, read page by page from the database or from an unpacked archive. */
 export interface ProjectSnapshot {
   header: SnapshotHeader;
-  layerFiles: LayerFile[];
+  layerFiles: SnapshotFile[];
   visitFeatures(
     layer: Layer,
     status: Feature['status'],
     visitPage: (records: FeatureRecord[]) => Promise<void>,
   ): Promise<void>;
   visitRows(tableName: ProjectTableName, visitPage: (rows: Row[]) => Promise<void>): Promise<void>;
-}
-
-export function hasFeatures(layer: Layer): boolean {
-  return layer.kind !== 'background';
 }

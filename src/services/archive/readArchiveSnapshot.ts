@@ -1,3 +1,4 @@
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { createDamagedFileError } from '@/formats/errors';
 import { readGeoJsonDocument } from '@/formats/geojson/geojsonDocument';
 import {
@@ -11,7 +12,7 @@ import type { ByteSource, FileStore } from '@/platform/files';
 import { PROJECT_TABLES } from '@/storage/snapshot/snapshotTables';
 
 import { createRowSchema, featureSchema, type Manifest } from './archiveSchemas';
-import { hasFeatures, type LayerFile, type ProjectSnapshot } from './ProjectSnapshot';
+import type { ProjectSnapshot, SnapshotFile } from './ProjectSnapshot';
 
 interface UnpackedArchive {
   /** Names the archive in errors. */
@@ -25,7 +26,7 @@ export async function readArchiveSnapshot(
   { archivePath, directory, manifest }: UnpackedArchive,
 ): Promise<ProjectSnapshot> {
   const baseNamesByLayerId = new Map(manifest.layers.map((layer) => [layer.id, layer.baseName]));
-  const layerFiles: LayerFile[] = [];
+  const layerFiles: SnapshotFile[] = [];
   for (const [layerId, baseName] of baseNamesByLayerId) {
     const entries = await files.listDirectory(`${directory}/${getFilesDirectoryName(baseName)}`);
     entries.forEach((entry) => layerFiles.push({ ...entry, layerId }));
@@ -46,7 +47,7 @@ export async function readArchiveSnapshot(
     header: manifest,
     layerFiles,
     async visitFeatures(layer, status, visitPage) {
-      if (!hasFeatures(layer)) {
+      if (!canHoldFeatures(layer)) {
         return;
       }
       await readEntry(

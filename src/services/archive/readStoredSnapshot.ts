@@ -20,7 +20,7 @@ import {
 } from '@/storage/snapshot/snapshotTables';
 import type { FeatureRecord, Row, SnapshotHeader } from '@/storage/snapshot/types';
 
-import type { LayerFile, ProjectSnapshot } from './ProjectSnapshot';
+import type { SnapshotFile, ProjectSnapshot } from './ProjectSnapshot';
 
 interface SnapshotIndex {
   header: SnapshotHeader;
@@ -62,7 +62,7 @@ export async function readStoredSnapshot(
   );
   const layers = header.layers.filter((layer) => includesRasters || layer.sourceType !== 'raster');
 
-  const layerFiles: LayerFile[] = [];
+  const layerFiles: SnapshotFile[] = [];
   for (const { id: layerId } of layers) {
     const entries = await platform.files.listDirectory(getLayerDirectory(layerId));
     entries.forEach((entry) => layerFiles.push({ ...entry, layerId }));

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { toWriteError } from '@/domain/errors/writeError';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { assertFreeSpace } from '@/formats/errors';
 import { writeFeatureCollection } from '@/formats/geojson/geojsonWriter';
 import {
@@ -26,7 +27,7 @@ import { TEMPORARY_DIRECTORY } from '@/storage/paths';
 import { PROJECT_TABLE_NAMES } from '@/storage/snapshot/snapshotTables';
 
 import { type Manifest, toArchiveFeature } from './archiveSchemas';
-import { FEATURE_STATUSES, hasFeatures, type ProjectSnapshot } from './ProjectSnapshot';
+import { FEATURE_STATUSES, type ProjectSnapshot } from './ProjectSnapshot';
 import { readStoredSnapshot } from './readStoredSnapshot';
 import { createSnapshotProgress, type SnapshotProgress } from './snapshotProgress';
 
@@ -60,7 +61,7 @@ function createManifest({ header }: ProjectSnapshot): Manifest {
 }
 
 async function addFeatureEntries({ zip, snapshot, manifest, progress }: ArchiveJob): Promise<void> {
-  for (const layer of manifest.layers.filter(hasFeatures)) {
+  for (const layer of manifest.layers.filter(canHoldFeatures)) {
     for (const status of FEATURE_STATUSES) {
       await zip.addEntry(getFeaturesEntryName(layer.baseName, status), (sink) =>
         writeFeatureCollection(sink, { name: layer.name }, (writeFeatures) =>

@@ -10,10 +10,10 @@ import { buildField, insertLayerWithForm } from '@tests/support/formBuilders';
 import { convertFromGridOffset, expectGridOffset } from '@tests/support/lambertGrid';
 
 import type { FeatureFinding } from '@/domain/check/types';
+import { convertToGeometry, createShape } from '@/domain/features/shape';
 import type { Attributes, FeatureId, Vertex } from '@/domain/features/types';
 import type { GeometryType } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
-import { convertToGeometry, createShape } from '@/domain/recording/shape';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { checkProject } from './checkProject';

@@ -17,7 +17,7 @@ import type { FieldDefinition } from '@/domain/forms/types';
 import { listPaths } from '@/domain/geometry/coordinates';
 import type { Layer } from '@/domain/layers/types';
 import type { Project } from '@/domain/projects/types';
-import { visitScopePagesWithVertices } from '@/services/export/visitScopePages';
+import { visitFeaturePagesWithVertices } from '@/services/features/visitFeaturePages';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createStageControl, reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import type { SqlSession } from '@/storage/Database';
@@ -90,7 +90,7 @@ async function checkSavedFeatures(
   const lineEndCheck = createLineEndCheck();
   let checkedCount = 0;
 
-  await visitScopePagesWithVertices(context, { layerId: layer.id }, async (page) => {
+  await visitFeaturePagesWithVertices(context, { layerId: layer.id }, async (page) => {
     const featureIds = page.map((feature) => feature.id);
     const media = await context.database.read((session) => listSavedMedia(session, featureIds));
     const mediaByFeatureId = groupBy(media, 'featureId');

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
@@ -105,7 +106,7 @@ export async function createDeviceService({
     if (status.state === 'connected') {
       // The date is only informative, so a failed write must not disturb the connection.
       const lastConnectedAt = new Date().toISOString();
-      updateDevice(entry.device.id, { lastConnectedAt }).catch(() => undefined);
+      updateDevice(entry.device.id, { lastConnectedAt }).catch(noop);
     }
   }
 

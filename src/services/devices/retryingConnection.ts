@@ -1,5 +1,5 @@
 import type { ConnectionState, ConnectionStatus } from '@/domain/devices/types';
-import { AppError } from '@/domain/errors/AppError';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import type { ErrorCode } from '@/i18n/errorCodes';
 import type { ByteConnection, ConnectionListener } from '@/platform/transports';
 import { waitForAbort } from '@/platform/waitForAbort';
@@ -15,7 +15,7 @@ export interface ConnectionOptions {
   isServer: boolean;
   /** For a peer that sends continuously: the silence that counts as a loss. */
   silence: { timeoutMs: number; errorCode: ErrorCode } | null;
-  /** A failure that only the user can mend. It ends the retries. */
+  /** A failure that only the user can correct. It ends the retries. */
   fatalErrorCode: ErrorCode;
 }
 
@@ -62,7 +62,7 @@ export function createRetryingConnection(
   }
 
   function failSession(error: unknown): void {
-    if (error instanceof AppError && error.code === fatalErrorCode) {
+    if (hasErrorCode(error, fatalErrorCode)) {
       endSession('disconnected', error);
     } else {
       endSession(state === 'connected' || state === 'lost' ? 'lost' : 'connecting', error);

@@ -10,8 +10,8 @@ import {
 import fc from 'fast-check';
 
 import { AppError } from '@/domain/errors/AppError';
+import { createShape, listShapeVertices } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
-import { createShape, listShapeVertices } from '@/domain/recording/shape';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 
 function buildVertexWithReading(eastM: number): Vertex {

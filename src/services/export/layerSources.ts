@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 
+import { getDepthM, hasDepth, toNetworkGeometry } from '@/domain/detector/networkLevel';
 import { listTitleKeys } from '@/domain/features/featureTitle';
 import type {
   AttributeColumn,
@@ -15,6 +16,10 @@ import type { NoticeLog } from '@/formats/notices';
 import { mergeColumnTypes } from '@/formats/shared/attributeValues';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { FileFeature } from '@/formats/types';
+import {
+  visitFeaturePages,
+  visitFeaturePagesWithVertices,
+} from '@/services/features/visitFeaturePages';
 import type { ServiceContext } from '@/services/ServiceContext';
 import {
   type FeatureScope,
@@ -24,7 +29,6 @@ import {
 } from '@/storage/features/featureStatistics';
 
 import { listFeatureClassColumns, listVertexClassColumns } from './classColumns';
-import { getDepthM, hasDepth, toNetworkGeometry } from './networkLevel';
 import {
   computeAttributes,
   type ComputedColumn,
@@ -33,7 +37,6 @@ import {
   Z_LEVEL_COLUMN,
 } from './surveyColumns';
 import type { ExportSettings, ExportSource } from './types';
-import { visitScopePages, visitScopePagesWithVertices } from './visitScopePages';
 
 const VERTEX_BATCH_SIZE = 500;
 
@@ -116,7 +119,7 @@ function addComputedColumns(
   return {
     columns: [...attributeColumns, ...computedColumns.map(({ name, type }) => ({ name, type }))],
     visitBatches: (visitBatch) =>
-      visitScopePagesWithVertices(context, scope, (page) => visitBatch(page.map(toFileFeature))),
+      visitFeaturePagesWithVertices(context, scope, (page) => visitBatch(page.map(toFileFeature))),
   };
 }
 
@@ -150,7 +153,7 @@ export async function createLayerSource(
     columns,
     labelColumnName:
       layer.symbology?.labelFieldKey ?? listTitleKeys(columnNames, fields)[0] ?? null,
-    visitBatches: (visitBatch) => visitScopePages(context, scope, visitBatch),
+    visitBatches: (visitBatch) => visitFeaturePages(context, scope, visitBatch),
   };
   return isPlainImport ? source : { ...source, ...addComputedColumns(context, request, columns) };
 }
@@ -168,7 +171,7 @@ export function createVertexSource(
     columns: columns.map(({ name, type }) => ({ name, type })),
     labelColumnName: 'vertex',
     visitBatches: (visitBatch) =>
-      visitScopePagesWithVertices(context, scope, async (page) => {
+      visitFeaturePagesWithVertices(context, scope, async (page) => {
         const rows = page.flatMap(({ id, vertices }) =>
           vertices.map((vertex, index) => ({ ...vertex, featureId: id, vertexNumber: index + 1 })),
         );

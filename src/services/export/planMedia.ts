@@ -8,6 +8,7 @@ import type { Media } from '@/domain/media/types';
 import type { NoticeLog } from '@/formats/notices';
 import { getExtension, toSafeBaseName } from '@/formats/shared/fileNames';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
+import { visitFeaturePages } from '@/services/features/visitFeaturePages';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { type FeatureScope, listMediaFeatureIds } from '@/storage/features/featureStatistics';
@@ -16,7 +17,6 @@ import { getLayerFilePath } from '@/storage/paths';
 
 import type { ComputedColumn } from './surveyColumns';
 import type { Attachment } from './types';
-import { visitScopePages } from './visitScopePages';
 
 interface MediaPlan {
   attachments: Attachment[];
@@ -63,7 +63,7 @@ export async function planMedia(
   }
 
   const featureIds = uniq(await database.read((session) => listMediaFeatureIds(session, scope)));
-  await visitScopePages(context, { ...scope, featureIds }, async (page) => {
+  await visitFeaturePages(context, { ...scope, featureIds }, async (page) => {
     const pageIds = page.map((feature) => feature.id);
     const pageMedia = await database.read((session) => listSavedMedia(session, pageIds));
     const mediaByFeatureId = groupBy(pageMedia, (media) => media.featureId);

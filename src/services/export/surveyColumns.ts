@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 
+import { computeNetworkZ, getDepthM, hasDepth } from '@/domain/detector/networkLevel';
 import {
   type AttributeColumn,
   type Attributes,
@@ -11,8 +12,6 @@ import {
 } from '@/domain/features/types';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { METRE_SCALE, roundToScale } from '@/formats/shared/precision';
-
-import { computeNetworkZ, getDepthM, hasDepth } from './networkLevel';
 
 /** A column that the export adds. Its name fits the 10 bytes of a DBF field. */
 export interface ComputedColumn<Row> extends AttributeColumn {

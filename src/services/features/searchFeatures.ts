@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
 import type { FeatureId } from '@/domain/features/types';
-import { estimateGroundDistanceM } from '@/domain/geometry/groundDistance';
+import { estimateDistanceToGeometryM } from '@/domain/geometry/groundDistance';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { listFeaturesById } from '@/storage/features/featureQueries';
 import { type FeatureSearch, findSearchMatches } from '@/storage/query/featureMatches';
@@ -23,7 +23,7 @@ export function searchFeatures(
       session,
       featureIds.slice(0, REFINED_FEATURE_COUNT),
     );
-    return sortBy(nearFeatures, ({ geometry }) => estimateGroundDistanceM(order, geometry))
+    return sortBy(nearFeatures, ({ geometry }) => estimateDistanceToGeometryM(order, geometry))
       .map((feature) => feature.id)
       .concat(featureIds.slice(REFINED_FEATURE_COUNT));
   });

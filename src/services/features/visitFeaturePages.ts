@@ -1,11 +1,14 @@
-import type { Feature } from '@/domain/features/types';
+import chunk from 'lodash/chunk';
+
+import type { Feature, FeatureWithVertices } from '@/domain/features/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { listFeaturePage } from '@/storage/features/featureQueries';
+import { listFeaturePage, listFeaturesById } from '@/storage/features/featureQueries';
+import type { FeatureScope } from '@/storage/features/featureStatistics';
+import { attachVertices } from '@/storage/features/vertexRepository';
 
 const PAGE_SIZE = 500;
 
-/** Reads the saved features of a layer page by page. Other database work runs between the pages. */
-export async function visitFeaturePages(
+async function visitLayerPages(
   { database }: ServiceContext,
   layerId: string,
   visitPage: (features: Feature[]) => Promise<void>,
@@ -22,4 +25,31 @@ export async function visitFeaturePages(
     await visitPage(page);
     afterId = lastFeature.id;
   }
+}
+
+/** Reads saved features page by page. Other database work runs between the pages. */
+export async function visitFeaturePages(
+  context: ServiceContext,
+  { layerId, featureIds }: FeatureScope,
+  visitPage: (features: Feature[]) => Promise<void>,
+): Promise<void> {
+  if (!featureIds) {
+    return visitLayerPages(context, layerId, visitPage);
+  }
+  for (const pageIds of chunk(featureIds, PAGE_SIZE)) {
+    const page = await context.database.read((session) => listFeaturesById(session, pageIds));
+    await visitPage(
+      page.filter((feature) => feature.layerId === layerId && feature.status === 'saved'),
+    );
+  }
+}
+
+export function visitFeaturePagesWithVertices(
+  context: ServiceContext,
+  scope: FeatureScope,
+  visitPage: (features: FeatureWithVertices[]) => Promise<void>,
+): Promise<void> {
+  return visitFeaturePages(context, scope, async (page) =>
+    visitPage(await context.database.read((session) => attachVertices(session, page))),
+  );
 }

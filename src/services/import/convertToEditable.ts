@@ -1,8 +1,8 @@
 import pick from 'lodash/pick';
 
-import type { AttributeColumn } from '@/domain/features/types';
 import { createField } from '@/domain/forms/fields';
-import type { FieldDefinition, FieldType } from '@/domain/forms/types';
+import { FIELD_TYPE_BY_COLUMN_TYPE } from '@/domain/forms/formFields';
+import type { FieldDefinition } from '@/domain/forms/types';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { GEOMETRY_TYPES } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
@@ -17,14 +17,6 @@ import {
 import { recordBulkChange } from '@/storage/features/revisionRepository';
 import { getLayer, insertLayer, updateLayer } from '@/storage/layers/layerRepository';
 import { insertTemplate } from '@/storage/templates/templateRepository';
-
-const FIELD_TYPE_BY_COLUMN_TYPE: Record<AttributeColumn['type'], FieldType> = {
-  text: 'text',
-  integer: 'number',
-  real: 'number',
-  boolean: 'boolean',
-  date: 'date',
-};
 
 /** The keys are the column names, so no attribute is rewritten and exports keep the same names. */
 async function deriveFields(session: SqlSession, layer: Layer): Promise<FieldDefinition[]> {

@@ -1,4 +1,5 @@
 import type { GeometryType } from '@/domain/geometry/types';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { pickLayerColor } from '@/domain/layers/layerColors';
 import type { Layer } from '@/domain/layers/types';
 import type { Symbology } from '@/domain/symbology/types';
@@ -33,9 +34,7 @@ export function addCaptureLayer(
 ): Promise<void> {
   return database.write(async (transaction) => {
     const layers = await listLayers(transaction, newLayer.projectId);
-    const usedColors = layers
-      .filter((layer) => layer.kind !== 'background')
-      .map((layer) => layer.color);
+    const usedColors = layers.filter(canHoldFeatures).map((layer) => layer.color);
     const { id } = await insertLayer(transaction, {
       ...newLayer,
       kind: 'capture',

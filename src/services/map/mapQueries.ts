@@ -1,11 +1,11 @@
 import type { FeatureId } from '@/domain/features/types';
 import { mergeBounds } from '@/domain/geometry/coordinates';
+import { computeSearchBounds, createSearchArea } from '@/domain/geometry/searchArea';
 import type { Bounds, Geometry } from '@/domain/geometry/types';
 import { listVisibleFeatureLayers } from '@/domain/layers/drawOrder';
 import type { Layer } from '@/domain/layers/types';
 import { HIT_RADIUS_PT, pickHitFeatureIds } from '@/domain/map/hitTest';
 import type { MapPress } from '@/domain/map/types';
-import { computeSearchBounds, createSearchArea } from '@/domain/recording/snap';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
 import { listFeaturesById } from '@/storage/features/featureQueries';

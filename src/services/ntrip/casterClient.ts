@@ -1,4 +1,5 @@
 import { ensureString } from 'ensure-string';
+import noop from 'lodash/noop';
 
 import { formatTcpAddress } from '@/domain/devices/endpoints';
 import type { CasterLogin, Mountpoint } from '@/domain/devices/ntrip';
@@ -86,10 +87,7 @@ export async function connectToCaster(
         .catch((error) => reject(createUnreachableCasterError(error)));
     });
   } catch (error) {
-    await connecting?.then(
-      (connection) => connection.close(),
-      () => undefined,
-    );
+    await connecting?.then((connection) => connection.close(), noop);
     throw error;
   } finally {
     clearTimeout(timer);

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { NtripAccount } from '@/domain/devices/ntrip';
@@ -72,7 +73,7 @@ export function startCorrectionRelay(
   async function forwardBytes(bytes: Uint8Array): Promise<void> {
     pendingByteCount += bytes.length;
     // A write fails when the receiver drops, which the device service reports.
-    await devices.writeToDevice(receiverId, bytes).catch(() => undefined);
+    await devices.writeToDevice(receiverId, bytes).catch(noop);
     pendingByteCount -= bytes.length;
   }
 
@@ -103,7 +104,7 @@ export function startCorrectionRelay(
     if (account.sendsPosition && Date.now() >= nextReportAtMs) {
       nextReportAtMs = Date.now() + POSITION_REPORT_INTERVAL_MS;
       // It fails between two connections, and the next one reports again at once.
-      connection.write(formatPositionReport(sample)).catch(() => undefined);
+      connection.write(formatPositionReport(sample)).catch(noop);
     }
   });
   connection.start();

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { appendMissingFields, listStoredFields } from '@/domain/forms/formFields';
 import type { FieldDefinition } from '@/domain/forms/types';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
@@ -36,9 +37,7 @@ export function listQueryLayers(
 ): Promise<QueryLayer[]> {
   return database.read(async (session) => {
     const { activeLayerId } = await getProject(session, projectId);
-    const layers = (await listLayers(session, projectId)).filter(
-      ({ kind }) => kind !== 'background',
-    );
+    const layers = (await listLayers(session, projectId)).filter(canHoldFeatures);
     const orderedLayers = sortBy(layers, [
       ({ id }) => id !== activeLayerId,
       'kind',

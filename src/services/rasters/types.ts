@@ -1,6 +1,7 @@
 import type { AppError } from '@/domain/errors/AppError';
+import type { ImageSize } from '@/domain/media/types';
 import type { TilePyramid } from '@/domain/rasters/tileGrid';
-import type { AffineTransform, PixelSize } from '@/domain/rasters/types';
+import type { AffineTransform } from '@/domain/rasters/types';
 import type { TileFormat } from '@/formats/raster/tileImageHeader';
 import type { ImageFormat } from '@/formats/raster/types';
 
@@ -11,7 +12,7 @@ export interface StagedFile {
   sizeBytes: number;
 }
 
-export interface StagedImage extends StagedFile, PixelSize {
+export interface StagedImage extends StagedFile, ImageSize {
   format: ImageFormat;
   pixelToCrs: AffineTransform;
   /** `null` until the user chooses one, when the file states none that the app can use. */

@@ -1,10 +1,10 @@
 import isEmpty from 'lodash/isEmpty';
 
+import { countShapeVertices, type Shape } from '@/domain/features/shape';
 import type { FeatureId } from '@/domain/features/types';
 import { recomputeVertexHeight } from '@/domain/geodesy/heights';
 import type { Layer } from '@/domain/layers/types';
 import type { Project } from '@/domain/projects/types';
-import { countShapeVertices, type Shape } from '@/domain/recording/shape';
 import type { DraftToolState } from '@/domain/recording/types';
 import { deleteFeature } from '@/services/features/deleteFeature';
 import { loadGeoid } from '@/services/geodesy/loadGeoid';

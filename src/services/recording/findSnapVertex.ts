@@ -1,16 +1,15 @@
 import minBy from 'lodash/minBy';
 
 import type { Feature, Vertex } from '@/domain/features/types';
-import { createUnmeasuredVertex } from '@/domain/features/vertices';
+import { createSnappedVertex, createUnmeasuredVertex } from '@/domain/features/vertices';
 import { listVertexCoordinates } from '@/domain/geometry/coordinates';
-import type { Coordinate } from '@/domain/geometry/types';
-import type { MapPress } from '@/domain/map/types';
 import {
   computeSearchBounds,
   createSearchArea,
-  createSnappedVertex,
   findNearestCoordinate,
-} from '@/domain/recording/snap';
+} from '@/domain/geometry/searchArea';
+import type { Coordinate } from '@/domain/geometry/types';
+import type { MapPress } from '@/domain/map/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { Services } from '@/services/Services';
 import { listFeaturesInBounds } from '@/storage/features/featureQueries';
@@ -48,7 +47,7 @@ export function findSnapVertex(
   });
 }
 
-const SNAP_RADIUS_POINTS = 16;
+const SNAP_RADIUS_PT = 16;
 /** Bounds the search on a map that is zoomed far out. */
 const MAX_SNAP_RADIUS_M = 50;
 
@@ -66,7 +65,7 @@ export async function resolveAimedVertex(
   const snappedVertex = await findSnapVertex(services, {
     projectId,
     center: coordinate,
-    radiusM: Math.min(SNAP_RADIUS_POINTS * metresPerPoint, MAX_SNAP_RADIUS_M),
+    radiusM: Math.min(SNAP_RADIUS_PT * metresPerPoint, MAX_SNAP_RADIUS_M),
     isCandidate: (feature) => feature.id !== editedFeatureId,
   });
   return snappedVertex ?? digitizedVertex;

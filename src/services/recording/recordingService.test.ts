@@ -7,8 +7,8 @@ import {
   readFeature,
 } from '@tests/support/surveyFixture';
 
+import { createShape } from '@/domain/features/shape';
 import type { GeometryType } from '@/domain/geometry/types';
-import { createShape } from '@/domain/recording/shape';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 import { upsertFormDraft } from '@/storage/forms/formDraftRepository';
 import { deleteLayerRow } from '@/storage/layers/layerRepository';

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 
+import { createShape, type Shape } from '@/domain/features/shape';
 import type { FeatureId } from '@/domain/features/types';
-import { createShape, type Shape } from '@/domain/recording/shape';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 import {

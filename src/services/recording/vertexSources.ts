@@ -4,11 +4,12 @@ import { getGeometryType } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
 import { getLastVertex } from '@/domain/recording/draft';
 import { createExtendedVertex } from '@/domain/recording/extend';
-import { SNAP_END_RADIUS_M } from '@/domain/recording/snap';
 import type { Services } from '@/services/Services';
 
 import { findSnapVertex } from './findSnapVertex';
 import type { RecordingSession } from './recordingSession';
+
+const SNAP_END_RADIUS_M = 5;
 
 /** A new sample may arrive between the two taps of a user who is walking. */
 const DOUBLE_TAP_DISTANCE_M = 2;

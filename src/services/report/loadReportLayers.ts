@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { AppError } from '@/domain/errors/AppError';
 import { getFeatureTitle } from '@/domain/features/featureTitle';
 import { appendMissingFields, listStoredFields } from '@/domain/forms/formFields';
-import { visitScopePagesWithVertices } from '@/services/export/visitScopePages';
+import { visitFeaturePagesWithVertices } from '@/services/features/visitFeaturePages';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { getLayer } from '@/storage/layers/layerRepository';
@@ -27,7 +27,7 @@ export async function loadReportLayers(
     const layerFields = await database.read((session) => readLayerFields(session, layer));
     const features: ReportFeature[] = [];
     let fields = layerFields;
-    await visitScopePagesWithVertices(context, { layerId }, (page) => {
+    await visitFeaturePagesWithVertices(context, { layerId }, (page) => {
       vertexCount += sumBy(page, (feature) => feature.vertices.length);
       if (vertexCount > MAX_VERTEX_COUNT) {
         throw new AppError(

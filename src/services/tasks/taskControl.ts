@@ -1,4 +1,4 @@
-import { AppError } from '@/domain/errors/AppError';
+import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 
 /** Lets the caller of a long task follow and cancel it. */
 export interface TaskControl {
@@ -21,7 +21,7 @@ export function createStageControl(
 }
 
 export function isCancellation(error: unknown): boolean {
-  return error instanceof AppError && error.code === 'common.errors.cancelled';
+  return hasErrorCode(error, 'common.errors.cancelled');
 }
 
 export function throwIfCancelled({ signal }: TaskControl): void {

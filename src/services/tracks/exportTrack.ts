@@ -3,7 +3,7 @@ import meanBy from 'lodash/meanBy';
 
 import { computeGroundHeight, type GroundHeight } from '@/domain/geodesy/heights';
 import type { Geometry } from '@/domain/geometry/types';
-import { FIX_TYPES } from '@/domain/position/types';
+import { findWorstFixType } from '@/domain/position/accuracy';
 import { buildTrackLine, listLineParts, toTrackVertex } from '@/domain/tracks/trackGeometry';
 import { type Track, TRACK_COLOR, type TrackPoint } from '@/domain/tracks/types';
 import type { FileFeature } from '@/formats/types';
@@ -45,9 +45,7 @@ const LINE_COLUMNS: ComputedColumn<LineRow>[] = [
   defineColumn('acc_estim', 'boolean', (row) =>
     row.points.some((point) => point.isAccuracyEstimated),
   ),
-  defineColumn('fix_type', 'text', (row) =>
-    FIX_TYPES.find((fixType) => row.points.some((point) => point.fixType === fixType)),
-  ),
+  defineColumn('fix_type', 'text', (row) => findWorstFixType(row.points)),
   defineColumn('height_ref', 'text', (row) => describeHeightReferences(row.points)),
 ];
 

@@ -1,4 +1,4 @@
-import { computeBounds } from '@/domain/geometry/coordinates';
+import { computePointBounds } from '@/domain/geometry/coordinates';
 import type { Bounds } from '@/domain/geometry/types';
 import { toTrackVertex, type TrackVertex } from '@/domain/tracks/trackGeometry';
 import type { Track, TrackPoint } from '@/domain/tracks/types';
@@ -46,5 +46,5 @@ export async function revealTrack(context: ServiceContext, trackId: string): Pro
     return getTrack(transaction, trackId);
   });
   const coordinates = (await readTrackVertices(context, track)).map((vertex) => vertex.coordinate);
-  return computeBounds({ type: 'MultiPoint', coordinates });
+  return computePointBounds(coordinates);
 }

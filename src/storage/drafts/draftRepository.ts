@@ -1,12 +1,12 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 
-import type { FeatureId } from '@/domain/features/types';
 import {
   convertToGeometry,
   convertToShape,
   listShapeVertices,
   type Shape,
-} from '@/domain/recording/shape';
+} from '@/domain/features/shape';
+import type { FeatureId } from '@/domain/features/types';
 import type { DraftToolState } from '@/domain/recording/types';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import {

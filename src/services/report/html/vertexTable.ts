@@ -1,11 +1,11 @@
 import memoize from 'lodash/memoize';
 
 import { classifyVertex } from '@/domain/accuracyClass/classify';
+import { computeNetworkZ, getDepthM } from '@/domain/detector/networkLevel';
 import { ELLIPSOID_HEIGHT_REFERENCE, type Vertex } from '@/domain/features/types';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
-import { computeNetworkZ, getDepthM } from '@/services/export/networkLevel';
 import type { Report, ReportLayer } from '@/services/report/types';
 
 import {

@@ -2,10 +2,9 @@ import { kinks } from '@turf/kinks';
 import fc from 'fast-check';
 import chunk from 'lodash/chunk';
 
-import { closeRing } from '@/domain/geometry/coordinates';
-import type { Coordinate } from '@/domain/geometry/types';
-
+import { closeRing } from './coordinates';
 import { findSelfIntersection } from './selfIntersection';
+import type { Coordinate } from './types';
 
 /** Each ring is a flat list of X and Y values, without its closing vertex. */
 function buildPolygon(...rings: number[][]) {

@@ -1,8 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
-import type { Vertex } from '@/domain/features/types';
 import { closeRing, getGeometryType, listPaths } from '@/domain/geometry/coordinates';
 import type { Coordinate, Geometry, GeometryType } from '@/domain/geometry/types';
+
+import type { Vertex } from './types';
 
 /** For each line part and each ring. */
 export const MIN_VERTEX_COUNTS: Record<GeometryType, number> = { point: 1, line: 2, polygon: 3 };

@@ -1,5 +1,5 @@
-import { getGeometryType, listPaths } from '@/domain/geometry/coordinates';
-import type { Coordinate, Geometry } from '@/domain/geometry/types';
+import { getGeometryType, isClosedPath, isSameLocation, listPaths } from './coordinates';
+import type { Coordinate, Geometry } from './types';
 
 interface Segment {
   start: Coordinate;
@@ -16,13 +16,13 @@ function listRingSegments(ring: Coordinate[]): Segment[] {
   const segments: Segment[] = [];
   let start: Coordinate | null = null;
   for (const end of ring) {
-    if (start && (start[0] !== end[0] || start[1] !== end[1])) {
+    if (start && !isSameLocation(start, end)) {
       const minX = Math.min(start[0], end[0]);
       segments.push({ start, end, minX, maxX: Math.max(start[0], end[0]), ring, next: null });
     }
     start = end;
   }
-  const isClosed = ring[0]?.[0] === start?.[0] && ring[0]?.[1] === start?.[1];
+  const isClosed = isClosedPath(ring);
   segments.forEach((segment, index) => {
     segment.next = segments[isClosed ? (index + 1) % segments.length : index + 1] ?? null;
   });

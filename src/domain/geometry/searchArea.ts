@@ -1,17 +1,10 @@
-import type { Vertex } from '@/domain/features/types';
-import { solveGeodesicInverse } from '@/domain/geodesy/geodesic';
-import type { Bounds, Coordinate } from '@/domain/geometry/types';
-
-export const SNAP_END_RADIUS_M = 5;
-
-const SCALE_STEP_DEG = 1e-5;
+import { computeGroundScale, type GroundScale } from './groundDistance';
+import type { Bounds, Coordinate } from './types';
 
 /** A disc on the ground, with the local scale that makes each distance two multiplications. */
-export interface SearchArea {
+export interface SearchArea extends GroundScale {
   center: Coordinate;
   radiusM: number;
-  metresPerLongitudeDeg: number;
-  metresPerLatitudeDeg: number;
 }
 
 export interface NearestCoordinate {
@@ -20,15 +13,7 @@ export interface NearestCoordinate {
 }
 
 export function createSearchArea(center: Coordinate, radiusM: number): SearchArea {
-  const [longitudeDeg, latitudeDeg] = center;
-  const computeScale = (neighbor: Coordinate): number =>
-    solveGeodesicInverse(center, neighbor).distanceM / SCALE_STEP_DEG;
-  return {
-    center,
-    radiusM,
-    metresPerLongitudeDeg: computeScale([longitudeDeg + SCALE_STEP_DEG, latitudeDeg]),
-    metresPerLatitudeDeg: computeScale([longitudeDeg, latitudeDeg + SCALE_STEP_DEG]),
-  };
+  return { center, radiusM, ...computeGroundScale(center) };
 }
 
 export function computeSearchBounds(area: SearchArea): Bounds {
@@ -61,9 +46,4 @@ export function findNearestCoordinate(
     index++;
   }
   return nearest;
-}
-
-/** Copies X, Y and Z exactly, and therefore the accuracy too. The reading stays with `target`. */
-export function createSnappedVertex(target: Vertex): Vertex {
-  return { ...target, origin: 'snapped', reading: null };
 }
