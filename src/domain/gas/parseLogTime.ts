@@ -11,25 +11,40 @@ export interface LogClock {
 const UNIX_SECONDS_PATTERN = /^\d{10}(\.\d+)?$/;
 const UNIX_MILLISECONDS_PATTERN = /^\d{13}$/;
 const DATE_TIME_PATTERN =
-  /^(?:([\d/.-]{8,10})[T\s]+)?(\d{1,2})(:\d\d(?::\d\d(?:[.,]\d+)?)?)\s*(Z|[+-]\d\d(?::?\d\d)?)?$/;
+  /^(?:([\d/.-]{6,10})[T\s]+)?(\d{1,2})(:\d\d(?::\d\d(?:[.,]\d+)?)?)\s*([AP]M)?\s*(Z|[+-]\d\d(?::?\d\d)?)?$/;
+const MONTH_FIRST_PATTERN = /^\d\d?\/(1[3-9]|[23]\d)\/|\d\s*[AP]M/i;
 
-/** Takes a year-first or a day-first date. */
-function toIsoDate(dateText: string): string {
+/** True for a date whose second number exceeds 12, and for the 12-hour clock of American loggers. */
+export function isMonthFirstTime(text: string): boolean {
+  return MONTH_FIRST_PATTERN.test(text);
+}
+
+function toIsoDate(dateText: string, isMonthFirst: boolean): string {
   const parts = dateText.split(/[/.-]/).map((part) => part.padStart(2, '0'));
-  return (parts[0]?.length === 4 ? parts : parts.reverse()).join('-');
+  const [first = '', second, year = ''] = parts;
+  if (first.length === 4) return parts.join('-');
+  const fullYear = year.padStart(4, '20');
+  return isMonthFirst ? `${fullYear}-${first}-${second}` : `${fullYear}-${second}-${first}`;
+}
+
+function toIsoHours(hours: string, meridiem: string | undefined): string {
+  const afternoonOffset = meridiem === 'PM' ? 12 : 0;
+  return String(meridiem ? (Number(hours) % 12) + afternoonOffset : hours).padStart(2, '0');
 }
 
 /** Returns milliseconds since 1970, or `null` when `text` is not a time. */
-export function parseLogTime(text: string, clock: LogClock): number | null {
+export function parseLogTime(text: string, clock: LogClock, isMonthFirst = false): number | null {
   if (UNIX_SECONDS_PATTERN.test(text)) return Math.round(Number(text) * 1000);
   if (UNIX_MILLISECONDS_PATTERN.test(text)) return Number(text);
 
-  const [, dateText = clock.date, hours, minutesAndSeconds, zone = clock.isUtc ? 'Z' : ''] =
-    DATE_TIME_PATTERN.exec(text) ?? [];
+  const match = DATE_TIME_PATTERN.exec(text.toUpperCase().replace(/(UTC|GMT)$/, 'Z')) ?? [];
+  const defaultZone = clock.isUtc ? 'Z' : '';
+  const [, dateText = clock.date, hours, minutesAndSeconds, meridiem, zone = defaultZone] = match;
   if (!dateText || !hours) {
     return null;
   }
-  const isoText = `${toIsoDate(dateText)}T${hours.padStart(2, '0')}${minutesAndSeconds}${zone}`;
+  const isoDate = toIsoDate(dateText, isMonthFirst);
+  const isoText = `${isoDate}T${toIsoHours(hours, meridiem)}${minutesAndSeconds}${zone}`;
   const timeMs = parseISO(isoText).getTime();
   return Number.isNaN(timeMs) ? null : timeMs;
 }

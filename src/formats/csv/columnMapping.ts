@@ -11,18 +11,25 @@ const X_HEADERS = ['x', 'est', 'east', 'easting', 'e', 'abscisse'];
 const Y_HEADERS = ['y', 'nord', 'north', 'northing', 'n', 'ordonnee'];
 const LONGITUDE_HEADERS = ['longitude', 'lon', 'lng', 'long'];
 const LATITUDE_HEADERS = ['latitude', 'lat'];
-const Z_HEADERS = ['z', 'altitude', 'alt', 'alti', 'elevation', 'elev', 'ele', 'h'];
+const Z_HEADERS = ['z', 'ztn', 'altitude', 'alt', 'alti', 'elevation', 'elev', 'ele', 'h'];
 const WKT_PATTERN = /^\s*(SRID=\d+;)?(MULTI)?(POINT|LINESTRING|POLYGON)[\sZM]*\(/i;
+const DIGIT_PATTERN = /\d/;
 const LATITUDE_LONGITUDE_PATTERN = /^\s*-?\d{1,2}\.\d+\s*,\s*-?\d{1,3}\.\d+\s*$/;
 
 /** Units and CRS names that qualify a header, as in `Coord_X`, `X (m)` and `y_l93`. */
 const QUALIFIER_PATTERN =
-  /^(coord\w*|m|deg|dd|gps|l93|lambert\d*|cc\d+|utm\w*|wgs\d*|rgf\d*|ngf|ign\d*|69|84|93)$/;
+  /^(coord\w*|en|m|met(re|er)s?|deg\w*|dd|dms|gps|l93|lamb(ert)?\d*|cc\d+|utm\w*|wgs\d*|rgf\d*|ngf|ign\d*|69|84|93|2154)$/;
+/** A qualifier without a separator, as in `CoordX`, `xcoord` and `XL93`. */
+const JOINED_QUALIFIER_PATTERN = /^coord(?=[xyz])|^[xyz](?=coord|l?93|lamb|cc\d|wgs|ngf)/;
+/** A column in one of these units stays an attribute, unless the user maps it. */
+const OTHER_UNIT_PATTERN = /\b(ft(us)?|feet|foot|pieds?|km|cm|mm|gr|grade?s?|gons?|rad)\b/;
 
 function normalizeHeader(header: string): string {
   return normalizeSearchText(header)
     .replace(/^n\s*[°º]/, 'no ')
-    .replace(/\(.*\)|\[.*\]|^point[ _](?=[xyz]$)/g, '')
+    .replace(/^point[ _](?=[xyz]$)/, '')
+    .replace(/\(.*\)|\[.*\]/g, (remark) => (OTHER_UNIT_PATTERN.test(remark) ? remark : ''))
+    .replace(JOINED_QUALIFIER_PATTERN, '$& ')
     .split(/[^a-z0-9]+/)
     .filter((word) => !QUALIFIER_PATTERN.test(word))
     .join('');
@@ -85,7 +92,12 @@ export function detectCsvLayout(columnNames: string[], sampleRows: string[][]): 
       z,
     })),
   ];
-  const mapping = candidates[0] ?? {};
+  // Some receivers write both grid and geographic columns, and leave one pair empty.
+  const filledIndexes = findColumnsByValue(DIGIT_PATTERN);
+  const filledCandidates = candidates.filter(
+    ({ x }) => x === undefined || filledIndexes.includes(x),
+  );
+  const mapping = filledCandidates[0] ?? candidates[0] ?? {};
   const name = findColumns(columnNames, NAME_HEADERS).find(
     (index) => !Object.values(mapping).includes(index),
   );
@@ -93,6 +105,6 @@ export function detectCsvLayout(columnNames: string[], sampleRows: string[][]): 
     columnNames,
     firstRows: sampleRows.slice(0, FIRST_ROW_COUNT),
     mapping: { ...mapping, name },
-    isAmbiguous: candidates.length > 1,
+    isAmbiguous: filledCandidates.length > 1,
   };
 }

@@ -2,17 +2,30 @@ const PLAIN_NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 const GROUPED_NUMBER_PATTERN =
   /^([-+]?[1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 /** `1,234` and `1.234`: the mark separates either the thousands or the decimals. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[-+]?[1-9]\d{0,2}([.,])\d{3}$/;
+const AMBIGUOUS_NUMBER_PATTERN = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Returns `null` when the text is not a finite number. */
+/** Returns `null` when the text is not a finite number, or could be either of two numbers. */
 export type NumberParser = (text: string) => number | null;
 
-function parseNumber(rawText: string, groupingMark: string | null): number | null {
+type MarkRole = 'decimal' | 'grouping' | 'unknown';
+
+interface MarkRoles {
+  comma: MarkRole;
+  point: MarkRole;
+}
+
+export function isAmbiguousNumber(text: string): boolean {
+  return AMBIGUOUS_NUMBER_PATTERN.test(text);
+}
+
+function parseNumber(rawText: string, roles: MarkRoles): number | null {
   const text = rawText.trim().replace('−', '-');
-  const isGrouped =
-    groupingMark !== null && text.includes(groupingMark) && AMBIGUOUS_NUMBER_PATTERN.test(text);
   const plainText = text.replace(',', '.');
-  if (!isGrouped && PLAIN_NUMBER_PATTERN.test(plainText)) {
+  const role = plainText === text ? roles.point : roles.comma;
+  if (role !== 'decimal' && isAmbiguousNumber(text)) {
+    return role === 'grouping' ? Number(plainText.replace('.', '')) : null;
+  }
+  if (PLAIN_NUMBER_PATTERN.test(plainText)) {
     const value = Number(plainText);
     return Number.isFinite(value) ? value : null;
   }
@@ -21,21 +34,28 @@ function parseNumber(rawText: string, groupingMark: string | null): number | nul
 }
 
 /** Decides how to read `1,234` and `1.234` from the unambiguous numbers of the same file. */
-function detectGroupingMark(cells: string[]): string | null {
+function detectMarkRoles(cells: string[], separator: string): MarkRoles {
   const numbers = cells.filter(
-    (cell) => !AMBIGUOUS_NUMBER_PATTERN.test(cell) && parseNumber(cell, null) !== null,
+    (cell) => parseNumber(cell, { comma: 'unknown', point: 'unknown' }) !== null,
   );
   const hasMatch = (pattern: RegExp): boolean => numbers.some((text) => pattern.test(text));
   const hasDecimalPoint = hasMatch(/^[^.]*\.\d+$/);
   const hasDecimalComma = hasMatch(/^[^,]*,\d+$/);
-  if (!hasDecimalComma && (hasDecimalPoint || hasMatch(/,.*,/))) return ',';
+
+  function detectCommaRole(): MarkRole {
+    if (hasMatch(/,.*[,.]/)) return hasDecimalComma ? 'unknown' : 'grouping';
+    // Only the locales with a decimal comma separate cells with a semicolon.
+    if (hasDecimalComma || separator === ';') return 'decimal';
+    return hasDecimalPoint && separator === ',' ? 'grouping' : 'unknown';
+  }
   // A height such as 35.120 is common even among decimal commas, so this needs direct evidence.
-  if (!hasDecimalPoint && hasMatch(/\..*,/)) return '.';
-  return null;
+  const hasGroupingPoint = !hasDecimalPoint && hasMatch(/\..*[,.]/);
+  return { comma: detectCommaRole(), point: hasGroupingPoint ? 'grouping' : 'decimal' };
 }
 
 /** Accepts either decimal mark, thousands separators, an exponent and the Unicode minus sign. */
-export function createNumberParser(sampleCells: string[]): NumberParser {
-  const groupingMark = detectGroupingMark(sampleCells.map((cell) => cell.trim()));
-  return (text) => parseNumber(text, groupingMark);
+export function createNumberParser(sampleCells: string[], separator: string): NumberParser {
+  const trimmedCells = sampleCells.map((cell) => cell.trim());
+  const roles = detectMarkRoles(trimmedCells, separator);
+  return (text) => parseNumber(text, roles);
 }

@@ -30,6 +30,9 @@ test.each([
   ['another column order', CLEAN_TEXT.replace(/(.*),(.*),(.*),(.*)/g, '$4,$3,$1,$2')],
   ['French headers', CLEAN_TEXT.replace('name,X,Y,Z', 'MATRICULE,Est,Nord,Altitude')],
   ['headers with units', CLEAN_TEXT.replace('name,X,Y,Z', 'N°,Easting (m),northing [m],Z_NGF')],
+  ['QGIS headers', CLEAN_TEXT.replace('X,Y,Z', 'xcoord,ycoord,zcoord')],
+  ['headers with a joined CRS name', CLEAN_TEXT.replace('X,Y,Z', 'XL93,YL93,Z en mètres')],
+  ["Excel's separator line", `sep=;\n${FRENCH_TEXT}`],
   ['lon and lat headers', CLEAN_TEXT.replace('name,X,Y', 'Nom,lon,LAT')],
 ])('reads a file with %s as the clean file', async (_, content) => {
   const { features, warnings } = await readCsv(content);
@@ -55,8 +58,8 @@ test('skips a row whose unquoted decimal commas shift its cells', async () => {
   expect(warnings).toMatchObject([{ code: 'extraCells', items: [{ lineNumber: 3 }] }]);
 });
 
-test('leaves an empty Z absent', async () => {
-  const { features } = await readCsv('X,Y,Z\n1,2,\n');
+test.each(['', '-', '#N/A', 'NULL'])('leaves the Z "%s" absent', async (zText) => {
+  const { features } = await readCsv(`X,Y,Z\n1,2,${zText}\n`);
 
   expect(features[0].geometry.coordinates).toEqual([1, 2]);
 });
@@ -117,15 +120,86 @@ test.each([
   expect(features.map((feature) => feature.attributes.note)).toEqual(times(2000, () => note));
 });
 
-test('refuses a file without a header', async () => {
-  await expect(readCsv('A,652469.02,6862035.26\n')).rejects.toMatchObject({
-    code: 'formats.errors.csvNoHeader',
-  });
-});
+test.each(['A,652469.02,6862035.26\n', 'A,652469.02,6862035.26,b,c,d,e,f\n'])(
+  'refuses %j, which has no header',
+  async (text) => {
+    await expect(readCsv(text)).rejects.toMatchObject({
+      code: 'formats.errors.csvNoHeader',
+    });
+  },
+);
 
 test('names the line of a quote that is never closed', async () => {
   await expect(readCsv('name,X,Y\nA,1,2\n"B,3,4\nC,5,6\n')).rejects.toMatchObject({
     code: 'formats.errors.csvUnclosedQuote',
     values: { lineNumber: 3 },
   });
+});
+
+test.each([
+  ['columns aligned with spaces', 'Nom X Y Z\n P1  652469.02  6862035.26  35.18\n', 35.18],
+  ['a decimal comma among decimal points', 'X;Y;Z\n652469.02;6862035.26;35,180\n', 35.18],
+  ['commas between thousands', 'X,Y,Z\n652469.02,6862035.26,"1,035"\n', 1035],
+  ['points between thousands', 'X;Y;Z\n652.469;6.862.035;1.035\n', 1035],
+  ['an altitude in feet', 'X,Y,Altitude (ft)\n652469,6862035,115\n', undefined],
+])('reads the Z of a file with %s', async (_, text, expectedZ) => {
+  const { features } = await readCsv(text);
+
+  expect(features[0].geometry.coordinates[2]).toBe(expectedZ);
+});
+
+test('lists a row whose comma could mark decimals or thousands', async () => {
+  const { warnings } = await readCsv('X,Y,Z\n652469,6862035,"1,035"\n');
+
+  expect(warnings).toMatchObject([{ code: 'ambiguousNumber', items: [{ text: '1,035' }] }]);
+});
+
+test.each([
+  `48°51'36.0"N;1°21'00"W`,
+  '48° 51′ 36,0″ N;1° 21′ O',
+  'N48 51.600;W001 21.000',
+  '48.86°;-1.35°',
+])('reads the angles %s', async (row) => {
+  const { features } = await readCsv(`Latitude;Longitude\n${row}\n`);
+
+  expect(features[0].geometry.coordinates).toEqual([
+    expect.closeTo(-1.35, 10),
+    expect.closeTo(48.86, 10),
+  ]);
+});
+
+test('declares no CRS when longitude and latitude columns hold grid coordinates', async () => {
+  const { layers } = await readCsv('Longitude,Latitude\n652469.02,6862035.26\n');
+
+  expect(layers[0].declaredCrs).toBeNull();
+});
+
+test('reads the longitude and latitude when the grid columns are empty', async () => {
+  const { features } = await readCsv('Easting,Northing,Longitude,Latitude\n,,2.35,48.85\n');
+
+  expect(features[0].geometry.coordinates).toEqual([2.35, 48.85]);
+});
+
+test('skips the row in which a spreadsheet sums the coordinates', async () => {
+  const { warnings } = await readCsv(`${CLEAN_TEXT}Total,1304939.02,13724071.76,33.68\n`);
+
+  expect(warnings).toEqual([{ code: 'totalRow', count: 1, items: [{ lineNumber: 4 }] }]);
+});
+
+test('keeps a point that is named Total', async () => {
+  const { features } = await readCsv(`${CLEAN_TEXT}Total,652471,6862037,35\n`);
+
+  expect(features).toHaveLength(3);
+});
+
+test('keeps a late row that has a remark in a column without a header', async () => {
+  const { features } = await readCsv(`X;Y;\n${'1;2;\n'.repeat(150)}3;4;to check\n`);
+
+  expect(features).toHaveLength(151);
+});
+
+test('keeps the values of a column named __proto__', async () => {
+  const { features } = await readCsv('X,Y,__proto__\n1,2,valve\n');
+
+  expect(Object.values(features[0].attributes)).toEqual(['valve']);
 });

@@ -1,15 +1,16 @@
 import type { AttributeColumn, Attributes, AttributeValue } from '@/domain/features/types';
-import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import { MAX_TEXT_FILE_BYTES } from '@/formats/limits';
 import { createNoticeLog } from '@/formats/notices';
 import { getValueType, mergeColumnTypes } from '@/formats/shared/attributeValues';
 import { getBaseName } from '@/formats/shared/fileNames';
 import type { FileFeature, FormatReader, ReadRequest } from '@/formats/types';
 
-import { detectCsvLayout, isCompleteMapping, isGeographicMapping } from './columnMapping';
+import { detectCsvLayout, isCompleteMapping } from './columnMapping';
 import { type CsvRow, type CsvTable, openCsvTable } from './csvTable';
 import { unescapeFormula } from './csvText';
+import { findCsvCrs } from './findCsvCrs';
 import { getCellText, readRowGeometry } from './rowGeometry';
+import { createTotalRowDetector } from './totalRows';
 import type { CsvColumnMapping } from './types';
 
 /** Digits that are not a quantity: `007`, `+33…`, `12E3`, or more than a double holds exactly. */
@@ -67,14 +68,6 @@ function readAttributes(table: CsvTable, row: CsvRow, columns: IndexedColumn[]):
   return attributes;
 }
 
-function findDeclaredCrs(table: CsvTable, mapping: CsvColumnMapping): string | null {
-  if (mapping.wkt === undefined) {
-    return isGeographicMapping(table.columnNames, mapping) ? WGS84_CRS_CODE : null;
-  }
-  const srid = /^SRID=(\d+);/i.exec(table.sampleRows[0]?.[mapping.wkt] ?? '')?.[1];
-  return srid ? `EPSG:${srid}` : null;
-}
-
 function readFeatures(
   table: CsvTable,
   mapping: CsvColumnMapping,
@@ -83,14 +76,19 @@ function readFeatures(
   const columns = createColumns(table, mapping);
   const layer = {
     name: getBaseName(request.path),
-    declaredCrs: findDeclaredCrs(table, mapping),
+    declaredCrs: findCsvCrs(table, mapping),
     columns: columns.map((entry) => entry.column),
   };
+  const isTotalRow = createTotalRowDetector();
   return table.visitRows((rows, fraction) => {
     const features: FileFeature[] = [];
     for (const row of rows) {
       const geometry = readRowGeometry(table, row, mapping, request.warnings);
-      if (geometry) features.push({ geometry, attributes: readAttributes(table, row, columns) });
+      if (geometry?.type === 'Point' && isTotalRow(row, geometry.coordinates)) {
+        request.warnings.addNotice('totalRow', { lineNumber: row.lineNumber });
+      } else if (geometry) {
+        features.push({ geometry, attributes: readAttributes(table, row, columns) });
+      }
     }
     return request.onBatch(layer, features, fraction);
   });

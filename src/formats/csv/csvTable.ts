@@ -13,6 +13,8 @@ import { createNumberParser, type NumberParser } from './csvNumbers';
 
 /** The comma comes last, because it also occurs as a decimal mark. */
 const SEPARATORS = ['\t', ';', '|', ','];
+/** Any of `SEPARATORS`, except a decimal comma. Without one, spaces may separate the columns. */
+const SEPARATOR_PATTERN = /[\t;|]|\D,|,\D/;
 const SAMPLE_ROW_COUNT = 100;
 const MAX_TITLE_ROW_COUNT = 20;
 
@@ -25,6 +27,8 @@ export interface CsvRow {
 export interface CsvTable {
   /** Trimmed, unique and never empty. */
   columnNames: string[];
+  /** The number of cells in the header, with the unnamed ones that `columnNames` leaves out. */
+  headerWidth: number;
   /** The first rows after the header. */
   sampleRows: string[][];
   /** Reads numbers as this file writes them. */
@@ -50,7 +54,9 @@ function getRowWidth(cells: string[]): number {
 function parseText(text: string, separator: string, rowLimit = 0): Papa.ParseResult<string[]> {
   // Detecting the line ending takes Papa Parse seconds on Hermes, and files may mix several.
   const normalizedText = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  return Papa.parse(normalizedText, { delimiter: separator, newline: '\n', preview: rowLimit });
+  const delimitedText =
+    separator === ' ' ? normalizedText.replace(/^ +| +(?= )/gm, '') : normalizedText;
+  return Papa.parse(delimitedText, { delimiter: separator, newline: '\n', preview: rowLimit });
 }
 
 /** Without known column names, the header is the first row as wide as the typical row. */
@@ -61,11 +67,20 @@ function findHeaderByWidth(rows: string[][]): number {
   return medianWidth < 2 ? -1 : widths.findIndex((width) => width >= medianWidth);
 }
 
-function detectStructure(text: string): CsvStructure {
+function listCandidateSeparators(text: string): string[] {
   const unquotedText = text.replace(/"[^"]*"/g, '');
-  const candidates = SEPARATORS.filter((separator) => unquotedText.includes(separator)).map(
-    (separator) => ({ separator, rows: parseText(text, separator, SAMPLE_ROW_COUNT).data }),
-  );
+  if (SEPARATOR_PATTERN.test(unquotedText)) {
+    return SEPARATORS.filter((separator) => unquotedText.includes(separator));
+  }
+  const hasSpaceInFirstLine = /^\s*\S+ +\S/.test(unquotedText);
+  return hasSpaceInFirstLine ? [' '] : [','];
+}
+
+function detectStructure(text: string): CsvStructure {
+  const candidates = listCandidateSeparators(text).map((separator) => ({
+    separator,
+    rows: parseText(text, separator, SAMPLE_ROW_COUNT).data,
+  }));
   const findHeaderByName = (rows: string[][]): number =>
     rows.slice(0, MAX_TITLE_ROW_COUNT).findIndex(hasCoordinateHeaders);
   for (const findHeader of [findHeaderByName, findHeaderByWidth]) {
@@ -156,10 +171,14 @@ export async function openCsvTable(source: ByteSource, path: string): Promise<Cs
   // A row that the sample cuts short would give its last column the wrong type. If it is the only
   // row, it stays, so that a very long WKT cell is still recognised.
   if (endOffset < source.sizeBytes && sampleRows.length > 1) sampleRows.pop();
-  const parseNumber = createNumberParser(sampleRows.flat());
+  const parseNumber = createNumberParser(sampleRows.flat(), structure.separator);
 
-  const numberCount = header.filter((cell) => parseNumber(cell) !== null).length;
-  const isDataRow = numberCount >= Math.max(2, header.length / 3) && !hasCoordinateHeaders(header);
+  // Years and other short integers can name columns, if they are a minority.
+  const numbers = header.filter((cell) => parseNumber(cell) !== null);
+  const numberCount = numbers.length;
+  const hasCoordinates = numbers.filter((cell) => cell.trim().length > 4).length >= 2;
+  const isNumeric = hasCoordinates || numberCount >= Math.max(2, header.length / 3);
+  const isDataRow = isNumeric && !hasCoordinateHeaders(header);
   if (header.length === 0 || isDataRow) {
     const message = `The first row has cellCount=${header.length}, numberCount=${numberCount}`;
     throw new AppError('formats.errors.csvNoHeader', message, { fileName: getFileName(path) });
@@ -170,6 +189,7 @@ export async function openCsvTable(source: ByteSource, path: string): Promise<Cs
     columnNames: header
       .slice(0, usedWidth)
       .map((cell, index) => allocateName(cell.trim() || `field_${index + 1}`)),
+    headerWidth: header.length,
     sampleRows,
     parseNumber,
     visitRows: (visitBatch) => visitRows(source, path, structure, visitBatch),

@@ -7,7 +7,8 @@ import type { NoticeLog } from '@/formats/notices';
 export function createNameAllocator(
   joinName = (name: string, suffix: string): string => name + suffix,
 ): (name: string) => string {
-  const usedNames = new Set<string>();
+  // Assigning to this key would set the prototype of an object instead of an attribute.
+  const usedNames = new Set(['__proto__']);
   const lastNumberByName = new Map<string, number>();
   return (name) => {
     let number = lastNumberByName.get(name) ?? 1;

@@ -12,6 +12,7 @@ import { useServiceQuery } from '@/hooks/useServiceQuery';
 import {
   detectGasColumns,
   type GasMapping,
+  hasUtcHeader,
   type ParsedGasFile,
   parseGasFile,
   pickGasFile,
@@ -35,10 +36,12 @@ export function useGasFilePreview(project: Project, file: CsvFile): GasFilePrevi
   const tracks = useTracksQuery(project.id).data ?? [];
   const trackDates = uniq(tracks.map((track) => format(track.startedAt, 'yyyy-MM-dd')));
   const [changes, setChanges] = useState<Partial<GasMapping>>({});
+  const { columnNames } = file.layout;
+  const columns = changes.columns ?? detectGasColumns(columnNames);
   const mapping: GasMapping = {
-    columns: detectGasColumns(file.layout.columnNames),
+    columns,
     position: file.layout.mapping,
-    clock: { isUtc: false, date: trackDates[0] ?? null },
+    clock: { isUtc: hasUtcHeader(columnNames, columns), date: trackDates[0] ?? null },
     ...changes,
   };
   const parseQuery = useServiceQuery({

@@ -62,6 +62,14 @@ export const formatsTexts = {
     invalidZ_other: '{{count, integer}} rows are skipped: Z is not a number',
     extraCells_one: '{{count}} row has more values than the header and is skipped',
     extraCells_other: '{{count, integer}} rows have more values than the header and are skipped',
+    totalRow_one: '{{count}} row of totals is skipped',
+    totalRow_other: '{{count, integer}} rows of totals are skipped',
+    ambiguousNumber_one: '{{count}} row is skipped: its comma could mark decimals or thousands',
+    ambiguousNumber_other:
+      '{{count, integer}} rows are skipped: their comma could mark decimals or thousands',
+    unnamedColumn_one: '{{count}} row has a value in a column without a header, which is left out',
+    unnamedColumn_other:
+      '{{count, integer}} rows have a value in a column without a header, which is left out',
     outsideCrsArea_one: '{{count}} feature lies outside the area of the coordinate system',
     outsideCrsArea_other:
       '{{count, integer}} features lie outside the area of the coordinate system',
@@ -116,6 +124,6 @@ export const formatsTexts = {
     csvNoHeader:
       '{{fileName}} has no header row. Add a first row that names the columns, such as Name, X, Y, Z.',
     csvUnclosedQuote:
-      '{{fileName}} has a quotation mark on line {{lineNumber}} that is never closed. Correct that line, then try again.',
+      '{{fileName}} has a misplaced or unclosed quotation mark on line {{lineNumber}}. Correct that line, then try again.',
   },
 };

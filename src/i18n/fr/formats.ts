@@ -66,6 +66,16 @@ export const formatsTexts: typeof englishTexts = {
     extraCells_one: '{{count}} ligne a plus de valeurs que l’en-tête et est ignorée',
     extraCells_other:
       '{{count, integer}} lignes ont plus de valeurs que l’en-tête et sont ignorées',
+    totalRow_one: '{{count}} ligne de totaux est ignorée',
+    totalRow_other: '{{count, integer}} lignes de totaux sont ignorées',
+    ambiguousNumber_one:
+      '{{count}} ligne est ignorée : sa virgule peut marquer les décimales ou les milliers',
+    ambiguousNumber_other:
+      '{{count, integer}} lignes sont ignorées : leur virgule peut marquer les décimales ou les milliers',
+    unnamedColumn_one:
+      '{{count}} ligne a une valeur dans une colonne sans en-tête, qui n’est pas reprise',
+    unnamedColumn_other:
+      '{{count, integer}} lignes ont une valeur dans une colonne sans en-tête, qui n’est pas reprise',
     outsideCrsArea_one: '{{count}} objet est hors de la zone du système de coordonnées',
     outsideCrsArea_other:
       '{{count, integer}} objets sont hors de la zone du système de coordonnées',
@@ -124,6 +134,6 @@ export const formatsTexts: typeof englishTexts = {
     csvNoHeader:
       '{{fileName}} n’a pas de ligne d’en-tête. Ajoutez une première ligne qui nomme les colonnes, par exemple Nom, X, Y, Z.',
     csvUnclosedQuote:
-      '{{fileName}} contient à la ligne {{lineNumber}} un guillemet jamais refermé. Corrigez cette ligne, puis réessayez.',
+      '{{fileName}} contient à la ligne {{lineNumber}} un guillemet mal placé ou jamais refermé. Corrigez cette ligne, puis réessayez.',
   },
 };

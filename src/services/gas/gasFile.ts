@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
-import { type LogClock, parseLogTime } from '@/domain/gas/parseLogTime';
+import { isMonthFirstTime, type LogClock, parseLogTime } from '@/domain/gas/parseLogTime';
 import type { GasReading } from '@/domain/gas/types';
 import { isInAreaOfUse } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
@@ -9,8 +9,8 @@ import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
 import type { Project } from '@/domain/projects/types';
 import { interpolateTrack, type TimedPoint } from '@/domain/tracks/interpolateTrack';
-import { isGeographicMapping } from '@/formats/csv/columnMapping';
 import { type CsvRow, isFilledCell } from '@/formats/csv/csvTable';
+import { findCsvCrs } from '@/formats/csv/findCsvCrs';
 import { getCellText, readRowGeometry } from '@/formats/csv/rowGeometry';
 import type { CsvColumnMapping } from '@/formats/csv/types';
 import { createNoticeLog, type Notice, type NoticeCode, type NoticeLog } from '@/formats/notices';
@@ -47,6 +47,7 @@ interface RowContext {
   mapping: GasMapping;
   projectCrsCode: string;
   fileCrsCode: string;
+  isMonthFirst: boolean;
   trackPoints: TimedPoint[];
   failures: NoticeLog;
 }
@@ -63,6 +64,14 @@ export function detectGasColumns(columnNames: string[]): GasMapping['columns'] {
   const date = findColumn('date');
   const time = findColumn('time') ?? date;
   return { value: findColumn('value'), time, date: date === time ? undefined : date };
+}
+
+export function hasUtcHeader(columnNames: string[], { time }: GasMapping['columns']): boolean {
+  return time !== undefined && /(utc|gmt)(?!\s*[+-])/i.test(columnNames[time] ?? '');
+}
+
+function getTimeText(row: CsvRow, { date, time }: GasMapping['columns']): string {
+  return `${getCellText(row, date)} ${getCellText(row, time)}`.trim();
 }
 
 async function readTrackPoints(context: ServiceContext, projectId: string): Promise<TimedPoint[]> {
@@ -102,8 +111,8 @@ function readRow(context: RowContext, row: CsvRow): GasReading | null {
   const value = table.parseNumber(valueText);
   if (value === null) return skipRow(context, row, 'invalidValue', valueText);
 
-  const timeText = `${getCellText(row, columns.date)} ${getCellText(row, columns.time)}`.trim();
-  const timeMs = parseLogTime(timeText, clock);
+  const timeText = getTimeText(row, columns);
+  const timeMs = parseLogTime(timeText, clock, context.isMonthFirst);
   const { x, y, wkt, latitudeLongitude } = position;
   if ([x, y, wkt, latitudeLongitude].some((index) => getCellText(row, index) !== '')) {
     const coordinate = readStatedPosition(context, row);
@@ -124,12 +133,13 @@ export async function parseGasFile(
   file: CsvFile,
   mapping: GasMapping,
 ): Promise<ParsedGasFile> {
-  const isGeographic = isGeographicMapping(file.table.columnNames, mapping.position);
+  const isGeographic = findCsvCrs(file.table, mapping.position) === WGS84_CRS_CODE;
   const rowContext: RowContext = {
     file,
     mapping,
     projectCrsCode: project.crsCode,
     fileCrsCode: isGeographic ? WGS84_CRS_CODE : project.crsCode,
+    isMonthFirst: file.rows.some((row) => isMonthFirstTime(getTimeText(row, mapping.columns))),
     trackPoints: await readTrackPoints(context, project.id),
     failures: createNoticeLog(),
   };

@@ -3,9 +3,10 @@ import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
 import type { TargetDefinition } from '@/domain/stakeOut/types';
-import { isCompleteMapping, isGeographicMapping } from '@/formats/csv/columnMapping';
+import { isCompleteMapping } from '@/formats/csv/columnMapping';
 import type { CsvRow } from '@/formats/csv/csvTable';
 import { unescapeFormula } from '@/formats/csv/csvText';
+import { findCsvCrs } from '@/formats/csv/findCsvCrs';
 import { getCellText, readRowGeometry } from '@/formats/csv/rowGeometry';
 import type { CsvColumnMapping } from '@/formats/csv/types';
 import { createNoticeLog, type Notice } from '@/formats/notices';
@@ -36,7 +37,7 @@ export function parseTargets(
   mapping: CsvColumnMapping,
   crsCode: string,
 ): ParsedTargets {
-  const fileCrsCode = isGeographicMapping(table.columnNames, mapping) ? WGS84_CRS_CODE : crsCode;
+  const fileCrsCode = findCsvCrs(table, mapping) === WGS84_CRS_CODE ? WGS84_CRS_CODE : crsCode;
   const { toWgs84 } = getCrsTransform(fileCrsCode);
   const failures = createNoticeLog();
   let hasSwappedAxes = false;

@@ -53,3 +53,15 @@ test('imports 1,000 options from a Windows-1252 CSV file', async () => {
 
   expect((await pickOptionsFile(context)).slice(999)).toEqual(['999 – Chêne, vert']);
 });
+
+test('keeps the decimal commas of a single CSV column', async () => {
+  const context = await createContextWithFile('sections.csv', 'Cuivre 1,5\r\nCuivre 2,5\r\n');
+
+  expect(await pickOptionsFile(context)).toEqual(['Cuivre 1,5', 'Cuivre 2,5']);
+});
+
+test("ignores Excel's separator line", async () => {
+  const context = await createContextWithFile('materials.csv', 'sep=;\r\nF;Fonte\r\n');
+
+  expect(await pickOptionsFile(context)).toEqual(['F – Fonte']);
+});

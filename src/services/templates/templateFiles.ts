@@ -83,6 +83,21 @@ export async function openTemplateFile(context: ServiceContext): Promise<FormTem
   return file && addTemplateCopy(context, parseTemplateFile(file.fileName, file.text));
 }
 
+/** Returns one line for each row of a CSV file. */
+function joinCsvCells(text: string): string {
+  const rowsText = text.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const { data: rows, meta } = Papa.parse<string[]>(rowsText, {
+    // A comma is only the fallback, because it is common inside the options.
+    delimitersToGuess: [';', '\t'],
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  });
+  // A French spreadsheet saves a single column without quoting `1,5` or `Chêne, vert`.
+  const hasTextCommas = /\d,\d|, /.test(rowsText.replace(/"[^"]*"/g, ''));
+  const joiner = meta.delimiter === ',' && hasTextCommas ? ',' : ' – ';
+  return rows.map((cells) => cells.filter(isFilledCell).join(joiner)).join('\n');
+}
+
 /** Reads one option from each line of a text file, or from each row of a CSV file. */
 export async function pickOptionsFile(context: ServiceContext): Promise<string[]> {
   const file = await pickTextFile(context);
@@ -95,14 +110,5 @@ export async function pickOptionsFile(context: ServiceContext): Promise<string[]
       fileName,
     });
   }
-  if (getExtension(fileName) !== 'csv') {
-    return parseOptionsText(text);
-  }
-  const rows = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
-    // A comma is only the fallback, because it is common inside the options.
-    delimitersToGuess: [';', '\t'],
-    newline: '\n',
-    skipEmptyLines: 'greedy',
-  }).data;
-  return parseOptionsText(rows.map((cells) => cells.filter(isFilledCell).join(' – ')).join('\n'));
+  return parseOptionsText(getExtension(fileName) === 'csv' ? joinCsvCells(text) : text);
 }
