@@ -18,6 +18,13 @@ Object.assign(globalThis, {
   },
 });
 
+// eslint-disable-next-line no-extend-native -- The phone's Hermes has it, and version 0.12 does not.
+Object.defineProperty(Array.prototype, 'at', {
+  value(this: unknown[], index: number) {
+    return this[index < 0 ? this.length + index : index];
+  },
+});
+
 /** Runs `program` on the input of `runOnHermes`, and prints its result. */
 export function defineHermesProgram<Input>(program: (input: Input) => unknown): void {
   Promise.resolve(JSON.parse(programInput) as Input)
