@@ -94,6 +94,7 @@ export function createFakeTransports(): { transports: FakeTransports; bluetooth:
     serial: createClientTransport('serial'),
     ble: createClientTransport('ble'),
     tcp: createClientTransport('tcp'),
+    tls: createClientTransport('tcp'),
     catalyst: createClientTransport('catalyst'),
     addInstrument: (instrument) => void instruments.push(instrument),
     connectToServer(instrument) {

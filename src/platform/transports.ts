@@ -28,7 +28,10 @@ export interface ByteTransport {
 }
 
 /** On iOS, `serial` and `serialServer` reject every attempt. */
-export type Transports = Record<TransportKind, ByteTransport>;
+export interface Transports extends Record<TransportKind, ByteTransport> {
+  /** Encrypted `tcp`. It rejects unless the system trusts the server's certificate for the host. */
+  tls: ByteTransport;
+}
 
 export type BluetoothState = 'on' | 'off' | 'denied' | 'unsupported';
 

@@ -19,6 +19,7 @@ const SOURCE_TABLE = [
 const LOGIN = {
   host: '127.0.0.1',
   version: 2,
+  usesTls: false,
   username: 'Aladdin',
   password: 'open sesame',
 } as const;
@@ -194,4 +195,15 @@ test.each([
   const mountpoints = await listMountpoints(context, { ...LOGIN, version, port: caster.port });
 
   expect(mountpoints.map(({ description }) => description)).toEqual(['Isère', 'Brest', 'Network']);
+});
+
+test('opens no plain socket for an account that uses TLS', async () => {
+  const context = await createTestContext();
+  const tcpSpy = jest.spyOn(context.platform.transports.tcp, 'connect');
+  const caster = await startLoopbackCaster(`SOURCETABLE 200 OK\r\n\r\n${SOURCE_TABLE}`);
+  context.platform.transports.tls = loopbackTcpTransport;
+
+  await listMountpoints(context, { ...LOGIN, port: caster.port, usesTls: true });
+
+  expect(tcpSpy).not.toHaveBeenCalled();
 });

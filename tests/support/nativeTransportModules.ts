@@ -15,17 +15,10 @@ function createMethods<Name extends string>(...names: Name[]): Record<Name, jest
 }
 
 export const classicModule = createMethods(
-  'accept',
-  'cancelAccept',
   'cancelDiscovery',
-  'connectToDevice',
-  'disconnectFromDevice',
   'getBondedDevices',
-  'isDeviceConnected',
   'pairDevice',
-  'readFromDevice',
   'startDiscovery',
-  'writeToDevice',
 );
 
 export const bleModule = createMethods(
@@ -45,7 +38,19 @@ export const bleModule = createMethods(
   'writeCharacteristic',
 );
 
-export const tcpModule = createMethods('connect', 'destroy', 'end', 'write');
+export const tcpModule = createMethods('connect', 'destroy', 'end', 'startTLS', 'write');
+
+export const androidSocketsModule = createMethods(
+  'acceptSerial',
+  'closeSocket',
+  'connectSerial',
+  'connectTcp',
+  'listenSerial',
+  'readBytes',
+  'writeBytes',
+);
+
+Object.assign(globalThis.expo.modules, { AndroidSockets: androidSocketsModule });
 
 Object.assign(NativeModules, {
   RNBluetoothClassic: { ...eventMethods, ...classicModule },
@@ -61,9 +66,10 @@ Object.assign(NativeModules, {
 });
 
 beforeEach(() => {
-  [classicModule, bleModule, tcpModule]
+  [classicModule, bleModule, tcpModule, androidSocketsModule]
     .flatMap(Object.values)
     .forEach((method) => method.mockReset().mockResolvedValue(undefined));
+  androidSocketsModule.readBytes.mockReturnValue(new Promise(() => undefined));
   bleModule.state.mockResolvedValue('PoweredOn');
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
 });

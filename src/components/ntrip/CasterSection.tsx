@@ -5,6 +5,8 @@ import { TcpAddressFields } from '@/components/devices/TcpAddressFields';
 import { Card } from '@/components/shared/Card';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { IconButton } from '@/components/shared/IconButton';
+import { ListCard } from '@/components/shared/ListCard';
+import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
 import { TextField } from '@/components/shared/TextField';
 import type { NtripFormState } from '@/hooks/devices/useNtripForm';
@@ -61,6 +63,15 @@ export function CasterSection({
           onSelect={(version) => changeValues({ version })}
         />
       </Card>
+      <ListCard>
+        <ListRow
+          title={t('devices.ntrip.useTls')}
+          subtitle={t('devices.ntrip.useTlsHint')}
+          control="switch"
+          isChecked={values.usesTls}
+          onPress={() => changeValues({ usesTls: !values.usesTls })}
+        />
+      </ListCard>
     </Section>
   );
 }

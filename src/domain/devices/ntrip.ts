@@ -8,6 +8,7 @@ import type { NewDevice } from './types';
 
 export interface CasterLogin extends TcpAddress {
   version: 1 | 2;
+  usesTls: boolean;
   /** Empty for an open caster. */
   username: string;
   password: string;

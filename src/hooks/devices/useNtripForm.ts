@@ -24,8 +24,8 @@ export interface NtripFormState {
 
 function readLogin(values: NtripFormValues): CasterLogin | null {
   const address = readTypedAddress(values);
-  const { version, username, password } = values;
-  return address && { ...address, version, username: username.trim(), password };
+  const { version, usesTls, username, password } = values;
+  return address && { ...address, version, usesTls, username: username.trim(), password };
 }
 
 export function useNtripForm(account: NtripAccount | null, password: string): NtripFormState {
@@ -34,6 +34,7 @@ export function useNtripForm(account: NtripAccount | null, password: string): Nt
     username: '',
     mountpoint: '',
     version: 2,
+    usesTls: false,
     sendsPosition: true,
     ...account,
     port: String(account?.port ?? DEFAULT_PORT),

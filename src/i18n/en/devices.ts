@@ -130,6 +130,8 @@ export const devicesTexts = {
     baseDistance: 'Base',
     caster: 'Caster',
     version: 'NTRIP {{version}}',
+    useTls: 'Encrypted connection',
+    useTlsHint: 'If your provider offers TLS, often on port 443',
     username: 'Username',
     password: 'Password',
     showPassword: 'Show password',
@@ -163,7 +165,7 @@ export const devicesTexts = {
     catalystRegistration:
       'Trimble Mobile Manager did not accept Jalon. Sign in to it, then connect again here.',
     casterUnreachable:
-      'The caster does not answer. Check the internet connection, the address and the port.',
+      'The caster does not answer. Check the internet connection, the address, the port and whether it is encrypted.',
     casterSilent:
       'The caster sends no corrections. The base may be down, or the stream may need your position.',
     casterLogin: 'The caster refused the username or password.',

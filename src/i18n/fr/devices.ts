@@ -134,6 +134,8 @@ export const devicesTexts: typeof englishTexts = {
     baseDistance: 'Base',
     caster: 'Caster',
     version: 'NTRIP {{version}}',
+    useTls: 'Connexion chiffrée',
+    useTlsHint: 'Si votre fournisseur propose TLS, souvent sur le port 443',
     username: 'Identifiant',
     password: 'Mot de passe',
     showPassword: 'Afficher le mot de passe',
@@ -169,7 +171,7 @@ export const devicesTexts: typeof englishTexts = {
     catalystRegistration:
       'Trimble Mobile Manager n’a pas accepté Jalon. Identifiez-vous-y, puis reconnectez ici.',
     casterUnreachable:
-      'Le caster ne répond pas. Vérifiez la connexion internet, l’adresse et le port.',
+      'Le caster ne répond pas. Vérifiez la connexion internet, l’adresse, le port et le chiffrement.',
     casterSilent:
       'Le caster n’envoie pas de corrections. La base est peut-être arrêtée, ou le flux exige votre position.',
     casterLogin: 'Le caster a refusé l’identifiant ou le mot de passe.',

@@ -79,7 +79,8 @@ export async function connectToCaster(
       };
       timer = setTimeout(() => reject(createUnreachableCasterError()), RESPONSE_TIMEOUT_MS);
       signal.addEventListener('abort', () => reject(createUnreachableCasterError()));
-      connecting = platform.transports.tcp.connect(formatTcpAddress(login), socketListener, signal);
+      const transport = login.usesTls ? platform.transports.tls : platform.transports.tcp;
+      connecting = transport.connect(formatTcpAddress(login), socketListener, signal);
       connecting
         .then((connection) =>
           connection.write(formatRequest(login, mountpoint, platform.system.appVersion)),

@@ -8,9 +8,8 @@ import type { ByteConnection, ByteTransport, ConnectionListener } from '@/platfo
 
 import { BLE_SERIAL_PROFILES } from './bleProfiles';
 import { getBleManager, getBluetoothState } from './bluetoothAccess';
+import { CONNECT_TIMEOUT_MS } from './connectTimeout';
 import { createUnreachableError } from './createUnreachableError';
-
-const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Fills one LE data packet. The default of 23 is too slow for NMEA and RTCM together. */
 const REQUESTED_MTU = 247;

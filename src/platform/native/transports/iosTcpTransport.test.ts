@@ -2,11 +2,11 @@ import { createRecordingListener } from '@tests/support/byteStreams';
 import { tcpModule } from '@tests/support/nativeTransportModules';
 import { DeviceEventEmitter } from 'react-native';
 
-import { createTcpTransport } from './tcpTransport';
+import { createIosTcpTransport } from './iosTcpTransport';
 
-function startConnecting() {
+function startConnecting(usesTls = false) {
   const listener = createRecordingListener();
-  const connecting = createTcpTransport().connect(
+  const connecting = createIosTcpTransport({ usesTls }).connect(
     'receiver.example:9001',
     listener,
     new AbortController().signal,
@@ -16,8 +16,8 @@ function startConnecting() {
   return { listener, connecting, emitEvent };
 }
 
-async function connectSocket() {
-  const { listener, connecting, emitEvent } = startConnecting();
+async function connectSocket(usesTls = false) {
+  const { listener, connecting, emitEvent } = startConnecting(usesTls);
   emitEvent('connect', { connection: {} });
   return { listener, emitEvent, connection: await connecting };
 }
@@ -32,8 +32,14 @@ test('connects to the host and port with a timeout', async () => {
   ]);
 });
 
-test('receives binary data unchanged', async () => {
-  const { listener, emitEvent } = await connectSocket();
+test('starts TLS with the certificate check of the system', async () => {
+  await connectSocket(true);
+
+  expect(tcpModule.startTLS.mock.lastCall[1]).not.toHaveProperty('rejectUnauthorized');
+});
+
+test.each([false, true])('receives binary data unchanged with usesTls=%s', async (usesTls) => {
+  const { listener, emitEvent } = await connectSocket(usesTls);
 
   emitEvent('data', { data: '0wD/' });
 

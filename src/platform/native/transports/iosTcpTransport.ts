@@ -3,17 +3,17 @@ import TcpSocket from 'react-native-tcp-socket';
 import { parseTcpAddress } from '@/domain/devices/endpoints';
 import type { ByteTransport } from '@/platform/transports';
 
+import { CONNECT_TIMEOUT_MS } from './connectTimeout';
 import { createUnreachableError } from './createUnreachableError';
 
-const CONNECT_TIMEOUT_MS = 10_000;
-
-export function createTcpTransport(): ByteTransport {
+export function createIosTcpTransport({ usesTls }: { usesTls: boolean }): ByteTransport {
   return {
     connect: (address, listener) =>
       new Promise((resolve, reject) => {
         let isOpen = false;
         const options = { ...parseTcpAddress(address), connectTimeout: CONNECT_TIMEOUT_MS };
-        const socket = TcpSocket.createConnection(options, () => {
+        const openSocket = usesTls ? TcpSocket.connectTLS : TcpSocket.createConnection;
+        const socket = openSocket(options, () => {
           isOpen = true;
           resolve({ write: writeBytes, close: async () => void socket.destroy() });
         });
@@ -37,7 +37,7 @@ export function createTcpTransport(): ByteTransport {
         // Data is text only after `setEncoding`, which is never called.
         socket.on('data', (data) => listener.onData(data as Uint8Array));
         // At the end of the stream, the library frees the native socket but still accepts writes,
-        // which then throw in Java and crash the app. A destroyed socket rejects them.
+        // which then never complete. A destroyed socket rejects them.
         socket.on('end', () => socket.destroy());
         socket.on('error', handleEnd);
         socket.on('close', handleEnd);
