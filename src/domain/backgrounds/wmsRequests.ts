@@ -15,6 +15,9 @@ const WEB_MERCATOR_CODES = ['EPSG:3857', 'EPSG:900913', 'EPSG:102100'];
 const WMS_PARAMETER_PATTERN =
   /^(service|request|version|layers?|styles?|[cs]rs|bbox|width|height|format|transparent|exceptions|query_layers|info_format|[ijxy])$/i;
 
+const CREDENTIAL_PARAMETER_PATTERN =
+  /^(user(name)?|login|pass|pwd|mdp|[\w-]*(password|passwd|key|token|secret))=/i;
+
 function toAbsoluteUrl(pastedText: string): string {
   const text = pastedText.trim().replaceAll('&amp;', '&');
   return /^\w+:\/\//.test(text) ? text : `https://${text}`;
@@ -122,4 +125,17 @@ export function findWmsSource({ sourceUri, wmsLayer, wmsSettings }: Layer): WmsS
   return wmsSettings && sourceUri && wmsLayer
     ? { ...wmsSettings, serviceUrl: sourceUri, layerName: wmsLayer }
     : undefined;
+}
+
+/** Returns the layer without its WMS user name, and without the credentials in its URL query. */
+export function removeWmsCredentials(layer: Layer): Layer {
+  const { sourceUri, wmsSettings } = layer;
+  if (!sourceUri || !wmsSettings) return layer;
+  const [address = '', ...parameters] = sourceUri.split(/[?&]/);
+  const query = parameters.filter((text) => !CREDENTIAL_PARAMETER_PATTERN.test(text)).join('&');
+  return {
+    ...layer,
+    sourceUri: query === '' ? address : `${address}?${query}`,
+    wmsSettings: { ...wmsSettings, username: null },
+  };
 }

@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
+import { removeWmsCredentials } from '@/domain/backgrounds/wmsRequests';
 import { toWriteError } from '@/domain/errors/writeError';
 import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { assertFreeSpace } from '@/formats/errors';
@@ -54,7 +55,7 @@ interface ArchiveJob {
 function createManifest({ header }: ProjectSnapshot): Manifest {
   const allocateName = createNameAllocator();
   const layers = header.layers.map((layer) => ({
-    ...layer,
+    ...removeWmsCredentials(layer),
     baseName: allocateName(toSafeBaseName(layer.name)),
   }));
   return { createdAt: new Date().toISOString(), ...header, layers };

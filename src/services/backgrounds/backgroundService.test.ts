@@ -2,8 +2,10 @@ import { insertTestProject } from '@tests/support/builders';
 import { registerCleanup } from '@tests/support/cleanup';
 import { createTestContext } from '@tests/support/createTestContext';
 import { dumpStorage } from '@tests/support/dumpStorage';
+import { unzipTexts } from '@tests/support/formatFiles';
 import { startLoopbackWms } from '@tests/support/loopbackWms';
 
+import { writeArchive } from '@/services/archive/writeArchive';
 import { deleteLayer } from '@/services/layers/deleteLayer';
 import { createMapController } from '@/services/map/mapController';
 import { duplicateProject } from '@/services/projects/duplicateProject';
@@ -153,6 +155,22 @@ test('keeps the password out of the database', async () => {
   const { context } = await addWmsLayer({}, { username: 'agent' });
 
   expect(JSON.stringify(await dumpStorage(context))).not.toContain('s3cret');
+});
+
+test('keeps the login and the API key out of a project archive', async () => {
+  const serviceUrl = 'https://wms.test/ows?map=water&apikey=k3y';
+  const { context, layer } = await addWmsLayer({}, { serviceUrl, username: 'agent' });
+
+  const { path } = await writeArchive(context, {
+    projectId: layer.projectId,
+    includesRasters: true,
+  });
+
+  const archiveText = Object.values(
+    unzipTexts(await context.platform.files.readBytes(path)),
+  ).join();
+  expect(archiveText).toContain('"https://wms.test/ows?map=water"');
+  expect(archiveText).not.toMatch(/agent|s3cret|k3y/);
 });
 
 test('deletes the password with the last layer that uses it', async () => {
