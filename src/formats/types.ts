@@ -61,6 +61,8 @@ export interface FormatReader {
   extensions: string[];
   /** `null` for no limit. */
   maxSizeBytes: number | null;
+  /** For a text format: matches once in each feature, so that they are counted without parsing. */
+  featurePattern?: RegExp;
   /** Emits only geometries that satisfy `normalizeGeometry`, and throws `AppError` on a bad file. */
   read(request: ReadRequest): Promise<ReadQuestions>;
 }

@@ -23,13 +23,13 @@ const EXPECTED_OUTCOMES = {
   'custom_blocks.dxf': CURVED,
   'hatches_1.dxf': CURVED,
   'lwpolyline_smooth.dxf': CURVED,
-  'ocs2wcs1.dxf': { ...CURVED, skippedTypes: ['3DFACE', 'SOLID'] },
+  'ocs2wcs1.dxf': CURVED,
   'text_alignments.dxf': CURVED,
   'utf-8.dxf': STRAIGHT,
 };
 
 // GDAL draws an ATTRIB as a label. Jalon makes it an attribute of the insertion point.
-const IGNORED_SUBCLASSES = /AcDbDimension|AcDbFace|AcDbTrace|AcDbAttribute/;
+const IGNORED_SUBCLASSES = /AcDbDimension|AcDbAttribute/;
 
 function readWithApp(fileName) {
   return readWithReader({ [fileName]: readDataBytes(`files/dxf/${fileName}`) });

@@ -38,11 +38,21 @@ const LIMIT_CASES: LimitCase[] = [
     sizeBytes: 100e6 + 1,
     expectedText: 'limit of 100 MB',
   })),
-  {
-    fileName: 'rows.csv',
-    content: `X,Y\n${'700000,6600000\n'.repeat(1_000_001)}`,
+  ...[
+    ['many.csv', 'X,Y\n', '700000,6600000\n'],
+    ['many.geojson', '{"features":[', '{"geometry":{"type":"Point","coordinates":[3,46.5]}},'],
+    ['many.dxf', '0\nSECTION\n2\nENTITIES\n', '0\nPOINT\n10\n700000\n20\n6600000\n'],
+    [
+      'many.kml',
+      '<kml>',
+      '<Placemark><Point><coordinates>3,46.5</coordinates></Point></Placemark>',
+    ],
+    ['many.gpx', '<gpx>', '<wpt lon="3" lat="46.5"/>'],
+  ].map(([fileName, header, feature]) => ({
+    fileName,
+    content: header + feature.repeat(1_000_001),
     expectedText: 'more than 1,000,000 features',
-  },
+  })),
   { fileName: 'large.tif', sizeBytes: 2e9 + 1, expectedText: 'limit of 2 GB' },
   {
     fileName: 'pixels.tif',

@@ -4,6 +4,7 @@ import { identifyCrs } from './identifyCrs';
 test.each([
   ['urn:ogc:def:crs:EPSG::2154', 'EPSG:2154'],
   ['urn:ogc:def:crs:OGC:1.3:CRS84', 'EPSG:4326'],
+  ['urn:ogc:def:crs,crs:EPSG::2154,crs:EPSG::5720', 'EPSG:2154'],
   ['EPSG:9794', 'EPSG:2154'],
   ['+proj=utm +zone=31 +datum=WGS84 +title=Lambert 93', 'EPSG:32631'],
 ])('identifies %s as %s', (text, expectedCode) => {

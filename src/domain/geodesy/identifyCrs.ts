@@ -14,6 +14,9 @@ import type { Crs, CrsDefinition, Datum } from './types';
 /** Matches `EPSG:2154`, `urn:ogc:def:crs:EPSG::2154` and `http://…/def/crs/EPSG/0/2154`. */
 const EPSG_IDENTIFIER_PATTERN = /^\S{0,60}EPSG[:/]\S{0,20}?(\d+)$/i;
 
+/** The vertical part of `urn:ogc:def:crs,crs:EPSG::2154,crs:EPSG::5720` and `EPSG:2154+5720`. */
+const VERTICAL_CODE_PATTERN = /(EPSG:+\d+)(,crs:\S+|\+\d+)$/i;
+
 const PROBE_OFFSETS_DEG: Coordinate[] = [
   [-2, -1],
   [2, 1],
@@ -70,7 +73,7 @@ function hasSameName(first: Datum, second: Datum): boolean {
  * Throws an `AppError` that names an unknown code, datum or projection.
  */
 export function identifyCrs(definitionText: string): Crs {
-  const text = definitionText.trim();
+  const text = definitionText.trim().replace(VERTICAL_CODE_PATTERN, '$1');
   if (/^\S{0,60}CRS:?84h?$/i.test(text)) {
     return getCrs(WGS84_CRS_CODE);
   }

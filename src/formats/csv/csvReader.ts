@@ -98,6 +98,7 @@ export const csvReader: FormatReader = {
   name: 'CSV',
   extensions: ['csv', 'tsv', 'txt'],
   maxSizeBytes: MAX_TEXT_FILE_BYTES,
+  featurePattern: /[\r\n][^\d\r\n]*\d/,
   read: (request) =>
     request.files.readFile(request.path, async (source) => {
       const table = await openCsvTable(source, request.path);

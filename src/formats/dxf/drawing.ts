@@ -1,8 +1,21 @@
 import { readOwnColor } from './dxfColors';
-import { type DxfRecord, getNumber, getText, getVector, splitRecord, type Vector } from './records';
+import {
+  type DxfRecord,
+  getNumber,
+  getText,
+  getVector,
+  hasFlag,
+  splitRecord,
+  type Vector,
+} from './records';
+
+const EXTERNAL_REFERENCE_FLAG = 4;
+const INVISIBLE_FLAG = 1;
 
 export interface Block {
   basePoint: Vector;
+  /** True for an XREF, whose entities are in another file. */
+  isExternal: boolean;
   entities: DxfRecord[];
 }
 
@@ -44,7 +57,11 @@ export function createDrawingReader(): DrawingReader {
         drawing.layerColors.set(name, readOwnColor(record));
         break;
       case 'BLOCK':
-        openBlock = { basePoint: getVector(record, 10), entities: [] };
+        openBlock = {
+          basePoint: getVector(record, 10),
+          isExternal: hasFlag(record, 70, EXTERNAL_REFERENCE_FLAG),
+          entities: [],
+        };
         drawing.blocks.set(name, openBlock);
         break;
       case 'ENDBLK':
@@ -54,7 +71,8 @@ export function createDrawingReader(): DrawingReader {
         // Each INSERT carries its own values as ATTRIB records.
         break;
       default:
-        openBlock?.entities.push(record);
+        // A dynamic block keeps the entities of its other states as invisible ones.
+        if (!hasFlag(record, 60, INVISIBLE_FLAG)) openBlock?.entities.push(record);
     }
   }
 

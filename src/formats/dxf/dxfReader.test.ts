@@ -214,3 +214,36 @@ test('reports any truncated drawing as damaged', async () => {
     { seed: 1, numRuns: 40 },
   );
 });
+
+test.each([
+  [
+    'a triangular 3DFACE',
+    '0=3DFACE|10=0|20=0|30=1|11=5|21=0|31=2|12=0|22=5|32=3|13=0|23=5|33=3',
+    '0,0,1 5,0,2 0,5,3 0,0,1',
+  ],
+  ['a SOLID', '0=SOLID|10=0|20=0|11=1|21=0|12=0|22=1|13=1|23=1', '0,0 1,0 1,1 0,1 0,0'],
+])('reads %s as a surface', async (_, entity, expectedRing) => {
+  const { geometry } = await readFeature(entity);
+
+  expect(geometry.coordinates[0].join(' ')).toBe(expectedRing);
+});
+
+test('lists an external reference by its name', async () => {
+  const { warnings } = await readDrawing({
+    blocks: '0=BLOCK|2=Cadastre|70=4|0=ENDBLK',
+    entities: '0=INSERT|2=Cadastre',
+  });
+
+  expect(warnings).toEqual([
+    { code: 'externalReference', count: 1, items: [{ text: 'Cadastre' }] },
+  ]);
+});
+
+test('leaves out the hidden states of a dynamic block', async () => {
+  const { features } = await readDrawing({
+    blocks: '0=BLOCK|2=*U1|0=LINE|60=1|11=1|21=1|0=ENDBLK',
+    entities: '0=INSERT|2=*U1',
+  });
+
+  expect(features.map((feature) => feature.geometry.type)).toEqual(['Point']);
+});

@@ -7,10 +7,10 @@ import type { FormatReader, ReadQuestions, ReadRequest } from '@/formats/types';
 import type { ByteSource } from '@/platform/files';
 
 import { createExpansionCounter, expandEntity } from './blockExpansion';
-import { createDrawingReader } from './drawing';
+import { createDrawingReader, findInsertedBlock } from './drawing';
 import { createFeatureAssembler } from './featureAssembler';
 import { createRecordParser } from './recordParser';
-import { getNumber } from './records';
+import { getNumber, getText } from './records';
 
 const ENTITIES_PER_BATCH = 250;
 
@@ -70,6 +70,10 @@ async function readDrawing(
         warnings.addNotice('paperSpace');
         continue;
       }
+      if (findInsertedBlock(drawing, entity)?.isExternal) {
+        warnings.addNotice('externalReference', { text: getText(entity, 2) });
+        continue;
+      }
       assertFeatureLimit(path, entityCount + countExpandedEntities(entity));
       for (const placedEntity of expandEntity(drawing, entity)) {
         assembler.addEntity(placedEntity);
@@ -91,5 +95,6 @@ export const dxfReader: FormatReader = {
   // It takes DWG files only to say how to convert them.
   extensions: ['dxf', 'dwg'],
   maxSizeBytes: MAX_TEXT_FILE_BYTES,
+  featurePattern: /\n *0\r?\n(?:POINT|LINE|LWPOLYLINE|TEXT|INSERT|ARC|CIRCLE|3DFACE)\b/,
   read: (request) => request.files.readFile(request.path, (source) => readDrawing(source, request)),
 };

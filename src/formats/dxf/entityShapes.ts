@@ -1,3 +1,6 @@
+import isEqual from 'lodash/isEqual';
+import uniqWith from 'lodash/uniqWith';
+
 import { toRadians } from '@/domain/geometry/angles';
 import type { GeometryType } from '@/domain/geometry/types';
 
@@ -63,6 +66,16 @@ function sampleLightweightPolyline(entity: DxfRecord): Vector[] {
   return samplePolyline(vertices, hasFlag(entity, 70, POLYLINE_FLAGS.closed));
 }
 
+/** Returns the closed outline of a face. A triangle repeats its third corner or omits the fourth. */
+function listCorners(entity: DxfRecord, xCodes: number[]): Vector[] {
+  const usedCodes = xCodes.filter((xCode) => entity.codes.includes(xCode));
+  const corners = uniqWith(
+    usedCodes.map((xCode) => getVector(entity, xCode)),
+    isEqual,
+  );
+  return corners.concat(corners.slice(0, 1));
+}
+
 function sampleCircularArc(entity: DxfRecord): Vector[] {
   const circle = createCircle(getVector(entity, 10), getNumber(entity, 40));
   return sampleArc(circle, toRadians(getNumber(entity, 50)), toRadians(getNumber(entity, 51)));
@@ -117,6 +130,12 @@ export function readEntityShape(entity: DxfRecord): EntityShape | null {
       return createShape('line', sampleSplineEntity(entity));
     case 'HATCH':
       return createPlanarShape(entity, 'polygon', listHatchBoundaries(entity));
+    case '3DFACE':
+      return createShape('polygon', listCorners(entity, [10, 11, 12, 13]));
+    case 'SOLID':
+    case 'TRACE':
+      // Their corners are in a Z order.
+      return createPlanarShape(entity, 'polygon', [listCorners(entity, [10, 11, 13, 12])]);
     default:
       return null;
   }

@@ -6,6 +6,8 @@ import type { ByteSource } from '@/platform/files';
 import { createFeatureSplitter } from './featureSplitter';
 
 const TOO_DEEP_ARRAY = '['.repeat(MAX_NESTING_DEPTH + 1);
+/** A string, or a member's value that is an integer of 16 digits or more. */
+const LONG_INTEGER_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"|:\s*(-?\d{16,})(?=\s*[,}])/g;
 
 function parseJson(text: string, path: string): unknown {
   if (text.includes(TOO_DEEP_ARRAY)) {
@@ -16,6 +18,25 @@ function parseJson(text: string, path: string): unknown {
   } catch (error) {
     throw createDamagedFileError(path, 'invalid JSON', error);
   }
+}
+
+function isUnsafeInteger(value: unknown): boolean {
+  return typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER;
+}
+
+function hasUnsafeInteger(element: unknown): boolean {
+  const { id, properties } = (element ?? {}) as { id?: unknown; properties?: object | null };
+  return isUnsafeInteger(id) || Object.values(properties ?? {}).some(isUnsafeInteger);
+}
+
+/** `JSON.parse` rounds a 64-bit identifier, so a batch that has one is parsed again with it quoted. */
+function parseElements(text: string, path: string): unknown[] {
+  const elements = parseJson(`[${text}]`, path) as unknown[];
+  if (!elements.some(hasUnsafeInteger)) return elements;
+  const quotedText = text.replace(LONG_INTEGER_PATTERN, (match, digits?: string) =>
+    digits ? `:"${digits}"` : match,
+  );
+  return parseJson(`[${quotedText}]`, path) as unknown[];
 }
 
 /**
@@ -29,7 +50,7 @@ export async function readGeoJsonDocument(
 ): Promise<unknown> {
   const splitter = createFeatureSplitter(path);
   await visitTextChunks(source, (text, fraction) =>
-    visitElements(parseJson(`[${splitter.pushText(text)}]`, path) as unknown[], fraction),
+    visitElements(parseElements(splitter.pushText(text), path), fraction),
   );
   return parseJson(splitter.getRemainingText(), path);
 }

@@ -96,3 +96,18 @@ test('refuses JSON that is not GeoJSON', async () => {
     code: 'formats.errors.notGeoJson',
   });
 });
+
+test('keeps every digit of a 64-bit identifier', async () => {
+  const properties = { cell: 'DIGITS', note: 'see:617700169958293503,' };
+  const text = formatFeatureCollection([{ geometry: POINT, properties }]);
+
+  const { features } = await readGeoJson(text.replace('"DIGITS"', '617700169958293503'));
+
+  expect(features[0].attributes).toEqual({ ...properties, cell: '617700169958293503' });
+});
+
+test('refuses the JSON of ArcGIS as not GeoJSON', async () => {
+  const text = '{"spatialReference":{"wkid":2154},"features":[{"geometry":{"x":1,"y":2}}]}';
+
+  await expect(readGeoJson(text)).rejects.toMatchObject({ code: 'formats.errors.notGeoJson' });
+});

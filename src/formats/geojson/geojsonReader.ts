@@ -98,7 +98,8 @@ async function readFeatures(source: ByteSource, request: ReadRequest): Promise<v
 
   const document = await readGeoJsonDocument(source, path, emitElements);
   const root = isJsonObject(document) ? document : {};
-  if (Array.isArray(root.features)) return;
+  const isEsriJson = 'spatialReference' in root && root.type !== 'FeatureCollection';
+  if (Array.isArray(root.features) && !isEsriJson) return;
   if (!('geometry' in root || 'coordinates' in root || 'geometries' in root)) {
     const message = `The root of path=${path} is neither a collection, a feature nor a geometry`;
     throw new AppError('formats.errors.notGeoJson', message, { fileName: getFileName(path) });
@@ -110,6 +111,7 @@ export const geojsonReader: FormatReader = {
   name: 'GeoJSON',
   extensions: ['geojson', 'json'],
   maxSizeBytes: MAX_TEXT_FILE_BYTES,
+  featurePattern: /"coordinates"/,
   async read(request) {
     await request.files.readFile(request.path, (source) => readFeatures(source, request));
     return {};

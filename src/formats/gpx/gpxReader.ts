@@ -5,6 +5,7 @@ import { MAX_TEXT_FILE_BYTES } from '@/formats/limits';
 import { getBaseName } from '@/formats/shared/fileNames';
 import { normalizeGeometry } from '@/formats/shared/normalizeGeometry';
 import type { FileFeature, FormatReader } from '@/formats/types';
+import { addAttribute } from '@/formats/xml/addAttribute';
 import {
   getChildText,
   listChildren,
@@ -36,13 +37,13 @@ function readGeometry(record: XmlElement, onSkippedSegment: () => void): Geometr
     : normalizeGeometry('MultiLineString', lines);
 }
 
-/** Adds the text of each leaf element, in `extensions` too. The first of a name wins. */
+/** Adds the text of each leaf element, in `extensions` too. */
 function collectAttributes(element: XmlElement, attributes: Attributes): Attributes {
   for (const child of element.children) {
-    if (GEOMETRY_NAMES.includes(child.name)) continue;
-    if (child.name === 'link') attributes.link ??= child.attributes.href ?? null;
-    else if (child.children.length > 0) collectAttributes(child, attributes);
-    else if (child.text !== '') attributes[child.name] ??= child.text.trim();
+    if (GEOMETRY_NAMES.includes(child.name) && element.name !== 'extensions') continue;
+    const text = child.attributes.href ?? child.text.trim();
+    if (text === '') collectAttributes(child, attributes);
+    else addAttribute(attributes, child.name, text);
   }
   return attributes;
 }
@@ -51,6 +52,7 @@ export const gpxReader: FormatReader = {
   name: 'GPX',
   extensions: ['gpx'],
   maxSizeBytes: MAX_TEXT_FILE_BYTES,
+  featurePattern: /<wpt\s/,
   async read(request) {
     const targets = Object.entries(LAYER_SUFFIX_BY_RECORD_NAME).map(([recordName, suffix]) => ({
       recordName,

@@ -43,7 +43,15 @@ function createFeatureFormatter(
     const extensions = fields.map((field) =>
       formatTextElement(field.elementName, formatAttributeText(feature.attributes[field.name])),
     );
-    const content = `${formatTextElement('name', getLabel(layer, feature))}${formatTextElement('src', layer.name)}<extensions>${extensions.join('')}</extensions>`;
+    const getText = (name: string): string => formatAttributeText(feature.attributes[name]);
+    // In the order of the schema. A handheld shows these elements, and ignores the extensions.
+    const content =
+      formatTextElement('name', getLabel(layer, feature)) +
+      formatTextElement('cmt', getText('cmt')) +
+      formatTextElement('desc', getText('desc')) +
+      formatTextElement('src', getText('src') || layer.name) +
+      formatTextElement('sym', getText('sym')) +
+      `<extensions>${extensions.join('')}</extensions>`;
     const geometryType = getGeometryType(feature.geometry);
     const paths = listPaths(feature.geometry);
     if (geometryType === 'point') {

@@ -10,6 +10,7 @@ import type { NoticeLog } from '@/formats/notices';
 import { getBaseName, getExtension } from '@/formats/shared/fileNames';
 import { normalizeGeometry } from '@/formats/shared/normalizeGeometry';
 import type { FileFeature, FormatReader, ReadRequest, SourceLayer } from '@/formats/types';
+import { addAttribute } from '@/formats/xml/addAttribute';
 import {
   getChildText,
   listChildren,
@@ -37,7 +38,7 @@ function readPositions(element: XmlElement, isAbsolute: boolean): number[][] {
     element.name === 'Track'
       ? listChildren(element, 'coord').map((coord) => coord.text.trim().split(/\s+/))
       : getChildText(element, 'coordinates')
-          .replace(/,\s+/g, ',')
+          .replace(/,\s+|\s,\s*/g, ',')
           .split(/\s+/)
           .map((tuple) => tuple.split(','));
   const positions = tuples.map((tuple) => tuple.map((text) => Number(text || NaN)));
@@ -70,18 +71,19 @@ function readAttributes(
   fieldTypes: Map<string, string | undefined>,
 ): Attributes {
   const attributes: Attributes = {};
-  for (const name of ['name', 'description']) {
+  for (const name of ['name', 'description', 'address']) {
     if (getChildText(placemark, name) !== '') attributes[name] = getChildText(placemark, name);
   }
-  for (const data of listDescendants(placemark, 'Data', 'SimpleData')) {
-    const name = data.attributes.name ?? 'data';
-    attributes[name] =
-      data.name === 'Data'
-        ? parseValue(getChildText(data, 'value'))
-        : parseValue(
-            data.text.trim(),
-            fieldTypes.get(`${data.parent?.attributes.schemaUrl}/${name}`),
-          );
+  for (const element of listDescendants(placemark, 'Data', 'SimpleData', 'TimeStamp', 'TimeSpan')) {
+    const name = element.attributes.name ?? 'data';
+    if (element.name === 'SimpleData') {
+      const fieldType = fieldTypes.get(`${element.parent?.attributes.schemaUrl}/${name}`);
+      addAttribute(attributes, name, parseValue(element.text.trim(), fieldType));
+    } else if (element.name === 'Data') {
+      addAttribute(attributes, name, parseValue(getChildText(element, 'value')));
+    } else {
+      for (const time of element.children) addAttribute(attributes, time.name, time.text.trim());
+    }
   }
   return attributes;
 }
@@ -154,6 +156,7 @@ export const kmlReader: FormatReader = {
   name: 'KML',
   extensions: ['kml'],
   maxSizeBytes: MAX_TEXT_FILE_BYTES,
+  featurePattern: /<Placemark/,
   async read(request) {
     await readDocument(request, getBaseName(request.path));
     return {};

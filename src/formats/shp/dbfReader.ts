@@ -5,12 +5,16 @@ import type { AttributeColumn, Attributes, AttributeValue } from '@/domain/featu
 import { createDamagedFileError } from '@/formats/errors';
 import { isIsoDate } from '@/formats/shared/attributeValues';
 import { createDataView } from '@/formats/shared/bytes';
+import { decodeDosText } from '@/formats/shared/decodeDosText';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { ByteSource } from '@/platform/files';
 
 import { DESCRIPTOR_BYTES, DESCRIPTOR_TERMINATOR, HEADER_BYTES, MAX_NAME_BYTES } from './dbfLayout';
 
 const NON_ASCII_PATTERN = /[\u0080-\u00ff]/;
+const DOS_ENCODING = 'dos';
+/** The language driver ids of the header for code pages 437 and 850: international, then French. */
+const DOS_LANGUAGE_DRIVER_IDS = [0x01, 0x02, 0x0d, 0x0e];
 
 interface DbfField {
   column: AttributeColumn;
@@ -27,15 +31,20 @@ export interface DbfTable {
   readRecords(firstIndex: number, count: number): Promise<(Attributes | null)[]>;
 }
 
-/** Converts the text of a `.cpg` file to a `TextDecoder` label, or `undefined` if there is none. */
+/** Converts the text of a `.cpg` file to an encoding name, or `undefined` if it is unknown. */
 export function parseCodePage(text: string): string | undefined {
   const name = text.toLowerCase().replace(/[^a-z0-9]/g, '');
   if (name === 'utf8' || name === '65001') return 'utf-8';
   if (name === 'latin1') return 'windows-1252';
+  if (/^(oem|(cp|ibm|oem)?(437|850))$/.test(name)) return DOS_ENCODING;
   const windowsNumber = /^(?:ansi|cp|windows)?(125[0-8])$/.exec(name)?.[1];
   if (windowsNumber) return `windows-${windowsNumber}`;
   const isoNumber = /^(?:iso)?8859([1-9]|1[03-5])$/.exec(name)?.[1];
   return isoNumber && `iso-8859-${isoNumber}`;
+}
+
+function decodeText(bytes: Uint8Array, encoding: string | undefined): string {
+  return encoding === DOS_ENCODING ? decodeDosText(bytes) : ensureString(bytes, { encoding });
 }
 
 function getColumnType(typeCode: string, decimalCount: number): AttributeColumn['type'] {
@@ -59,7 +68,7 @@ function parseFields(descriptors: Uint8Array, encoding: string | undefined): Dbf
     const descriptor = createDataView(descriptors.subarray(index));
     if (descriptor.getUint8(0) === DESCRIPTOR_TERMINATOR) break;
     const nameBytes = descriptors.subarray(index, index + MAX_NAME_BYTES + 1);
-    const name = allocateName(removePadding(ensureString(nameBytes, { encoding })) || 'field');
+    const name = allocateName(removePadding(decodeText(nameBytes, encoding)) || 'field');
     const typeCode = String.fromCharCode(descriptor.getUint8(11));
     const byteCount = descriptor.getUint8(16);
     const type = getColumnType(typeCode, descriptor.getUint8(17));
@@ -112,7 +121,7 @@ function parseRecords(
     const endIndex = startIndex + field.byteCount;
     let text = byteText.slice(startIndex, endIndex);
     if (field.typeCode === 'C' && NON_ASCII_PATTERN.test(text)) {
-      text = ensureString(bytes.subarray(startIndex, endIndex), { encoding });
+      text = decodeText(bytes.subarray(startIndex, endIndex), encoding);
     }
     return parseValue(removePadding(text), field);
   }
@@ -128,11 +137,11 @@ function parseRecords(
   return records;
 }
 
-/** The table is valid while `source` is open. `encoding` comes from the `.cpg` file. */
+/** The table is valid while `source` is open. */
 export async function openDbfTable(
   source: ByteSource,
   path: string,
-  encoding: string | undefined,
+  cpgEncoding: string | undefined,
 ): Promise<DbfTable> {
   if (source.sizeBytes < HEADER_BYTES) {
     throw createDamagedFileError(path, `sizeBytes=${source.sizeBytes} is shorter than a header`);
@@ -141,6 +150,8 @@ export async function openDbfTable(
   const recordCount = header.getUint32(4, true);
   const headerLength = header.getUint16(8, true);
   const recordLength = header.getUint16(10, true);
+  const isDosTable = DOS_LANGUAGE_DRIVER_IDS.includes(header.getUint8(29));
+  const encoding = cpgEncoding ?? (isDosTable ? DOS_ENCODING : undefined);
   const descriptors = (await source.readBytes(0, headerLength)).subarray(HEADER_BYTES);
   const fields = parseFields(descriptors, encoding);
 

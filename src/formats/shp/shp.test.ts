@@ -86,3 +86,12 @@ test('makes an island inside a hole a polygon of its own, whatever the winding',
 
   expect(groupRings([island, outer, hole])).toEqual([[island], [outer, hole]]);
 });
+
+test('reads text in the DOS code page that the .cpg file names', async () => {
+  const { contents } = await writeTexts({ name: 'R~seau' });
+  contents['layer.dbf'][contents['layer.dbf'].lastIndexOf('~'.charCodeAt(0))] = 0x82;
+
+  const { features } = await readWithReader({ ...contents, 'layer.cpg': 'CP850' });
+
+  expect(features[0].attributes.name).toBe('Réseau');
+});

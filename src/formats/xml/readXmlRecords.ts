@@ -55,10 +55,13 @@ export function readXmlRecords(
     if (!parent && !rootNames.includes(name))
       throw createDamagedFileError(path, `root name=${name}`);
     if (openElements.length >= MAX_NESTING_DEPTH) throw createNestingError(path);
-    openElements.push({ name, attributes: tag.attributes, text: '', children: [], parent });
+    // The unescaped HTML of a KML description adds its text to that description.
+    if (parent?.name === 'description') openElements.push(parent);
+    else openElements.push({ name, attributes: tag.attributes, text: '', children: [], parent });
   });
   parser.on('closetag', () => {
     const element = openElements.pop();
+    if (element === openElements.at(-1)) return;
     if (element && recordNames.includes(element.name)) records.push(element);
     else element?.parent?.children.push(element);
   });

@@ -79,3 +79,39 @@ test('elements nested beyond 64 levels are refused', async () => {
     code: 'formats.errors.tooDeep',
   });
 });
+
+async function readPlacemarkAttributes(content: string) {
+  const placemark = PLACEMARK.replace('<Point>', `${content}<Point>`);
+  return (await readWithReader({ 'a.kml': `<kml>${placemark}</kml>` })).features[0].attributes;
+}
+
+test('KML keeps both the name of a placemark and a data field called name', async () => {
+  const data = '<ExtendedData><Data name="name"><value>Valve</value></Data></ExtendedData>';
+
+  expect(await readPlacemarkAttributes(`<name>V-1</name>${data}`)).toEqual({
+    name: 'V-1',
+    name_2: 'Valve',
+  });
+});
+
+test('KML keeps the words of unescaped HTML in a description', async () => {
+  expect(await readPlacemarkAttributes('<description>Do <b>not</b> dig</description>')).toEqual({
+    description: 'Do not dig',
+  });
+});
+
+test('KML keeps the time of a placemark', async () => {
+  expect(await readPlacemarkAttributes('<TimeStamp><when>2027-01-05</when></TimeStamp>')).toEqual({
+    when: '2027-01-05',
+  });
+});
+
+test.each(['src', 'ele', 'link', 'constructor'])(
+  'GPX keeps an attribute named %s',
+  async (name) => {
+    const feature = { ...POINT, attributes: { [name]: 'mine' } };
+    const { contents } = await writeWithWriter(gpxWriter, [feature], [{ name, type: 'text' }]);
+
+    expect((await readWithReader(contents)).features[0].attributes[name]).toBe('mine');
+  },
+);

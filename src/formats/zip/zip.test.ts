@@ -96,3 +96,23 @@ test.each([
 ])('refuses to write %d entries of %d bytes in total', (entryCount, sizeBytes, code) => {
   expect(() => assertZipLimits(entryCount, sizeBytes)).toThrow(expect.objectContaining({ code }));
 });
+
+test('extracts a small ZIP64 archive', async () => {
+  // printf X,Y > a.csv && zip -X -fz archive.zip a.csv
+  const archive = Buffer.from(
+    'UEsDBC0AAAAAAGtQKF7kJGi2//////////8FABQAYS5jc3YBABAAAwAAAAAAAAADAAAAAAAAAFgsWVBLAQIeAy0AAAAAAGtQKF7kJGi2AwAAAP////8FAAwAAAAAAAEAAACkgQAAAABhLmNzdgEACAADAAAAAAAAAFBLBgYsAAAAAAAAAB4DLQAAAAAAAAAAAAEAAAAAAAAAAQAAAAAAAAA/AAAAAAAAADoAAAAAAAAAUEsGBwAAAAB5AAAAAAAAAAEAAABQSwUGAAAAAAEAAQA/AAAA/////wAA',
+    'base64',
+  );
+
+  expect(await extractArchive(archive)).toEqual(['X,Y']);
+});
+
+test('reads the accents of a name that Windows wrote in the DOS code page', async () => {
+  const files = createNodeFileStore(createTemporaryDirectory());
+  const archiveText = Buffer.from(zipSync({ 'R~seau.csv': strToU8('') })).toString('latin1');
+  await storeFiles(files, {
+    'archive.zip': Buffer.from(archiveText.replaceAll('R~s', 'R\x82s'), 'latin1'),
+  });
+
+  expect(await extractZip(files, 'archive.zip', 'output')).toEqual(['Réseau.csv']);
+});

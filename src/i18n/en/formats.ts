@@ -70,6 +70,10 @@ export const formatsTexts = {
     unnamedColumn_one: '{{count}} row has a value in a column without a header, which is left out',
     unnamedColumn_other:
       '{{count, integer}} rows have a value in a column without a header, which is left out',
+    externalReference_one:
+      '{{count}} external reference (XREF) is skipped: bind it in your CAD program',
+    externalReference_other:
+      '{{count, integer}} external references (XREF) are skipped: bind them in your CAD program',
     outsideCrsArea_one: '{{count}} feature lies outside the area of the coordinate system',
     outsideCrsArea_other:
       '{{count, integer}} features lie outside the area of the coordinate system',
@@ -114,7 +118,7 @@ export const formatsTexts = {
     zipTooManyEntries:
       'An archive cannot hold more than 65,535 files. Export fewer layers at a time, or leave out the photos.',
     zipUnsupported:
-      '{{fileName}} has a password, exceeds 4 GB or uses an unusual compression. Zip its files again with the standard settings.',
+      '{{fileName}} has a password or uses an unusual compression. Zip its files again with the standard settings.',
     zipUnsafe:
       '{{fileName}} tries to write files outside its own folder, so Jalon did not open it.',
     dwg: '{{fileName}} is a DWG drawing. In your CAD program, choose Save As, then DXF, and import that file.',

@@ -48,19 +48,19 @@ export const formatsTexts: typeof englishTexts = {
     invalidX_other: '{{count, integer}} lignes sont ignorées : X n’est pas un nombre',
     invalidY_one: '{{count}} ligne est ignorée : Y n’est pas un nombre',
     invalidY_other: '{{count, integer}} lignes sont ignorées : Y n’est pas un nombre',
-    notAPoint_one: '{{count}} ligne est ignorée : ce n’est pas un point',
-    notAPoint_other: '{{count, integer}} lignes sont ignorées : ce ne sont pas des points',
+    notAPoint_one: '{{count}} ligne est ignorée : ce n’est pas un point',
+    notAPoint_other: '{{count, integer}} lignes sont ignorées : ce ne sont pas des points',
     outsideProjectArea_one:
-      '{{count}} ligne est ignorée : hors de la zone du système de coordonnées',
+      '{{count}} ligne est ignorée : hors de la zone du système de coordonnées',
     outsideProjectArea_other:
-      '{{count, integer}} lignes sont ignorées : hors de la zone du système de coordonnées',
-    invalidValue_one: '{{count}} ligne est ignorée : la valeur n’est pas un nombre',
-    invalidValue_other: '{{count, integer}} lignes sont ignorées : la valeur n’est pas un nombre',
-    invalidTime_one: '{{count}} ligne est ignorée : ni coordonnées, ni date et heure lisibles',
+      '{{count, integer}} lignes sont ignorées : hors de la zone du système de coordonnées',
+    invalidValue_one: '{{count}} ligne est ignorée : la valeur n’est pas un nombre',
+    invalidValue_other: '{{count, integer}} lignes sont ignorées : la valeur n’est pas un nombre',
+    invalidTime_one: '{{count}} ligne est ignorée : ni coordonnées, ni date et heure lisibles',
     invalidTime_other:
-      '{{count, integer}} lignes sont ignorées : ni coordonnées, ni date et heure lisibles',
-    outsideTrack_one: '{{count}} ligne est ignorée : aucune trace à cette heure',
-    outsideTrack_other: '{{count, integer}} lignes sont ignorées : aucune trace à cette heure',
+      '{{count, integer}} lignes sont ignorées : ni coordonnées, ni date et heure lisibles',
+    outsideTrack_one: '{{count}} ligne est ignorée : aucune trace à cette heure',
+    outsideTrack_other: '{{count, integer}} lignes sont ignorées : aucune trace à cette heure',
     invalidZ_one: '{{count}} ligne est ignorée : Z n’est pas un nombre',
     invalidZ_other: '{{count, integer}} lignes sont ignorées : Z n’est pas un nombre',
     extraCells_one: '{{count}} ligne a plus de valeurs que l’en-tête et est ignorée',
@@ -69,13 +69,17 @@ export const formatsTexts: typeof englishTexts = {
     totalRow_one: '{{count}} ligne de totaux est ignorée',
     totalRow_other: '{{count, integer}} lignes de totaux sont ignorées',
     ambiguousNumber_one:
-      '{{count}} ligne est ignorée : sa virgule peut marquer les décimales ou les milliers',
+      '{{count}} ligne est ignorée : sa virgule peut marquer les décimales ou les milliers',
     ambiguousNumber_other:
-      '{{count, integer}} lignes sont ignorées : leur virgule peut marquer les décimales ou les milliers',
+      '{{count, integer}} lignes sont ignorées : leur virgule peut marquer les décimales ou les milliers',
     unnamedColumn_one:
       '{{count}} ligne a une valeur dans une colonne sans en-tête, qui n’est pas reprise',
     unnamedColumn_other:
       '{{count, integer}} lignes ont une valeur dans une colonne sans en-tête, qui n’est pas reprise',
+    externalReference_one:
+      '{{count}} référence externe (XREF) est ignorée : liez-la dans votre logiciel de DAO',
+    externalReference_other:
+      '{{count, integer}} références externes (XREF) sont ignorées : liez-les dans votre logiciel de DAO',
     outsideCrsArea_one: '{{count}} objet est hors de la zone du système de coordonnées',
     outsideCrsArea_other:
       '{{count, integer}} objets sont hors de la zone du système de coordonnées',
@@ -124,7 +128,7 @@ export const formatsTexts: typeof englishTexts = {
     zipTooManyEntries:
       'Une archive ne peut pas contenir plus de 65 535 fichiers. Exportez moins de couches à la fois, ou sans les photos.',
     zipUnsupported:
-      '{{fileName}} a un mot de passe, dépasse 4 Go ou utilise une compression inhabituelle. Compressez à nouveau ses fichiers avec les réglages standard.',
+      '{{fileName}} a un mot de passe ou utilise une compression inhabituelle. Compressez à nouveau ses fichiers avec les réglages standard.',
     zipUnsafe: '{{fileName}} tente d’écrire hors de son propre dossier : Jalon ne l’a pas ouvert.',
     dwg: '{{fileName}} est un dessin DWG. Dans votre logiciel de DAO, choisissez Enregistrer sous, puis DXF, et importez ce fichier.',
     binaryDxf:

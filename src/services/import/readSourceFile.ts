@@ -1,5 +1,8 @@
+import once from 'lodash/once';
+
 import { AppError } from '@/domain/errors/AppError';
 import { assertFeatureLimit } from '@/formats/errors';
+import { MAX_LAYER_FEATURE_COUNT } from '@/formats/limits';
 import type { NoticeLog } from '@/formats/notices';
 import { getReader } from '@/formats/registry';
 import { splitByVertexCount } from '@/formats/shared/batches';
@@ -7,6 +10,11 @@ import { getFileName } from '@/formats/shared/fileNames';
 import type { FileFeature, ReadOptions, ReadQuestions, SourceLayer } from '@/formats/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
+
+import { countFeatures } from './countFeatures';
+
+/** A layer that seems to have this many features is counted first, to be refused without delay. */
+const COUNTING_THRESHOLD = 0.9 * MAX_LAYER_FEATURE_COUNT;
 
 interface LayerConsumer {
   addFeatures(features: FileFeature[]): Promise<void> | void;
@@ -31,8 +39,17 @@ export async function readSourceFile<Consumer extends LayerConsumer>(
       fileName: getFileName(path),
     });
   }
+  const reader = getReader(path);
+  const assertCountedFeatures = once(async (fraction: number) => {
+    const { featurePattern } = reader;
+    if (!featurePattern) return;
+    const featureCount = await platform.files.readFile(path, (source) =>
+      countFeatures(source, featurePattern, () => reportProgress(control, fraction)),
+    );
+    assertFeatureLimit(path, featureCount);
+  });
   const stateByLayer = new Map<SourceLayer, { consumer: Consumer; featureCount: number }>();
-  const questions = await getReader(path).read({
+  const questions = await reader.read({
     files: platform.files,
     sql: platform.sql,
     path,
@@ -48,6 +65,7 @@ export async function readSourceFile<Consumer extends LayerConsumer>(
       stateByLayer.set(layer, state);
       state.featureCount += features.length;
       assertFeatureLimit(path, state.featureCount);
+      if (state.featureCount / fraction > COUNTING_THRESHOLD) await assertCountedFeatures(fraction);
       for (const batch of splitByVertexCount(features)) {
         await state.consumer.addFeatures(batch);
         await reportProgress(control, fraction);
