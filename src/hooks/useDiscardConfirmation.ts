@@ -1,22 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Confirmation } from '@/contexts/NotificationContext';
+
 import { useNotifications } from './useNotifications';
 
-/** Returns a function that closes an editor inside a screen, and asks first when it has changes. */
-export function useDiscardConfirmation(): (hasChanges: boolean, close: () => void) => void {
+/** Returns a function that asks whether to discard unsaved changes. */
+export function useDiscardQuestion(): (
+  texts?: Partial<Pick<Confirmation, 'title' | 'message' | 'cancelLabel'>>,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { requestConfirmation } = useNotifications();
 
-  return async (hasChanges, close) => {
-    const question = {
-      title: t('common.discardChanges.title'),
-      message: t('common.discardChanges.message'),
+  return ({ title, message, cancelLabel } = {}) =>
+    requestConfirmation({
+      title: title ?? t('common.discardChanges.title'),
+      message: message ?? t('common.discardChanges.message'),
       confirmLabel: t('common.discard'),
-      cancelLabel: t('common.discardChanges.keepEditing'),
+      cancelLabel: cancelLabel ?? t('common.discardChanges.keepEditing'),
       isDestructive: true,
-    };
-    if (!hasChanges || (await requestConfirmation(question))) {
-      close();
+    });
+}
+
+/** Returns a function that closes an editor inside a screen, and asks first when it has changes. */
+export function useDiscardConfirmation(): (hasChanges: boolean, onClose: () => void) => void {
+  const askToDiscard = useDiscardQuestion();
+
+  return async (hasChanges, onClose) => {
+    if (!hasChanges || (await askToDiscard())) {
+      onClose();
     }
   };
 }

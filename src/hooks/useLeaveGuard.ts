@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useDiscardQuestion } from './useDiscardConfirmation';
 import { useNotifications } from './useNotifications';
 
 interface LeaveGuardOptions {
@@ -19,18 +19,12 @@ interface LeaveGuardOptions {
  */
 export function useLeaveGuard(options: LeaveGuardOptions): { allowLeaving: () => void } {
   const navigation = useNavigation();
-  const { t } = useTranslation();
-  const { requestConfirmation, showError } = useNotifications();
+  const askToDiscard = useDiscardQuestion();
+  const { showError } = useNotifications();
   const isLeavingAllowedRef = useRef(false);
 
   async function confirmDiscard(): Promise<boolean> {
-    const isConfirmed = await requestConfirmation({
-      title: options.title ?? t('common.discardChanges.title'),
-      message: options.message ?? t('common.discardChanges.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.discardChanges.keepEditing'),
-      isDestructive: true,
-    });
+    const isConfirmed = await askToDiscard(options);
     if (isConfirmed) {
       await options.onDiscard?.();
     }

@@ -22,27 +22,25 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
     <SafeArea edges={['left', 'right', 'bottom']} style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(
-          ({ routeName, icon, labelKey }) => {
-            const isSelected = state.routeNames[state.index] === routeName;
-            const color = isSelected ? colors.highlight : colors.textMutedOnBrand;
-            return (
-              <Touchable
-                key={routeName}
-                role="tab"
-                aria-label={t(labelKey)}
-                aria-selected={isSelected}
-                onPress={() => navigation.navigate(routeName)}
-                style={styles.tab}
-              >
-                <Icon name={icon} color={color} />
-                <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={1.3}>
-                  {t(labelKey)}
-                </AppText>
-              </Touchable>
-            );
-          },
-        )}
+        {TABS.map(({ routeName, icon, labelKey }) => {
+          const isSelected = state.routeNames[state.index] === routeName;
+          const color = isSelected ? colors.highlight : colors.textMutedOnBrand;
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <Icon name={icon} color={color} />
+              <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={1.3}>
+                {t(labelKey)}
+              </AppText>
+            </Touchable>
+          );
+        })}
       </View>
     </SafeArea>
   );

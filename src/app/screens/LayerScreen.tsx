@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LayerDetails } from '@/components/layer/LayerDetails';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
-import { useLayersQuery } from '@/hooks/projects/useProjectQueries';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 
 type LayerScreenProps = StaticScreenProps<{ projectId: string; layerId: string }>;
 

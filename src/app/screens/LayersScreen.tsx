@@ -8,7 +8,7 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Screen } from '@/components/shared/Screen';
-import { useLayersQuery } from '@/hooks/projects/useProjectQueries';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 
 export function LayersScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { t } = useTranslation();

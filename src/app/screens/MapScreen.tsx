@@ -6,8 +6,9 @@ import { MapFrame } from '@/components/map/MapFrame';
 import { MapScreenProvider } from '@/components/map/MapScreenProvider';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import type { MapRequest } from '@/domain/map/types';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 import { useInitialBoundsQuery } from '@/hooks/map/useMapQueries';
-import { useLayersQuery, useProjectQuery } from '@/hooks/projects/useProjectQueries';
+import { useProjectQuery } from '@/hooks/projects/useProjectQueries';
 
 type MapScreenProps = StaticScreenProps<{ projectId: string; request?: MapRequest }>;
 

@@ -21,13 +21,13 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
   const [geometryType, setGeometryType] = useState<GeometryType>('point');
   // A template can be restricted to one geometry type, so each type keeps its own choice.
   const [templateIds, setTemplateIds] = useState<Partial<Record<GeometryType, string | null>>>({});
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = nameText.trim();
   const templateId = templateIds[geometryType] ?? null;
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: name !== '' });
 
   function handleCreate(): void {
-    setIsSubmitted(true);
+    setWasSubmitted(true);
     if (name !== '') {
       creation.run({ projectId: route.params.projectId, name, geometryType, templateId }, () => {
         allowLeaving();
@@ -55,7 +55,7 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
           isRequired
           value={nameText}
           onChangeText={setNameText}
-          error={isSubmitted && name === '' ? t('common.nameRequired') : undefined}
+          error={wasSubmitted && name === '' ? t('common.nameRequired') : undefined}
         />
         <FieldFrame label={t('layers.geometry.label')} hint={t('layers.geometry.hint')}>
           <ChoiceChips

@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,7 +33,7 @@ export function ProjectsScreen(): ReactElement {
     opening.run(undefined, (projectId) => projectId && showToast(t('archive.opened')));
   }
 
-  const handleCreate = (): void => navigation.dispatch(CommonActions.navigate('ProjectEditor', {}));
+  const handleCreate = (): void => navigation.navigate('ProjectEditor', {});
 
   return (
     <Screen
@@ -84,12 +84,8 @@ export function ProjectsScreen(): ReactElement {
             <ProjectCards
               projects={projects}
               searchText={searchText ?? ''}
-              onOpen={(projectId) =>
-                navigation.dispatch(CommonActions.navigate('Map', { projectId }))
-              }
-              onEdit={(projectId) =>
-                navigation.dispatch(CommonActions.navigate('ProjectEditor', { projectId }))
-              }
+              onOpen={(projectId) => navigation.navigate('Map', { projectId })}
+              onEdit={(projectId) => navigation.navigate('ProjectEditor', { projectId })}
             />
           ) : (
             <EmptyState

@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/shared/Button';
-import { Dialog } from '@/components/shared/Dialog';
 import { ListRow } from '@/components/shared/ListRow';
-import { NumberField } from '@/components/shared/NumberField';
+import { NumberDialog } from '@/components/shared/NumberDialog';
 import { findSettingsProblem } from '@/domain/accuracyClass/findSettingsProblem';
 import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
-import { parseTypedNumber } from '@/domain/text/parseTypedNumber';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversions';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -20,27 +17,18 @@ interface ClassLengthRowProps {
 /** Shows one length of `settings`, and edits it in a dialog. */
 export function ClassLengthRow({ settings, name, onSave }: ClassLengthRowProps): ReactElement {
   const { t } = useTranslation();
-  const { language, lengthUnit, lengthSymbol, formatInputNumber, formatLength } = useFormatters();
-  const [input, setInput] = useState<{ text: string; error?: string } | null>(null);
+  const { lengthUnit, lengthSymbol, formatInputNumber, formatLength } = useFormatters();
+  const [isEditing, setIsEditing] = useState(false);
   const title = t(`accuracyClass.settings.${name}.title`);
-  const handleClose = (): void => setInput(null);
+  const handleClose = (): void => setIsEditing(false);
 
-  function handleOpen(): void {
-    setInput({ text: formatInputNumber(convertFromMetres(settings[name], lengthUnit)) });
+  function applyLength(length: number): AccuracyClassSettings {
+    return { ...settings, [name]: convertToMetres(length, lengthUnit) };
   }
 
-  function handleSubmit(): void {
-    const text = input?.text ?? '';
-    const parsed = parseTypedNumber(text, language);
-    if (!parsed.isValid) {
-      return setInput({ text, error: t(`common.number.${parsed.problem}`) });
-    }
-    const newSettings = { ...settings, [name]: convertToMetres(parsed.value, lengthUnit) };
-    const problem = findSettingsProblem(newSettings);
-    if (problem) {
-      return setInput({ text, error: t(`accuracyClass.settings.${problem}`) });
-    }
-    onSave(newSettings, handleClose);
+  function findError(length: number): string | null {
+    const problem = findSettingsProblem(applyLength(length));
+    return problem && t(`accuracyClass.settings.${problem}`);
   }
 
   return (
@@ -49,31 +37,20 @@ export function ClassLengthRow({ settings, name, onSave }: ClassLengthRowProps):
         title={title}
         subtitle={formatLength(settings[name])}
         control="chevron"
-        onPress={handleOpen}
+        onPress={() => setIsEditing(true)}
       />
-      {input && (
-        <Dialog
+      {isEditing && (
+        <NumberDialog
           title={title}
           message={t(`accuracyClass.settings.${name}.message`)}
-          onDismiss={handleClose}
-          actions={
-            <>
-              <Button variant="outline" isWide label={t('common.cancel')} onPress={handleClose} />
-              <Button isWide label={t('common.save')} onPress={handleSubmit} />
-            </>
-          }
-        >
-          <NumberField
-            label={t('accuracyClass.settings.valueLabel')}
-            unit={lengthSymbol}
-            value={input.text}
-            error={input.error}
-            onChangeText={(text) => setInput({ text })}
-            onSubmitEditing={handleSubmit}
-            autoFocus
-            selectTextOnFocus
-          />
-        </Dialog>
+          label={t('accuracyClass.settings.valueLabel')}
+          unit={lengthSymbol}
+          initialText={formatInputNumber(convertFromMetres(settings[name], lengthUnit))}
+          submitLabel={t('common.save')}
+          findError={findError}
+          onSubmit={(length) => onSave(applyLength(length), handleClose)}
+          onCancel={handleClose}
+        />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/shared/Notice';
 import { countMissingSamples } from '@/domain/averaging/average';
 import { useAverage } from '@/hooks/averaging/useAverage';
-import { useIsPositionAccepted } from '@/hooks/averaging/useIsPositionAccepted';
+import { useIsPositionAccepted } from '@/hooks/position/usePosition';
 
 import { AverageFigures } from './AverageFigures';
 import { RejectionNotice } from './RejectionNotice';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSampleAccuracy } from '@/components/position/formatSampleAccuracy';
 import { PositionNotice } from '@/components/position/PositionNotice';
 import { Notice } from '@/components/shared/Notice';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 
 interface RejectionNoticeProps {
   precisionThresholdM: number;

@@ -8,7 +8,7 @@ import { Row } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { BACKGROUND_PRESETS, findPreset } from '@/domain/backgrounds/presets';
 import { useAddPresetBackground } from '@/hooks/backgrounds/useAddPresetBackground';
-import { useLayersQuery } from '@/hooks/projects/useProjectQueries';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 
 import { PresetCard } from './PresetCard';
 

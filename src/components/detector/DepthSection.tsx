@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FeaturePartProps } from '@/components/feature/types';
-import { LengthDialog } from '@/components/recording/LengthDialog';
+import { LengthDialog } from '@/components/shared/LengthDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { PickerSheet } from '@/components/shared/PickerSheet';

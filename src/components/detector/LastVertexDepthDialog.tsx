@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LengthDialog } from '@/components/recording/LengthDialog';
+import { LengthDialog } from '@/components/shared/LengthDialog';
 import { applyTypedDepth, MAX_TYPED_DEPTH_M } from '@/domain/detector/depths';
 import type { DetectorReading } from '@/domain/features/types';
 import { useToolRunner } from '@/hooks/recording/useToolRunner';

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/shared/Sheet';
 import type { Vertex } from '@/domain/features/types';
 import { solveGeodesicInverse } from '@/domain/geodesy/geodesic';
 import type { LineEnd } from '@/domain/recording/draft';
-import { useLivePosition } from '@/hooks/recording/useLivePosition';
+import { useFreshPosition } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface ContinueLineSheetProps {
@@ -28,7 +28,7 @@ export function ContinueLineSheet({
 }: ContinueLineSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
-  const position = useLivePosition();
+  const position = useFreshPosition()?.coordinate ?? null;
 
   function describeDistance(vertex: Vertex | undefined): string | undefined {
     if (!vertex || !position) {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getEstimatePrefix } from '@/components/feature/getEstimatePrefix';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { countShapeVertices, locateVertex, type Shape } from '@/domain/features/shape';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 
 interface VertexStepperProps {
   shape: Shape;

@@ -6,8 +6,8 @@ import { Row } from '@/components/shared/Row';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 
-import { getEstimatePrefix } from './getEstimatePrefix';
 import type { FeaturePartProps } from './types';
 
 export function FeatureFigures({

@@ -8,9 +8,8 @@ import type { Vertex } from '@/domain/features/types';
 import { useReadingFormatters } from '@/hooks/detector/useDetector';
 import { usePositionAxes } from '@/hooks/position/usePositionAxes';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import type { Formatters } from '@/i18n/formatters';
-
-import { getEstimatePrefix } from './getEstimatePrefix';
 
 interface VertexDetailsProps {
   vertex: Vertex;

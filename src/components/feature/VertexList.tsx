@@ -13,9 +13,9 @@ import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { Vertex } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 
 import { FixBadge } from './FixBadge';
-import { getEstimatePrefix } from './getEstimatePrefix';
 import { VertexDetails } from './VertexDetails';
 
 interface VertexListProps {

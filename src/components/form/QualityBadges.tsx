@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FixBadge } from '@/components/feature/FixBadge';
-import { getEstimatePrefix } from '@/components/feature/getEstimatePrefix';
 import { Badge } from '@/components/shared/Badge';
 import { Row } from '@/components/shared/Row';
 import type { FeatureWithVertices } from '@/domain/features/types';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 
 interface QualityBadgesProps {
   feature: FeatureWithVertices;

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QuantityDialog } from '@/components/recording/QuantityDialog';
 import { AppText } from '@/components/shared/AppText';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { QuantityDialog } from '@/components/shared/QuantityDialog';
 import { Section } from '@/components/shared/Section';
 import { createGasScale, GAS_CLASSES } from '@/domain/gas/gasReadings';
 import { GAS_UNITS, type GasScale, type GasUnit } from '@/domain/gas/types';

@@ -25,7 +25,7 @@ export function GasTrackerSettings({ tracker }: GasTrackerSettingsProps): ReactE
   const deviceUpdate = useUpdateDevice(tracker.id);
   const { value = null } = useGasTracker(tracker.id);
   const numericFields = useNumericFields(tracker.id);
-  // The list holds still while further sentences arrive.
+  // A snapshot, so that later sentences do not change the open list.
   const [choices, setChoices] = useState<PickerChoice<GasField>[] | null>(null);
   const { gasField, gasScale } = tracker.settings;
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Divider } from '@/components/shared/Divider';
 import { ListCard } from '@/components/shared/ListCard';
+import { UNKNOWN_VALUE } from '@/i18n/formatters';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -31,7 +32,7 @@ export function FirstRowsTable({ columnNames, rows }: FirstRowsTableProps): Reac
               <View key={rowIndex}>
                 <Divider />
                 <AppText variant="caption" numberOfLines={1} style={styles.cell}>
-                  {cells[columnIndex]?.trim().slice(0, MAX_CELL_LENGTH) || '–'}
+                  {cells[columnIndex]?.trim().slice(0, MAX_CELL_LENGTH) || UNKNOWN_VALUE}
                 </AppText>
               </View>
             ))}

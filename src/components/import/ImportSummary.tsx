@@ -12,7 +12,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
 import { useConvertToEditable } from '@/hooks/import/useConvertToEditable';
-import { useLayersQuery } from '@/hooks/projects/useProjectQueries';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 import type { ImportResult } from '@/services/import/types';
 
 interface ImportSummaryProps {

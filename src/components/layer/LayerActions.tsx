@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NameDialog } from '@/components/shared/NameDialog';
 import { Row } from '@/components/shared/Row';
 import { ToolButton } from '@/components/shared/ToolButton';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { useEditLayer, useFindLayerBounds } from '@/hooks/layers/useLayerMutations';
 import { useReturnToMap } from '@/hooks/map/useReturnToMap';
 import { useNotifications } from '@/hooks/useNotifications';
@@ -20,7 +21,7 @@ export function LayerActions({ layer }: LayerProps): ReactElement {
   const boundsSearch = useFindLayerBounds();
   const edit = useEditLayer(layerId);
   const [isRenaming, setIsRenaming] = useState(false);
-  const hasFeatures = layer.kind !== 'background';
+  const hasFeatures = canHoldFeatures(layer);
 
   function handleZoom(): void {
     boundsSearch.run(layer, (bounds) =>

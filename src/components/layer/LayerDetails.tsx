@@ -6,6 +6,7 @@ import { Card } from '@/components/shared/Card';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { useLayerSummary } from '@/hooks/layers/useLayerSummary';
 
 import { DeleteLayerButton } from './DeleteLayerButton';
@@ -20,7 +21,7 @@ import type { LayerProps } from './types';
 export function LayerDetails({ layer }: LayerProps): ReactElement {
   const { t } = useTranslation();
   const summary = useLayerSummary(layer);
-  const hasFeatures = layer.kind !== 'background';
+  const hasFeatures = canHoldFeatures(layer);
 
   return (
     <Screen title={layer.name} subtitle={summary}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { fitsLayer } from '@/domain/forms/templateEditing';
 import type { Layer } from '@/domain/layers/types';
 import { useTemplateLibraryQuery } from '@/hooks/templates/useTemplates';
 
@@ -18,7 +19,7 @@ export function LayerTemplateField({
   const { t } = useTranslation();
   const templates = useTemplateLibraryQuery().data?.templates ?? [];
   const choices = templates
-    .filter((template) => template.geometryType === null || template.geometryType === geometryType)
+    .filter((template) => fitsLayer(template, { geometryType }))
     .map((template) => ({ value: template.id, label: template.name }));
 
   return (

@@ -1,9 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '@/components/shared/ChoiceChips';
-import { PickerSheet } from '@/components/shared/PickerSheet';
-import { SelectField } from '@/components/shared/SelectField';
+import { PickerField } from '@/components/shared/PickerField';
 
 interface OptionalChoiceFieldProps {
   label: string;
@@ -22,32 +21,16 @@ export function OptionalChoiceField({
   onChange,
 }: OptionalChoiceFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const noChoice: Choice<string | null> = { value: null, label: t('common.none') };
-  const selectedChoice = choices.find((choice) => choice.value === value) ?? noChoice;
-
-  function handleSelect(newValue: string | null): void {
-    setIsOpen(false);
-    onChange(newValue);
-  }
 
   return (
-    <>
-      <SelectField
-        label={label}
-        hint={hint}
-        valueText={selectedChoice.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={label}
-          choices={[noChoice, ...choices]}
-          selectedValues={[selectedChoice.value]}
-          onSelect={handleSelect}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <PickerField
+      label={label}
+      hint={hint}
+      choices={[noChoice, ...choices]}
+      placeholder={noChoice.label}
+      selectedValue={value}
+      onSelect={onChange}
+    />
   );
 }

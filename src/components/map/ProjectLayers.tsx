@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import { OnlineBackground } from '@/components/backgrounds/OnlineBackground';
+import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import { sortByDrawOrder } from '@/domain/layers/drawOrder';
 
 import { FeatureLayer } from './FeatureLayer';
@@ -15,7 +16,7 @@ export function ProjectLayers({ layers }: Pick<MapPartProps, 'layers'>): ReactNo
 
   // Slots give the draw order. Moving an element as well would make the phone reload its source.
   return sortBy(entries, ({ layer }) => layer.id).map(({ layer, slot }) => {
-    if (layer.kind !== 'background') {
+    if (canHoldFeatures(layer)) {
       return <FeatureLayer key={layer.id} layer={layer} slot={slot} />;
     }
     if (layer.sourceType === 'raster') {

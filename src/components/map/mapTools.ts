@@ -18,7 +18,7 @@ import { useMapState } from '@/hooks/map/useMap';
 import { MapCrosshair } from './MapCrosshair';
 import type { MapTool } from './types';
 
-const MAP_TOOLS: Partial<Record<MapToolId, MapTool>> = {
+const MAP_TOOLS: Record<MapToolId, MapTool> = {
   recording: { Panel: RecordingPanel, Overlay: RecordingOverlay, Foreground: RecordingCrosshair },
   editing: { Panel: EditingPanel, Overlay: EditingOverlay, Foreground: EditingCrosshair },
   measure: { Panel: MeasurePanel, Overlay: MeasureOverlay, Foreground: MapCrosshair },

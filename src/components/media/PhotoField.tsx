@@ -24,7 +24,7 @@ export function PhotoField({ field, media, actions }: MediaFieldProps): ReactEle
   const cameraAccess = useCameraAccess();
   const tileProps = {
     isBusy: actions?.busyFieldKey === field.key,
-    isDisabled: actions?.busyFieldKey !== null,
+    isDisabled: actions === null || actions.busyFieldKey !== null,
   };
 
   return (

@@ -78,7 +78,7 @@ export function SketchCanvas({
     });
 
   return (
-    <View style={styles.desk}>
+    <View style={styles.backdrop}>
       <View
         style={styles.frame}
         onLayout={({ nativeEvent: { layout } }) =>
@@ -121,7 +121,7 @@ export function SketchCanvas({
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, padding: spacing.md, backgroundColor: colors.border },
+  backdrop: { flex: 1, padding: spacing.md, backgroundColor: colors.border },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   page: { position: 'absolute', boxShadow: shadows.floating },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LengthDialog } from '@/components/recording/LengthDialog';
+import { LengthDialog } from '@/components/shared/LengthDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';

@@ -6,7 +6,7 @@ import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { Dialog } from '@/components/shared/Dialog';
 import { NumberField } from '@/components/shared/NumberField';
 import { parseShotField, SHOT_FIELDS, type ShotFieldName } from '@/domain/offset/typedShot';
-import { useIsPositionAccepted } from '@/hooks/averaging/useIsPositionAccepted';
+import { useIsPositionAccepted } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 

@@ -1,10 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/shared/Button';
-import { Dialog } from '@/components/shared/Dialog';
-import { NumberField } from '@/components/shared/NumberField';
-import { parseTypedNumber } from '@/domain/text/parseTypedNumber';
+import { NumberDialog } from '@/components/shared/NumberDialog';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversions';
 import { useSetAntennaHeight } from '@/hooks/position/usePositionMutations';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,54 +21,28 @@ export function AntennaHeightDialog({
   onClose,
 }: AntennaHeightDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { language, lengthUnit, lengthSymbol, formatInputNumber, formatLength } = useFormatters();
+  const { lengthUnit, lengthSymbol, formatInputNumber, formatLength } = useFormatters();
   const heightUpdate = useSetAntennaHeight(sourceId);
-  const [text, setText] = useState(
-    formatInputNumber(convertFromMetres(antennaHeightM, lengthUnit)),
-  );
-  const [error, setError] = useState<string>();
 
-  function handleSave(): void {
-    const parsed = parseTypedNumber(text, language);
-    if (!parsed.isValid) {
-      setError(t(`common.number.${parsed.problem}`));
-      return;
-    }
-    const heightM = convertToMetres(parsed.value, lengthUnit);
-    if (heightM < 0 || heightM > MAX_ANTENNA_HEIGHT_M) {
-      setError(t('position.antenna.outOfRange', { max: formatLength(MAX_ANTENNA_HEIGHT_M, 0) }));
-      return;
-    }
-    heightUpdate.run(heightM, onClose);
+  function findError(height: number): string | null {
+    const heightM = convertToMetres(height, lengthUnit);
+    return heightM >= 0 && heightM <= MAX_ANTENNA_HEIGHT_M
+      ? null
+      : t('position.antenna.outOfRange', { max: formatLength(MAX_ANTENNA_HEIGHT_M, 0) });
   }
 
   return (
-    <Dialog
+    <NumberDialog
       title={t('position.antenna.label')}
       message={t('position.antenna.explanation')}
-      onDismiss={onClose}
-      actions={
-        <>
-          <Button variant="outline" isWide label={t('common.cancel')} onPress={onClose} />
-          <Button
-            isWide
-            isBusy={heightUpdate.isPending}
-            label={t('common.save')}
-            onPress={handleSave}
-          />
-        </>
-      }
-    >
-      <NumberField
-        label={t('position.antenna.field')}
-        unit={lengthSymbol}
-        value={text}
-        error={error}
-        onChangeText={setText}
-        onSubmitEditing={handleSave}
-        autoFocus
-        selectTextOnFocus
-      />
-    </Dialog>
+      label={t('position.antenna.field')}
+      unit={lengthSymbol}
+      initialText={formatInputNumber(convertFromMetres(antennaHeightM, lengthUnit))}
+      submitLabel={t('common.save')}
+      isBusy={heightUpdate.isPending}
+      findError={findError}
+      onSubmit={(height) => heightUpdate.run(convertToMetres(height, lengthUnit), onClose)}
+      onCancel={onClose}
+    />
   );
 }

@@ -6,10 +6,10 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import type { FixType, PositionSample } from '@/domain/position/types';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
-import { formatSampleAccuracy } from './formatSampleAccuracy';
 import { StatusPill } from './StatusPill';
 
 const FIX_COLORS: Record<FixType, string> = {

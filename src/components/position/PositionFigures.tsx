@@ -8,8 +8,7 @@ import { getCrs } from '@/domain/geodesy/crs';
 import type { GroundPosition, SignalReport } from '@/domain/position/types';
 import { usePositionAxes } from '@/hooks/position/usePositionAxes';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { formatSampleAccuracy } from './formatSampleAccuracy';
+import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 
 interface PositionFiguresProps {
   position: GroundPosition;

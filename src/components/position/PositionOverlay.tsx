@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { MapOverlay } from '@/components/map/MapOverlay';
-import { solveGeodesicDirect } from '@/domain/geodesy/geodesic';
+import { traceGeodesicCircle } from '@/domain/geodesy/geodesic';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import { IS_POINT, IS_POLYGON } from '@/domain/map/styleFilters';
 import type { OverlayFeature, StyleLayer } from '@/domain/map/types';
@@ -9,8 +9,6 @@ import type { PositionSample } from '@/domain/position/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 import type { PositionState } from '@/services/positioning/positioningService';
 import { colors } from '@/theme/colors';
-
-const CIRCLE_SEGMENT_COUNT = 48;
 
 const POSITION_LAYERS: StyleLayer[] = [
   {
@@ -50,18 +48,12 @@ const POSITION_LAYERS: StyleLayer[] = [
   },
 ];
 
-function buildCircle(center: Coordinate, radiusM: number): Geometry {
-  const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) =>
-    solveGeodesicDirect(center, ((index * 360) / CIRCLE_SEGMENT_COUNT) % 360, radiusM),
-  );
-  return { type: 'Polygon', coordinates: [ring] };
-}
-
 function buildFeatures(sample: PositionSample, color: string): OverlayFeature[] {
   const center: Coordinate = [sample.longitudeDeg, sample.latitudeDeg];
   const geometries: Geometry[] = [{ type: 'Point', coordinates: center }];
   if (sample.horizontalAccuracyM !== null) {
-    geometries.push(buildCircle(center, sample.horizontalAccuracyM));
+    const ring = traceGeodesicCircle(center, sample.horizontalAccuracyM);
+    geometries.push({ type: 'Polygon', coordinates: [ring] });
   }
   return geometries.map((geometry) => ({ geometry, properties: { color } }));
 }

@@ -6,8 +6,7 @@ import { getCrs, isInAreaOfUse } from '@/domain/geodesy/crs';
 import type { GroundPosition } from '@/domain/position/types';
 import type { ProjectSettings } from '@/domain/projects/types';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { formatSampleAccuracy } from './formatSampleAccuracy';
+import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 
 interface PositionWarningsProps {
   position: GroundPosition;

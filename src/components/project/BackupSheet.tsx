@@ -9,8 +9,8 @@ import { Notice } from '@/components/shared/Notice';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { Sheet } from '@/components/shared/Sheet';
 import type { Project } from '@/domain/projects/types';
+import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 import { useBackupStatusText, useWriteArchive } from '@/hooks/projects/useProjectArchive';
-import { useLayersQuery } from '@/hooks/projects/useProjectQueries';
 import { describeError } from '@/i18n/describeError';
 import type { WrittenArchive } from '@/services/archive/writeArchive';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PickerField } from '@/components/form/PickerField';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { Notice } from '@/components/shared/Notice';
+import { PickerField } from '@/components/shared/PickerField';
 import { createConditionInput } from '@/domain/query/conditions';
 import type { QueryJoiner } from '@/domain/query/types';
 import type { QueryEditor } from '@/hooks/query/useQueryEditor';
@@ -24,7 +24,7 @@ interface QueryFormProps {
 const JOINERS: QueryJoiner[] = ['AND', 'OR'];
 
 export function QueryForm({
-  editor: { layer, inputs, update, selectLayer },
+  editor: { layer, inputs, updateInputs, selectLayer },
   layers,
   hasNoMatches,
 }: QueryFormProps): ReactElement {
@@ -48,7 +48,7 @@ export function QueryForm({
         <ChoiceChips
           choices={JOINERS.map((value) => ({ value, label: t(`query.joiner.${value}`) }))}
           selectedValue={inputs.joiner}
-          onSelect={(joiner) => update({ joiner })}
+          onSelect={(joiner) => updateInputs({ joiner })}
         />
       )}
       {conditions.map((condition, conditionIndex) => (
@@ -57,11 +57,13 @@ export function QueryForm({
           condition={condition}
           fields={layer.fields}
           onChange={(changed) =>
-            update({
+            updateInputs({
               conditions: conditions.map((other) => (other === condition ? changed : other)),
             })
           }
-          onRemove={() => update({ conditions: conditions.filter((other) => other !== condition) })}
+          onRemove={() =>
+            updateInputs({ conditions: conditions.filter((other) => other !== condition) })
+          }
         />
       ))}
       {firstField ? (
@@ -69,7 +71,9 @@ export function QueryForm({
           variant="outline"
           icon="plus"
           label={t('query.addCondition')}
-          onPress={() => update({ conditions: [...conditions, createConditionInput(firstField)] })}
+          onPress={() =>
+            updateInputs({ conditions: [...conditions, createConditionInput(firstField)] })
+          }
         />
       ) : (
         <Notice intent="neutral" message={t('query.noFields')} />

@@ -42,7 +42,7 @@ export function SavedQueryActions({ editor, layers }: SavedQueryActionsProps): R
       return;
     }
     saving.run({ ...editor.query, name }, () => {
-      editor.update({ name });
+      editor.updateInputs({ name });
       showToast(t('forms.savedNamed', { title: name }));
       handleClose();
     });

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
+import { QuantityDialog } from '@/components/shared/QuantityDialog';
 import type { AutomaticInterval } from '@/domain/recording/automaticVertices';
 import { convertToMetres } from '@/domain/units/conversions';
 import { useFormatters } from '@/hooks/useFormatters';
-
-import { QuantityDialog } from './QuantityDialog';
 
 interface AutomaticVerticesDialogProps {
   onStart: (interval: AutomaticInterval) => void;

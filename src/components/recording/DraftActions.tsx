@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Row } from '@/components/shared/Row';
 import { countMissingVertices } from '@/domain/recording/draft';
-import { useIsPositionAccepted } from '@/hooks/averaging/useIsPositionAccepted';
+import { useIsPositionAccepted } from '@/hooks/position/usePosition';
 import { usePlaceAtCrosshair } from '@/hooks/recording/useAiming';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import { useToolConfirmations } from '@/hooks/recording/useToolConfirmations';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RejectionNotice } from '@/components/averaging/RejectionNotice';
 import { ToolButton } from '@/components/shared/ToolButton';
 import { getLastVertex } from '@/domain/recording/draft';
-import { useLivePosition } from '@/hooks/recording/useLivePosition';
+import { useFreshPosition } from '@/hooks/position/usePosition';
 import { useRecordingOptions } from '@/hooks/recording/useRecording';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
 import type { RecordingSession } from '@/services/recording/recordingSession';
@@ -21,7 +21,7 @@ interface GnssContentProps {
 export function GnssContent({ session }: GnssContentProps): ReactElement {
   const { t } = useTranslation();
   const actions = useRecordingActions();
-  const liveEnd = useLivePosition();
+  const liveEnd = useFreshPosition()?.coordinate ?? null;
   const [{ averagesVertices }, updateOptions] = useRecordingOptions();
   const { crsCode, precisionThresholdM } = session.project;
   const { draft } = session.value;

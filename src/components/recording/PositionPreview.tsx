@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Vertex } from '@/domain/features/types';
-import { useLivePosition } from '@/hooks/recording/useLivePosition';
+import { useFreshPosition } from '@/hooks/position/usePosition';
 
 import { PreviewOverlay } from './PreviewOverlay';
 
@@ -10,6 +10,6 @@ interface PositionPreviewProps {
 }
 
 export function PositionPreview({ neighbors }: PositionPreviewProps): ReactElement {
-  const liveEnd = useLivePosition();
+  const liveEnd = useFreshPosition()?.coordinate ?? null;
   return <PreviewOverlay id="position-preview" liveEnd={liveEnd} neighbors={neighbors} />;
 }

@@ -18,16 +18,16 @@ export function UnfinishedWorkBanner({
   projectId,
 }: UnfinishedWorkBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const works = useUnfinishedWork(projectId);
+  const workItems = useUnfinishedWork(projectId);
   const [isListOpen, setIsListOpen] = useState(false);
-  const latestWork = works[0];
+  const latestWork = workItems[0];
   if (!latestWork) {
     return null;
   }
   if (isListOpen) {
     return (
       <Sheet title={t('recording.unfinished.listTitle')} onClose={() => setIsListOpen(false)}>
-        {works.map((work) => (
+        {workItems.map((work) => (
           <UnfinishedWorkCard key={work.featureId} work={work} />
         ))}
       </Sheet>
@@ -35,10 +35,10 @@ export function UnfinishedWorkBanner({
   }
   return (
     <UnfinishedWorkCard work={latestWork} style={styles.card}>
-      {works.length > 1 && (
+      {workItems.length > 1 && (
         <Button
           variant="text"
-          label={t('recording.unfinished.others', { count: works.length - 1 })}
+          label={t('recording.unfinished.others', { count: workItems.length - 1 })}
           onPress={() => setIsListOpen(true)}
         />
       )}

@@ -9,7 +9,7 @@ import { usePreference, useUpdatePreferences } from '@/hooks/settings/usePrefere
 
 export function LanguageSection(): ReactElement {
   const { t } = useTranslation();
-  const update = useUpdatePreferences();
+  const preferenceUpdate = useUpdatePreferences();
   const selectedLanguage = usePreference('language');
   return (
     <Section title={t('settings.language.title')}>
@@ -21,7 +21,7 @@ export function LanguageSection(): ReactElement {
             { value: 'fr', label: 'Français' },
           ]}
           selectedValue={selectedLanguage}
-          onSelect={(language) => update.run({ language })}
+          onSelect={(language) => preferenceUpdate.run({ language })}
         />
       </Card>
     </Section>

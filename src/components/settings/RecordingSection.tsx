@@ -12,7 +12,7 @@ import { PrecisionPresetChips } from './PrecisionPresetChips';
 
 export function RecordingSection(): ReactElement {
   const { t } = useTranslation();
-  const update = useUpdatePreferences();
+  const preferenceUpdate = useUpdatePreferences();
   const isSoundEnabled = usePreference('isSoundEnabled');
   const thresholdM = usePreference('defaultPrecisionThresholdM');
   return (
@@ -24,7 +24,7 @@ export function RecordingSection(): ReactElement {
           subtitle={t('settings.recording.soundHint')}
           control="switch"
           isChecked={isSoundEnabled}
-          onPress={() => update.run({ isSoundEnabled: !isSoundEnabled })}
+          onPress={() => preferenceUpdate.run({ isSoundEnabled: !isSoundEnabled })}
         />
       </ListCard>
       <Card>
@@ -34,7 +34,9 @@ export function RecordingSection(): ReactElement {
         >
           <PrecisionPresetChips
             thresholdM={thresholdM}
-            onSelect={(defaultPrecisionThresholdM) => update.run({ defaultPrecisionThresholdM })}
+            onSelect={(defaultPrecisionThresholdM) =>
+              preferenceUpdate.run({ defaultPrecisionThresholdM })
+            }
           />
         </FieldFrame>
       </Card>

@@ -9,7 +9,7 @@ import { usePreference, useUpdatePreferences } from '@/hooks/settings/usePrefere
 
 export function UnitsSection(): ReactElement {
   const { t } = useTranslation();
-  const update = useUpdatePreferences();
+  const preferenceUpdate = useUpdatePreferences();
   const selectedLengthUnit = usePreference('lengthUnit');
   const selectedAngleUnit = usePreference('angleUnit');
   return (
@@ -22,7 +22,7 @@ export function UnitsSection(): ReactElement {
               { value: 'feet', label: t('settings.units.feet') },
             ]}
             selectedValue={selectedLengthUnit}
-            onSelect={(lengthUnit) => update.run({ lengthUnit })}
+            onSelect={(lengthUnit) => preferenceUpdate.run({ lengthUnit })}
           />
         </FieldFrame>
         <FieldFrame label={t('settings.units.angles')}>
@@ -32,7 +32,7 @@ export function UnitsSection(): ReactElement {
               { value: 'grads', label: t('settings.units.grads') },
             ]}
             selectedValue={selectedAngleUnit}
-            onSelect={(angleUnit) => update.run({ angleUnit })}
+            onSelect={(angleUnit) => preferenceUpdate.run({ angleUnit })}
           />
         </FieldFrame>
       </Card>

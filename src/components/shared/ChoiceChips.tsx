@@ -22,9 +22,9 @@ export function ChoiceChips<const Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <Row>
-      {choices.map(({ value, label, detail }) => (
+      {choices.map(({ value, label, detail }, index) => (
         <Chip
-          key={String(value)}
+          key={index}
           label={label}
           detail={detail}
           isSelected={value === selectedValue}

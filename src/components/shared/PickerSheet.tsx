@@ -61,8 +61,8 @@ export function PickerSheet<Value>({
     return (
       <Sheet title={title} footer={footer} onClose={onClose}>
         <ListCard>
-          {choices.map((choice) => (
-            <Fragment key={String(choice.value)}>{renderChoice(choice)}</Fragment>
+          {choices.map((choice, index) => (
+            <Fragment key={index}>{renderChoice(choice)}</Fragment>
           ))}
         </ListCard>
       </Sheet>
@@ -80,7 +80,6 @@ export function PickerSheet<Value>({
       ) : (
         <FlashList
           data={matchingChoices}
-          keyExtractor={(choice) => String(choice.value)}
           renderItem={({ item }) => renderChoice(item)}
           ItemSeparatorComponent={Divider}
           keyboardShouldPersistTaps="handled"

@@ -18,14 +18,14 @@ interface GoalCardProps extends GoalProps {
 export function GoalCard({ project, goal, children }: GoalCardProps): ReactElement {
   const { t } = useTranslation();
   const { subtitle, stepGoal } = useGoalStepper(project.id, goal);
-  const isAlone = goal.count === 1;
+  const isOnlyGoal = goal.count === 1;
 
   return (
     <Card style={styles.card}>
       <IconButton
         icon="chevron-left"
         label={t('stakeOut.goal.previous')}
-        isDisabled={isAlone}
+        isDisabled={isOnlyGoal}
         onPress={() => stepGoal(-1)}
       />
       <View accessible aria-live="polite" style={styles.texts}>
@@ -42,7 +42,7 @@ export function GoalCard({ project, goal, children }: GoalCardProps): ReactEleme
       <IconButton
         icon="chevron-right"
         label={t('stakeOut.goal.next')}
-        isDisabled={isAlone}
+        isDisabled={isOnlyGoal}
         onPress={() => stepGoal(1)}
       />
     </Card>

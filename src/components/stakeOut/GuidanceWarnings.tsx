@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RejectionNotice } from '@/components/averaging/RejectionNotice';
-import { formatSampleAccuracy } from '@/components/position/formatSampleAccuracy';
 import { Notice } from '@/components/shared/Notice';
 import { ELLIPSOID_HEIGHT_REFERENCE } from '@/domain/features/types';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import type { Project } from '@/domain/projects/types';
 import type { LiveGuidance } from '@/hooks/stakeOut/useGuidance';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 
 interface GuidanceWarningsProps {
   project: Project;

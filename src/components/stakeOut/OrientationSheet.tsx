@@ -12,7 +12,7 @@ interface OrientationSheetProps {
 export function OrientationSheet({ onClose }: OrientationSheetProps): ReactElement {
   const { t } = useTranslation();
   const orientation = usePreference('dialOrientation');
-  const update = useUpdatePreferences();
+  const preferenceUpdate = useUpdatePreferences();
 
   return (
     <PickerSheet
@@ -23,7 +23,7 @@ export function OrientationSheet({ onClose }: OrientationSheetProps): ReactEleme
         description: t(`stakeOut.orientation.${value}.description`),
       }))}
       selectedValues={[orientation]}
-      onSelect={(dialOrientation) => update.run({ dialOrientation }, onClose)}
+      onSelect={(dialOrientation) => preferenceUpdate.run({ dialOrientation }, onClose)}
       onClose={onClose}
     />
   );

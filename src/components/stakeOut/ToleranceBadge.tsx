@@ -2,14 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuantityDialog } from '@/components/recording/QuantityDialog';
 import { Badge } from '@/components/shared/Badge';
+import { LengthDialog } from '@/components/shared/LengthDialog';
 import { Touchable } from '@/components/shared/Touchable';
 import type { Project } from '@/domain/projects/types';
-import { convertFromMetres, convertToMetres } from '@/domain/units/conversions';
 import { useStakeFormatters } from '@/hooks/stakeOut/useStakeFormatters';
 import { useSetTolerance } from '@/hooks/stakeOut/useStakeTargets';
-import { useFormatters } from '@/hooks/useFormatters';
 import { sizes, spacing } from '@/theme/metrics';
 
 const MAX_TOLERANCE_M = 100;
@@ -22,7 +20,6 @@ interface ToleranceBadgeProps {
 /** A press edits the tolerance. */
 export function ToleranceBadge({ project, isWithinTolerance }: ToleranceBadgeProps): ReactElement {
   const { t } = useTranslation();
-  const { formatInputNumber, lengthSymbol, lengthUnit } = useFormatters();
   const { formatDistance } = useStakeFormatters(project);
   const [isEditing, setIsEditing] = useState(false);
   const saving = useSetTolerance(project.id);
@@ -46,17 +43,13 @@ export function ToleranceBadge({ project, isWithinTolerance }: ToleranceBadgePro
         )}
       </Touchable>
       {isEditing && (
-        <QuantityDialog
+        <LengthDialog
           title={t('stakeOut.tolerance.edit')}
           message={t('stakeOut.tolerance.message')}
           label={t('stakeOut.tolerance.label')}
-          unit={lengthSymbol}
-          maxValue={convertFromMetres(MAX_TOLERANCE_M, lengthUnit)}
-          initialText={formatInputNumber(convertFromMetres(project.stakeToleranceM, lengthUnit))}
-          submitLabel={t('common.save')}
-          onSubmit={(value) =>
-            saving.run(convertToMetres(value, lengthUnit), () => setIsEditing(false))
-          }
+          lengthM={project.stakeToleranceM}
+          maxLengthM={MAX_TOLERANCE_M}
+          onSubmit={(toleranceM) => saving.run(toleranceM, () => setIsEditing(false))}
           onCancel={() => setIsEditing(false)}
         />
       )}

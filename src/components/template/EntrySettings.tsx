@@ -15,7 +15,7 @@ interface EntrySettingsProps {
 
 /** Whether a field is required, and the value with which it starts. */
 export function EntrySettings({
-  form: { settings, getError, update },
+  form: { settings, getError, updateSettings },
 }: EntrySettingsProps): ReactElement {
   const { t } = useTranslation();
   const { type, unit, defaultInput } = settings;
@@ -36,7 +36,7 @@ export function EntrySettings({
         subtitle={subtitle}
         control="switch"
         isChecked={settings[name]}
-        onPress={() => update({ [name]: !settings[name] })}
+        onPress={() => updateSettings({ [name]: !settings[name] })}
       />
     );
   }
@@ -55,7 +55,9 @@ export function EntrySettings({
             title={t('templates.field.startsToday')}
             control="switch"
             isChecked={startsToday}
-            onPress={() => update({ defaultInput: startsToday ? null : CURRENT_DATE_DEFAULT })}
+            onPress={() =>
+              updateSettings({ defaultInput: startsToday ? null : CURRENT_DATE_DEFAULT })
+            }
           />
         )}
       </ListCard>
@@ -75,7 +77,7 @@ export function EntrySettings({
               ? t('templates.field.firstValueHint')
               : t('templates.field.defaultValueHint')
           }
-          onChange={(input) => update({ defaultInput: input })}
+          onChange={(input) => updateSettings({ defaultInput: input })}
         />
       )}
     </>

@@ -39,13 +39,13 @@ export function FieldEditor({
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const form = useFieldSettingsForm(field, onSubmit);
-  const { settings, getError, update } = form;
+  const { settings, getError, updateSettings } = form;
   const [isChoosingType, setIsChoosingType] = useState(false);
   const isNew = field.key === '';
 
   function handleSelectType(type: FieldType): void {
     setIsChoosingType(false);
-    if (type !== settings.type) update({ type, defaultInput: null });
+    if (type !== settings.type) updateSettings({ type, defaultInput: null });
   }
 
   return (
@@ -62,7 +62,7 @@ export function FieldEditor({
           />
         )
       }
-      footer={<Button label={t('common.done')} onPress={form.submit} />}
+      footer={<Button label={t('common.done')} onPress={form.submitSettings} />}
     >
       <ScrollBody contentContainerStyle={styles.content}>
         <TextField
@@ -72,7 +72,7 @@ export function FieldEditor({
           value={settings.label}
           error={getError('label')}
           hint={isNew ? undefined : t('templates.field.column', { key: field.key })}
-          onChangeText={(label) => update({ label })}
+          onChangeText={(label) => updateSettings({ label })}
         />
         <SelectField
           label={t('templates.field.type')}

@@ -12,7 +12,7 @@ interface NumberSettingsProps {
 }
 
 export function NumberSettings({
-  form: { settings, getError, update },
+  form: { settings, getError, updateSettings },
 }: NumberSettingsProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -24,7 +24,7 @@ export function NumberSettings({
           allowsNegative
           value={settings[name]}
           error={getError(name)}
-          onChangeText={(text) => update({ [name]: text })}
+          onChangeText={(text) => updateSettings({ [name]: text })}
           style={styles.field}
         />
       ))}
@@ -34,7 +34,7 @@ export function NumberSettings({
         autoCorrect={false}
         maxLength={12}
         value={settings.unit}
-        onChangeText={(unit) => update({ unit })}
+        onChangeText={(unit) => updateSettings({ unit })}
         style={styles.field}
       />
     </View>

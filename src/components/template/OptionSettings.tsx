@@ -13,7 +13,7 @@ interface OptionSettingsProps {
 }
 
 export function OptionSettings({
-  form: { settings, getError, update },
+  form: { settings, getError, updateSettings },
 }: OptionSettingsProps): ReactElement {
   const { t } = useTranslation();
   const importing = usePickOptionsFile();
@@ -21,7 +21,7 @@ export function OptionSettings({
 
   function handleImport(): void {
     importing.run(undefined, (importedOptions) =>
-      update({ optionsText: uniq([...options, ...importedOptions]).join('\n') }),
+      updateSettings({ optionsText: uniq([...options, ...importedOptions]).join('\n') }),
     );
   }
 
@@ -35,7 +35,7 @@ export function OptionSettings({
         value={settings.optionsText}
         error={getError('optionsText')}
         hint={`${t('templates.optionCount', { count: options.length })} · ${t('templates.field.optionsHint')}`}
-        onChangeText={(optionsText) => update({ optionsText })}
+        onChangeText={(optionsText) => updateSettings({ optionsText })}
       />
       <Button
         variant="outline"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerField } from '@/components/form/PickerField';
 import { ValueInput } from '@/components/form/ValueInput';
+import { PickerField } from '@/components/shared/PickerField';
 import { createComparisonField } from '@/domain/forms/comparisonField';
 import type { FieldDefinition } from '@/domain/forms/types';
 import type { FieldSettingsForm } from '@/hooks/templates/useFieldSettingsForm';
@@ -13,7 +13,7 @@ interface VisibilitySettingsProps {
 }
 
 export function VisibilitySettings({
-  form: { settings, getError, update },
+  form: { settings, getError, updateSettings },
   sources,
 }: VisibilitySettingsProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,9 @@ export function VisibilitySettings({
           })),
         ]}
         selectedValue={settings.conditionFieldKey}
-        onSelect={(conditionFieldKey) => update({ conditionFieldKey, conditionInput: null })}
+        onSelect={(conditionFieldKey) =>
+          updateSettings({ conditionFieldKey, conditionInput: null })
+        }
       />
       {source && (
         <ValueInput
@@ -41,7 +43,7 @@ export function VisibilitySettings({
           )}
           value={settings.conditionInput}
           error={getError('conditionInput')}
-          onChange={(conditionInput) => update({ conditionInput })}
+          onChange={(conditionInput) => updateSettings({ conditionInput })}
         />
       )}
     </>

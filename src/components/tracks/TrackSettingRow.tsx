@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuantityDialog } from '@/components/recording/QuantityDialog';
 import type { IconName } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
+import { QuantityDialog } from '@/components/shared/QuantityDialog';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface TrackSettingRowProps {

@@ -24,11 +24,11 @@ export function TrackSettingsSection(): ReactElement {
   const { t } = useTranslation();
   const { lengthSymbol, lengthUnit } = useFormatters();
   const settings = usePreference('trackSettings');
-  const update = useUpdatePreferences();
+  const preferenceUpdate = useUpdatePreferences();
   const mode = settings.intervalM === null ? 'time' : 'distance';
 
   function saveChanges(changes: Partial<TrackSettings>, onSaved?: () => void): void {
-    update.run({ trackSettings: { ...settings, ...changes } }, onSaved);
+    preferenceUpdate.run({ trackSettings: { ...settings, ...changes } }, onSaved);
   }
 
   function renderLengthRow(key: 'intervalM' | 'accuracyThresholdM', icon: IconName): ReactElement {

@@ -1,7 +1,11 @@
 import { Geodesic } from 'geographiclib-geodesic';
+import range from 'lodash/range';
 
 import { normalizeAzimuthDeg } from '@/domain/geometry/angles';
+import { closeRing } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
+
+const CIRCLE_STEP_DEG = 7.5;
 
 /** Returns the WGS84 position, without Z, at `distanceM` from `start` along a true azimuth. */
 export function solveGeodesicDirect(
@@ -20,4 +24,13 @@ export function solveGeodesicInverse(
 ): { distanceM: number; azimuthDeg: number } {
   const solution = Geodesic.WGS84.Inverse(start[1], start[0], end[1], end[0]);
   return { distanceM: solution.s12 ?? NaN, azimuthDeg: normalizeAzimuthDeg(solution.azi1 ?? NaN) };
+}
+
+/** Returns a closed ring, without Z. */
+export function traceGeodesicCircle(center: Coordinate, radiusM: number): Coordinate[] {
+  return closeRing(
+    range(0, 360, CIRCLE_STEP_DEG).map((azimuthDeg) =>
+      solveGeodesicDirect(center, azimuthDeg, radiusM),
+    ),
+  );
 }

@@ -1,4 +1,8 @@
-import { solveGeodesicDirect, solveGeodesicInverse } from '@/domain/geodesy/geodesic';
+import {
+  solveGeodesicDirect,
+  solveGeodesicInverse,
+  traceGeodesicCircle,
+} from '@/domain/geodesy/geodesic';
 import type { Coordinate } from '@/domain/geometry/types';
 
 import { getTrueAzimuthDeg, solveDoubleOffset, solveSingleOffset } from './solveOffset';
@@ -13,7 +17,6 @@ import type {
 const MIN_BASELINE_M = 1;
 /** The drawn length of a ray that has no range. */
 const DEFAULT_RAY_LENGTH_M = 50;
-const CIRCLE_SEGMENT_COUNT = 72;
 
 /** The offset in progress. */
 export interface Offset {
@@ -55,9 +58,7 @@ export function traceLocus(observation: Observation): Coordinate[] {
     const lengthM = distanceM ?? DEFAULT_RAY_LENGTH_M;
     return [coordinate, solveGeodesicDirect(coordinate, azimuthDeg, lengthM)];
   }
-  return Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) =>
-    solveGeodesicDirect(coordinate, (360 * index) / CIRCLE_SEGMENT_COUNT, distanceM ?? 0),
-  );
+  return traceGeodesicCircle(coordinate, distanceM ?? 0);
 }
 
 /** A misclosure of over three times the accuracy suggests that the shots hit different targets. */

@@ -1,12 +1,12 @@
 import { averagePositions } from '@/domain/averaging/averagePositions';
 import type { Vertex } from '@/domain/features/types';
 import { useAverage } from '@/hooks/averaging/useAverage';
-import { usePositionState } from '@/hooks/position/usePosition';
+import { useFreshPosition } from '@/hooks/position/usePosition';
 
 /** Returns the vertex that would be recorded now: the running average, else the live position. */
 export function useLiveVertex(crsCode: string): Vertex | null {
   const averagedPositions = useAverage()?.positions ?? [];
-  const livePosition = usePositionState(({ problem, position }) => (problem ? null : position));
+  const livePosition = useFreshPosition();
   if (averagedPositions.length > 0) {
     return averagePositions(averagedPositions, crsCode);
   }

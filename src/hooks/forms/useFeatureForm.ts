@@ -94,7 +94,11 @@ export function useFeatureForm(featureForm: FeatureForm, keepsDraft: boolean): F
     title: isNewFeature ? t(`forms.discardNew.${getGeometryType(feature.geometry)}`) : undefined,
     message: isNewFeature ? t('forms.discardNew.message') : undefined,
     onDiscard: () =>
-      closeForm(() => (isNewFeature ? deleteFeature : discardFormChanges)(services, feature.id)),
+      closeForm(() =>
+        isNewFeature
+          ? deleteFeature(services, feature.id)
+          : discardFormChanges(services, feature.id),
+      ),
   });
 
   const saving = useServiceMutation(

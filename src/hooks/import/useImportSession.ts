@@ -37,7 +37,12 @@ export function useImportSession(): ImportSession {
   );
 
   const source = queue?.source;
-  useEffect(() => source && (() => void discardSource(services, source)), [services, source]);
+  useEffect(() => {
+    if (!source) {
+      return undefined;
+    }
+    return () => void discardSource(services, source);
+  }, [services, source]);
 
   function openFiles(pickedFiles: PickedFile[], isStored: boolean): void {
     if (pickedFiles.length > 0) {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Coordinate } from '@/domain/geometry/types';
-import type { PositionProblem } from '@/domain/position/types';
+import type { GroundPosition, PositionProblem } from '@/domain/position/types';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { useServices } from '@/hooks/useServices';
 import { getCoarseCoordinate } from '@/services/positioning/getCoarseCoordinate';
@@ -29,6 +29,18 @@ export function usePositionState<Selection>(
   selector: (state: PositionState) => Selection,
 ): Selection {
   return useStore(useServices().positioning.store, useShallow(selector));
+}
+
+/** Returns `null` while the position is unavailable or stale. The filter may have rejected it. */
+export function useFreshPosition(): GroundPosition | null {
+  return usePositionState(({ problem, position }) => (problem === null ? position : null));
+}
+
+/** Returns true while a fresh position passes the precision filter. */
+export function useIsPositionAccepted(): boolean {
+  return usePositionState(
+    ({ problem, position }) => problem === null && position?.validation.isAccepted === true,
+  );
 }
 
 /** Returns why recording is unavailable, or `null`. */

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { ELLIPSOID_HEIGHT_REFERENCE } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
-import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { GroundPosition } from '@/domain/position/types';
 import { useFormatters } from '@/hooks/useFormatters';
+import { describeHeightReference } from '@/i18n/describeMeasurement';
 
 interface PositionAxis {
   label: string;
@@ -29,10 +28,8 @@ export function usePositionAxes(
   const { heightReference } = position;
 
   const height: PositionAxis = { label: 'Z', value: formatNumber(z ?? null, decimalCount) };
-  if (heightReference === ELLIPSOID_HEIGHT_REFERENCE) {
-    height.suffix = t('position.axes.ellipsoidal');
-  } else if (heightReference !== null) {
-    height.suffix = getVerticalDatumLabel(heightReference);
+  if (heightReference !== null) {
+    height.suffix = describeHeightReference(t, heightReference);
   }
 
   if (getCrs(crsCode).isGeographic) {

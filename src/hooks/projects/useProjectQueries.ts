@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Layer } from '@/domain/layers/types';
 import type { ThumbnailShape } from '@/domain/projects/thumbnail';
 import type { Project, ProjectSummary } from '@/domain/projects/types';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { loadProjectThumbnail } from '@/services/projects/loadProjectThumbnail';
-import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject, listProjectSummaries } from '@/storage/projects/projectRepository';
 
 export function useProjectSummariesQuery({
@@ -26,14 +24,6 @@ export function useProjectQuery(projectId: string): UseQueryResult<Project> {
     queryKey: ['project', projectId],
     topics: ['projects'],
     loadData: ({ database }) => database.read((session) => getProject(session, projectId)),
-  });
-}
-
-export function useLayersQuery(projectId: string): UseQueryResult<Layer[]> {
-  return useServiceQuery({
-    queryKey: ['layers', projectId],
-    topics: ['layers'],
-    loadData: ({ database }) => database.read((session) => listLayers(session, projectId)),
   });
 }
 

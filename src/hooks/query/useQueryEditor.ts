@@ -24,7 +24,7 @@ export interface QueryEditor {
   inputs: QueryInputs;
   /** Holds only the complete conditions. */
   query: FeatureQuery;
-  update: (changes: Partial<QueryInputs>) => void;
+  updateInputs: (changes: Partial<QueryInputs>) => void;
   selectLayer: (layerId: string) => void;
   openQuery: (savedQuery: SavedQuery) => void;
 }
@@ -80,7 +80,7 @@ export function useQueryEditor(
     layer: getQueryLayer(inputs.layerId),
     inputs,
     query,
-    update: (changes) => setInputs((previousInputs) => ({ ...previousInputs, ...changes })),
+    updateInputs: (changes) => setInputs((previousInputs) => ({ ...previousInputs, ...changes })),
     selectLayer: (layerId) => setInputs(createInputs(getQueryLayer(layerId))),
     openQuery: (savedQuery) => setInputs(toInputs(savedQuery, savedQuery.name)),
   };

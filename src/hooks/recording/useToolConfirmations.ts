@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { convertToGeometry, type Shape } from '@/domain/features/shape';
 import { findSelfIntersection } from '@/domain/geometry/selfIntersection';
+import { useDiscardQuestion } from '@/hooks/useDiscardConfirmation';
 import { useNotifications } from '@/hooks/useNotifications';
 
 interface ToolConfirmations {
@@ -14,24 +15,17 @@ interface ToolConfirmations {
 export function useToolConfirmations(): ToolConfirmations {
   const { t } = useTranslation();
   const { requestConfirmation } = useNotifications();
-  const discardChoices = {
-    confirmLabel: t('common.discard'),
-    cancelLabel: t('recording.discard.keep'),
-    isDestructive: true,
-  };
+  const askToDiscard = useDiscardQuestion();
+  const cancelLabel = t('recording.discard.keep');
   return {
     confirmDraftDiscard: (vertexCount) =>
-      requestConfirmation({
-        ...discardChoices,
+      askToDiscard({
+        cancelLabel,
         title: t('recording.discard.title'),
         message: t('recording.discard.message', { count: vertexCount }),
       }),
     confirmChangesDiscard: () =>
-      requestConfirmation({
-        ...discardChoices,
-        title: t('common.discardChanges.title'),
-        message: t('recording.discard.changesMessage'),
-      }),
+      askToDiscard({ cancelLabel, message: t('recording.discard.changesMessage') }),
     confirmSelfIntersection: async (shape) =>
       !findSelfIntersection(convertToGeometry(shape)) ||
       requestConfirmation({

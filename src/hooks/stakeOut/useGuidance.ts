@@ -11,7 +11,7 @@ import {
   type GuidanceSettings,
   type StakeDesign,
 } from '@/domain/stakeOut/guidance';
-import { usePositionState } from '@/hooks/position/usePosition';
+import { useFreshPosition } from '@/hooks/position/usePosition';
 import { useServices } from '@/hooks/useServices';
 import { signalApproach } from '@/services/stakeOut/signalApproach';
 
@@ -22,7 +22,7 @@ export interface LiveGuidance extends Guidance {
 
 /** Renders its caller for each displayed position. Returns `null` without a fresh one. */
 export function useGuidance(design: StakeDesign, settings: GuidanceSettings): LiveGuidance | null {
-  const position = usePositionState((state) => (state.problem ? null : state.position));
+  const position = useFreshPosition();
   const computeGuidance = useMemo(() => createGuide(design, settings), [design, settings]);
   const guidance = position && computeGuidance(position);
   if (!guidance) {

@@ -17,8 +17,8 @@ export interface FieldSettingsForm {
   settings: FieldSettings;
   hasChanges: boolean;
   getError: (name: keyof FieldSettings) => string | undefined;
-  update: (changes: Partial<FieldSettings>) => void;
-  submit: () => void;
+  updateSettings: (changes: Partial<FieldSettings>) => void;
+  submitSettings: () => void;
 }
 
 export function useFieldSettingsForm(
@@ -52,11 +52,11 @@ export function useFieldSettingsForm(
     settings,
     hasChanges: isDirty,
     getError: (name) => errors[name]?.message,
-    update(changes) {
+    updateSettings(changes) {
       form.setValues(changes, { shouldDirty: true });
       if (isSubmitted) void form.trigger();
     },
-    submit: () =>
+    submitSettings: () =>
       void form.handleSubmit(onSubmit, () =>
         showToast(t('templates.problems.summary'), 'danger'),
       )(),

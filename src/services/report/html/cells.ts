@@ -2,6 +2,7 @@ import type { AccuracyClass } from '@/domain/accuracyClass/types';
 import type { VertexMeasurement } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
 import type { Coordinate } from '@/domain/geometry/types';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import type { Report } from '@/services/report/types';
 import { accuracyClassIntents } from '@/theme/accuracyClassColors';
 
@@ -45,11 +46,6 @@ export function createLengthColumn<Row>(
   };
 }
 
-/** Marks an accuracy that derives from HDOP in one of `measurements`. */
-export function markEstimate(text: string, measurements: (VertexMeasurement | null)[]): string {
-  return measurements.some((measurement) => measurement?.isAccuracyEstimated) ? `≈${text}` : text;
-}
-
 export function createAccuracyColumn<Row extends { measurement: VertexMeasurement | null }>(
   { t, formatters }: Report,
   axis: 'horizontalAccuracyM' | 'verticalAccuracyM',
@@ -60,7 +56,7 @@ export function createAccuracyColumn<Row extends { measurement: VertexMeasuremen
     getCell({ measurement }) {
       const accuracyM = measurement?.[axis] ?? null;
       if (accuracyM === null) return null;
-      return markEstimate(formatters.describeAccuracy(accuracyM).value, [measurement]);
+      return getEstimatePrefix([{ measurement }]) + formatters.describeAccuracy(accuracyM).value;
     },
   };
 }

@@ -5,9 +5,10 @@ import type { FieldDefinition } from '@/domain/forms/types';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
 import { describeFieldValue } from '@/i18n/describeField';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import type { Report, ReportFeature, ReportLayer } from '@/services/report/types';
 
-import { createLengthColumn, markEstimate, renderClassBadge } from './cells';
+import { createLengthColumn, renderClassBadge } from './cells';
 import { type Markup, markup } from './markup';
 import { type Column, renderTable } from './table';
 
@@ -75,8 +76,7 @@ export function renderFeatureTable(report: Report, reportLayer: ReportLayer): Ma
       style: 'number',
       getCell({ meanAccuracyM, vertices }) {
         if (meanAccuracyM === null) return null;
-        const measurements = vertices.map((vertex) => vertex.measurement);
-        return markEstimate(formatters.describeAccuracy(meanAccuracyM).value, measurements);
+        return getEstimatePrefix(vertices) + formatters.describeAccuracy(meanAccuracyM).value;
       },
     },
     {

@@ -10,9 +10,10 @@ import { getCrs } from '@/domain/geodesy/crs';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
+import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import type { Report, ReportLayer } from '@/services/report/types';
 
-import { markEstimate, METRE_DECIMAL_COUNT } from './cells';
+import { METRE_DECIMAL_COUNT } from './cells';
 import { type Markup, markup } from './markup';
 import { renderLayerSymbol } from './planSymbols';
 import { type Column, renderTable } from './table';
@@ -34,7 +35,8 @@ function describeRange<Value>(values: Value[], formatValue: (value: Value) => st
 
 function describeMeanAccuracy({ formatters }: Report, measurements: VertexMeasurement[]): string {
   const accuracyM = measurements.length > 0 ? meanBy(measurements, 'horizontalAccuracyM') : null;
-  return markEstimate(formatters.formatAccuracy(accuracyM), measurements);
+  const prefix = getEstimatePrefix(measurements.map((measurement) => ({ measurement })));
+  return prefix + formatters.formatAccuracy(accuracyM);
 }
 
 /** Rounds down, so that 100 % means every measurement. */

@@ -3,9 +3,9 @@ import memoize from 'lodash/memoize';
 import { classifyVertex } from '@/domain/accuracyClass/classify';
 import { computeNetworkZ, getDepthM } from '@/domain/detector/networkLevel';
 import { ELLIPSOID_HEIGHT_REFERENCE, type Vertex } from '@/domain/features/types';
-import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
+import { describeHeightReference } from '@/i18n/describeMeasurement';
 import type { Report, ReportLayer } from '@/services/report/types';
 
 import {
@@ -32,12 +32,10 @@ function renderHeight(report: Report, z: number | null, { heightReference }: Ver
   const text = formatters.formatNumber(z, METRE_DECIMAL_COUNT);
   if (heightReference === (project.geoidId ?? ELLIPSOID_HEIGHT_REFERENCE)) return text;
 
-  let label: string = t('report.unknownReference');
-  if (heightReference === ELLIPSOID_HEIGHT_REFERENCE) {
-    label = t('position.axes.ellipsoidal');
-  } else if (heightReference !== null) {
-    label = getVerticalDatumLabel(heightReference);
-  }
+  const label =
+    heightReference === null
+      ? t('report.unknownReference')
+      : describeHeightReference(t, heightReference);
   return markup`${text}<div class="muted">${label}</div>`;
 }
 

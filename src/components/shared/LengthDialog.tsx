@@ -8,17 +8,21 @@ import { QuantityDialog } from './QuantityDialog';
 
 interface LengthDialogProps {
   title: string;
+  message?: string;
   label: string;
+  /** Defaults to Save. */
+  submitLabel?: string;
   lengthM: number | null;
   maxLengthM: number;
   onSubmit: (lengthM: number) => void;
   onCancel: () => void;
 }
 
-/** Edits a stored length in the user's unit. */
+/** Asks for a length above 0, in the user's unit. */
 export function LengthDialog({
   lengthM,
   maxLengthM,
+  submitLabel,
   onSubmit,
   ...dialogProps
 }: LengthDialogProps): ReactElement {
@@ -30,7 +34,7 @@ export function LengthDialog({
       unit={lengthSymbol}
       maxValue={convertFromMetres(maxLengthM, lengthUnit)}
       initialText={formatInputNumber(lengthM && convertFromMetres(lengthM, lengthUnit))}
-      submitLabel={t('common.save')}
+      submitLabel={submitLabel ?? t('common.save')}
       onSubmit={(length) => onSubmit(convertToMetres(length, lengthUnit))}
     />
   );

@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { type PickerChoice, PickerSheet } from '@/components/shared/PickerSheet';
-import { SelectField } from '@/components/shared/SelectField';
+import { type PickerChoice, PickerSheet } from './PickerSheet';
+import { SelectField } from './SelectField';
 
 interface PickerFieldProps<Value> {
   label: string;
+  hint?: string;
+  /** Shown when `selectedValue` is none of `choices`. */
+  placeholder?: string;
   choices: PickerChoice<Value>[];
   selectedValue: Value;
-  /** Not called when the user picks the selected value again. */
+  /** Not called when the user picks `selectedValue` again. */
   onSelect: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -16,6 +19,8 @@ interface PickerFieldProps<Value> {
 /** A `SelectField` with its `PickerSheet`. */
 export function PickerField<Value>({
   label,
+  hint,
+  placeholder,
   choices,
   selectedValue,
   onSelect,
@@ -33,6 +38,8 @@ export function PickerField<Value>({
     <>
       <SelectField
         label={label}
+        hint={hint}
+        placeholder={placeholder}
         valueText={selectedChoice?.label ?? null}
         style={style}
         onPress={() => setIsOpen(true)}

@@ -1,42 +1,45 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/shared/Button';
-import { Dialog } from '@/components/shared/Dialog';
-import { NumberField } from '@/components/shared/NumberField';
 import { parseTypedNumber } from '@/domain/text/parseTypedNumber';
 import { useFormatters } from '@/hooks/useFormatters';
 
-interface QuantityDialogProps {
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { NumberField } from './NumberField';
+
+export interface NumberDialogProps {
   title: string;
   message?: string;
   label: string;
   unit: string;
-  /** In `unit`, as is the submitted value. */
-  maxValue: number;
   initialText?: string;
   submitLabel: string;
+  isBusy?: boolean;
+  /** Returns the text that refuses `value`, or `null` to accept it. */
+  findError: (value: number) => string | null;
   onSubmit: (value: number) => void;
   onCancel: () => void;
   /** Shown above the field. */
   children?: ReactNode;
 }
 
-/** Asks for one number above 0. */
-export function QuantityDialog({
+/** Asks for one number. */
+export function NumberDialog({
   title,
   message,
   label,
   unit,
-  maxValue,
   initialText = '',
   submitLabel,
+  isBusy,
+  findError,
   onSubmit,
   onCancel,
   children,
-}: QuantityDialogProps): ReactElement {
+}: NumberDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { language, formatNumber } = useFormatters();
+  const { language } = useFormatters();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string>();
 
@@ -49,9 +52,11 @@ export function QuantityDialog({
     const parsed = parseTypedNumber(text, language);
     if (!parsed.isValid) {
       setError(t(`common.number.${parsed.problem}`));
-    } else if (parsed.value <= 0 || parsed.value > maxValue) {
-      const maximum = `${formatNumber(Math.floor(maxValue))} ${unit}`;
-      setError(t('recording.outOfRange', { maximum }));
+      return;
+    }
+    const valueError = findError(parsed.value);
+    if (valueError !== null) {
+      setError(valueError);
     } else {
       onSubmit(parsed.value);
     }
@@ -65,7 +70,7 @@ export function QuantityDialog({
       actions={
         <>
           <Button variant="outline" isWide label={t('common.cancel')} onPress={onCancel} />
-          <Button isWide label={submitLabel} onPress={handleSubmit} />
+          <Button isWide isBusy={isBusy} label={submitLabel} onPress={handleSubmit} />
         </>
       }
     >
