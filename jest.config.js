@@ -18,6 +18,7 @@ const transformedPackages = [
   'ensure-string',
   'magvar',
   'p-limit',
+  'quick-lru',
   'yocto-queue',
   'uuid',
 ];

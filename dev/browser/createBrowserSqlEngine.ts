@@ -6,8 +6,9 @@ import {
 } from 'expo-sqlite';
 
 import type { FileStore } from '@/platform/files';
-import { createSqlConnection } from '@/platform/native/createSqlConnection';
 import type { SqlConnection, SqlEngine } from '@/platform/sql';
+
+import { createBrowserSqlConnection } from './createBrowserSqlConnection';
 
 const CHANGE_MARKER_QUERY =
   "SELECT total_changes() || '/' || schema_version FROM pragma_schema_version";
@@ -31,7 +32,7 @@ async function loadIntoMemory(files: FileStore, path: string): Promise<SQLiteDat
 /** Works on a copy in memory, and writes it back on closing if it has changed. */
 async function openStoredFile(files: FileStore, path: string): Promise<SqlConnection> {
   const database = await loadIntoMemory(files, path);
-  const connection = createSqlConnection(database);
+  const connection = createBrowserSqlConnection(database);
   const readChangeMarker = async (): Promise<string> =>
     String(await connection.query(CHANGE_MARKER_QUERY, []));
   const initialChangeMarker = await readChangeMarker();
@@ -54,7 +55,7 @@ export function createBrowserSqlEngine(files: FileStore, storageName: string): S
     appDatabasePath,
     openDatabase: async (path) =>
       path === appDatabasePath
-        ? createSqlConnection(await openDatabaseAsync(path, { useNewConnection: true }))
+        ? createBrowserSqlConnection(await openDatabaseAsync(path, { useNewConnection: true }))
         : openStoredFile(files, path),
   };
 }

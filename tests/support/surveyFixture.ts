@@ -1,7 +1,8 @@
 import type { FeatureId, FeatureWithVertices, Vertex } from '@/domain/features/types';
 import type { ProjectSettings } from '@/domain/projects/types';
 import type { Services } from '@/services/Services';
-import { getFeature, listDrafts, listFeaturePage } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
+import { getFeature, listDrafts } from '@/storage/features/featureQueries';
 import { attachVertices } from '@/storage/features/vertexRepository';
 import { updateProject } from '@/storage/projects/projectRepository';
 

@@ -2,20 +2,12 @@ import memoize from 'lodash/memoize';
 import proj4 from 'proj4';
 
 import { createCoordinate } from '@/domain/geometry/coordinates';
-import type { Coordinate } from '@/domain/geometry/types';
 
 import { getCrs } from './crs';
+import { createLambertConic } from './lambertConic';
 import { shiftNtfToWgs84, shiftWgs84ToNtf } from './ntfShift';
 import { formatProjString } from './projString';
-import type { CrsDefinition } from './types';
-
-/** Keeps Z. X and Y are not finite when the coordinate is outside the domain of the projection. */
-type CoordinateTransform = (coordinate: Coordinate) => Coordinate;
-
-export interface CrsTransform {
-  fromWgs84: CoordinateTransform;
-  toWgs84: CoordinateTransform;
-}
+import type { CoordinateTransform, CrsDefinition, CrsTransform } from './types';
 
 type Proj4Projection = InstanceType<typeof proj4.Proj>;
 
@@ -32,21 +24,29 @@ function createCoordinateTransform(
   };
 }
 
+/** Applies a Helmert shift, but not the NTF grid. */
+function createProjection(definition: CrsDefinition): CrsTransform {
+  if (definition.projection?.method === 'lcc' && definition.datum.shift.type !== 'helmert') {
+    return createLambertConic(definition, definition.projection);
+  }
+  const projection = new proj4.Proj(formatProjString(definition));
+  return {
+    fromWgs84: createCoordinateTransform(proj4.WGS84, projection),
+    toWgs84: createCoordinateTransform(projection, proj4.WGS84),
+  };
+}
+
 export function createCrsTransform(definition: CrsDefinition): CrsTransform {
   const shiftType = definition.datum.shift.type;
   if (!definition.projection && shiftType === 'none') {
     return { fromWgs84: (coordinate) => coordinate, toWgs84: (coordinate) => coordinate };
   }
-  const projection = new proj4.Proj(formatProjString(definition));
-  const project = createCoordinateTransform(proj4.WGS84, projection);
-  const unproject = createCoordinateTransform(projection, proj4.WGS84);
-  if (shiftType === 'ntfGrid') {
-    return {
-      fromWgs84: (coordinate) => project(shiftWgs84ToNtf(coordinate)),
-      toWgs84: (coordinate) => shiftNtfToWgs84(unproject(coordinate)),
-    };
-  }
-  return { fromWgs84: project, toWgs84: unproject };
+  const projection = createProjection(definition);
+  if (shiftType !== 'ntfGrid') return projection;
+  return {
+    fromWgs84: (coordinate) => projection.fromWgs84(shiftWgs84ToNtf(coordinate)),
+    toWgs84: (coordinate) => shiftNtfToWgs84(projection.toWgs84(coordinate)),
+  };
 }
 
 export const getCrsTransform = memoize((crsCode: string): CrsTransform =>

@@ -1,4 +1,4 @@
-import type { Bounds } from '@/domain/geometry/types';
+import type { Bounds, Coordinate } from '@/domain/geometry/types';
 
 export interface Ellipsoid {
   name: string;
@@ -55,6 +55,14 @@ export interface Crs extends CrsDefinition {
   isGeographic: boolean;
   /** In degrees. West exceeds east across the antimeridian. `null` when it is unknown. */
   areaOfUse: Bounds | null;
+}
+
+/** Keeps Z. X and Y are not finite when the coordinate is outside the domain of the projection. */
+export type CoordinateTransform = (coordinate: Coordinate) => Coordinate;
+
+export interface CrsTransform {
+  fromWgs84: CoordinateTransform;
+  toWgs84: CoordinateTransform;
 }
 
 export interface GridExtent {

@@ -3,7 +3,8 @@ import type { Coordinate } from '@/domain/geometry/types';
 
 import { getCrs } from './crs';
 import { WGS84 } from './datums';
-import { createCrsTransform, type CrsTransform, getCrsTransform } from './transform';
+import { createCrsTransform, getCrsTransform } from './transform';
+import type { CrsTransform } from './types';
 
 /** A transform between WGS84 and a plane in metres, for averages, lengths and areas. */
 export type WorkingPlane = CrsTransform;

@@ -2,12 +2,14 @@ import partition from 'lodash/partition';
 
 import type { Attributes, AttributeValue } from '@/domain/features/types';
 import { findCrsByEpsgCode } from '@/domain/geodesy/crs';
+import type { Geometry } from '@/domain/geometry/types';
+import { UnsupportedGeometryError } from '@/domain/geometry/wkb';
 import { assertFeatureLimit, createDamagedFileError } from '@/formats/errors';
 import { normalizeGeometry } from '@/formats/shared/normalizeGeometry';
 import type { FileFeature, FormatReader, ReadRequest, SourceLayer } from '@/formats/types';
 import type { SqlConnection, SqlValue } from '@/platform/sql';
 
-import { decodeGeometryBlob, type RawGeometry, UnsupportedGeometryError } from './geometryBlob';
+import { decodeGeometryBlob } from './geometryBlob';
 import { quoteIdentifier } from './sqlIdentifiers';
 
 const PAGE_SIZE = 250;
@@ -47,7 +49,7 @@ function decodeMembers(
   blob: SqlValue | undefined,
   featureNumber: number,
   { path, warnings }: ReadRequest,
-): RawGeometry[] {
+): Geometry[] {
   try {
     const members = blob && typeof blob === 'object' ? decodeGeometryBlob(blob) : [];
     if (members.length !== 1) {

@@ -1,17 +1,18 @@
 import chunk from 'lodash/chunk';
+import flatten from 'lodash/flatten';
 import uniq from 'lodash/uniq';
 
 import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
-import { computeBounds, mergeBounds } from '@/domain/geometry/coordinates';
-import type { Bounds } from '@/domain/geometry/types';
+import { computeBounds, mapVertices, mergeBounds } from '@/domain/geometry/coordinates';
+import { isMultipart, toMultipart } from '@/domain/geometry/geometryParts';
+import type { Bounds, Coordinate, Geometry } from '@/domain/geometry/types';
 import { formatAttributeText } from '@/formats/shared/attributeValues';
-import { isMultipart } from '@/formats/shared/geometryParts';
 import { resolveHasZ } from '@/formats/shared/heights';
 import { createColumnNamer, createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { FileFeature, FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
 import type { SqlConnection, SqlValue } from '@/platform/sql';
 
-import { encodeGeometryBlob } from './geometryBlob';
+import { encodeGeometryBlobs } from './geometryBlob';
 import { createCoreTables, getSrsId } from './gpkgSchema';
 import { quoteIdentifier } from './sqlIdentifiers';
 
@@ -24,6 +25,10 @@ function getTableGeometryType({ geometryTypes }: OutputLayer): string {
   const singleTypes = uniq(geometryTypes.map((type) => type.replace('Multi', '')));
   if (singleTypes.length !== 1) return 'Geometry';
   return `${geometryTypes.some(isMultipart) ? 'Multi' : ''}${singleTypes[0]}`;
+}
+
+function fillMissingZ(coordinate: Coordinate): Coordinate {
+  return coordinate.length === 3 ? coordinate : [coordinate[0], coordinate[1], 0];
 }
 
 function toSqlValue(value: AttributeValue | undefined, column: AttributeColumn): SqlValue {
@@ -43,7 +48,7 @@ async function insertFeatureRows(
     const tuples = statementRows.map(() => `(NULL${', ?'.repeat(valueCount)})`);
     await connection.query(
       `INSERT INTO ${quoteIdentifier(tableName)} VALUES ${tuples.join(',')}`,
-      statementRows.flat(),
+      flatten(statementRows),
     );
   }
 }
@@ -69,24 +74,22 @@ async function writeTable(
 
   let bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
   const hasZValues = new Set<boolean>();
-  function toRow({ geometry, attributes }: FileFeature): SqlValue[] {
+  function toTableGeometry({ geometry }: FileFeature): Geometry {
     const hasZ = resolveHasZ(geometry, layer, losses);
     hasZValues.add(hasZ);
     bounds = mergeBounds(bounds, computeBounds(geometry));
-    const row: SqlValue[] = [
-      encodeGeometryBlob(
-        geometry,
-        srsId,
-        isMultipart(tableType) || isMultipart(geometry.type),
-        hasZ,
-      ),
-    ];
-    for (const column of layer.columns) row.push(toSqlValue(attributes[column.name], column));
-    return row;
+    const filledGeometry = hasZ ? mapVertices(geometry, fillMissingZ) : geometry;
+    return isMultipart(tableType) ? toMultipart(filledGeometry) : filledGeometry;
   }
-  await layer.visitBatches((features) =>
-    insertFeatureRows(connection, tableName, features.map(toRow)),
-  );
+  await layer.visitBatches((features) => {
+    const blobs = encodeGeometryBlobs(features.map(toTableGeometry), srsId);
+    const rows = features.map(({ attributes }, index) => {
+      const row: SqlValue[] = [blobs[index] ?? null];
+      for (const column of layer.columns) row.push(toSqlValue(attributes[column.name], column));
+      return row;
+    });
+    return insertFeatureRows(connection, tableName, rows);
+  });
 
   // 0 prohibits Z, 1 requires it and 2 makes it optional.
   const zFlag = hasZValues.has(true) ? hasZValues.size : 0;

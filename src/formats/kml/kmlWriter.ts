@@ -3,7 +3,7 @@ import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import type { NoticeLog } from '@/formats/notices';
 import { formatAttributeText, getLabel } from '@/formats/shared/attributeValues';
 import { writeText } from '@/formats/shared/bytes';
-import { isMultipart, listSingleGeometries } from '@/formats/shared/geometryParts';
+import { isMultipart, listSingleGeometries } from '@/domain/geometry/geometryParts';
 import { resolveHasZ } from '@/formats/shared/heights';
 import { orientRings } from '@/formats/shared/rings';
 import type { FileFeature, FormatWriter, OutputLayer } from '@/formats/types';

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { FieldDefinition } from '@/domain/forms/types';
 import type { Layer } from '@/domain/layers/types';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
-import { countSavedFeatures } from '@/storage/features/featureQueries';
+import { countSavedFeatures } from '@/storage/features/featureCounts';
 import { readLayerFields } from '@/storage/templates/templateRepository';
 
 export function useSymbologyFieldsQuery(layer: Layer): UseQueryResult<FieldDefinition[]> {

@@ -21,7 +21,8 @@ import { visitFeaturePagesWithVertices } from '@/services/features/visitFeatureP
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createStageControl, reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import type { SqlSession } from '@/storage/Database';
-import { countSavedFeatures, listDrafts } from '@/storage/features/featureQueries';
+import { countSavedFeatures } from '@/storage/features/featureCounts';
+import { listDrafts } from '@/storage/features/featureQueries';
 import { listFeaturesWithUnsavedForm } from '@/storage/forms/formDraftRepository';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { listSavedMedia } from '@/storage/media/mediaRepository';

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { countSavedFeatures } from '@/storage/features/featureQueries';
+import { countSavedFeatures } from '@/storage/features/featureCounts';
 import {
   type FeatureScope,
   hasDepthReadings,

@@ -2,7 +2,8 @@ import chunk from 'lodash/chunk';
 
 import type { Feature, FeatureWithVertices } from '@/domain/features/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { listFeaturePage, listFeaturesById } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
+import { listFeaturesById } from '@/storage/features/featureQueries';
 import type { FeatureScope } from '@/storage/features/featureStatistics';
 import { attachVertices } from '@/storage/features/vertexRepository';
 

@@ -4,11 +4,10 @@ import noop from 'lodash/noop';
 import type { Vertex } from '@/domain/features/types';
 import { createGasFeature, GAS_CLASSES, GAS_COLUMNS } from '@/domain/gas/gasReadings';
 import type { GasReading, GasScale } from '@/domain/gas/types';
-import { computeBounds } from '@/domain/geometry/coordinates';
 import { deleteLayer } from '@/services/layers/deleteLayer';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
-import { createImportedRow, insertImportedRows } from '@/storage/features/bulkFeatures';
+import { createImportedRows, insertImportedRows } from '@/storage/features/bulkFeatures';
 import { insertFeature } from '@/storage/features/featureMutations';
 import {
   insertLayer,
@@ -79,10 +78,9 @@ export async function importGasReadings(
   try {
     const batches = chunk(readings, ROWS_PER_COMMIT);
     for (const [batchIndex, batch] of batches.entries()) {
-      const rows = batch.map((reading) => {
-        const { geometry, attributes, color } = createGasFeature(reading, source.scale);
-        return createImportedRow(geometry, computeBounds(geometry), attributes, color);
-      });
+      const rows = createImportedRows(
+        batch.map((reading) => createGasFeature(reading, source.scale)),
+      );
       await database.write((transaction) => insertImportedRows(transaction, layerId, rows));
       await reportProgress(control, (batchIndex + 1) / batches.length);
     }

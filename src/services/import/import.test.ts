@@ -14,7 +14,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { getFileName } from '@/formats/shared/fileNames';
 import { writeArchive } from '@/services/archive/writeArchive';
-import { listFeaturePage } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
 import { listAllLayerIds, listLayers } from '@/storage/layers/layerRepository';
 import { listTemplateFields } from '@/storage/templates/templateRepository';
 

@@ -1,6 +1,6 @@
 import { isInAreaOfUse } from '@/domain/geodesy/crs';
 import { getCrsTransform } from '@/domain/geodesy/transform';
-import { computeBounds, getGeometryType, mapVertices } from '@/domain/geometry/coordinates';
+import { getGeometryType, mapVertices } from '@/domain/geometry/coordinates';
 import type { Coordinate, Geometry, GeometryType } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
 import type { NoticeLog } from '@/formats/notices';
@@ -8,7 +8,8 @@ import { roundToScale } from '@/formats/shared/precision';
 import type { FileFeature, SourceLayer } from '@/formats/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import {
-  createImportedRow,
+  createImportedRows,
+  type ImportedFeature,
   type ImportedRow,
   insertImportedRows,
 } from '@/storage/features/bulkFeatures';
@@ -19,7 +20,7 @@ import type { ImportChoices } from './types';
 /** A hundredth of a millimetre, so that an export gives back the digits of the file. */
 const STORED_DEGREE_SCALE = 1e10;
 /** Each commit waits for the disk, and recording waits for each commit. */
-const COMMIT_CHARACTER_COUNT = 2_000_000;
+const COMMIT_BYTES = 2_000_000;
 
 export interface LayerLoader {
   addFeatures(features: FileFeature[]): Promise<void>;
@@ -65,37 +66,43 @@ export function createLayerLoader(
   const columnCollector = createColumnCollector(target.sourceLayer);
   const geometryTypes = new Set<GeometryType>();
   const pendingRows: ImportedRow[] = [];
-  let pendingCharacterCount = 0;
+  let pendingBytes = 0;
   let featureCount = 0;
 
-  function addFeature(feature: FileFeature): void {
-    const geometry = projectGeometry(feature.geometry);
-    if (!geometry) {
-      warnings.addNotice('impossibleCoordinates');
-      return;
+  function projectFeatures(features: FileFeature[]): ImportedFeature[] {
+    const projectedFeatures: ImportedFeature[] = [];
+    for (const { geometry: sourceGeometry, attributes, color = null } of features) {
+      const geometry = projectGeometry(sourceGeometry);
+      if (geometry) {
+        geometryTypes.add(getGeometryType(geometry));
+        projectedFeatures.push({ geometry, attributes, color });
+      } else {
+        warnings.addNotice('impossibleCoordinates');
+      }
     }
-    const bounds = computeBounds(geometry);
-    if (!isInAreaOfUse(target.crsCode, [bounds[0], bounds[1]])) {
+    return projectedFeatures;
+  }
+
+  function addRow(row: ImportedRow): void {
+    if (!isInAreaOfUse(target.crsCode, [row.bounds[0], row.bounds[1]])) {
       warnings.addNotice('outsideCrsArea');
     }
-    const row = createImportedRow(geometry, bounds, feature.attributes, feature.color ?? null);
     pendingRows.push(row);
-    pendingCharacterCount += row.geometryJson.length + row.attributesJson.length;
-    geometryTypes.add(getGeometryType(geometry));
+    pendingBytes += row.wkb.length + row.attributesJson.length;
     featureCount += 1;
   }
 
   function commitRows(): Promise<void> {
     const rows = pendingRows.splice(0);
-    pendingCharacterCount = 0;
+    pendingBytes = 0;
     return database.write((transaction) => insertImportedRows(transaction, target.layerId, rows));
   }
 
   return {
     async addFeatures(features) {
       columnCollector.addFeatures(features);
-      features.forEach(addFeature);
-      if (pendingCharacterCount >= COMMIT_CHARACTER_COUNT) await commitRows();
+      createImportedRows(projectFeatures(features)).forEach(addRow);
+      if (pendingBytes >= COMMIT_BYTES) await commitRows();
     },
     commitRows,
     describeLayer: () => ({

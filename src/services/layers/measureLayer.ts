@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { listFeaturePage } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
 import { hasMoreFeaturesThan } from '@/storage/map/layerSourceRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 

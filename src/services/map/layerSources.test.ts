@@ -4,6 +4,7 @@ import { ensureString } from 'ensure-string';
 
 import { deleteFeature } from '@/services/features/deleteFeature';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { createImportedRows, insertImportedRows } from '@/storage/features/bulkFeatures';
 import { recordBulkChange, recordFeatureChange } from '@/storage/features/revisionRepository';
 
 import {
@@ -19,12 +20,13 @@ async function createLayerWithPoints(featureCount: number) {
   const context = await createTestContext();
   const project = await insertTestProject(context);
   const { id: layerId } = await insertTestLayer(context, project.id);
+  const feature = {
+    geometry: { type: 'Point', coordinates: [3, 46] },
+    attributes: {},
+    color: null,
+  };
   await context.database.write((transaction) =>
-    transaction.query(
-      `INSERT INTO features (layer_id, status, west, south, east, north, created_at, updated_at, attributes, geometry)
-       SELECT ?, 'saved', 3, 46, 3, 46, '', '', '{}', '{"type":"Point","coordinates":[3,46]}' FROM json_each(?)`,
-      [layerId, JSON.stringify(new Array(featureCount))],
-    ),
+    insertImportedRows(transaction, layerId, createImportedRows(Array(featureCount).fill(feature))),
   );
   return { context, layerId, sourceKey: { layerId, labelFieldKey: null, colorFieldKey: null } };
 }

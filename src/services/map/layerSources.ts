@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import pLimit from 'p-limit';
@@ -7,23 +6,26 @@ import { v5 as createNameUuid } from 'uuid';
 import type { FeatureId } from '@/domain/features/types';
 import { COLLECTION_PREFIX, COLLECTION_SUFFIX, wrapFeatureList } from '@/domain/map/geojsonText';
 import { toWriteError } from '@/domain/errors/writeError';
+import { writeText } from '@/formats/shared/bytes';
 import type { ByteSink } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { visitFeaturePages } from '@/services/features/visitFeaturePages';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress } from '@/services/tasks/taskControl';
+import { listFeaturePage } from '@/storage/features/featurePages';
+import { listFeaturesById } from '@/storage/features/featureQueries';
 import {
   hasMoreFeaturesThan,
-  type LayerSourceKey,
-  readChangesSince,
-  readFeatureTextPage,
+  listChangedFeatureIds,
   readLayerRevision,
 } from '@/storage/map/layerSourceRepository';
 import { getLayerCacheDirectory } from '@/storage/paths';
 
+import { formatMapFeatures, type LayerSourceKey } from './formatMapFeatures';
+
 /** The most features that cross to the map as text. More go into a file. */
 export const MAX_INLINE_FEATURE_COUNT = 250;
 
-const PAGE_SIZE = 1000;
 const FILE_NAME_PATTERN = /^map-(\d+)-(.+)\.geojson$/;
 
 /** Holds every change up to `revision`, and possibly some later ones. */
@@ -43,23 +45,21 @@ export interface LayerSources {
 const getLayerQueue = memoize((_layerId: string) => pLimit(1));
 
 async function writeFeatures(
-  { database }: ServiceContext,
+  context: ServiceContext,
   sourceKey: LayerSourceKey,
   sink: ByteSink,
 ): Promise<void> {
-  await sink.writeBytes(strToU8(COLLECTION_PREFIX));
-  let afterId = 0;
-  while (true) {
-    const { featureList, lastId } = await database.read((session) =>
-      readFeatureTextPage(session, sourceKey, { afterId, pageSize: PAGE_SIZE }),
+  await writeText(sink, COLLECTION_PREFIX);
+  let separator = '';
+  await visitFeaturePages(context, sourceKey, async (page) => {
+    const featureList = await context.database.read((session) =>
+      formatMapFeatures(session, page, sourceKey),
     );
-    if (lastId === null) {
-      return sink.writeBytes(strToU8(COLLECTION_SUFFIX));
-    }
-    await sink.writeBytes(strToU8(afterId === 0 ? featureList : `,${featureList}`));
-    afterId = lastId;
+    await writeText(sink, separator + featureList);
+    separator = ',';
     await reportProgress({}, 0);
-  }
+  });
+  await writeText(sink, COLLECTION_SUFFIX);
 }
 
 async function findOrWriteFile(
@@ -117,23 +117,21 @@ export async function prepareLayerFile(
 }
 
 /** Its cost depends on the edits since `file`, and not on the size of the layer. */
-export async function loadLayerSources(
+export function loadLayerSources(
   { database, platform }: ServiceContext,
   sourceKey: LayerSourceKey,
   file: LayerFile | null,
 ): Promise<LayerSources> {
-  if (!file) {
-    const { featureList } = await database.read((session) =>
-      readFeatureTextPage(session, sourceKey, { afterId: 0, pageSize: MAX_INLINE_FEATURE_COUNT }),
-    );
-    return { fileUri: null, outdatedIds: [], inlineText: wrapFeatureList(featureList) };
-  }
-  const changes = await database.read((session) =>
-    readChangesSince(session, sourceKey, file.revision),
-  );
-  return {
-    fileUri: platform.files.getUri(file.path),
-    outdatedIds: changes.changedIds,
-    inlineText: wrapFeatureList(changes.featureList),
-  };
+  const { layerId } = sourceKey;
+  return database.read(async (session) => {
+    const outdatedIds = file ? await listChangedFeatureIds(session, layerId, file.revision) : [];
+    const features = file
+      ? await listFeaturesById(session, outdatedIds)
+      : await listFeaturePage(session, layerId, { afterId: 0, pageSize: MAX_INLINE_FEATURE_COUNT });
+    return {
+      fileUri: file && platform.files.getUri(file.path),
+      outdatedIds,
+      inlineText: wrapFeatureList(await formatMapFeatures(session, features, sourceKey)),
+    };
+  });
 }

@@ -3,7 +3,7 @@ import { insertCompleteProject } from '@tests/support/completeProject';
 import { createTestContext } from '@tests/support/createTestContext';
 import { dumpStorage } from '@tests/support/dumpStorage';
 
-import { createImportedRow, insertImportedRows } from '@/storage/features/bulkFeatures';
+import { createImportedRows, insertImportedRows } from '@/storage/features/bulkFeatures';
 import { listProjectSummaries } from '@/storage/projects/projectRepository';
 
 import { deleteProject } from './deleteProject';
@@ -54,9 +54,13 @@ test('copies a layer that spans several pages', async () => {
   const context = await createTestContext();
   const project = await insertTestProject(context);
   const layer = await insertTestLayer(context, project.id);
-  const row = createImportedRow({ type: 'Point', coordinates: [3, 46] }, [3, 46, 3, 46], {}, null);
+  const feature = {
+    geometry: { type: 'Point', coordinates: [3, 46] },
+    attributes: {},
+    color: null,
+  };
   await context.database.write((transaction) =>
-    insertImportedRows(transaction, layer.id, Array(1000).fill(row)),
+    insertImportedRows(transaction, layer.id, createImportedRows(Array(1000).fill(feature))),
   );
 
   await duplicateProject(context, project.id);

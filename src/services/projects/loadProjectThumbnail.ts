@@ -5,7 +5,7 @@ import {
 } from '@/domain/projects/thumbnail';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { listFeaturePage } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
 import { listLayers } from '@/storage/layers/layerRepository';
 
 const MAX_FEATURE_COUNT = 300;

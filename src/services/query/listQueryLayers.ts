@@ -7,7 +7,7 @@ import { canHoldFeatures } from '@/domain/layers/canHoldFeatures';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { SqlSession } from '@/storage/Database';
-import { countSavedFeatures } from '@/storage/features/featureQueries';
+import { countSavedFeatures } from '@/storage/features/featureCounts';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 import { listSampleAttributes } from '@/storage/query/featureMatches';

@@ -1,36 +1,47 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 
-import type { Attributes } from '@/domain/features/types';
+import type { Feature } from '@/domain/features/types';
+import { computeBounds } from '@/domain/geometry/coordinates';
 import type { Bounds, Geometry } from '@/domain/geometry/types';
+import { encodeWkbList } from '@/domain/geometry/wkb';
 import type { SqlValue } from '@/platform/sql';
 import type { Transaction } from '@/storage/Database';
 import { features } from '@/storage/schema/features';
 
-const ROWS_PER_STATEMENT = 1000;
+import { addToFeatureCount } from './featureCounts';
+import { isSavedInLayer } from './featureQueries';
+
+/** A constant count lets the connection reuse the prepared statement. */
+const ROWS_PER_STATEMENT = 250;
+
+export type ImportedFeature = Pick<Feature, 'geometry' | 'attributes' | 'color'>;
 
 /** An imported feature, serialised so that the transaction itself does no JavaScript work. */
 export interface ImportedRow {
   bounds: Bounds;
   color: string | null;
   attributesJson: string;
-  geometryJson: string;
+  wkb: Uint8Array;
 }
 
-export const geometryTypeExpression = sql<Geometry['type']>`${features.geometry} ->> '$.type'`;
+/** The second byte of the stored WKB is the low byte of its type code, without or with Z. */
+export const geometryTypeExpression = sql<Geometry['type']>`CASE substr(${features.geometry}, 2, 1)
+  WHEN x'01' THEN 'Point' WHEN x'E9' THEN 'Point'
+  WHEN x'02' THEN 'LineString' WHEN x'EA' THEN 'LineString'
+  WHEN x'03' THEN 'Polygon' WHEN x'EB' THEN 'Polygon'
+  WHEN x'04' THEN 'MultiPoint' WHEN x'EC' THEN 'MultiPoint'
+  WHEN x'05' THEN 'MultiLineString' WHEN x'ED' THEN 'MultiLineString'
+  WHEN x'06' THEN 'MultiPolygon' WHEN x'EE' THEN 'MultiPolygon' END`;
 
-export function createImportedRow(
-  geometry: Geometry,
-  bounds: Bounds,
-  attributes: Attributes,
-  color: string | null,
-): ImportedRow {
-  return {
-    bounds,
+export function createImportedRows(importedFeatures: ImportedFeature[]): ImportedRow[] {
+  const wkbList = encodeWkbList(importedFeatures.map((feature) => feature.geometry));
+  return importedFeatures.map(({ geometry, attributes, color }, index) => ({
+    bounds: computeBounds(geometry),
     color,
     attributesJson: JSON.stringify(attributes),
-    geometryJson: JSON.stringify(geometry),
-  };
+    wkb: wkbList[index] as Uint8Array,
+  }));
 }
 
 /** Adds saved features to an unpublished layer. It bypasses the query builder for speed. */
@@ -42,9 +53,8 @@ export async function insertImportedRows(
   const now = new Date().toISOString();
   for (const statementRows of chunk(rows, ROWS_PER_STATEMENT)) {
     const parameters: SqlValue[] = [layerId, now, now];
-    for (const row of statementRows) {
-      parameters.push(row.bounds[0], row.bounds[1], row.bounds[2], row.bounds[3]);
-      parameters.push(row.color, row.attributesJson, row.geometryJson);
+    for (const { bounds, color, attributesJson, wkb } of statementRows) {
+      parameters.push(bounds[0], bounds[1], bounds[2], bounds[3], color, attributesJson, wkb);
     }
     await transaction.query(
       `INSERT INTO features (layer_id, status, created_at, updated_at,
@@ -54,6 +64,7 @@ export async function insertImportedRows(
       parameters,
     );
   }
+  await addToFeatureCount(transaction, layerId, rows.length);
 }
 
 export async function moveFeaturesByType(
@@ -62,10 +73,11 @@ export async function moveFeaturesByType(
   targetLayerId: string,
   geometryTypes: Geometry['type'][],
 ): Promise<void> {
-  await transaction.orm
+  const movedRows = await transaction.orm
     .update(features)
     .set({ layerId: targetLayerId })
-    .where(
-      and(eq(features.layerId, sourceLayerId), inArray(geometryTypeExpression, geometryTypes)),
-    );
+    .where(and(isSavedInLayer(sourceLayerId), inArray(geometryTypeExpression, geometryTypes)))
+    .returning({ id: features.id });
+  await addToFeatureCount(transaction, sourceLayerId, -movedRows.length);
+  await addToFeatureCount(transaction, targetLayerId, movedRows.length);
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Attributes, Feature, FeatureId, VertexMetadata } from '@/domain/features/types';
 import { summarizeQuality } from '@/domain/features/vertices';
@@ -7,6 +7,7 @@ import type { Geometry } from '@/domain/geometry/types';
 import type { Transaction } from '@/storage/Database';
 import { features } from '@/storage/schema/features';
 
+import { addToFeatureCount } from './featureCounts';
 import { requireFeature } from './featureQueries';
 import { recordFeatureChange } from './revisionRepository';
 import { replaceVertexMetadata, spliceVertexMetadata } from './vertexRepository';
@@ -77,6 +78,7 @@ export async function insertFeature(
     .returning(identityColumns)
     .get();
   await replaceVertexMetadata(transaction, row.id, newFeature.vertices);
+  if (status === 'saved') await addToFeatureCount(transaction, layerId, 1);
   await reportFeatureChange(transaction, row);
   return row.id;
 }
@@ -97,12 +99,17 @@ export async function updateFeatureGeometry(
 }
 
 /** Replaces the attributes. A draft becomes a saved feature. */
-export function saveFeatureAttributes(
+export async function saveFeatureAttributes(
   transaction: Transaction,
   featureId: FeatureId,
   attributes: Attributes,
 ): Promise<void> {
-  return updateFeatureRow(transaction, featureId, { attributes, status: 'saved' });
+  const [draft] = await transaction.orm
+    .select(identityColumns)
+    .from(features)
+    .where(and(eq(features.id, featureId), eq(features.status, 'draft')));
+  if (draft) await addToFeatureCount(transaction, draft.layerId, 1);
+  await updateFeatureRow(transaction, featureId, { attributes, status: 'saved' });
 }
 
 /** Foreign keys delete every row that belongs to the feature. */
@@ -114,7 +121,7 @@ export async function deleteFeatureRow(
     .delete(features)
     .where(eq(features.id, featureId))
     .returning(identityColumns);
-  if (row) {
-    await reportFeatureChange(transaction, row);
-  }
+  if (!row) return;
+  if (row.status === 'saved') await addToFeatureCount(transaction, row.layerId, -1);
+  await reportFeatureChange(transaction, row);
 }

@@ -1,17 +1,4 @@
-import {
-  and,
-  asc,
-  count,
-  eq,
-  getTableColumns,
-  gt,
-  gte,
-  inArray,
-  lte,
-  max,
-  min,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, gte, inArray, lte, max, min, type SQL } from 'drizzle-orm';
 import omit from 'lodash/omit';
 
 import { AppError } from '@/domain/errors/AppError';
@@ -56,20 +43,6 @@ export function requireFeature<Row>(row: Row | null | undefined, featureId: Feat
   return row;
 }
 
-/** Returns saved features in insertion order. The first page has `afterId` 0. */
-export function listFeaturePage(
-  session: SqlSession,
-  layerId: string,
-  { afterId, pageSize }: { afterId: FeatureId; pageSize: number },
-): Promise<Feature[]> {
-  return session.orm
-    .select(featureColumns)
-    .from(features)
-    .where(and(isSavedInLayer(layerId), gt(features.id, afterId)))
-    .orderBy(asc(features.id))
-    .limit(pageSize);
-}
-
 /** Returns the saved features whose bounding box intersects `bounds`. */
 export function listFeaturesInBounds(
   session: SqlSession,
@@ -99,15 +72,6 @@ export function listDrafts(session: SqlSession, projectId: string): Promise<Feat
     .innerJoin(features, and(eq(features.layerId, layers.id), eq(features.status, 'draft')))
     .where(eq(layers.projectId, projectId))
     .orderBy(asc(features.createdAt));
-}
-
-export async function countSavedFeatures(session: SqlSession, layerId: string): Promise<number> {
-  const row = await session.orm
-    .select({ featureCount: count() })
-    .from(features)
-    .where(isSavedInLayer(layerId))
-    .get();
-  return row?.featureCount ?? 0;
 }
 
 /** Returns `null` for a layer without saved features. */

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { FeatureId, FeatureWithVertices } from '@/domain/features/types';
+import { encodeWkbList } from '@/domain/geometry/wkb';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { features, vertexMetadata } from '@/storage/schema/features';
 
@@ -22,14 +23,16 @@ export async function updateFeatureHeights(
   transaction: Transaction,
   changedFeatures: FeatureWithVertices[],
 ): Promise<void> {
-  const geometryRows = changedFeatures.map(({ id, geometry }) => [id, JSON.stringify(geometry)]);
+  if (changedFeatures.length === 0) return;
+  const wkbList = encodeWkbList(changedFeatures.map((feature) => feature.geometry));
   const referenceRows = changedFeatures.flatMap(({ id, vertices }) =>
     vertices.map((vertex, vertexIndex) => [id, vertexIndex, vertex.heightReference]),
   );
   await transaction.query(
-    `UPDATE features SET geometry = change.value ->> 1
-     FROM json_each(?) AS change WHERE features.id = change.value ->> 0`,
-    [JSON.stringify(geometryRows)],
+    `UPDATE features SET geometry = change.column2
+     FROM (VALUES ${changedFeatures.map(() => '(?,?)').join(',')}) AS change
+     WHERE features.id = change.column1`,
+    changedFeatures.flatMap(({ id }, index) => [id, wkbList[index] ?? null]),
   );
   await transaction.query(
     `UPDATE vertex_metadata SET height_reference = change.value ->> 2

@@ -51,12 +51,11 @@ CREATE TABLE `features` (
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL,
 	`attributes` text NOT NULL,
-	`geometry` text NOT NULL,
+	`geometry` blob NOT NULL,
 	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `features_layer` ON `features` (`layer_id`,`status`);--> statement-breakpoint
-CREATE INDEX `features_bounds` ON `features` (`layer_id`,`status`,`west`,`east`,`south`,`north`);--> statement-breakpoint
+CREATE INDEX `features_layer` ON `features` (`layer_id`,`status`,`id`,`west`,`east`,`south`,`north`);--> statement-breakpoint
 CREATE TABLE `vertex_metadata` (
 	`feature_id` integer NOT NULL,
 	`vertex_index` integer NOT NULL,
@@ -175,7 +174,8 @@ CREATE TABLE `feature_changes` (
 --> statement-breakpoint
 CREATE TABLE `layer_revisions` (
 	`layer_id` text PRIMARY KEY NOT NULL,
-	`revision` integer NOT NULL,
+	`feature_count` integer DEFAULT 0 NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`layer_id`) REFERENCES `layers`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -1,14 +1,14 @@
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, sql, sum } from 'drizzle-orm';
 import omit from 'lodash/omit';
 import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '@/domain/errors/AppError';
-import type { Feature } from '@/domain/features/types';
 import type { Project, ProjectSettings, ProjectSummary } from '@/domain/projects/types';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { features } from '@/storage/schema/features';
 import { layers } from '@/storage/schema/layers';
 import { projects } from '@/storage/schema/projects';
+import { layerRevisions } from '@/storage/schema/revisions';
 
 const projectColumns = omit(getTableColumns(projects), 'isPublished');
 
@@ -41,20 +41,23 @@ export async function getProject(session: SqlSession, projectId: string): Promis
 
 /** Returns the most recently edited project first. */
 export function listProjectSummaries(session: SqlSession): Promise<ProjectSummary[]> {
-  function selectFeatureCount(status: Feature['status']): SQL<number> {
-    const countQuery = session.orm
-      .select({ featureCount: count() })
-      .from(layers)
-      .innerJoin(features, and(eq(features.layerId, layers.id), eq(features.status, status)))
-      .where(and(eq(layers.projectId, projects.id), eq(layers.isPublished, true)));
-    return sql<number>`${countQuery}`;
-  }
+  const isInProject = and(eq(layers.projectId, projects.id), eq(layers.isPublished, true));
+  const featureCountQuery = session.orm
+    .select({ featureCount: sum(layerRevisions.featureCount) })
+    .from(layers)
+    .innerJoin(layerRevisions, eq(layerRevisions.layerId, layers.id))
+    .where(isInProject);
+  const draftCountQuery = session.orm
+    .select({ draftCount: count() })
+    .from(layers)
+    .innerJoin(features, and(eq(features.layerId, layers.id), eq(features.status, 'draft')))
+    .where(isInProject);
 
   return session.orm
     .select({
       ...projectColumns,
-      featureCount: selectFeatureCount('saved'),
-      draftCount: selectFeatureCount('draft'),
+      featureCount: sql<number>`coalesce(${featureCountQuery}, 0)`,
+      draftCount: sql<number>`${draftCountQuery}`,
     })
     .from(projects)
     .where(eq(projects.isPublished, true))

@@ -41,8 +41,7 @@ async function selectMatches(
       north: sql<number>`max(${north})`,
     })
     .from(features)
-    // The range on `id` selects the index that reads the table in row order, not by longitude.
-    .where(and(isSavedInLayer(layerId), sql`${id} > 0`, condition));
+    .where(and(isSavedInLayer(layerId), condition));
   const featureIds: FeatureId[] = JSON.parse(row?.idsJson ?? '[]');
   return {
     featureIds,

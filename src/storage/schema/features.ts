@@ -1,10 +1,26 @@
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  customType,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import type { Attributes, VertexMeasurement, VertexOrigin } from '@/domain/features/types';
 import type { Geometry } from '@/domain/geometry/types';
+import { createWkbCursor, encodeWkbList, readWkb } from '@/domain/geometry/wkb';
 import { FIX_TYPES } from '@/domain/position/types';
 
 import { layers } from './layers';
+
+/** WKB. Formatting and parsing coordinates as text would take most of an import or export. */
+const wkb = customType<{ data: Geometry; driverData: Uint8Array }>({
+  dataType: () => 'blob',
+  toDriver: (geometry) => encodeWkbList([geometry])[0] as Uint8Array,
+  fromDriver: (bytes) => readWkb(createWkbCursor(bytes)) as Geometry,
+});
 
 export const features = sqliteTable(
   'features',
@@ -26,13 +42,14 @@ export const features = sqliteTable(
     updatedAt: text().notNull(),
     attributes: text({ mode: 'json' }).$type<Attributes>().notNull(),
     // Last, so that reading the other columns never follows a long geometry's overflow pages.
-    geometry: text({ mode: 'json' }).$type<Geometry>().notNull(),
+    geometry: wkb().notNull(),
   },
   (table) => [
-    index('features_layer').on(table.layerId, table.status),
-    index('features_bounds').on(
+    // In id order, so that an insert appends to it. A search by bounds scans the layer's entries.
+    index('features_layer').on(
       table.layerId,
       table.status,
+      table.id,
       table.west,
       table.east,
       table.south,

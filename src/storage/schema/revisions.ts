@@ -2,12 +2,13 @@ import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import { layers } from './layers';
 
-/** Counts the changes to the saved features of a layer. A layer without a row is at revision 0. */
+/** Counts the saved features of a layer and their changes. Without a row, each count is 0. */
 export const layerRevisions = sqliteTable('layer_revisions', {
   layerId: text()
     .primaryKey()
     .references(() => layers.id, { onDelete: 'cascade' }),
-  revision: integer().notNull(),
+  featureCount: integer().notNull().default(0),
+  revision: integer().notNull().default(0),
   /** `feature_changes` lists every change after this revision. An older map file is invalid. */
   baseRevision: integer().notNull().default(0),
 });

@@ -1,21 +1,9 @@
-import {
-  and,
-  asc,
-  count,
-  eq,
-  getTableColumns,
-  getTableName,
-  gt,
-  inArray,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { count, eq, getTableColumns, getTableName, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import omit from 'lodash/omit';
 
 import type { Feature, FeatureId } from '@/domain/features/types';
 import type { SqlSession } from '@/storage/Database';
-import { featureColumns } from '@/storage/features/featureQueries';
+import { listFeaturePage } from '@/storage/features/featurePages';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 import { features } from '@/storage/schema/features';
@@ -56,16 +44,14 @@ export async function listFeatureRecords(
   status: Feature['status'],
   afterId: FeatureId,
 ): Promise<FeatureRecord[]> {
-  const page = await session.orm
-    .select(omit(featureColumns, 'layerId'))
-    .from(features)
-    .where(
-      and(eq(features.layerId, layerId), eq(features.status, status), gt(features.id, afterId)),
-    )
-    .orderBy(asc(features.id))
-    .limit(SNAPSHOT_PAGE_SIZE);
+  const page = await listFeaturePage(
+    session,
+    layerId,
+    { afterId, pageSize: SNAPSHOT_PAGE_SIZE },
+    status,
+  );
   const recordsById = new Map<unknown, FeatureRecord>(
-    page.map((feature) => [feature.id, { ...feature, related: {} }]),
+    page.map(({ layerId: _layerId, ...feature }) => [feature.id, { ...feature, related: {} }]),
   );
 
   for (const [tableName, table] of Object.entries(FEATURE_TABLES)) {

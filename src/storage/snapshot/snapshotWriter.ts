@@ -9,6 +9,7 @@ import type { FeatureId } from '@/domain/features/types';
 import type { FormTemplate } from '@/domain/forms/types';
 import { computeBounds } from '@/domain/geometry/coordinates';
 import type { Transaction } from '@/storage/Database';
+import { addToFeatureCount } from '@/storage/features/featureCounts';
 import { insertRows } from '@/storage/insertRows';
 import { updateLayer } from '@/storage/layers/layerRepository';
 import { features } from '@/storage/schema/features';
@@ -118,6 +119,8 @@ export function createSnapshotWriter(header: SnapshotHeader): SnapshotWriter {
       };
     });
     await insertRows(transaction, features, featureRows);
+    const savedRecords = records.filter((record) => record.status === 'saved');
+    await addToFeatureCount(transaction, getNewId(layerId), savedRecords.length);
     for (const [tableName, table] of Object.entries(FEATURE_TABLES)) {
       const rows = records.flatMap(
         ({ id, related }) => related[tableName]?.map((row) => ({ ...row, featureId: id })) ?? [],

@@ -1,4 +1,6 @@
 import { listVertexCoordinates } from '@/domain/geometry/coordinates';
+import type { Geometry } from '@/domain/geometry/types';
+import { createWkbCursor, readWkb } from '@/domain/geometry/wkb';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 // Plain SQL, independent of the repositories. Ids and times are left out, so that two runs compare.
@@ -6,7 +8,7 @@ const USER_DATA_QUERIES = {
   projects: 'SELECT name, crs_code, geoid_id FROM projects WHERE is_published ORDER BY name',
   layers: `SELECT p.name, l.name FROM layers l JOIN projects p ON p.id = l.project_id
     WHERE p.is_published AND l.is_published ORDER BY 1, 2`,
-  features: `SELECT p.name, l.name, f.status, f.geometry, f.attributes,
+  features: `SELECT p.name, l.name, f.status, hex(f.geometry), f.attributes,
       (SELECT json_group_array(json_array(vertex_index, origin, height_reference, measurement))
         FROM vertex_metadata WHERE feature_id = f.id),
       (SELECT json_group_array(state ORDER BY state) FROM media WHERE feature_id = f.id),
@@ -23,6 +25,9 @@ const INCONSISTENCY_QUERIES = [
   'PRAGMA foreign_key_check',
   `SELECT 'wrong point_count', name FROM tracks
     WHERE point_count != (SELECT count(*) FROM track_points WHERE track_id = tracks.id)`,
+  `SELECT 'wrong feature_count', name FROM layers LEFT JOIN layer_revisions ON layer_id = id
+    WHERE coalesce(feature_count, 0) !=
+      (SELECT count(*) FROM features f WHERE f.layer_id = layers.id AND status = 'saved')`,
 ];
 
 const VERTEX_COUNTS_QUERY = `SELECT f.id, f.geometry, count(*) FROM features f
@@ -69,7 +74,10 @@ export async function listInconsistencies(context: ServiceContext): Promise<stri
     inconsistencies.push(...(await readRowTexts(context, sql)));
   }
   for (const [featureId, geometry, rowCount] of await readRows(context, VERTEX_COUNTS_QUERY)) {
-    if (listVertexCoordinates(JSON.parse(String(geometry))).length !== rowCount) {
+    if (
+      listVertexCoordinates(readWkb(createWkbCursor(geometry as Uint8Array)) as Geometry).length !==
+      rowCount
+    ) {
       inconsistencies.push(`featureId=${featureId} has ${rowCount} metadata rows`);
     }
   }

@@ -1,4 +1,4 @@
-import type { Geometry } from '@/domain/geometry/types';
+import type { Geometry } from './types';
 
 export type SingleGeometry = Extract<Geometry, { type: 'Point' | 'LineString' | 'Polygon' }>;
 
@@ -17,4 +17,9 @@ export function listSingleGeometries(geometry: Geometry): SingleGeometry[] {
 
 export function isMultipart(type: string): boolean {
   return type.startsWith('Multi');
+}
+
+export function toMultipart(geometry: Geometry): Geometry {
+  if (isMultipart(geometry.type)) return geometry;
+  return { type: `Multi${geometry.type}`, coordinates: [geometry.coordinates] } as Geometry;
 }

@@ -10,7 +10,7 @@ import { createTestContext } from '@tests/support/createTestContext';
 import { DEFAULT_CLASS_SETTINGS } from '@/domain/accuracyClass/classify';
 import { accuracyClassColors } from '@/theme/accuracyClassColors';
 
-import { readChangesSince } from './layerSourceRepository';
+import { loadLayerSources } from './layerSources';
 
 test('a save sends the map only the saved line, as one section for each class', async () => {
   const context = await createTestContext();
@@ -24,11 +24,13 @@ test('a save sends the map only the saved line, as one section for each class', 
   const id = String(await insertTestFeature(context, layerId, line));
   const fieldKeys = { labelFieldKey: null, colorFieldKey: null };
 
-  const { featureList } = await context.database.read((session) =>
-    readChangesSince(session, { layerId, ...fieldKeys, classSettings: DEFAULT_CLASS_SETTINGS }, 1),
+  const { inlineText } = await loadLayerSources(
+    context,
+    { layerId, ...fieldKeys, classSettings: DEFAULT_CLASS_SETTINGS },
+    { path: 'map.geojson', revision: 1 },
   );
 
-  expect(JSON.parse(`[${featureList}]`)).toMatchObject([
+  expect(JSON.parse(inlineText).features).toMatchObject([
     { properties: { id, color: accuracyClassColors.A } },
     { properties: { id, color: accuracyClassColors.C } },
   ]);
