@@ -10,6 +10,7 @@ import { CAMERA_ANIMATION_MS, MAX_ZOOM } from '@/domain/map/camera';
 import type { MapViewport } from '@/domain/map/types';
 import type { MapViewProps } from '@/platform/map';
 
+import { addSymbolImages } from './addSymbolImages';
 import { BrowserMapContext } from './BrowserMapContext';
 
 function readViewport(map: MapLibreMap): MapViewport {
@@ -54,9 +55,14 @@ export function BrowserMapView({
       transformRequest: (url) => ({ url, headers: tiles.getRequestHeaders(url) }),
     });
     const reportViewport = (): void => getLatestProps().onViewportChange(readViewport(map));
-    map.on('style.load', () => {
-      setLoadedMap(map);
-      reportViewport();
+    const removal = new AbortController();
+    map.on('remove', () => removal.abort());
+    map.on('style.load', async () => {
+      await addSymbolImages(map, removal.signal);
+      if (!removal.signal.aborted) {
+        setLoadedMap(map);
+        reportViewport();
+      }
     });
     // Screenshots wait for this attribute to go.
     map.on('dataloading', () => container.toggleAttribute('data-map-busy', true));

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';
 import { getSymbology } from '@/domain/symbology/symbology';
-import { LINE_DASHES, POINT_SYMBOLS } from '@/domain/symbology/types';
+import { LINE_DASHES } from '@/domain/symbology/types';
 import { useEditLayer } from '@/hooks/layers/useLayerMutations';
 
 import { ColorField } from './ColorField';
+import { PointSymbolField } from './PointSymbolField';
 import { SymbolPreview } from './SymbolPreview';
 import type { LayerProps } from './types';
 
@@ -31,16 +32,10 @@ export function SymbolFields({ layer }: LayerProps): ReactElement {
         onChange={(color) => edit.run({ color })}
       />
       {(layer.geometryType ?? 'point') === 'point' && (
-        <FieldFrame label={t('layers.style.pointSymbol')}>
-          <ChoiceChips
-            choices={POINT_SYMBOLS.map((value) => ({
-              value,
-              label: t(`layers.pointSymbol.${value}`),
-            }))}
-            selectedValue={symbology.pointSymbol}
-            onSelect={(pointSymbol) => edit.run({ symbology: { pointSymbol } })}
-          />
-        </FieldFrame>
+        <PointSymbolField
+          layer={layer}
+          onChange={(pointSymbol) => edit.run({ symbology: { pointSymbol } })}
+        />
       )}
       {layer.geometryType !== 'point' && (
         <>

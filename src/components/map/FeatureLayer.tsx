@@ -43,7 +43,7 @@ export const FeatureLayer = memo(function FeatureLayer({
   if (!sources) {
     return null;
   }
-  const { colorFieldKey, labelFieldKey, lineDash } = getSymbology(layer);
+  const { colorFieldKey, labelFieldKey, lineDash, pointSymbol } = getSymbology(layer);
   // Class colours arrive as the features' own colours, which a legend would override.
   const legend = getLineColoringSettings(layer) ? [] : createLegend(fields ?? [], colorFieldKey);
 
@@ -57,8 +57,9 @@ export const FeatureLayer = memo(function FeatureLayer({
     return (
       <>
         <MapSource
-          // The phone keeps a paint property that is no longer set, so a new dash needs a new id.
-          id={`${layer.id}-${name}-${lineDash}`}
+          // The phone keeps a paint property that is no longer set, and adds a new style layer
+          // on top, so a new dash or symbol needs a new id.
+          id={`${layer.id}-${name}-${lineDash}-${pointSymbol}`}
           slot={slot}
           data={data}
           layers={[...haloLayers, ...createFeatureLayers(layer, legend, isShown)]}

@@ -7,17 +7,23 @@ import type { StyleLayer } from '@/domain/map/types';
 import { mapColors } from '@/theme/mapColors';
 
 import {
-  DASH_PATTERNS,
-  FILL_OPACITY,
-  getSymbology,
-  OTHER_VALUES_COLOR,
-  POINT_SYMBOL_SHAPES,
-} from './symbology';
-import type { LegendEntry } from './types';
+  CIRCLE_SYMBOL_SHAPES,
+  isPolygonSymbol,
+  SYMBOL_CASING_WIDTH_PT,
+  SYMBOL_IMAGE_PIXELS_PER_PT,
+} from './pointSymbols';
+import { DASH_PATTERNS, FILL_OPACITY, getSymbology, OTHER_VALUES_COLOR } from './symbology';
+import type { CircleSymbol, LegendEntry, PolygonSymbol } from './types';
 
 type Expression = ExpressionSpecification;
 
 export type StyledLayer = Pick<Layer, 'kind' | 'geometryType' | 'color' | 'opacity' | 'symbology'>;
+
+interface PointStyle {
+  filter: Expression;
+  color: Expression;
+  opacity: number;
+}
 
 const LABEL_MIN_ZOOM = 15;
 
@@ -74,6 +80,64 @@ export function createHaloLayers(filter: Expression): StyleLayer[] {
   ];
 }
 
+function createCircleSymbolLayers(
+  symbol: CircleSymbol,
+  { filter, color, opacity }: PointStyle,
+): StyleLayer[] {
+  const shape = CIRCLE_SYMBOL_SHAPES[symbol];
+  return [
+    {
+      id: 'disc',
+      type: 'circle',
+      filter,
+      paint: {
+        'circle-radius': shape.discRadiusPt,
+        'circle-color': mapColors.casing,
+        'circle-opacity': opacity,
+        'circle-stroke-width': shape.rimWidthPt,
+        'circle-stroke-color': shape.hasColoredRim ? color : mapColors.outline,
+        'circle-stroke-opacity': opacity,
+      },
+    },
+    {
+      id: 'dot',
+      type: 'circle',
+      filter,
+      paint: {
+        'circle-radius': shape.dotRadiusPt,
+        'circle-color': color,
+        'circle-opacity': opacity,
+      },
+    },
+  ];
+}
+
+function createPolygonSymbolLayers(
+  symbol: PolygonSymbol,
+  { filter, color, opacity }: PointStyle,
+): StyleLayer[] {
+  return [
+    {
+      id: 'icon',
+      type: 'symbol',
+      filter,
+      layout: {
+        'icon-image': symbol,
+        'icon-size': 1 / SYMBOL_IMAGE_PIXELS_PER_PT,
+        // A surveyed point is always drawn, and hides no label.
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+      },
+      paint: {
+        'icon-color': color,
+        'icon-opacity': opacity,
+        'icon-halo-color': mapColors.casing,
+        'icon-halo-width': SYMBOL_CASING_WIDTH_PT,
+      },
+    },
+  ];
+}
+
 /** Returns the symbols of the features that pass `filter`. */
 export function createFeatureLayers(
   layer: StyledLayer,
@@ -81,8 +145,12 @@ export function createFeatureLayers(
   filter: Expression,
 ): StyleLayer[] {
   const { pointSymbol, lineWidthPt, lineDash } = getSymbology(layer);
-  const shape = POINT_SYMBOL_SHAPES[pointSymbol];
   const color = createColorExpression(layer, legend);
+  const pointStyle: PointStyle = {
+    filter: ['all', IS_POINT, filter],
+    color,
+    opacity: layer.opacity,
+  };
   return [
     {
       id: 'fill',
@@ -102,29 +170,9 @@ export function createFeatureLayers(
         ...(lineDash !== 'solid' && { 'line-dasharray': DASH_PATTERNS[lineDash] }),
       },
     },
-    {
-      id: 'disc',
-      type: 'circle',
-      filter: ['all', IS_POINT, filter],
-      paint: {
-        'circle-radius': shape.discRadiusPt,
-        'circle-color': mapColors.casing,
-        'circle-opacity': layer.opacity,
-        'circle-stroke-width': shape.rimWidthPt,
-        'circle-stroke-color': shape.hasColoredRim ? color : mapColors.outline,
-        'circle-stroke-opacity': layer.opacity,
-      },
-    },
-    {
-      id: 'dot',
-      type: 'circle',
-      filter: ['all', IS_POINT, filter],
-      paint: {
-        'circle-radius': shape.dotRadiusPt,
-        'circle-color': color,
-        'circle-opacity': layer.opacity,
-      },
-    },
+    ...(isPolygonSymbol(pointSymbol)
+      ? createPolygonSymbolLayers(pointSymbol, pointStyle)
+      : createCircleSymbolLayers(pointSymbol, pointStyle)),
   ];
 }
 

@@ -2,7 +2,7 @@ import type { FieldDefinition } from '@/domain/forms/types';
 import { pickLayerColor } from '@/domain/layers/layerColors';
 import type { Layer } from '@/domain/layers/types';
 
-import type { LegendEntry, PointSymbol, Symbology } from './types';
+import type { LegendEntry, Symbology } from './types';
 
 export const FILL_OPACITY = 0.25;
 
@@ -11,17 +11,6 @@ export const DASH_PATTERNS = { dashed: [2.5, 2], dotted: [0.1, 2] };
 
 /** For a value that is not an option of the colour field. No option gets this grey. */
 export const OTHER_VALUES_COLOR = '#9AA5AB';
-
-/** Each symbol is a white disc with a rim, under a dot in the colour of the feature. */
-export const POINT_SYMBOL_SHAPES: Record<
-  PointSymbol,
-  { discRadiusPt: number; rimWidthPt: number; hasColoredRim: boolean; dotRadiusPt: number }
-> = {
-  circle: { discRadiusPt: 8, rimWidthPt: 1.2, hasColoredRim: false, dotRadiusPt: 6 },
-  dot: { discRadiusPt: 5, rimWidthPt: 0, hasColoredRim: false, dotRadiusPt: 4 },
-  ring: { discRadiusPt: 5, rimWidthPt: 3.5, hasColoredRim: true, dotRadiusPt: 0 },
-  target: { discRadiusPt: 7, rimWidthPt: 2.5, hasColoredRim: true, dotRadiusPt: 2.5 },
-};
 
 /** Imported drawings are dense, so their default symbols are finer. */
 export function getSymbology({ kind, symbology }: Pick<Layer, 'kind' | 'symbology'>): Symbology {

@@ -1,5 +1,10 @@
-export const POINT_SYMBOLS = ['circle', 'dot', 'ring', 'target'] as const;
+const CIRCLE_SYMBOLS = ['circle', 'dot', 'ring', 'target'] as const;
+const POLYGON_SYMBOLS = ['square', 'triangle', 'diamond', 'cross', 'star', 'valve'] as const;
 
+export const POINT_SYMBOLS = [...CIRCLE_SYMBOLS, ...POLYGON_SYMBOLS] as const;
+
+export type CircleSymbol = (typeof CIRCLE_SYMBOLS)[number];
+export type PolygonSymbol = (typeof POLYGON_SYMBOLS)[number];
 export type PointSymbol = (typeof POINT_SYMBOLS)[number];
 
 export const LINE_DASHES = ['solid', 'dashed', 'dotted'] as const;

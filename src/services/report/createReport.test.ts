@@ -219,3 +219,12 @@ test('refuses more than 10,000 vertices', async () => {
 
   await expect(printReport()).rejects.toMatchObject({ code: 'report.errors.tooManyVertices' });
 });
+
+test('draws a polygon symbol on the plan', async () => {
+  await startProject({}, { symbology: { pointSymbol: 'square' } });
+  await insertPoint();
+
+  const { html } = await printReport();
+
+  expect(html).toContain('<polygon points="-7,-7 7,-7 7,7 -7,7"');
+});

@@ -11,6 +11,14 @@ async function openAddLayerSheet(preview: PreviewDriver): Promise<void> {
   await preview.press(preview.t('layers.add.title'));
 }
 
+async function choosePointSymbol(preview: PreviewDriver): Promise<void> {
+  const name = preview.t('layers.pointSymbol.valve');
+  await openLayers(preview);
+  await preview.press('Valves');
+  await preview.page.getByRole('radio', { name }).click();
+  await preview.page.getByRole('radio', { name, checked: true }).waitFor();
+}
+
 defineScreenshots('map', {
   project: ({ openProject }) => openProject(),
   menu: async ({ t, openProject, press }) => {
@@ -49,6 +57,12 @@ defineScreenshots('map', {
     await preview.page
       .getByRole('radio', { name: preview.t('layers.lineDash.dashed'), checked: true })
       .waitFor();
+  },
+  'point-symbol': choosePointSymbol,
+  'point-symbol-on-map': async (preview) => {
+    await choosePointSymbol(preview);
+    await preview.press(preview.t('common.back'));
+    await preview.press(preview.t('common.back'));
   },
   legend: async (preview) => {
     await openLayers(preview);

@@ -1,19 +1,24 @@
 import {
   Camera,
   type CameraRef,
+  Images,
   Map as MapLibreMap,
   type MapRef,
   type StyleSpecification,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
+import mapValues from 'lodash/mapValues';
 import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react';
 
+import { symbolAssets } from '@/assets/symbols/symbolAssets';
 import { createBaseStyle } from '@/domain/map/baseStyle';
 import { CAMERA_ANIMATION_MS, MAX_ZOOM } from '@/domain/map/camera';
 import type { MapCamera } from '@/domain/map/types';
 import type { MapViewProps } from '@/platform/map';
 
 import { getGlyphUrlTemplate } from './glyphs';
+
+const SYMBOL_IMAGES = mapValues(symbolAssets, (source) => ({ source, sdf: true }));
 
 type CameraOptions = Pick<ViewState, 'center' | 'zoom' | 'bearing'>;
 
@@ -92,6 +97,7 @@ export function NativeMapView({
       onRegionDidChange={(event) => reportViewport(event.nativeEvent)}
     >
       <Camera ref={nativeCameraRef} initialViewState={initialViewState} maxZoom={MAX_ZOOM} />
+      <Images images={SYMBOL_IMAGES} />
       {children}
     </MapLibreMap>
   );

@@ -3,12 +3,13 @@ import { getGeometryType, listPaths } from '@/domain/geometry/coordinates';
 import type { Coordinate, Geometry, GeometryType } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
 import {
-  DASH_PATTERNS,
-  FILL_OPACITY,
-  getSymbology,
-  POINT_SYMBOL_SHAPES,
-} from '@/domain/symbology/symbology';
-import type { Symbology } from '@/domain/symbology/types';
+  CIRCLE_SYMBOL_SHAPES,
+  isPolygonSymbol,
+  POLYGON_SYMBOL_VERTICES,
+  SYMBOL_CASING_WIDTH_PT,
+} from '@/domain/symbology/pointSymbols';
+import { DASH_PATTERNS, FILL_OPACITY, getSymbology } from '@/domain/symbology/symbology';
+import type { PointSymbol, Symbology } from '@/domain/symbology/types';
 import { colors } from '@/theme/colors';
 
 import { type Content, type Markup, markup } from './markup';
@@ -23,11 +24,18 @@ const LEGEND_GEOMETRIES: Record<GeometryType, Geometry> = {
   polygon: { type: 'Polygon', coordinates: [[[-8, -3.5], [8, -3.5], [8, 3.5], [-8, 3.5], [-8, -3.5]]] },
 };
 
+function renderPointSymbol(symbol: PointSymbol, color: string): Markup {
+  if (isPolygonSymbol(symbol)) {
+    const points = POLYGON_SYMBOL_VERTICES[symbol].join(' ');
+    return markup`<polygon points="${points}" fill="${color}" stroke="${colors.surfaceRaised}" stroke-width="${2 * SYMBOL_CASING_WIDTH_PT}" stroke-linejoin="round" paint-order="stroke"/>`;
+  }
+  const { discRadiusPt, rimWidthPt, hasColoredRim, dotRadiusPt } = CIRCLE_SYMBOL_SHAPES[symbol];
+  return markup`<circle r="${discRadiusPt + rimWidthPt / 2}" fill="${colors.surfaceRaised}" stroke="${hasColoredRim ? color : colors.brand}" stroke-width="${rimWidthPt}"/>
+<circle r="${dotRadiusPt}" fill="${color}"/>`;
+}
+
 function renderPoint([x, y]: Coordinate, { pointSymbol }: Symbology, color: string): Markup {
-  const { discRadiusPt, rimWidthPt, hasColoredRim, dotRadiusPt } = POINT_SYMBOL_SHAPES[pointSymbol];
-  return markup`<g transform="translate(${x} ${y}) scale(${SYMBOL_SCALE})">
-<circle r="${discRadiusPt + rimWidthPt / 2}" fill="${colors.surfaceRaised}" stroke="${hasColoredRim ? color : colors.brand}" stroke-width="${rimWidthPt}"/>
-<circle r="${dotRadiusPt}" fill="${color}"/></g>`;
+  return markup`<g transform="translate(${x} ${y}) scale(${SYMBOL_SCALE})">${renderPointSymbol(pointSymbol, color)}</g>`;
 }
 
 export function renderGeometry(geometry: Geometry, symbology: Symbology, color: string): Content {
