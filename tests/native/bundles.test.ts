@@ -66,7 +66,7 @@ describe.each(['android', 'ios'])('the %s release bundle', (operatingSystem) => 
     expect(sourcePaths.filter((path) => previewLibraryPattern.test(path))).toEqual([]);
   });
 
-  test.each(['geoid', 'ttf', 'wav'])('ships its .%s assets', (extension) => {
+  test.each(['geoid', 'pbf', 'png', 'ttf', 'wav'])('ships its .%s assets', (extension) => {
     expect(exportedFiles.assets.map((asset) => asset.ext)).toContain(extension);
   });
 });

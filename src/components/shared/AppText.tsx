@@ -20,7 +20,14 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const defaultColor = isMuted ? palette.textMuted : palette.text;
+  // iOS shrinks such a text to 4 pt when rounding makes its frame lower than its line height.
+  const fittingStyle = textProps.adjustsFontSizeToFit && {
+    minHeight: textVariants[variant].lineHeight + 1,
+  };
   return (
-    <Text {...textProps} style={[textVariants[variant], { color: color ?? defaultColor }, style]} />
+    <Text
+      {...textProps}
+      style={[textVariants[variant], { color: color ?? defaultColor }, fittingStyle, style]}
+    />
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { textVariants } from '@/theme/typography';
+
 import { AppText } from './AppText';
 
 interface FigureProps {
@@ -36,7 +38,9 @@ export function Figure({
         maxFontSizeMultiplier={1.15}
       >
         {value}
-        {unit ? <AppText variant="captionStrong" isMuted>{` ${unit}`}</AppText> : null}
+        {unit ? (
+          <AppText variant="captionStrong" isMuted style={styles.unit}>{` ${unit}`}</AppText>
+        ) : null}
       </AppText>
     </View>
   );
@@ -44,5 +48,7 @@ export function Figure({
 
 const styles = StyleSheet.create({
   figure: { flex: 1 },
+  // Android gives a whole line the height of its last nested text.
+  unit: { lineHeight: textVariants.figure.lineHeight },
   centered: { alignItems: 'center' },
 });

@@ -57,6 +57,8 @@ export function InputBox({
         placeholderTextColor={palette.textMuted}
         cursorColor={palette.action}
         disableFullscreenUI
+        // iOS scrolls a multiline input clear of the keyboard only if the input does not scroll.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         value={text}
         onChangeText={(typedText) => {
@@ -96,6 +98,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 220, paddingVertical: 14, verticalAlign: 'top' },
+  multiline: { minHeight: 96, paddingVertical: 14, verticalAlign: 'top' },
   unit: { marginRight: 14 },
 });
