@@ -9,7 +9,7 @@ import { Notice } from '@/components/shared/Notice';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
-import type { JobDetails } from '@/domain/projects/types';
+import { EMPTY_JOB_DETAILS } from '@/domain/projects/types';
 import { useShareFile } from '@/hooks/export/useFileDelivery';
 import { useCreateReport } from '@/hooks/report/useReport';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -20,8 +20,6 @@ import type { ReportFile, ReportOptions } from '@/services/report/types';
 import { JobSection } from './JobSection';
 import { ReportContentSection } from './ReportContentSection';
 import { ReportSummary } from './ReportSummary';
-
-const EMPTY_JOB_DETAILS: JobDetails = { operator: '', client: '', reference: '' };
 
 const DEFAULT_OPTIONS: ReportOptions = {
   includesVertices: true,

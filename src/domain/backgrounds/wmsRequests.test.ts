@@ -18,6 +18,12 @@ test('takes a login out of the URL', () => {
   });
 });
 
+test('keeps a bare percent sign in the password of a URL', () => {
+  const { login } = parseServiceUrl('https://agent:100%sure@maps.example/wms');
+
+  expect(login?.password).toBe('100%sure');
+});
+
 test.each(['', 'two words', 'file:///data/jalon.db'])(
   'rejects "%s" as a service URL',
   (pastedText) => {

@@ -28,6 +28,15 @@ export function isServiceUrl(pastedText: string): boolean {
   return /^https?:\/\/[^\s/]+(\/|$)/i.test(url) && URL.canParse(url);
 }
 
+/** A pasted login may hold a bare `%`, on which `decodeURIComponent` throws. */
+function decodeLoginPart(text: string): string {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
 /** Takes any URL of a service, as pasted. It keeps parameters such as `map` or an API key. */
 export function parseServiceUrl(pastedText: string): {
   serviceUrl: string;
@@ -42,8 +51,8 @@ export function parseServiceUrl(pastedText: string): {
     );
   const query = ownParameters.length === 0 ? '' : `?${ownParameters.join('&')}`;
   const login = {
-    username: decodeURIComponent(url.username),
-    password: decodeURIComponent(url.password),
+    username: decodeLoginPart(url.username),
+    password: decodeLoginPart(url.password),
   };
   return {
     serviceUrl: url.origin + url.pathname + query,

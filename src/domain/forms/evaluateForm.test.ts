@@ -7,7 +7,11 @@ import { listFeatureFields } from './formFields';
 import { toInputValue } from './inputValues';
 import type { FieldDefinition, InputValue } from './types';
 
-function evaluate(fields: FieldDefinition[], inputs: InputValue[], rules: Partial<FormRules> = {}) {
+function evaluateInputs(
+  fields: FieldDefinition[],
+  inputs: InputValue[],
+  rules: Partial<FormRules> = {},
+) {
   const { attributes, problems } = evaluateForm(
     { fields, inputs, media: [] },
     { storedAttributes: {}, language: 'en', checksRequired: true, ...rules },
@@ -23,7 +27,7 @@ function saveUntouched(templateFields: FieldDefinition[], storedAttributes: Attr
     isFieldVisible(field, { fields, inputs, media: [] }),
   );
   return {
-    ...evaluate(fields, inputs, { storedAttributes }),
+    ...evaluateInputs(fields, inputs, { storedAttributes }),
     visibleKeys: visibleFields.map(({ key }) => key),
   };
 }
@@ -47,30 +51,34 @@ test.each([
   (text, expectedProblems) => {
     const field = buildField('Opening', 'number', { required: true, min: 0, max: 100 });
 
-    expect(evaluate([field], [text]).problems).toEqual(expectedProblems);
+    expect(evaluateInputs([field], [text]).problems).toEqual(expectedProblems);
   },
 );
 
 test('stores a decimal comma as a number', () => {
-  expect(evaluate([buildField('Depth', 'number')], ['1,5']).attributes).toEqual({ depth: 1.5 });
+  expect(evaluateInputs([buildField('Depth', 'number')], ['1,5']).attributes).toEqual({
+    depth: 1.5,
+  });
 });
 
 test('"no" answers a required yes/no', () => {
-  expect(evaluate([{ ...leakField, required: true }], [false]).problems).toEqual([]);
+  expect(evaluateInputs([{ ...leakField, required: true }], [false]).problems).toEqual([]);
 });
 
 test('a required photo field needs a photo', () => {
-  expect(evaluate([buildField('Photo', 'photo', { required: true })], [null]).problems).toEqual([
-    'required',
-  ]);
+  expect(
+    evaluateInputs([buildField('Photo', 'photo', { required: true })], [null]).problems,
+  ).toEqual(['required']);
 });
 
 test('a hidden field is not required', () => {
-  expect(evaluate([leakField, readingField], [false, null]).problems).toEqual([]);
+  expect(evaluateInputs([leakField, readingField], [false, null]).problems).toEqual([]);
 });
 
 test('a value typed in a field that is then hidden is not stored', () => {
-  expect(evaluate([leakField, readingField], [false, '40']).attributes).toEqual({ leak: false });
+  expect(evaluateInputs([leakField, readingField], [false, '40']).attributes).toEqual({
+    leak: false,
+  });
 });
 
 test('a field that depends on a hidden field is hidden', () => {

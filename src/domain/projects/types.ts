@@ -18,6 +18,8 @@ export interface JobDetails {
   reference: string;
 }
 
+export const EMPTY_JOB_DETAILS: JobDetails = { operator: '', client: '', reference: '' };
+
 export interface Project extends ProjectSettings {
   id: string;
   activeLayerId: string | null;

@@ -7,7 +7,7 @@ import type { Coordinate } from '@/domain/geometry/types';
 
 import type { StakeTarget } from './types';
 
-/** Keeps the target and its measured position at the same place on the ground. */
+/** Keeps the target and its measured position at the same location on the ground. */
 export function convertTargetCrs(
   target: StakeTarget,
   oldCrsCode: string,

@@ -2,7 +2,7 @@ import type { Coordinate } from '@/domain/geometry/types';
 
 import { type LineStation, listLineSegments, locateOnLine } from './lineStation';
 
-function locate(path: Coordinate[], point: Coordinate): LineStation | null {
+function locatePoint(path: Coordinate[], point: Coordinate): LineStation | null {
   return locateOnLine(listLineSegments([path]), point);
 }
 
@@ -13,23 +13,23 @@ const NORTH_THEN_EAST: Coordinate[] = [
 ];
 
 test('an offset to the right of the line is positive', () => {
-  expect(locate(NORTH_THEN_EAST, [2, 4])).toMatchObject({ chainageM: 4, offsetM: 2 });
+  expect(locatePoint(NORTH_THEN_EAST, [2, 4])).toMatchObject({ chainageM: 4, offsetM: 2 });
 });
 
 test('the chainage accumulates over the segments', () => {
-  expect(locate(NORTH_THEN_EAST, [15, 13])).toMatchObject({ chainageM: 25, offsetM: -3 });
+  expect(locatePoint(NORTH_THEN_EAST, [15, 13])).toMatchObject({ chainageM: 25, offsetM: -3 });
 });
 
 test('the height is interpolated between two vertices', () => {
-  expect(locate(NORTH_THEN_EAST, [1, 5])?.footPoint).toEqual([0, 5, 101]);
+  expect(locatePoint(NORTH_THEN_EAST, [1, 5])?.footPoint).toEqual([0, 5, 101]);
 });
 
 test('a segment with a vertex that lacks Z gives no height', () => {
-  expect(locate(NORTH_THEN_EAST, [10, 11])?.footPoint).toEqual([10, 10]);
+  expect(locatePoint(NORTH_THEN_EAST, [10, 11])?.footPoint).toEqual([10, 10]);
 });
 
 test('before the start, the chainage is negative and no height is extrapolated', () => {
-  expect(locate(NORTH_THEN_EAST, [-1, -5])).toEqual({
+  expect(locatePoint(NORTH_THEN_EAST, [-1, -5])).toEqual({
     chainageM: -5,
     offsetM: -1,
     isBeyondEnd: true,
@@ -44,7 +44,10 @@ test('outside a sharp right turn, the offset is the distance to the corner, on t
     [1, 0],
   ];
 
-  expect(locate(hairpin, [3, 14])).toMatchObject({ chainageM: 10, offsetM: expect.closeTo(-5, 9) });
+  expect(locatePoint(hairpin, [3, 14])).toMatchObject({
+    chainageM: 10,
+    offsetM: expect.closeTo(-5, 9),
+  });
 });
 
 test('a ring is not extended at its first vertex', () => {
@@ -55,12 +58,12 @@ test('a ring is not extended at its first vertex', () => {
     [0, 0],
   ];
 
-  expect(locate(ring, [-4, -3])).toMatchObject({ isBeyondEnd: false, offsetM: -5 });
+  expect(locatePoint(ring, [-4, -3])).toMatchObject({ isBeyondEnd: false, offsetM: -5 });
 });
 
 test('a repeated vertex is ignored', () => {
   expect(
-    locate(
+    locatePoint(
       [
         [0, 0],
         [0, 0],

@@ -64,6 +64,22 @@ test('a recorded reading plays the confirmation', async () => {
   expect(playedTones).toEqual(['confirmation']);
 });
 
+test('a reading that arrives while the line closes is saved as a point', async () => {
+  const { context, startLine, readPoints } = await startLocating();
+  await startLine();
+  let releaseDatabase = () => {};
+  void context.database.read(() => new Promise<void>((resolve) => (releaseDatabase = resolve)));
+  const appending = context.recording.appendVertex(buildGridVertex(20, 0));
+  const closing = context.recording.pauseDraft();
+
+  await context.platform.locator.sendReading(0.85);
+  releaseDatabase();
+  await Promise.all([appending, closing, context.detector.flush()]);
+
+  const points = await readPoints();
+  expect(points.map(({ vertices }) => vertices[0]?.reading?.depthM)).toEqual([0.85]);
+});
+
 test('readings add vertices to the line in progress', async () => {
   const { startLine, standAt, sendReading, readDraftDepths } = await startLocating();
   await startLine();

@@ -61,9 +61,10 @@ export async function createDetectorService(
       throw new AppError('recording.errors.noPosition', 'The position is stale or rejected');
     }
     const vertex = { ...averagePositions([position], project.crsCode), reading };
-    if (recording.store.getState().session) {
-      await recording.appendVertex(vertex);
-    } else {
+    // The draft may be finished or closed before the vertex reaches it.
+    const hasSession = recording.store.getState().session !== null;
+    const isAppended = hasSession && (await recording.appendVertex(vertex));
+    if (!isAppended) {
       await savePoint(context, project.id, vertex);
       playConfirmation(context);
     }

@@ -12,6 +12,7 @@ import fc from 'fast-check';
 import { AppError } from '@/domain/errors/AppError';
 import { createShape, listShapeVertices } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
+import { deleteFeature } from '@/services/features/deleteFeature';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
 
 function buildVertexWithReading(eastM: number): Vertex {
@@ -53,6 +54,16 @@ test('leaves no working copy after Cancel', async () => {
   await editing.applyAction({ type: 'delete' });
 
   await editing.discardEdit();
+
+  expect(await readDrafts(context, projectId)).toEqual([]);
+});
+
+test('leaves no working copy after its feature is deleted', async () => {
+  const { context, editing, projectId, featureId } = await startLineEdit();
+  await editing.applyAction({ type: 'delete' });
+  await editing.pauseEdit();
+
+  await deleteFeature(context, featureId);
 
   expect(await readDrafts(context, projectId)).toEqual([]);
 });

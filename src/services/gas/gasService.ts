@@ -43,7 +43,7 @@ export function createGasService(
     store.setState((trackers) => ({ [deviceId]: { ...trackers[deviceId], ...changes } }));
   }
 
-  function soundAlarm(): void {
+  function playAlarm(): void {
     if (Math.abs(Date.now() - lastAlarmTimeMs) >= ALARM_INTERVAL_MS) {
       lastAlarmTimeMs = Date.now();
       context.platform.feedback.playHaptic('refusal');
@@ -88,7 +88,7 @@ export function createGasService(
     }
     updateTracker(device.id, { lastSentence, value });
     if (isGasAlarm(value, gasScale)) {
-      soundAlarm();
+      playAlarm();
     }
     void recordValue(value, device);
   }

@@ -44,6 +44,7 @@ export function addCaptureLayer(
   });
 }
 
+/** Any change but the visibility sets the project's `updatedAt`, which outdates its backup. */
 export function editLayer(
   { database }: ServiceContext,
   layerId: string,
@@ -53,6 +54,10 @@ export function editLayer(
     const layer = await getLayer(transaction, layerId);
     const symbology = edit.symbology ? { ...layer.symbology, ...edit.symbology } : layer.symbology;
     await updateLayer(transaction, layerId, { ...edit, symbology });
+    const isVisibilityChange = Object.keys(edit).every((key) => key === 'visible');
+    if (!isVisibilityChange) {
+      await updateProject(transaction, layer.projectId);
+    }
   });
 }
 

@@ -9,6 +9,8 @@ import type { DeviceService } from '@/services/devices/deviceService';
 
 import type { GnssSource } from './GnssSource';
 
+const STALE_TIMEOUT_MS = 3000;
+
 /** A pause of this length ends the burst of sentences of one epoch. */
 const EPOCH_END_TIMEOUT_MS = 250;
 
@@ -41,7 +43,7 @@ export function createReceiverSource(devices: DeviceService, deviceId: string): 
   }
 
   return {
-    staleTimeoutMs: 3000,
+    staleTimeoutMs: STALE_TIMEOUT_MS,
     start(listener) {
       let decoder = createDecoder(listener.onSample);
 

@@ -52,9 +52,9 @@ export interface RecordingService {
   resumeDraft(featureId: FeatureId, end?: LineEnd): Promise<void>;
   /**
    * Commits a vertex of any origin, and then confirms it. It finishes a point. After a failed write,
-   * the vertex stays in `failedWrite`.
+   * the vertex stays in `failedWrite`. Resolves to false when no open draft takes the vertex.
    */
-  appendVertex(vertex: Vertex): Promise<void>;
+  appendVertex(vertex: Vertex): Promise<boolean>;
   isDoubleTap: DoubleTapGuard['isDoubleTap'];
   retryWrite(): Promise<void>;
   undoVertex(): Promise<void>;
@@ -140,7 +140,7 @@ export function createRecordingService(
     resetAverage();
   }
 
-  async function commitVertices(reduce: Parameters<typeof commitChange>[0]): Promise<void> {
+  async function commitVertices(reduce: (recording: Recording) => Recording): Promise<void> {
     if (await commitChange(reduce)) {
       playConfirmation(context);
       if (isPoint(store.getState().session)) {
@@ -149,18 +149,22 @@ export function createRecordingService(
     }
   }
 
-  async function appendVertex(vertex: Vertex): Promise<void> {
+  async function appendVertex(vertex: Vertex): Promise<boolean> {
     if (!vertex.reading && tapGuard.isDoubleTap(vertex.coordinate, 0)) {
-      return;
+      return false;
     }
     tapGuard.recordTap(vertex.coordinate);
+    let isAppended = false;
     await commitVertices((recording) => {
       if (isRepeatedVertex(recording.draft, vertex.coordinate)) {
         const message = `coordinate=${String(vertex.coordinate)} repeats an adjacent vertex`;
         throw new AppError('recording.errors.repeatedVertex', message);
       }
-      return applyAction(recording, { type: 'append', vertex });
+      const nextRecording = applyAction(recording, { type: 'append', vertex });
+      isAppended = nextRecording.draft !== recording.draft;
+      return nextRecording;
     });
+    return isAppended;
   }
 
   function handlePosition(position: GroundPosition): void {

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { averagePositions } from '@/domain/averaging/averagePositions';
 import { AppError } from '@/domain/errors/AppError';
 import { getGeometryType } from '@/domain/geometry/coordinates';
@@ -53,7 +55,7 @@ export async function appendAveragedVertex({ recording, averaging }: Services): 
 export async function snapDraftEnd(services: Services, liveEnd: Coordinate | null): Promise<void> {
   const { project, value } = getLatestSession(services);
   const centers = [liveEnd, getLastVertex(value.draft)?.coordinate];
-  for (const center of centers.filter((coordinate) => !!coordinate)) {
+  for (const center of compact(centers)) {
     const vertex = await findSnapVertex(services, {
       projectId: project.id,
       center,
@@ -61,7 +63,8 @@ export async function snapDraftEnd(services: Services, liveEnd: Coordinate | nul
       isCandidate: (feature) => getGeometryType(feature.geometry) === 'point',
     });
     if (vertex) {
-      return services.recording.appendVertex(vertex);
+      await services.recording.appendVertex(vertex);
+      return;
     }
   }
   const message = `No point is within radiusM=${SNAP_END_RADIUS_M}`;

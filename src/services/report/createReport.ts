@@ -1,7 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import isEqual from 'lodash/isEqual';
 
 import { AppError } from '@/domain/errors/AppError';
 import { toWriteError } from '@/domain/errors/writeError';
+import { EMPTY_JOB_DETAILS } from '@/domain/projects/types';
 import { countStakedTargets } from '@/domain/stakeOut/targets';
 import { toSafeBaseName } from '@/formats/shared/fileNames';
 import { getLanguage } from '@/i18n/createI18n';
@@ -62,16 +64,27 @@ async function loadReport(
   };
 }
 
+/** Unchanged details are not written, because a write marks the project's backup as outdated. */
+function saveJobDetails(
+  { database }: ServiceContext,
+  { projectId, jobDetails }: ReportRequest,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const project = await getProject(transaction, projectId);
+    if (!isEqual(project.jobDetails ?? EMPTY_JOB_DETAILS, jobDetails)) {
+      await updateProject(transaction, projectId, { jobDetails });
+    }
+  });
+}
+
 /** Saves the job details with the project, and prints the report to a temporary file. */
 export async function createReport(
   context: ServiceContext,
   request: ReportRequest,
   control: TaskControl = {},
 ): Promise<ReportFile> {
-  const { database, platform } = context;
-  await database.write((transaction) =>
-    updateProject(transaction, request.projectId, { jobDetails: request.jobDetails }),
-  );
+  const { platform } = context;
+  await saveJobDetails(context, request);
   const report = await loadReport(context, request, createStageControl(control, 0, 0.7));
   const html = buildReportHtml(report);
   if (html.length > MAX_HTML_LENGTH) {

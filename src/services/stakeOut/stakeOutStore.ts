@@ -6,7 +6,7 @@ import type { DesignPoint } from '@/domain/stakeOut/types';
 /** What the target list, the guidance screen and the map tools share. */
 export interface StakeOutState {
   selection: StakeSelection | null;
-  /** The place that the user tapped on the map, until it becomes a target. */
+  /** The position that the user tapped on the map, until it becomes a target. */
   pickedPoint: DesignPoint | null;
 }
 

@@ -1,4 +1,5 @@
 import type { FormTemplate, TemplateContent } from '@/domain/forms/types';
+import { findUnusedName } from '@/domain/text/findUnusedName';
 import type { ServiceContext } from '@/services/ServiceContext';
 import {
   type BindableLayer,
@@ -51,11 +52,7 @@ export function addTemplateCopy(
   content: TemplateContent,
 ): Promise<FormTemplate> {
   return database.write(async (transaction) => {
-    const usedNames = new Set((await listTemplates(transaction)).map((template) => template.name));
-    let { name } = content;
-    for (let copyNumber = 2; usedNames.has(name); copyNumber++) {
-      name = `${content.name} (${copyNumber})`;
-    }
+    const name = findUnusedName(await listTemplates(transaction), content.name);
     return insertTemplate(transaction, { ...content, name });
   });
 }

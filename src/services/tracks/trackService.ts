@@ -151,7 +151,9 @@ export function createTrackService(context: ServiceContext, sources: TrackSource
   void enqueue(() => stopBackgroundUpdates(context));
   const unsubscribe = database.subscribeToChanges((topics) => {
     if (topics.has('projects') || topics.has('tracks')) {
-      void enqueue(closeSessionOfDeletedTrack);
+      enqueue(closeSessionOfDeletedTrack).catch((error: unknown) =>
+        console.warn('Cannot read the running track', error),
+      );
     }
   });
 

@@ -38,7 +38,7 @@ function compareValue(
 }
 
 /** Unlike NOT, it matches a feature that lacks the attribute. */
-function negate(condition: SQL): SQL {
+function negateCondition(condition: SQL): SQL {
   return sql`(${condition}) IS NOT TRUE`;
 }
 
@@ -57,11 +57,11 @@ export function buildConditionSql(condition: QueryCondition): SQL {
       return sql`(${attribute} NOT IN ('', '[]') OR ${features.id} IN (SELECT ${media.featureId}
         FROM ${media} WHERE ${media.fieldKey} = ${field} AND ${media.state} != 'added'))`;
     case 'notEquals':
-      return negate(buildConditionSql({ ...condition, op: 'equals' }));
+      return negateCondition(buildConditionSql({ ...condition, op: 'equals' }));
     case 'excludes':
-      return negate(buildConditionSql({ ...condition, op: 'includes' }));
+      return negateCondition(buildConditionSql({ ...condition, op: 'includes' }));
     case 'isEmpty':
-      return negate(buildConditionSql({ ...condition, op: 'isNotEmpty' }));
+      return negateCondition(buildConditionSql({ ...condition, op: 'isNotEmpty' }));
     default:
       return compareValue(attribute, op, value);
   }
