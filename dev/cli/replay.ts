@@ -27,6 +27,11 @@ async function printReplay(): Promise<void> {
     geoidId: values.geoid ?? null,
     antennaHeightM,
   });
+  if (epochs.length === 0) {
+    throw new Error(
+      `capturePath=${capturePath} has no GGA sentence with a fix and a valid checksum`,
+    );
+  }
   epochs.forEach((epoch) => console.log(JSON.stringify(epoch)));
 }
 

@@ -94,6 +94,8 @@ export interface WriteRequest {
   /** The CRS that the coordinates of `layers` are in. */
   crsCode: string;
   options: WriteOptions;
+  /** True when the export zips the output with photos. */
+  hasAttachments?: boolean;
   /** Receives whatever the format cannot hold. */
   losses: NoticeLog;
   /** Yields to the event loop and throws on cancellation. Await it in long work of the writer. */

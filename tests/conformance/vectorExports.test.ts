@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 
 import { insertTestFeature, insertTestLayer, insertTestProject } from '@tests/support/builders';
+import { insertCompleteProject } from '@tests/support/completeProject';
 import { createTestContext } from '@tests/support/createTestContext';
 import { ACCENTED_TEXT } from '@tests/support/formatFiles';
 import mapKeys from 'lodash/mapKeys';
@@ -9,6 +10,7 @@ import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import { SEMICOLON_DIALECT } from '@/formats/csv/csvText';
 import { exportLayers } from '@/services/export/exportLayers';
 import { DEFAULT_EXPORT_SETTINGS, type ExportSettings } from '@/services/export/types';
+import { listLayers } from '@/storage/layers/layerRepository';
 
 import { computeDeviation } from './support/compareFeatures';
 import { readFeaturesWithGdal, runPython, runTool } from './support/referenceTools';
@@ -118,4 +120,22 @@ test.each([
     0.001,
   );
   expect(actual.properties).toMatchObject({ name: ACCENTED_TEXT, ogr_depth: 1.205 });
+});
+
+test('GDAL reads the attributes of a KMZ with photos', async () => {
+  const context = await createTestContext();
+  const { id: projectId } = await insertCompleteProject(context);
+  const layers = await context.database.read((session) => listLayers(session, projectId));
+  const { path } = await exportLayers(context, {
+    projectId,
+    scopes: layers.map(({ id }) => ({ layerId: id })),
+    settings: { ...DEFAULT_EXPORT_SETTINGS, formatId: 'kml' },
+  });
+
+  const [valve] = readFeaturesWithGdal(join(context.rootDirectory, path), ['Valves']).features;
+
+  expect(valve.properties).toMatchObject({
+    fix_type: 'rtkFixed',
+    photo: `photos/Valves/${ACCENTED_TEXT}_photo.jpg`,
+  });
 });

@@ -12,7 +12,7 @@ const COUNT_BYTES = 4;
 const XY_BYTES = 16;
 const XYZ_BYTES = 24;
 
-/** In the order of their codes, from 1. The types that follow are curves and surfaces. */
+/** In the order of their codes, from 1. The types that follow are 3D surfaces. */
 const WKB_TYPES = [
   'Point',
   'LineString',
@@ -21,9 +21,19 @@ const WKB_TYPES = [
   'MultiLineString',
   'MultiPolygon',
   'GeometryCollection',
+  'CircularString',
+  'CompoundCurve',
+  'CurvePolygon',
+  'MultiCurve',
+  'MultiSurface',
 ] as const;
 
-export type WkbGeometry = Geometry | { type: 'GeometryCollection'; geometries: WkbGeometry[] };
+type ContainerType = Exclude<(typeof WKB_TYPES)[number], Geometry['type'] | 'CircularString'>;
+
+export type WkbGeometry =
+  | Geometry
+  | { type: 'CircularString'; coordinates: Coordinate[] }
+  | { type: ContainerType; geometries: WkbGeometry[] };
 
 /** The position of the next read or write. */
 export interface WkbCursor {
@@ -83,9 +93,12 @@ export function readWkb(cursor: WkbCursor): WkbGeometry {
   const type = readType(cursor);
   if (type === 'Point') return { type, coordinates: readPosition(cursor) };
   if (type === 'LineString') return { type, coordinates: readPath(cursor) };
+  if (type === 'CircularString') return { type, coordinates: readPath(cursor) };
   if (type === 'Polygon') return { type, coordinates: readList(cursor, readPath) };
   const geometries = readList(cursor, readWkb);
-  if (type === 'GeometryCollection') return { type, geometries };
+  if (type !== 'MultiPoint' && type !== 'MultiLineString' && type !== 'MultiPolygon') {
+    return { type, geometries };
+  }
   const coordinates = (geometries as Geometry[]).map((member) => member.coordinates);
   return { type, coordinates } as Geometry;
 }

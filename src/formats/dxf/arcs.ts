@@ -56,7 +56,7 @@ export function sampleArc(ellipse: Ellipse, startRad: number, endRad: number): V
 }
 
 /** Returns the points of the arc strictly between `start` and `end`. */
-function sampleBulge(start: Vector, end: Vector, bulge: number): Vector[] {
+export function sampleBulge(start: Vector, end: Vector, bulge: number): Vector[] {
   const centerOffsetRatio = (1 / bulge - bulge) / 4;
   const centerX = (start[0] + end[0]) / 2 - (end[1] - start[1]) * centerOffsetRatio;
   const centerY = (start[1] + end[1]) / 2 + (end[0] - start[0]) * centerOffsetRatio;

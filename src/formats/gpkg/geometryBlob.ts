@@ -1,18 +1,14 @@
 // OGC GeoPackage, clause 2.1.3: a header with an optional envelope, then well-known binary (WKB).
 import type { Geometry } from '@/domain/geometry/types';
-import { createWkbCursor, encodeWkbList, readWkb, type WkbGeometry } from '@/domain/geometry/wkb';
+import { createWkbCursor, encodeWkbList, readWkb } from '@/domain/geometry/wkb';
 import { createDataView } from '@/formats/shared/bytes';
+
+import { linearizeGeometry } from './linearizeGeometry';
 
 const MAGIC_NUMBER = 0x4750;
 const HEADER_BYTES = 8;
 const LITTLE_ENDIAN_FLAG = 1;
 const ENVELOPE_BYTES = [0, 32, 48, 48, 64];
-
-function listMembers(geometry: WkbGeometry): Geometry[] {
-  return geometry.type === 'GeometryCollection'
-    ? geometry.geometries.flatMap(listMembers)
-    : [geometry];
-}
 
 /**
  * Returns the geometry or the members of a collection, not yet normalized. Throws a `RangeError`
@@ -23,7 +19,7 @@ export function decodeGeometryBlob(blob: Uint8Array): Geometry[] {
   const { view } = cursor;
   if (view.getUint16(0) !== MAGIC_NUMBER) throw new RangeError('The blob has no GP magic number');
   cursor.byteOffset = HEADER_BYTES + (ENVELOPE_BYTES[(view.getUint8(3) >> 1) & 7] ?? 0);
-  return listMembers(readWkb(cursor));
+  return linearizeGeometry(readWkb(cursor));
 }
 
 export function encodeGeometryBlobs(geometries: Geometry[], srsId: number): Uint8Array[] {

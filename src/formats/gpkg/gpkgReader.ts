@@ -87,8 +87,10 @@ async function listFields(
   geometryName: string,
   { warnings }: ReadRequest,
 ): Promise<TableField[]> {
+  // A primary key named `fid` only numbers the rows. Under another name, it is the user's identifier.
   const rows = await query(
-    'SELECT name, upper(type) FROM pragma_table_info(?) WHERE pk = 0 AND name <> ? COLLATE NOCASE',
+    `SELECT name, upper(type) FROM pragma_table_info(?)
+     WHERE (pk = 0 OR lower(name) <> 'fid') AND name <> ? COLLATE NOCASE`,
     [tableName, geometryName],
   );
   const [blobFields, fields] = partition(

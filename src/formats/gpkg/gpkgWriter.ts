@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import flatten from 'lodash/flatten';
 import uniq from 'lodash/uniq';
 
+import { getAttribute } from '@/domain/features/attributes';
 import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
 import { computeBounds, mapVertices, mergeBounds } from '@/domain/geometry/coordinates';
 import { isMultipart, toMultipart } from '@/domain/geometry/geometryParts';
@@ -31,8 +32,8 @@ function fillMissingZ(coordinate: Coordinate): Coordinate {
   return coordinate.length === 3 ? coordinate : [coordinate[0], coordinate[1], 0];
 }
 
-function toSqlValue(value: AttributeValue | undefined, column: AttributeColumn): SqlValue {
-  if (value === null || value === undefined) return null;
+function toSqlValue(value: AttributeValue, column: AttributeColumn): SqlValue {
+  if (value === null) return null;
   return column.type === 'text' || column.type === 'date'
     ? formatAttributeText(value)
     : Number(value);
@@ -85,7 +86,8 @@ async function writeTable(
     const blobs = encodeGeometryBlobs(features.map(toTableGeometry), srsId);
     const rows = features.map(({ attributes }, index) => {
       const row: SqlValue[] = [blobs[index] ?? null];
-      for (const column of layer.columns) row.push(toSqlValue(attributes[column.name], column));
+      for (const column of layer.columns)
+        row.push(toSqlValue(getAttribute(attributes, column.name), column));
       return row;
     });
     return insertFeatureRows(connection, tableName, rows);

@@ -19,6 +19,7 @@ import {
   type XmlElement,
 } from '@/formats/xml/readXmlRecords';
 import { extractZip } from '@/formats/zip/extractZip';
+import { listZipEntries } from '@/formats/zip/zipDirectory';
 
 const UNSUPPORTED_NAMES = [
   'GroundOverlay',
@@ -152,6 +153,12 @@ function readDocument(request: ReadRequest, defaultLayerName: string): Promise<v
   });
 }
 
+async function reportSkippedPhotos({ files, path, warnings }: ReadRequest): Promise<void> {
+  for (const { name } of await files.readFile(path, (source) => listZipEntries(source, path))) {
+    if (/\.jpe?g$/i.test(name)) warnings.addNotice('photoSkipped', { text: name });
+  }
+}
+
 export const kmlReader: FormatReader = {
   name: 'KML',
   extensions: ['kml'],
@@ -177,6 +184,7 @@ export const kmzReader: FormatReader = {
         onProgress: () => request.onBatch({ name: '', declaredCrs: null }, [], 0),
       });
       if (names.length === 0) throw createDamagedFileError(path, 'no .kml entry');
+      await reportSkippedPhotos(request);
       for (const name of names) {
         await readDocument({ ...request, path: `${outputDirectory}/${name}` }, getBaseName(path));
       }

@@ -1,12 +1,11 @@
 import type { AttributeColumn } from '@/domain/features/types';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
-import type { NoticeLog } from '@/formats/notices';
 import { formatAttributeText, getLabel } from '@/formats/shared/attributeValues';
 import { writeText } from '@/formats/shared/bytes';
 import { isMultipart, listSingleGeometries } from '@/domain/geometry/geometryParts';
 import { resolveHasZ } from '@/formats/shared/heights';
 import { orientRings } from '@/formats/shared/rings';
-import type { FileFeature, FormatWriter, OutputLayer } from '@/formats/types';
+import type { FileFeature, FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
 import { escapeXml, formatTextElement, XML_DECLARATION } from '@/formats/xml/xmlText';
 
 const FIELD_TYPES: Record<AttributeColumn['type'], string> = {
@@ -58,23 +57,31 @@ function formatSchema({ name, columns }: OutputLayer, layerIndex: number): strin
   return `<Schema name="${escapeXml(name)}" id="schema${layerIndex}">${fields.join('')}</Schema>\n`;
 }
 
+/** GDAL, and so QGIS, ignores typed `SchemaData` inside a KMZ, but reads untyped `Data`. */
+function formatValue(name: string, escapedText: string, isKmz: boolean): string {
+  return isKmz
+    ? `<Data name="${escapeXml(name)}"><value>${escapedText}</value></Data>`
+    : `<SimpleData name="${escapeXml(name)}">${escapedText}</SimpleData>`;
+}
+
 function formatPlacemark(
   feature: FileFeature,
   layer: OutputLayer,
   layerIndex: number,
-  losses: NoticeLog,
+  { losses, hasAttachments: isKmz = false }: WriteRequest,
 ): string {
   let data = '';
   let photosHtml = '';
   for (const column of layer.columns) {
     const text = escapeXml(formatAttributeText(feature.attributes[column.name]));
-    if (text !== '') data += `<SimpleData name="${escapeXml(column.name)}">${text}</SimpleData>`;
+    if (text !== '') data += formatValue(column.name, text, isKmz);
     if (PHOTO_PATH_PATTERN.test(text)) photosHtml += `<img src="${text}" width="400"/>`;
   }
+  if (!isKmz) data = `<SchemaData schemaUrl="#schema${layerIndex}">${data}</SchemaData>`;
   return (
     `<Placemark>${formatTextElement('name', getLabel(layer, feature))}` +
     `${formatTextElement('description', photosHtml)}<styleUrl>#style${layerIndex}</styleUrl>` +
-    `<ExtendedData><SchemaData schemaUrl="#schema${layerIndex}">${data}</SchemaData></ExtendedData>` +
+    `<ExtendedData>${data}</ExtendedData>` +
     `${formatGeometry(feature.geometry, resolveHasZ(feature.geometry, layer, losses))}</Placemark>\n`
   );
 }
@@ -86,7 +93,8 @@ export const kmlWriter: FormatWriter = {
   archiveType: { extension: 'kmz', mimeType: 'application/vnd.google-earth.kmz' },
   crsChoices: ['wgs84'],
   canMergeLayers: false,
-  async write({ files, outputDirectory, baseName, layers, losses }) {
+  async write(request) {
+    const { files, outputDirectory, baseName, layers } = request;
     const path = `${outputDirectory}/${baseName}.kml`;
     await files.writeFile(path, async (sink) => {
       await writeText(sink, `${XML_DECLARATION}<kml xmlns="http://www.opengis.net/kml/2.2">\n`);
@@ -97,7 +105,9 @@ export const kmlWriter: FormatWriter = {
         await layer.visitBatches((features) =>
           writeText(
             sink,
-            features.map((feature) => formatPlacemark(feature, layer, layerIndex, losses)).join(''),
+            features
+              .map((feature) => formatPlacemark(feature, layer, layerIndex, request))
+              .join(''),
           ),
         );
         await writeText(sink, '</Folder>\n');

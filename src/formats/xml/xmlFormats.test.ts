@@ -115,3 +115,14 @@ test.each(['src', 'ele', 'link', 'constructor'])(
     expect((await readWithReader(contents)).features[0].attributes[name]).toBe('mine');
   },
 );
+
+test('KMZ lists the photos that it skips', async () => {
+  const archive = zipSync({
+    'doc.kml': strToU8(`<kml>${PLACEMARK}</kml>`),
+    'files/a.JPG': strToU8(''),
+  });
+
+  expect((await readWithReader({ 'a.kmz': archive })).warnings).toEqual([
+    { code: 'photoSkipped', count: 1, items: [{ text: 'files/a.JPG' }] },
+  ]);
+});

@@ -13,6 +13,10 @@ const MAX_ENTRY_COUNT = 0xffff;
 const MAX_DEFLATED_BYTES = 100_000;
 const COMPRESSED_EXTENSIONS = ['jpg', 'jpeg', 'png'];
 
+// Info-ZIP garbles the accented names of an entry from the default host system, DOS.
+const UNIX_HOST_SYSTEM = 3;
+const REGULAR_FILE_ATTRIBUTES = 0o100_644 << 16;
+
 export interface ZipWriter {
   /** Streams an uncompressed entry. Await each entry before adding the next. */
   addEntry(name: string, write: (sink: ByteSink) => Promise<void>): Promise<void>;
@@ -62,6 +66,8 @@ export async function writeZip(
     write: (entrySink: ByteSink) => Promise<void>,
   ): Promise<void> {
     entryCount += 1;
+    entry.os = UNIX_HOST_SYSTEM;
+    entry.attrs = REGULAR_FILE_ATTRIBUTES;
     zip.add(entry);
     await write({
       writeBytes(bytes) {

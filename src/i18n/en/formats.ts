@@ -74,6 +74,8 @@ export const formatsTexts = {
       '{{count}} external reference (XREF) is skipped: bind it in your CAD program',
     externalReference_other:
       '{{count, integer}} external references (XREF) are skipped: bind them in your CAD program',
+    photoSkipped_one: '{{count}} photo is skipped',
+    photoSkipped_other: '{{count, integer}} photos are skipped',
     outsideCrsArea_one: '{{count}} feature lies outside the area of the coordinate system',
     outsideCrsArea_other:
       '{{count, integer}} features lie outside the area of the coordinate system',

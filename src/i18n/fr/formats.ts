@@ -80,6 +80,8 @@ export const formatsTexts: typeof englishTexts = {
       '{{count}} référence externe (XREF) est ignorée : liez-la dans votre logiciel de DAO',
     externalReference_other:
       '{{count, integer}} références externes (XREF) sont ignorées : liez-les dans votre logiciel de DAO',
+    photoSkipped_one: '{{count}} photo est ignorée',
+    photoSkipped_other: '{{count, integer}} photos sont ignorées',
     outsideCrsArea_one: '{{count}} objet est hors de la zone du système de coordonnées',
     outsideCrsArea_other:
       '{{count, integer}} objets sont hors de la zone du système de coordonnées',

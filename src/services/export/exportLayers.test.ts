@@ -189,6 +189,27 @@ test('adds a table of vertices with their metadata and depths', async () => {
   ]);
 });
 
+test('joins the vertex table on another name when the layer has its own feature_id', async () => {
+  const featureId = await insertTestFeature(context, layerId, { attributes: { feature_id: 907 } });
+
+  const texts = unzipTexts((await runExport({ includesVertexTable: true })).bytes);
+
+  expect(Object.values(texts).map((text) => JSON.parse(text).features[0].properties)).toMatchObject(
+    [{ feature_id: 907, jalon_id: featureId }, { jalon_id: featureId }],
+  );
+});
+
+test('shows each photo of a KMZ in the description of its placemark', async () => {
+  const featureId = await insertTestFeature(context, layerId, { attributes: { name: 'V-102' } });
+  await insertPhoto(featureId, 'a.jpg', 'first');
+
+  const texts = unzipTexts((await runExport({ formatId: 'kml' })).bytes);
+
+  const [, photoPath] =
+    /<description>&lt;img src=&quot;(.+?)&quot;/.exec(texts['Lilas_ 1_2.kml']) ?? [];
+  expect(texts[photoPath]).toBe('first');
+});
+
 test('refers to each photo by a readable path in the archive', async () => {
   const featureId = await insertTestFeature(context, layerId, { attributes: { name: 'V/102' } });
   await insertPhoto(featureId, 'a.jpg', 'first');

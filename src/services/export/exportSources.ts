@@ -106,6 +106,7 @@ export async function exportSources(
       layers: listTables(request).map((table) => toOutputLayer(table, crsCode, handleBatch)),
       crsCode,
       options: { csvDialect: settings.csvDialect },
+      hasAttachments: attachments.length > 0,
       losses,
       onChunk: () => handleBatch(0),
     });

@@ -32,13 +32,19 @@ import { listFeatureClassColumns, listVertexClassColumns } from './classColumns'
 import {
   computeAttributes,
   type ComputedColumn,
+  defineColumn,
   QUALITY_COLUMNS,
   VERTEX_COLUMNS,
+  type VertexRow,
   Z_LEVEL_COLUMN,
 } from './surveyColumns';
 import type { ExportSettings, ExportSource } from './types';
 
 const VERTEX_BATCH_SIZE = 500;
+
+const ID_COLUMN_NAME = 'feature_id';
+/** For a layer that has its own `feature_id`. With a suffix, that name would not fit a DBF field. */
+const FALLBACK_ID_COLUMN_NAME = 'jalon_id';
 
 const COLUMN_TYPE_BY_FIELD_TYPE: Partial<Record<FieldType, AttributeColumn['type']>> = {
   number: 'real',
@@ -46,13 +52,20 @@ const COLUMN_TYPE_BY_FIELD_TYPE: Partial<Record<FieldType, AttributeColumn['type
   date: 'date',
 };
 
+type FeatureColumn = ComputedColumn<FeatureWithVertices>;
+
 interface LayerSourceRequest {
   layer: Layer;
   scope: FeatureScope;
   fields: FieldDefinition[];
-  mediaColumns: ComputedColumn<FeatureWithVertices>[];
+  mediaColumns: FeatureColumn[];
   settings: ExportSettings;
   losses: NoticeLog;
+}
+
+interface LayerSource extends ExportSource {
+  /** The column that joins the vertex table. */
+  idColumnName: string;
 }
 
 /**
@@ -84,20 +97,23 @@ function addComputedColumns(
   context: ServiceContext,
   { layer, scope, mediaColumns, settings: { zLevel }, losses }: LayerSourceRequest,
   attributeColumns: AttributeColumn[],
-): Pick<ExportSource, 'columns' | 'visitBatches'> {
+): Pick<LayerSource, 'columns' | 'idColumnName' | 'visitBatches'> {
   // The user's own columns keep their names.
   const allocateName = createNameAllocator();
   attributeColumns.forEach((column) => allocateName(column.name));
-  const levelColumns = zLevel === 'network' ? [Z_LEVEL_COLUMN] : [];
-  const computedColumns = [
-    ...mediaColumns,
-    ...QUALITY_COLUMNS,
-    ...listFeatureClassColumns(layer.accuracyClassSettings),
-    ...levelColumns,
-  ].map((column) => ({
+  const isIdNameFree = allocateName(ID_COLUMN_NAME) === ID_COLUMN_NAME;
+  const idColumnName = isIdNameFree ? ID_COLUMN_NAME : allocateName(FALLBACK_ID_COLUMN_NAME);
+  const renameColumn = (column: FeatureColumn): FeatureColumn => ({
     ...column,
     name: allocateName(column.name),
-  }));
+  });
+  const levelColumns = zLevel === 'network' ? [Z_LEVEL_COLUMN] : [];
+  const classColumns = listFeatureClassColumns(layer.accuracyClassSettings);
+  const computedColumns: FeatureColumn[] = [
+    ...mediaColumns.map(renameColumn),
+    defineColumn(idColumnName, 'integer', (feature) => feature.id),
+    ...[...QUALITY_COLUMNS, ...classColumns, ...levelColumns].map(renameColumn),
+  ];
   // A writer may visit a feature twice.
   const reportMissingDepth = memoize((_featureId: FeatureId) =>
     losses.addNotice('missingDepth', { text: layer.name }),
@@ -117,6 +133,7 @@ function addComputedColumns(
   }
 
   return {
+    idColumnName,
     columns: [...attributeColumns, ...computedColumns.map(({ name, type }) => ({ name, type }))],
     visitBatches: (visitBatch) =>
       visitFeaturePagesWithVertices(context, scope, (page) => visitBatch(page.map(toFileFeature))),
@@ -126,7 +143,7 @@ function addComputedColumns(
 export async function createLayerSource(
   context: ServiceContext,
   request: LayerSourceRequest,
-): Promise<ExportSource> {
+): Promise<LayerSource> {
   const { layer, scope, fields, mediaColumns, settings } = request;
   const { database } = context;
   const summary = await database.read((session) => summarizeGeometries(session, scope));
@@ -145,12 +162,13 @@ export async function createLayerSource(
         );
   const columnNames = columns.map((column) => column.name);
 
-  const source: ExportSource = {
+  const source: LayerSource = {
     name: layer.name,
     color: layer.color,
     featureCount: summary.featureCount,
     geometryTypes: summary.geometryTypes,
     columns,
+    idColumnName: ID_COLUMN_NAME,
     labelColumnName:
       layer.symbology?.labelFieldKey ?? listTitleKeys(columnNames, fields)[0] ?? null,
     visitBatches: (visitBatch) => visitFeaturePages(context, scope, visitBatch),
@@ -158,13 +176,17 @@ export async function createLayerSource(
   return isPlainImport ? source : { ...source, ...addComputedColumns(context, request, columns) };
 }
 
-/** Returns a point for each vertex of `layerSource`. Its `feature_id` column joins the two. */
+/** Returns a point for each vertex of `layerSource`. */
 export function createVertexSource(
   context: ServiceContext,
   { layer, scope }: LayerSourceRequest,
-  layerSource: ExportSource,
+  layerSource: LayerSource,
 ): ExportSource {
-  const columns = [...VERTEX_COLUMNS, ...listVertexClassColumns(layer.accuracyClassSettings)];
+  const columns = [
+    defineColumn<VertexRow>(layerSource.idColumnName, 'integer', (row) => row.featureId),
+    ...VERTEX_COLUMNS,
+    ...listVertexClassColumns(layer.accuracyClassSettings),
+  ];
   return {
     ...layerSource,
     geometryTypes: ['Point'],

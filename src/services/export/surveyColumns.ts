@@ -18,7 +18,7 @@ export interface ComputedColumn<Row> extends AttributeColumn {
   getValue: (row: Row) => AttributeValue | undefined;
 }
 
-type VertexRow = Vertex & { featureId: FeatureId; vertexNumber: number };
+export type VertexRow = Vertex & { featureId: FeatureId; vertexNumber: number };
 
 export function defineColumn<Row>(
   name: string,
@@ -40,7 +40,6 @@ export function describeHeightReferences(
 }
 
 export const QUALITY_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
-  defineColumn('feature_id', 'integer', (feature) => feature.id),
   defineColumn('accuracy_m', 'real', (feature) => feature.meanAccuracyM),
   defineColumn('acc_estim', 'boolean', (feature) =>
     feature.meanAccuracyM === null
@@ -57,7 +56,6 @@ export const Z_LEVEL_COLUMN = defineColumn<FeatureWithVertices>('z_level', 'text
 );
 
 export const VERTEX_COLUMNS: ComputedColumn<VertexRow>[] = [
-  defineColumn('feature_id', 'integer', (row) => row.featureId),
   defineColumn('vertex', 'integer', (row) => row.vertexNumber),
   defineColumn('origin', 'text', (row) => row.origin),
   defineColumn('time_utc', 'text', (row) => row.measurement?.measuredAt),
