@@ -16,6 +16,14 @@ test.each([
   ['PROJCS["Truncated",GEOGCS[', 'invalidDefinition'],
   ['EPSG:27700', 'unknownCode'],
   ['+proj=tmerc +lat_0=49 +lon_0=-2 +datum=OSGB36', 'unknownDatum'],
+  [
+    'GEOGCS["GCS_VN_2000",DATUM["D_Vietnam_2000",SPHEROID["WGS_1984",6378137,298.257223563]],UNIT["Degree",0.0174532925199433]]',
+    'unknownDatum',
+  ],
+  [
+    'PROJCS["Arctic",GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137,298.257223563]]],PROJECTION["Stereographic_North_Pole"],PARAMETER["Standard_Parallel_1",71],UNIT["Meter",1]]',
+    'unsupportedProjection',
+  ],
   ['+proj=robin +datum=WGS84', 'unsupportedProjection'],
   ['LOCAL_CS["Site",UNIT["Meter",1.0]]', 'localSystem'],
 ])('refuses "%s" with %s', (text, errorName) => {

@@ -70,8 +70,9 @@ const DATUM_NAME_PATTERN = /(?:DATUM|ENSEMBLE)\s*\[\s*"(?:D_)?([^"]+?)(?: ensemb
 
 const NTF_NAME_PATTERN = /(^|[^a-z])ntf|nouvelle.triangulation/i;
 
-/** These datums use the GRS80 ellipsoid but lie tens to hundreds of metres from WGS84. */
-const SHIFTED_GRS80_DATUM_PATTERN = /ggrs|greek|israel|isr93/i;
+/** The EPSG datums that have the ellipsoid of WGS84 but lie up to hundreds of metres from it. */
+const SHIFTED_GRS80_DATUM_PATTERN =
+  /ggrs|greek|israel|isr93|ig05|vietnam.2000|kuwait.utility|^ngn$|^national geodetic network$|cyprus|st87/i;
 
 function createInvalidDefinitionError(text: string, cause?: unknown): AppError {
   const message = `Cannot parse the CRS definition text=${text.slice(0, 80)}`;
@@ -165,7 +166,9 @@ function readMethod({ names, projName, alpha, axis }: ParsedProjection): Project
   }
   const method = names.map((name) => METHOD_BY_PROJ4_NAME[name]).find(Boolean);
   const hasReversedAxis = /[ws]/.test(axis) || /orientated/i.test(projName);
-  if (!method || hasReversedAxis) {
+  // proj4 takes ESRI's Stereographic_North_Pole for an oblique stereographic projection.
+  const isPolar = /pole/i.test(projName);
+  if (!method || hasReversedAxis || isPolar) {
     throw new AppError(
       'crs.errors.unsupportedProjection',
       `Unsupported projName=${projName} with axis=${axis}`,
