@@ -16,6 +16,8 @@ const PHONE_METRICS = {
   insets: { top: 44, right: 0, bottom: 24, left: 0 },
 };
 
+const FRAME_DURATION_MS = 16;
+
 export interface TestApp {
   platform: NodePlatform;
   /** The services of the running app. */
@@ -32,13 +34,22 @@ interface RenderAppOptions {
   seed?: (context: Services & { platform: NodePlatform }) => unknown;
 }
 
+// Seeding awaits the services directly, so it needs real timers.
+beforeEach(() => {
+  jest.useRealTimers();
+});
+
 /** Lets queued database work, and the renders that it causes, complete. */
 export async function flushPendingWork(): Promise<void> {
-  await act(() => jest.requireActual('node:timers/promises').setTimeout(0));
+  await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
 }
 
-/** Renders the app without waiting for it to start. */
+/**
+ * Renders the app without waiting for it to start. It runs on fake timers, since a position would
+ * otherwise go stale between two steps on a slow machine.
+ */
 export function mountApp(platform: NodePlatform): () => Promise<void> {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const { unmount } = render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App platform={platform} />

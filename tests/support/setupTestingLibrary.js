@@ -1,4 +1,4 @@
 const { configure } = require('@testing-library/react-native');
 
-// The first render of a screen also compiles the modules that React Native loads lazily.
-configure({ asyncUtilTimeout: 15_000 });
+// Simulated time, shorter than the age at which a position goes stale.
+configure({ asyncUtilTimeout: 2_000 });
