@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildField } from '@tests/support/formBuilders';
-import { type FormApp, measurePoint, openNewPointForm, pressLast, renderAppWithForm } from '@tests/support/formScreens';
+import {
+  type FormApp,
+  measurePoint,
+  openNewPointForm,
+  pressLast,
+  renderAppWithForm,
+} from '@tests/support/formScreens';
 import { openProject, pressButton, typeText } from '@tests/support/renderApp';
 import { readSavedFeatures } from '@tests/support/surveyFixture';
 

@@ -6,7 +6,13 @@ import { createStarterFields } from '@/domain/forms/starterTemplates';
 import { listDrafts } from '@/storage/features/featureQueries';
 import { listSavedMedia } from '@/storage/media/mediaRepository';
 import { buildField } from '@tests/support/formBuilders';
-import { type FormApp, openNewPointForm, pressLast, renderAppWithForm, saveForm } from '@tests/support/formScreens';
+import {
+  type FormApp,
+  openNewPointForm,
+  pressLast,
+  renderAppWithForm,
+  saveForm,
+} from '@tests/support/formScreens';
 import { openProject, pressButton, typeText } from '@tests/support/renderApp';
 import { readSavedFeatures } from '@tests/support/surveyFixture';
 
@@ -34,7 +40,11 @@ test('a repeat point takes three taps: Point, Accept and Save', async () => {
 
   await screen.findByText('V-102 saved');
   const [, repeatPoint] = await readSavedFeatures(formApp.app.services, formApp.layer.id);
-  expect(repeatPoint?.attributes).toMatchObject({ reference: 'V-102', type: 'Valve', diameter: 150 });
+  expect(repeatPoint?.attributes).toMatchObject({
+    reference: 'V-102',
+    type: 'Valve',
+    diameter: 150,
+  });
 });
 
 test('a failed write keeps the form open with its text, and Save then succeeds', async () => {
@@ -68,7 +78,9 @@ test('leaving a new point says that its measurement goes too, and then deletes i
   await pressButton('Discard');
 
   await screen.findByRole('button', { name: 'Record point' });
-  expect(await app.services.database.read((session) => listDrafts(session, layer.projectId))).toEqual([]);
+  expect(
+    await app.services.database.read((session) => listDrafts(session, layer.projectId)),
+  ).toEqual([]);
 });
 
 test('Android Back, or Close on iOS, asks before it leaves a changed form', async () => {
@@ -87,7 +99,10 @@ test('Android Back, or Close on iOS, asks before it leaves a changed form', asyn
 });
 
 test('the date picker and the scanner fill their fields', async () => {
-  const formApp = await openNewPointForm([buildField('Laid', 'date'), buildField('Tag', 'barcode')]);
+  const formApp = await openNewPointForm([
+    buildField('Laid', 'date'),
+    buildField('Tag', 'barcode'),
+  ]);
   const { mounted } = formApp.app.platform.formViews;
 
   await pressButton('Laid');
@@ -99,7 +114,10 @@ test('the date picker and the scanner fill their fields', async () => {
 });
 
 test('a photo and a sketch are saved with the feature', async () => {
-  const formApp = await openNewPointForm([buildField('Photos', 'photo', { required: true }), buildField('Plan', 'sketch')]);
+  const formApp = await openNewPointForm([
+    buildField('Photos', 'photo', { required: true }),
+    buildField('Plan', 'sketch'),
+  ]);
 
   await pressButton('Camera');
   await pressButton('Draw a sketch');
@@ -107,14 +125,19 @@ test('a photo and a sketch are saved with the feature', async () => {
   await pressButton('Done');
   await saveForm(formApp);
 
-  expect(await formApp.app.services.database.read((session) => listSavedMedia(session, [1]))).toMatchObject([
+  expect(
+    await formApp.app.services.database.read((session) => listSavedMedia(session, [1])),
+  ).toMatchObject([
     { kind: 'photo', fieldKey: 'photos' },
     { kind: 'sketch', fieldKey: 'plan', strokes: [expect.anything()] },
   ]);
 });
 
 test('photo and barcode fields say that they need camera access', async () => {
-  const { app } = await openNewPointForm([buildField('Photos', 'photo'), buildField('Tag', 'barcode')]);
+  const { app } = await openNewPointForm([
+    buildField('Photos', 'photo'),
+    buildField('Tag', 'barcode'),
+  ]);
   app.platform.camera.store.setState({ isAccessGranted: false });
 
   await pressButton('Camera');

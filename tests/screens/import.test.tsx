@@ -10,7 +10,7 @@ async function pickFile(name: string, content: string) {
   const { app, projectId } = await openSurvey();
   app.platform.fileDialogs.setNextPickedFiles([{ name, content }]);
   await pressButton('More');
-  await pressButton(/^Import/);
+  await pressButton(/^Import a file/);
   await pressButton('Choose files');
   return async function readImportedFeatures() {
     const layers = await app.services.database.read((session) => listLayers(session, projectId));

@@ -31,7 +31,7 @@ test('a typed depth goes to the last vertex', async () => {
 
   await pressButton('More recording options');
   fireEvent.press(await screen.findByText('Depth at the last vertex'));
-  await typeText('Depth', '0,8');
+  await typeText('Network depth', '0,8');
   await pressButton('Save');
 
   expect(await readDrafts(app.services, projectId)).toMatchObject([

@@ -5,7 +5,10 @@ import { renderAppWithForm } from '@tests/support/formScreens';
 import { openProject, pressButton, typeText } from '@tests/support/renderApp';
 
 test('a saved query runs again after a restart', async () => {
-  const { app } = await renderAppWithForm([buildField('Street', 'text')], [{ street: 'Allée Verte' }, { street: 'Rue Haute' }]);
+  const { app } = await renderAppWithForm(
+    [buildField('Street', 'text')],
+    [{ street: 'Allée Verte' }, { street: 'Rue Haute' }],
+  );
   await openProject('Test');
   await pressButton('Query');
   await typeText('Value', 'allee verte');

@@ -15,7 +15,10 @@ export interface FormApp {
 }
 
 /** Starts the app with a layer that has `fields`, and one saved point for each of `rows`. */
-export async function renderAppWithForm(fields: FieldDefinition[], rows: Attributes[] = []): Promise<FormApp> {
+export async function renderAppWithForm(
+  fields: FieldDefinition[],
+  rows: Attributes[] = [],
+): Promise<FormApp> {
   let layer: Layer | undefined;
   const app = await renderApp({
     async seed(context) {
