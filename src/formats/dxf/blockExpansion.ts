@@ -6,6 +6,7 @@ import { MAX_NESTING_DEPTH } from '@/formats/limits';
 
 import { type Block, type Drawing, findInsertedBlock } from './drawing';
 import { isColoredByBlock, readOwnColor } from './dxfColors';
+import { COMMON_CODES, INSERT_CODES } from './groupCodes';
 import { type DxfRecord, getNumber, getText, getVector } from './records';
 import { addVectors, createObjectTransform, type Transform } from './vectors';
 
@@ -20,8 +21,11 @@ export interface PlacedEntity {
 
 /** An INSERT can repeat its block in rows and columns. */
 function getGridSize(insert: DxfRecord): { columnCount: number; cellCount: number } {
-  const columnCount = Math.max(1, getNumber(insert, 70));
-  return { columnCount, cellCount: columnCount * Math.max(1, getNumber(insert, 71)) };
+  const columnCount = Math.max(1, getNumber(insert, INSERT_CODES.columnCount));
+  return {
+    columnCount,
+    cellCount: columnCount * Math.max(1, getNumber(insert, INSERT_CODES.rowCount)),
+  };
 }
 
 function createBlockTransform(
@@ -30,14 +34,14 @@ function createBlockTransform(
   cellIndex: number,
 ): Transform {
   const { columnCount } = getGridSize(insert);
-  const cellX = (cellIndex % columnCount) * getNumber(insert, 44);
-  const cellY = Math.floor(cellIndex / columnCount) * getNumber(insert, 45);
-  const scaleX = getNumber(insert, 41, 1);
-  const scaleY = getNumber(insert, 42, 1);
-  const scaleZ = getNumber(insert, 43, 1);
-  const cosine = Math.cos(toRadians(getNumber(insert, 50)));
-  const sine = Math.sin(toRadians(getNumber(insert, 50)));
-  const insertionPoint = getVector(insert, 10);
+  const cellX = (cellIndex % columnCount) * getNumber(insert, INSERT_CODES.columnSpacing);
+  const cellY = Math.floor(cellIndex / columnCount) * getNumber(insert, INSERT_CODES.rowSpacing);
+  const scaleX = getNumber(insert, INSERT_CODES.scaleX, 1);
+  const scaleY = getNumber(insert, INSERT_CODES.scaleY, 1);
+  const scaleZ = getNumber(insert, INSERT_CODES.scaleZ, 1);
+  const cosine = Math.cos(toRadians(getNumber(insert, INSERT_CODES.rotation)));
+  const sine = Math.sin(toRadians(getNumber(insert, INSERT_CODES.rotation)));
+  const insertionPoint = getVector(insert, COMMON_CODES.point);
   const objectTransform = createObjectTransform(insert);
 
   return (point) => {
@@ -56,7 +60,7 @@ function placeEntity(
   entity: DxfRecord,
   parent: PlacedEntity | null,
 ): PlacedEntity {
-  const ownLayerName = getText(entity, 8) || '0';
+  const ownLayerName = getText(entity, COMMON_CODES.layerName) || '0';
   // Inside a block, layer 0 stands for the layer of the INSERT.
   const layerName = parent && ownLayerName === '0' ? parent.layerName : ownLayerName;
   const inheritedColor =

@@ -1,4 +1,5 @@
 import { readOwnColor } from './dxfColors';
+import { COMMON_CODES, HEADER_CODES } from './groupCodes';
 import {
   type DxfRecord,
   getNumber,
@@ -29,7 +30,7 @@ export interface Drawing {
 
 export function findInsertedBlock(drawing: Drawing, entity: DxfRecord): Block | undefined {
   return entity.type === 'INSERT'
-    ? drawing.blocks.get(getText(entity, 2).toUpperCase())
+    ? drawing.blocks.get(getText(entity, COMMON_CODES.name).toUpperCase())
     : undefined;
 }
 
@@ -45,12 +46,14 @@ export function createDrawingReader(): DrawingReader {
   let openBlock: Block | null = null;
 
   function readDefinition(record: DxfRecord): void {
-    const name = getText(record, 2).toUpperCase();
+    const name = getText(record, COMMON_CODES.name).toUpperCase();
     switch (record.type) {
       case 'SECTION': {
         sectionName = name.trim();
-        const units = splitRecord(record, 9).find((part) => getText(part, 9) === '$INSUNITS');
-        drawing.unitCode = units ? getNumber(units, 70) : drawing.unitCode;
+        const units = splitRecord(record, HEADER_CODES.variableName).find(
+          (part) => getText(part, HEADER_CODES.variableName) === '$INSUNITS',
+        );
+        drawing.unitCode = units ? getNumber(units, HEADER_CODES.integerValue) : drawing.unitCode;
         break;
       }
       case 'LAYER':
@@ -58,8 +61,8 @@ export function createDrawingReader(): DrawingReader {
         break;
       case 'BLOCK':
         openBlock = {
-          basePoint: getVector(record, 10),
-          isExternal: hasFlag(record, 70, EXTERNAL_REFERENCE_FLAG),
+          basePoint: getVector(record, COMMON_CODES.point),
+          isExternal: hasFlag(record, COMMON_CODES.flags, EXTERNAL_REFERENCE_FLAG),
           entities: [],
         };
         drawing.blocks.set(name, openBlock);
@@ -72,7 +75,8 @@ export function createDrawingReader(): DrawingReader {
         break;
       default:
         // A dynamic block keeps the entities of its other states as invisible ones.
-        if (!hasFlag(record, 60, INVISIBLE_FLAG)) openBlock?.entities.push(record);
+        if (!hasFlag(record, COMMON_CODES.visibility, INVISIBLE_FLAG))
+          openBlock?.entities.push(record);
     }
   }
 

@@ -4,6 +4,7 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
+import { COMMON_CODES } from './groupCodes';
 import { type DxfRecord, getNumber } from './records';
 
 const BY_BLOCK_INDEX = 0;
@@ -16,16 +17,16 @@ const getIndexedColor = memoize((colorIndex: number): string =>
 );
 
 export function isColoredByBlock(entity: DxfRecord): boolean {
-  return getNumber(entity, 62, BY_LAYER_INDEX) === BY_BLOCK_INDEX;
+  return getNumber(entity, COMMON_CODES.colorIndex, BY_LAYER_INDEX) === BY_BLOCK_INDEX;
 }
 
 /** Returns the colour of a layer or an entity as `#RRGGBB`, or `null` if it inherits one. */
 export function readOwnColor(record: DxfRecord): string | null {
-  if (record.codes.includes(420)) {
-    return `#${(getNumber(record, 420) & 0xffffff).toString(16).toUpperCase().padStart(6, '0')}`;
+  if (record.codes.includes(COMMON_CODES.trueColor)) {
+    return `#${(getNumber(record, COMMON_CODES.trueColor) & 0xffffff).toString(16).toUpperCase().padStart(6, '0')}`;
   }
   // A negative index marks a layer that is turned off.
-  const colorIndex = Math.abs(getNumber(record, 62, BY_LAYER_INDEX));
+  const colorIndex = Math.abs(getNumber(record, COMMON_CODES.colorIndex, BY_LAYER_INDEX));
   const isIndexedColor =
     Number.isInteger(colorIndex) && colorIndex > BY_BLOCK_INDEX && colorIndex < BY_LAYER_INDEX;
   return isIndexedColor ? getIndexedColor(colorIndex) : null;

@@ -9,6 +9,7 @@ import type { ByteSource } from '@/platform/files';
 import { createExpansionCounter, expandEntity } from './blockExpansion';
 import { createDrawingReader, findInsertedBlock } from './drawing';
 import { createFeatureAssembler } from './featureAssembler';
+import { COMMON_CODES } from './groupCodes';
 import { createRecordParser } from './recordParser';
 import { getNumber, getText } from './records';
 
@@ -66,12 +67,12 @@ async function readDrawing(
 
   async function readChunk(text: string, fraction: number): Promise<void> {
     for (const entity of readRecords(parser.pushText(text, fraction === 1))) {
-      if (getNumber(entity, 67) === 1) {
+      if (getNumber(entity, COMMON_CODES.paperSpace) === 1) {
         warnings.addNotice('paperSpace');
         continue;
       }
       if (findInsertedBlock(drawing, entity)?.isExternal) {
-        warnings.addNotice('externalReference', { text: getText(entity, 2) });
+        warnings.addNotice('externalReference', { text: getText(entity, COMMON_CODES.name) });
         continue;
       }
       assertFeatureLimit(path, entityCount + countExpandedEntities(entity));

@@ -1,3 +1,4 @@
+import { COMMON_CODES, MTEXT_CODES } from './groupCodes';
 import { type DxfRecord, getText, listTexts } from './records';
 
 const SYMBOLS_BY_CODE: Record<string, string> = {
@@ -59,8 +60,13 @@ function removeMtextFormatting(text: string): string {
 export function readDisplayedText(entity: DxfRecord): string {
   const text =
     entity.type === 'MTEXT'
-      ? removeMtextFormatting(decodeString(listTexts(entity, 3).join('') + getText(entity, 1)))
-      : decodeString(getText(entity, 1));
+      ? removeMtextFormatting(
+          decodeString(
+            listTexts(entity, MTEXT_CODES.leadingText).join('') +
+              getText(entity, COMMON_CODES.text),
+          ),
+        )
+      : decodeString(getText(entity, COMMON_CODES.text));
   return text.replace(
     /%%(.)/g,
     (code, letter: string) => SYMBOLS_BY_CODE[letter.toLowerCase()] ?? code,

@@ -2,6 +2,7 @@ import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import { DxfWriter as DxfDocumentBuilder, Units } from '@tarikjabiri/dxf';
 
 import { getCrs } from '@/domain/geodesy/crs';
+import { METRES_PER_DEGREE } from '@/domain/geometry/groundDistance';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
 import type { ByteSink } from '@/platform/files';
@@ -20,7 +21,7 @@ const HANDLE_SEED = '7FFFFFFF';
 
 /** 2 mm on a plan at 1:200. */
 const LABEL_HEIGHT_M = 0.4;
-const METRES_PER_DEGREE = 100_000;
+
 const CROSS_POINT_STYLE = 3;
 
 /** The library writes the header, tables and objects. It would hold every entity in memory. */

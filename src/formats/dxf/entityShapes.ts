@@ -5,6 +5,7 @@ import { toRadians } from '@/domain/geometry/angles';
 import type { GeometryType } from '@/domain/geometry/types';
 
 import { createCircle, FULL_TURN_RAD, sampleArc, samplePolyline } from './arcs';
+import { ARC_CODES, COMMON_CODES, CORNER_CODES, POLYLINE_CODES, SPLINE_CODES } from './groupCodes';
 import { listBulgeVertices, listHatchBoundaries } from './hatchBoundaries';
 import { interpolateSpline } from './interpolateSpline';
 import {
@@ -29,7 +30,17 @@ export const POLYLINE_FLAGS = { closed: 1, threeDimensional: 8, mesh: 16 | 64 };
 
 const SPLINE_FRAME_VERTEX_FLAG = 16;
 
-function createShape(geometryType: GeometryType, path: Vector[]): EntityShape {
+const FACE_OUTLINE_CODES = Object.values(CORNER_CODES);
+
+/** The corners of a SOLID and of a TRACE are in a Z order. */
+const SOLID_OUTLINE_CODES = [
+  CORNER_CODES.first,
+  CORNER_CODES.second,
+  CORNER_CODES.fourth,
+  CORNER_CODES.third,
+];
+
+function createEntityShape(geometryType: GeometryType, path: Vector[]): EntityShape {
   return { geometryType, paths: [path] };
 }
 
@@ -44,26 +55,26 @@ function createPlanarShape(
 }
 
 function readPolyline(entity: DxfRecord): EntityShape | null {
-  if (hasFlag(entity, 70, POLYLINE_FLAGS.mesh)) {
+  if (hasFlag(entity, COMMON_CODES.flags, POLYLINE_FLAGS.mesh)) {
     return null;
   }
-  const elevation = getNumber(entity, 30);
+  const elevation = getNumber(entity, COMMON_CODES.pointZ);
   const vertices = entity.children
-    .filter((vertex) => !hasFlag(vertex, 70, SPLINE_FRAME_VERTEX_FLAG))
+    .filter((vertex) => !hasFlag(vertex, COMMON_CODES.flags, SPLINE_FRAME_VERTEX_FLAG))
     .map((vertex) => {
-      const point = getVector(vertex, 10);
+      const point = getVector(vertex, COMMON_CODES.point);
       point[2] ||= elevation;
-      return { point, bulge: getNumber(vertex, 42) };
+      return { point, bulge: getNumber(vertex, POLYLINE_CODES.bulge) };
     });
-  const path = samplePolyline(vertices, hasFlag(entity, 70, POLYLINE_FLAGS.closed));
-  return hasFlag(entity, 70, POLYLINE_FLAGS.threeDimensional)
-    ? createShape('line', path)
+  const path = samplePolyline(vertices, hasFlag(entity, COMMON_CODES.flags, POLYLINE_FLAGS.closed));
+  return hasFlag(entity, COMMON_CODES.flags, POLYLINE_FLAGS.threeDimensional)
+    ? createEntityShape('line', path)
     : createPlanarShape(entity, 'line', [path]);
 }
 
 function sampleLightweightPolyline(entity: DxfRecord): Vector[] {
-  const vertices = listBulgeVertices(entity, getNumber(entity, 38));
-  return samplePolyline(vertices, hasFlag(entity, 70, POLYLINE_FLAGS.closed));
+  const vertices = listBulgeVertices(entity, getNumber(entity, POLYLINE_CODES.elevation));
+  return samplePolyline(vertices, hasFlag(entity, COMMON_CODES.flags, POLYLINE_FLAGS.closed));
 }
 
 /** Returns the closed outline of a face. A triangle repeats its third corner or omits the fourth. */
@@ -77,32 +88,47 @@ function listCorners(entity: DxfRecord, xCodes: number[]): Vector[] {
 }
 
 function sampleCircularArc(entity: DxfRecord): Vector[] {
-  const circle = createCircle(getVector(entity, 10), getNumber(entity, 40));
-  return sampleArc(circle, toRadians(getNumber(entity, 50)), toRadians(getNumber(entity, 51)));
+  const circle = createCircle(
+    getVector(entity, COMMON_CODES.point),
+    getNumber(entity, ARC_CODES.radius),
+  );
+  return sampleArc(
+    circle,
+    toRadians(getNumber(entity, ARC_CODES.startAngle)),
+    toRadians(getNumber(entity, ARC_CODES.endAngle)),
+  );
 }
 
 function sampleEllipse(entity: DxfRecord): Vector[] {
-  const firstAxis = getVector(entity, 11);
+  const firstAxis = getVector(entity, ARC_CODES.majorAxis);
   const secondAxis = scaleVector(
     computeCrossProduct(getExtrusion(entity), firstAxis),
-    getNumber(entity, 40),
+    getNumber(entity, ARC_CODES.axisRatio),
   );
-  const ellipse = { center: getVector(entity, 10), firstAxis, secondAxis };
-  return sampleArc(ellipse, getNumber(entity, 41), getNumber(entity, 42, FULL_TURN_RAD));
+  const ellipse = { center: getVector(entity, COMMON_CODES.point), firstAxis, secondAxis };
+  return sampleArc(
+    ellipse,
+    getNumber(entity, ARC_CODES.startParameter),
+    getNumber(entity, ARC_CODES.endParameter, FULL_TURN_RAD),
+  );
 }
 
 function sampleSplineEntity(entity: DxfRecord): Vector[] {
-  const controlPoints = listVectors(entity, 10);
+  const controlPoints = listVectors(entity, SPLINE_CODES.controlPoint);
   if (controlPoints.length === 0) {
     return sampleSpline(
-      interpolateSpline(listVectors(entity, 11), getVector(entity, 12), getVector(entity, 13)),
+      interpolateSpline(
+        listVectors(entity, SPLINE_CODES.fitPoint),
+        getVector(entity, SPLINE_CODES.startTangent),
+        getVector(entity, SPLINE_CODES.endTangent),
+      ),
     );
   }
   return sampleSpline({
-    degree: getNumber(entity, 71),
-    knots: listTexts(entity, 40).map(Number),
+    degree: getNumber(entity, SPLINE_CODES.degree),
+    knots: listTexts(entity, SPLINE_CODES.knot).map(Number),
     controlPoints,
-    weights: listTexts(entity, 41).map(Number),
+    weights: listTexts(entity, SPLINE_CODES.weight).map(Number),
   });
 }
 
@@ -111,12 +137,15 @@ export function readEntityShape(entity: DxfRecord): EntityShape | null {
   switch (entity.type) {
     case 'POINT':
     case 'MTEXT':
-      return createShape('point', [getVector(entity, 10)]);
+      return createEntityShape('point', [getVector(entity, COMMON_CODES.point)]);
     case 'TEXT':
     case 'INSERT':
-      return createPlanarShape(entity, 'point', [[getVector(entity, 10)]]);
+      return createPlanarShape(entity, 'point', [[getVector(entity, COMMON_CODES.point)]]);
     case 'LINE':
-      return createShape('line', [getVector(entity, 10), getVector(entity, 11)]);
+      return createEntityShape('line', [
+        getVector(entity, COMMON_CODES.point),
+        getVector(entity, COMMON_CODES.secondPoint),
+      ]);
     case 'LWPOLYLINE':
       return createPlanarShape(entity, 'line', [sampleLightweightPolyline(entity)]);
     case 'POLYLINE':
@@ -125,17 +154,16 @@ export function readEntityShape(entity: DxfRecord): EntityShape | null {
     case 'CIRCLE':
       return createPlanarShape(entity, 'line', [sampleCircularArc(entity)]);
     case 'ELLIPSE':
-      return createShape('line', sampleEllipse(entity));
+      return createEntityShape('line', sampleEllipse(entity));
     case 'SPLINE':
-      return createShape('line', sampleSplineEntity(entity));
+      return createEntityShape('line', sampleSplineEntity(entity));
     case 'HATCH':
       return createPlanarShape(entity, 'polygon', listHatchBoundaries(entity));
     case '3DFACE':
-      return createShape('polygon', listCorners(entity, [10, 11, 12, 13]));
+      return createEntityShape('polygon', listCorners(entity, FACE_OUTLINE_CODES));
     case 'SOLID':
     case 'TRACE':
-      // Their corners are in a Z order.
-      return createPlanarShape(entity, 'polygon', [listCorners(entity, [10, 11, 13, 12])]);
+      return createPlanarShape(entity, 'polygon', [listCorners(entity, SOLID_OUTLINE_CODES)]);
     default:
       return null;
   }

@@ -3,6 +3,7 @@ import type { Geometry } from '@/domain/geometry/types';
 import { formatAttributeText } from '@/formats/shared/attributeValues';
 
 import { decodeString, encodeString } from './dxfText';
+import { XDATA_CODES } from './groupCodes';
 import { type DxfRecord, getNumber, getText, listTexts, splitRecord } from './records';
 
 // Jalon's XDATA is a role, and then one `{ name, value }` list for each attribute.
@@ -54,9 +55,10 @@ export function formatAttributes(
 }
 
 function readAttribute(list: DxfRecord): [string, AttributeValue] {
-  const [name = '', ...chunks] = listTexts(list, 1000).map(decodeString);
-  if (list.codes.includes(1040)) return [name, getNumber(list, 1040)];
-  if (list.codes.includes(1070)) return [name, getNumber(list, 1070) === 1];
+  const [name = '', ...chunks] = listTexts(list, XDATA_CODES.string).map(decodeString);
+  if (list.codes.includes(XDATA_CODES.real)) return [name, getNumber(list, XDATA_CODES.real)];
+  if (list.codes.includes(XDATA_CODES.integer))
+    return [name, getNumber(list, XDATA_CODES.integer) === 1];
   return [name, chunks.join('')];
 }
 
@@ -64,10 +66,17 @@ function readAttribute(list: DxfRecord): [string, AttributeValue] {
 export function readExtendedData(
   entity: DxfRecord,
 ): { role: string; attributes: Attributes } | null {
-  const data = splitRecord(entity, 1001).find((part) => getText(part, 1001) === APPLICATION_NAME);
+  const data = splitRecord(entity, XDATA_CODES.application).find(
+    (part) => getText(part, XDATA_CODES.application) === APPLICATION_NAME,
+  );
   if (!data) {
     return null;
   }
-  const lists = splitRecord(data, 1002).filter((list) => getText(list, 1002) === '{');
-  return { role: getText(data, 1000), attributes: Object.fromEntries(lists.map(readAttribute)) };
+  const lists = splitRecord(data, XDATA_CODES.listMark).filter(
+    (list) => getText(list, XDATA_CODES.listMark) === '{',
+  );
+  return {
+    role: getText(data, XDATA_CODES.string),
+    attributes: Object.fromEntries(lists.map(readAttribute)),
+  };
 }

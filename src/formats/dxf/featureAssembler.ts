@@ -11,6 +11,7 @@ import type { PlacedEntity } from './blockExpansion';
 import { decodeString, readDisplayedText } from './dxfText';
 import { readEntityShape } from './entityShapes';
 import { readExtendedData } from './extendedData';
+import { COMMON_CODES } from './groupCodes';
 import { getText, type Vector } from './records';
 
 interface OpenFeature extends Omit<FileFeature, 'geometry'> {
@@ -29,11 +30,12 @@ function readDrawingAttributes({ entity, layerName }: PlacedEntity): Attributes 
     attributes.Text = readDisplayedText(entity);
   }
   if (entity.type === 'INSERT') {
-    attributes.Block = decodeString(getText(entity, 2));
+    attributes.Block = decodeString(getText(entity, COMMON_CODES.name));
     const allocateName = createNameAllocator();
     ['Layer', 'Text', 'Block'].forEach(allocateName);
     for (const attribute of entity.children) {
-      attributes[allocateName(decodeString(getText(attribute, 2)))] = readDisplayedText(attribute);
+      attributes[allocateName(decodeString(getText(attribute, COMMON_CODES.name)))] =
+        readDisplayedText(attribute);
     }
   }
   return attributes;

@@ -1,3 +1,4 @@
+import { COMMON_CODES } from './groupCodes';
 import { type DxfRecord, getNumber, type Vector } from './records';
 
 export type Transform = (point: Vector) => Vector;
@@ -45,9 +46,9 @@ export function computeCrossProduct([ax, ay, az]: Vector, [bx, by, bz]: Vector):
 /** Returns the normal of the entity's plane. */
 export function getExtrusion(entity: DxfRecord): Vector {
   return normalizeVector([
-    getNumber(entity, 210),
-    getNumber(entity, 220),
-    getNumber(entity, 230, 1),
+    getNumber(entity, COMMON_CODES.extrusionX),
+    getNumber(entity, COMMON_CODES.extrusionY),
+    getNumber(entity, COMMON_CODES.extrusionZ, 1),
   ]);
 }
 

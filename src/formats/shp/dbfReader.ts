@@ -9,7 +9,14 @@ import { decodeDosText } from '@/formats/shared/decodeDosText';
 import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { ByteSource } from '@/platform/files';
 
-import { DESCRIPTOR_BYTES, DESCRIPTOR_TERMINATOR, HEADER_BYTES, MAX_NAME_BYTES } from './dbfLayout';
+import {
+  DESCRIPTOR_BYTES,
+  DESCRIPTOR_OFFSETS,
+  DESCRIPTOR_TERMINATOR,
+  HEADER_BYTES,
+  HEADER_OFFSETS,
+  MAX_NAME_BYTES,
+} from './dbfLayout';
 
 const NON_ASCII_PATTERN = /[\u0080-\u00ff]/;
 const DOS_ENCODING = 'dos';
@@ -69,9 +76,9 @@ function parseFields(descriptors: Uint8Array, encoding: string | undefined): Dbf
     if (descriptor.getUint8(0) === DESCRIPTOR_TERMINATOR) break;
     const nameBytes = descriptors.subarray(index, index + MAX_NAME_BYTES + 1);
     const name = allocateName(removePadding(decodeText(nameBytes, encoding)) || 'field');
-    const typeCode = String.fromCharCode(descriptor.getUint8(11));
-    const byteCount = descriptor.getUint8(16);
-    const type = getColumnType(typeCode, descriptor.getUint8(17));
+    const typeCode = String.fromCharCode(descriptor.getUint8(DESCRIPTOR_OFFSETS.typeCode));
+    const byteCount = descriptor.getUint8(DESCRIPTOR_OFFSETS.byteCount);
+    const type = getColumnType(typeCode, descriptor.getUint8(DESCRIPTOR_OFFSETS.decimalCount));
     fields.push({ column: { name, type }, typeCode, byteOffset, byteCount });
     byteOffset += byteCount;
   }
@@ -147,10 +154,12 @@ export async function openDbfTable(
     throw createDamagedFileError(path, `sizeBytes=${source.sizeBytes} is shorter than a header`);
   }
   const header = createDataView(await source.readBytes(0, HEADER_BYTES));
-  const recordCount = header.getUint32(4, true);
-  const headerLength = header.getUint16(8, true);
-  const recordLength = header.getUint16(10, true);
-  const isDosTable = DOS_LANGUAGE_DRIVER_IDS.includes(header.getUint8(29));
+  const recordCount = header.getUint32(HEADER_OFFSETS.recordCount, true);
+  const headerLength = header.getUint16(HEADER_OFFSETS.headerLength, true);
+  const recordLength = header.getUint16(HEADER_OFFSETS.recordLength, true);
+  const isDosTable = DOS_LANGUAGE_DRIVER_IDS.includes(
+    header.getUint8(HEADER_OFFSETS.languageDriver),
+  );
   const encoding = cpgEncoding ?? (isDosTable ? DOS_ENCODING : undefined);
   const descriptors = (await source.readBytes(0, headerLength)).subarray(HEADER_BYTES);
   const fields = parseFields(descriptors, encoding);

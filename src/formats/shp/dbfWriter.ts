@@ -9,8 +9,16 @@ import { createColumnNamer } from '@/formats/shared/uniqueNames';
 import type { FileFeature } from '@/formats/types';
 import type { ByteSink } from '@/platform/files';
 
-import { DESCRIPTOR_BYTES, DESCRIPTOR_TERMINATOR, HEADER_BYTES, MAX_NAME_BYTES } from './dbfLayout';
+import {
+  DESCRIPTOR_BYTES,
+  DESCRIPTOR_OFFSETS,
+  DESCRIPTOR_TERMINATOR,
+  HEADER_BYTES,
+  HEADER_OFFSETS,
+  MAX_NAME_BYTES,
+} from './dbfLayout';
 
+const DBASE_III_VERSION = 0x03;
 const MAX_CELL_BYTES = 254;
 const MAX_DECIMAL_COUNT = 15;
 const MAX_UINT16 = 0xffff;
@@ -118,11 +126,16 @@ function encodeHeader(fields: DbfField[], recordCount: number, losses: NoticeLog
     throw new AppError('formats.errors.dbfTooWide', message);
   }
   const today = new Date();
-  header.set([0x03, today.getFullYear() - 1900, today.getMonth() + 1, today.getDate()]);
+  header.set([
+    DBASE_III_VERSION,
+    today.getFullYear() - 1900,
+    today.getMonth() + 1,
+    today.getDate(),
+  ]);
   const view = createDataView(header);
-  view.setUint32(4, recordCount, true);
-  view.setUint16(8, header.length, true);
-  view.setUint16(10, recordLength, true);
+  view.setUint32(HEADER_OFFSETS.recordCount, recordCount, true);
+  view.setUint16(HEADER_OFFSETS.headerLength, header.length, true);
+  view.setUint16(HEADER_OFFSETS.recordLength, recordLength, true);
 
   const nameColumn = createColumnNamer(
     losses,
@@ -134,8 +147,9 @@ function encodeHeader(fields: DbfField[], recordCount: number, losses: NoticeLog
     const name = nameColumn(field.name);
     const byteOffset = HEADER_BYTES + index * DESCRIPTOR_BYTES;
     header.set(encodeUtf8(name), byteOffset);
-    header[byteOffset + 11] = field.typeCode.charCodeAt(0);
-    header.set([field.byteCount, field.decimalCount], byteOffset + 16);
+    header[byteOffset + DESCRIPTOR_OFFSETS.typeCode] = field.typeCode.charCodeAt(0);
+    header[byteOffset + DESCRIPTOR_OFFSETS.byteCount] = field.byteCount;
+    header[byteOffset + DESCRIPTOR_OFFSETS.decimalCount] = field.decimalCount;
   });
   header[header.length - 1] = DESCRIPTOR_TERMINATOR;
   return header;

@@ -6,17 +6,26 @@ import { groupRings } from '@/formats/shared/rings';
 import {
   getPointsOffset,
   getRangeBytes,
+  M_TYPE_OFFSET,
   MULTIPATCH,
   MULTIPOINT,
+  MULTIPOINT_COUNT_OFFSET,
   NULL_SHAPE,
+  PART_COUNT_OFFSET,
+  PART_STARTS_OFFSET,
   POINT,
+  POINT_COUNT_OFFSET,
   POLYGON,
   POLYLINE,
   Z_TYPE_OFFSET,
 } from './shpLayout';
 
 const SHAPE_TYPES = new Set(
-  [POINT, POLYLINE, POLYGON, MULTIPOINT].flatMap((type) => [type, type + 10, type + 20]),
+  [POINT, POLYLINE, POLYGON, MULTIPOINT].flatMap((type) => [
+    type,
+    type + Z_TYPE_OFFSET,
+    type + M_TYPE_OFFSET,
+  ]),
 );
 /** A smaller value means "no data". */
 const MIN_DATA_VALUE = -1e38;
@@ -27,12 +36,25 @@ interface ShapeContent {
   hasMeasures: boolean;
 }
 
+function splitIntoParts(view: DataView, points: Coordinate[], partCount: number): Coordinate[][] {
+  const startIndexes: number[] = [];
+  for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
+    startIndexes.push(view.getUint32(PART_STARTS_OFFSET + 4 * partIndex, true));
+  }
+  return startIndexes.map((startIndex, partIndex) =>
+    points.slice(startIndex, startIndexes[partIndex + 1]),
+  );
+}
+
 function readContent(view: DataView, shapeType: number): ShapeContent {
   const baseType = shapeType % Z_TYPE_OFFSET;
   const hasZ = shapeType - baseType === Z_TYPE_OFFSET;
   const hasParts = baseType === POLYLINE || baseType === POLYGON;
-  const partCount = hasParts ? view.getUint32(36, true) : 0;
-  const pointCount = baseType === POINT ? 1 : view.getUint32(hasParts ? 40 : 36, true);
+  const partCount = hasParts ? view.getUint32(PART_COUNT_OFFSET, true) : 0;
+  const pointCount =
+    baseType === POINT
+      ? 1
+      : view.getUint32(hasParts ? POINT_COUNT_OFFSET : MULTIPOINT_COUNT_OFFSET, true);
   const pointsOffset = getPointsOffset(baseType, partCount);
   const zOffset = pointsOffset + 16 * pointCount + getRangeBytes(baseType);
   const mOffset = hasZ ? zOffset + 8 * pointCount + getRangeBytes(baseType) : zOffset;
@@ -44,11 +66,7 @@ function readContent(view: DataView, shapeType: number): ShapeContent {
     const z = hasZ ? view.getFloat64(zOffset + 8 * index, true) : NaN;
     points.push(z > MIN_DATA_VALUE ? [x, y, z] : [x, y]);
   }
-  const parts = partCount > 1 ? [] : [points];
-  for (let index = 0; partCount > 1 && index < partCount; index += 1) {
-    const endIndex = index + 1 < partCount ? view.getUint32(48 + 4 * index, true) : pointCount;
-    parts.push(points.slice(view.getUint32(44 + 4 * index, true), endIndex));
-  }
+  const parts = partCount > 1 ? splitIntoParts(view, points, partCount) : [points];
   const lastMOffset = mOffset + 8 * (pointCount - 1);
   const lastM = lastMOffset + 8 <= view.byteLength ? view.getFloat64(lastMOffset, true) : 0;
   return { baseType, parts, hasMeasures: lastM > MIN_DATA_VALUE && lastM !== 0 };

@@ -4,12 +4,18 @@ import { createDataView } from '@/formats/shared/bytes';
 import { orientRings } from '@/formats/shared/rings';
 
 import {
+  BOUNDS_OFFSET,
   FILE_CODE,
   FILE_HEADER_BYTES,
+  FILE_HEADER_OFFSETS,
   getPointsOffset,
   getRangeBytes,
   MULTIPOINT,
+  MULTIPOINT_COUNT_OFFSET,
+  PART_COUNT_OFFSET,
+  PART_STARTS_OFFSET,
   POINT,
+  POINT_COUNT_OFFSET,
   RECORD_HEADER_BYTES,
   WORD_BYTES,
   Z_TYPE_OFFSET,
@@ -72,14 +78,14 @@ function writeCounts(
   layout: ShapeLayout,
 ): void {
   if (baseType === MULTIPOINT) {
-    view.setUint32(byteOffset + 36, layout.pointCount, true);
+    view.setUint32(byteOffset + MULTIPOINT_COUNT_OFFSET, layout.pointCount, true);
     return;
   }
-  view.setUint32(byteOffset + 36, layout.parts.length, true);
-  view.setUint32(byteOffset + 40, layout.pointCount, true);
+  view.setUint32(byteOffset + PART_COUNT_OFFSET, layout.parts.length, true);
+  view.setUint32(byteOffset + POINT_COUNT_OFFSET, layout.pointCount, true);
   let firstPointIndex = 0;
   layout.parts.forEach((part, partIndex) => {
-    view.setUint32(byteOffset + 44 + 4 * partIndex, firstPointIndex, true);
+    view.setUint32(byteOffset + PART_STARTS_OFFSET + 4 * partIndex, firstPointIndex, true);
     firstPointIndex += part.length;
   });
 }
@@ -113,7 +119,7 @@ export function createShapeEncoder(baseType: number, hasZ: boolean): ShapeEncode
     }
     view.setUint32(byteOffset, shapeType, true);
     if (baseType !== POINT) {
-      writeDoubles(view, byteOffset + 4, layout.bounds);
+      writeDoubles(view, byteOffset + BOUNDS_OFFSET, layout.bounds);
       writeCounts(view, byteOffset, baseType, layout);
       if (hasZ) writeDoubles(view, byteOffset + layout.zOffset - 16, [minZ, maxZ]);
     }
@@ -126,10 +132,11 @@ export function createShapeEncoder(baseType: number, hasZ: boolean): ShapeEncode
     const header = new Uint8Array(FILE_HEADER_BYTES);
     const view = createDataView(header);
     view.setUint32(0, FILE_CODE);
-    view.setUint32(24, lengthBytes / WORD_BYTES);
-    view.setUint32(28, FILE_VERSION, true);
-    view.setUint32(32, shapeType, true);
-    if (fileBounds) writeDoubles(view, 36, [...fileBounds, fileMinZ, fileMaxZ]);
+    view.setUint32(FILE_HEADER_OFFSETS.length, lengthBytes / WORD_BYTES);
+    view.setUint32(FILE_HEADER_OFFSETS.version, FILE_VERSION, true);
+    view.setUint32(FILE_HEADER_OFFSETS.shapeType, shapeType, true);
+    if (fileBounds)
+      writeDoubles(view, FILE_HEADER_OFFSETS.bounds, [...fileBounds, fileMinZ, fileMaxZ]);
     return header;
   }
 

@@ -2,7 +2,13 @@ import { createDamagedFileError } from '@/formats/errors';
 import { createDataView } from '@/formats/shared/bytes';
 import type { ByteSource } from '@/platform/files';
 
-import { FILE_CODE, FILE_HEADER_BYTES, RECORD_HEADER_BYTES, WORD_BYTES } from './shpLayout';
+import {
+  FILE_CODE,
+  FILE_HEADER_BYTES,
+  FILE_HEADER_OFFSETS,
+  RECORD_HEADER_BYTES,
+  WORD_BYTES,
+} from './shpLayout';
 
 const BLOCK_BYTES = 128 * 1024;
 const MAX_BATCH_SIZE = 250;
@@ -10,7 +16,7 @@ const MAX_BATCH_SIZE = 250;
 /** Returns the length that the header of a `.shp` or `.shx` file declares, or `null`. */
 function parseFileLength(header: DataView, sizeBytes: number): number | null {
   if (header.byteLength < FILE_HEADER_BYTES || header.getUint32(0) !== FILE_CODE) return null;
-  const lengthBytes = header.getUint32(24) * WORD_BYTES;
+  const lengthBytes = header.getUint32(FILE_HEADER_OFFSETS.length) * WORD_BYTES;
   return lengthBytes >= FILE_HEADER_BYTES && lengthBytes <= sizeBytes ? lengthBytes : null;
 }
 

@@ -11,6 +11,7 @@ import {
   writeArchive,
   type WrittenArchive,
 } from '@/services/archive/writeArchive';
+import { pickOneFile } from '@/services/files/pickedFiles';
 
 export function useWriteArchive(): LongTask<ArchiveRequest, WrittenArchive> {
   return useLongTask(writeArchive, { showsErrorToast: false });
@@ -23,7 +24,7 @@ export function useDeliverArchive(): ServiceMutation<ArchiveDelivery, boolean> {
 /** Lets the user pick a file. The result is the new project's id, or `null` if they pick none. */
 export function useOpenArchive(): LongTask<void, string | null> {
   return useLongTask(async (services, _input, control) => {
-    const [pickedFile] = await services.platform.fileDialogs.pickFiles({ allowsMultiple: false });
+    const pickedFile = await pickOneFile(services);
     return pickedFile ? openArchive(services, pickedFile, control) : null;
   });
 }

@@ -14,7 +14,6 @@ export const commonTexts = {
   discard: 'Discard',
   done: 'Done',
   duplicate: 'Duplicate',
-  edit: 'Edit',
   loading: 'Loading…',
   more: 'More',
   name: 'Name',
@@ -46,6 +45,7 @@ export const commonTexts = {
   errors: {
     unexpected: 'Something went wrong. Your saved data is safe. Try again.',
     cancelled: 'Cancelled.',
+    fileTooLarge: '{{fileName}} is over the limit of {{limitMb}} MB.',
     notFound: 'This item no longer exists.',
     storageFull: 'This device is out of storage. Free some space, then try again.',
     writeFailed: 'Jalon could not save to this device. Nothing was changed. Try again.',

@@ -61,7 +61,6 @@ export const geodesyTexts = {
     EGM96: 'World',
   },
   errors: {
-    fileTooLarge: 'This file is larger than the limit of {{maxMegabytes}} MB.',
     geoidMissing:
       'The grid {{geoidId}} is not on this device, so new heights are ellipsoidal. Import it or choose another geoid.',
     targetNotConvertible:

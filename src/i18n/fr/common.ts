@@ -16,7 +16,6 @@ export const commonTexts: typeof englishTexts = {
   discard: 'Abandonner',
   done: 'Terminé',
   duplicate: 'Dupliquer',
-  edit: 'Modifier',
   loading: 'Chargement…',
   more: 'Plus',
   name: 'Nom',
@@ -52,6 +51,7 @@ export const commonTexts: typeof englishTexts = {
   errors: {
     unexpected: 'Une erreur est survenue. Vos données enregistrées sont intactes. Réessayez.',
     cancelled: 'Annulé.',
+    fileTooLarge: '{{fileName}} dépasse la limite de {{limitMb}} Mo.',
     notFound: 'Cet élément n’existe plus.',
     storageFull: 'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
     writeFailed: 'Jalon n’a pas pu enregistrer sur cet appareil. Rien n’a été modifié. Réessayez.',

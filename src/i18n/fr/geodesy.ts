@@ -64,7 +64,6 @@ export const geodesyTexts: typeof englishTexts = {
     EGM96: 'Monde',
   },
   errors: {
-    fileTooLarge: 'Ce fichier dépasse la limite de {{maxMegabytes}} Mo.',
     geoidMissing:
       'La grille {{geoidId}} n’est pas sur cet appareil : les nouvelles hauteurs sont ellipsoïdales. Importez-la ou choisissez un autre géoïde.',
     targetNotConvertible:

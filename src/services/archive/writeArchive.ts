@@ -21,6 +21,7 @@ import { createNameAllocator } from '@/formats/shared/uniqueNames';
 import { assertZipLimits, writeZip, type ZipWriter } from '@/formats/zip/writeZip';
 import type { FileStore } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import { GEOIDS_DIRECTORY } from '@/services/geodesy/loadGeoid';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { TaskControl } from '@/services/tasks/taskControl';
@@ -143,6 +144,6 @@ export async function writeArchive(
     throw toWriteError(error);
   }
   const { featureCount, createdAt } = manifest;
-  const sizeBytes = (await files.getEntry(path))?.sizeBytes ?? 0;
+  const sizeBytes = await getFileSizeBytes(files, path);
   return { projectId: request.projectId, path, sizeBytes, featureCount, createdAt };
 }

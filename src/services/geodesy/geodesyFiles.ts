@@ -1,11 +1,9 @@
 import { ensureString } from 'ensure-string';
 
-import { AppError } from '@/domain/errors/AppError';
 import { readGtx } from '@/formats/geoid/gtx';
 import type { FileStore } from '@/platform/files';
-import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { type FileContent, pickFileContent } from '@/services/files/pickedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createTemporaryPath } from '@/storage/paths';
 
 import { GEOIDS_DIRECTORY } from './loadGeoid';
 
@@ -15,34 +13,6 @@ const MAX_PRJ_MEGABYTES = 1;
 const MAX_GTX_MEGABYTES = 50;
 
 const MAX_GEOID_NAME_LENGTH = 40;
-
-interface FileContent {
-  name: string;
-  bytes: Uint8Array;
-}
-
-async function pickFileContent(
-  context: ServiceContext,
-  maxMegabytes: number,
-): Promise<FileContent | null> {
-  const { files, fileDialogs } = context.platform;
-  const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
-  if (!pickedFile) {
-    return null;
-  }
-  const temporaryPath = createTemporaryPath();
-  try {
-    await files.copyFromUri(pickedFile.uri, temporaryPath);
-    const sizeBytes = (await files.getEntry(temporaryPath))?.sizeBytes ?? 0;
-    if (sizeBytes > maxMegabytes * 1e6) {
-      const message = `sizeBytes=${sizeBytes} exceeds maxMegabytes=${maxMegabytes}`;
-      throw new AppError('geodesy.errors.fileTooLarge', message, { maxMegabytes });
-    }
-    return { name: pickedFile.name, bytes: await files.readBytes(temporaryPath) };
-  } finally {
-    await deleteUnusedFiles(context, [temporaryPath]);
-  }
-}
 
 /** Returns `null` when the user cancels. */
 export async function pickPrjText(context: ServiceContext): Promise<string | null> {

@@ -8,9 +8,8 @@ import { MAX_TEXT_FILE_BYTES } from '@/formats/limits';
 import { getExtension } from '@/formats/shared/fileNames';
 import type { ErrorCode } from '@/i18n/errorCodes';
 import type { ByteSource } from '@/platform/files';
-import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { pickOneFile, readPickedFile } from '@/services/files/pickedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { createTemporaryPath } from '@/storage/paths';
 
 /** A CSV file in memory, so that a new column mapping applies at once. */
 export interface CsvFile {
@@ -50,23 +49,16 @@ export async function pickCsvFile(
   context: ServiceContext,
   rowLimit: RowLimit,
 ): Promise<CsvFile | null> {
-  const { files, fileDialogs } = context.platform;
-  const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
+  const pickedFile = await pickOneFile(context);
   if (!pickedFile) {
     return null;
   }
-  const { name, sizeBytes, uri } = pickedFile;
+  const { name, sizeBytes } = pickedFile;
   if (!csvReader.extensions.includes(getExtension(name))) {
     throw new AppError('import.errors.notCsv', `name=${name} has no CSV extension`, {
       fileName: name,
     });
   }
   assertFileSize(name, sizeBytes ?? 0, MAX_TEXT_FILE_BYTES);
-  const path = createTemporaryPath();
-  try {
-    await files.copyFromUri(uri, path);
-    return await files.readFile(path, (source) => readCsvFile(source, name, rowLimit));
-  } finally {
-    await deleteUnusedFiles(context, [path]);
-  }
+  return readPickedFile(context, pickedFile, (source) => readCsvFile(source, name, rowLimit));
 }

@@ -9,6 +9,7 @@ import { SIDECAR_EXTENSIONS } from '@/formats/shp/shpReader';
 import { extractZip } from '@/formats/zip/extractZip';
 import type { FileStore, PickedFile } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { createTemporaryPath } from '@/storage/paths';
@@ -98,7 +99,7 @@ export async function stageFiles(
       const path = `${source.directory}/${name.replace(/[/\\]|^\.+$/g, '_')}`;
       await files.copyFromUri(uri, path);
       // A document provider may not report the size beforehand.
-      assertSizeLimit({ name, sizeBytes: (await files.getEntry(path))?.sizeBytes ?? null });
+      assertSizeLimit({ name, sizeBytes: await getFileSizeBytes(files, path) });
       await reportProgress(control, 0);
       if (isZipFile(name)) source.paths.push(...(await unpackArchive(files, path, control)));
       else if (findReader(name)) source.paths.push(path);

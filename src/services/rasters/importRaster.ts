@@ -10,6 +10,7 @@ import { planPyramid, TILE_SIZE_PX } from '@/domain/rasters/tileGrid';
 import { getBaseName } from '@/formats/shared/fileNames';
 import type { Platform } from '@/platform/Platform';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { type TaskControl, throwIfCancelled } from '@/services/tasks/taskControl';
 import { insertLayer } from '@/storage/layers/layerRepository';
@@ -55,7 +56,7 @@ async function convertToTileset(
     format: 'mbtiles',
     fileName,
     path: outputPath,
-    sizeBytes: (await files.getEntry(outputPath))?.sizeBytes ?? 0,
+    sizeBytes: await getFileSizeBytes(files, outputPath),
     // The tiles mix JPEG, WebP and PNG. Both maps identify each tile by its content.
     tileFormat: 'png',
     tileSizePx: TILE_SIZE_PX,

@@ -9,27 +9,24 @@ import { readImageHeader } from '@/formats/raster/imageHeader';
 import type { ImageFormat, ImageHeader } from '@/formats/raster/types';
 import { parseWorldFile } from '@/formats/raster/worldFile';
 import { getBaseName } from '@/formats/shared/fileNames';
-import type { FileStore, PickedFile } from '@/platform/files';
-import { createTemporaryPath } from '@/storage/paths';
+import type { PickedFile } from '@/platform/files';
+import { readPickedFile } from '@/services/files/pickedFiles';
+import type { ServiceContext } from '@/services/ServiceContext';
 
 import type { RasterFiles } from './selectRasterFiles';
 import type { StagedFile, StagedImage } from './types';
 
 const WORLD_FILE_EXTENSIONS = { tiff: 'tfw', jpeg: 'jgw', jpeg2000: 'j2w' };
 
-async function readSidecar(files: FileStore, { uri }: PickedFile): Promise<string> {
-  const path = createTemporaryPath();
-  try {
-    await files.copyFromUri(uri, path);
-    return ensureString(await files.readBytes(path));
-  } finally {
-    await files.deleteEntry(path);
-  }
+function readSidecar(context: ServiceContext, file: PickedFile): Promise<string> {
+  return readPickedFile(context, file, async (source) =>
+    ensureString(await source.readBytes(0, source.sizeBytes)),
+  );
 }
 
 /** The image's own georeferencing takes precedence over a world file, as in GDAL. */
 async function findTransform(
-  files: FileStore,
+  context: ServiceContext,
   header: ImageHeader,
   { raster, worldFile }: RasterFiles,
 ): Promise<AffineTransform> {
@@ -37,7 +34,7 @@ async function findTransform(
     return header.pixelToCrs;
   }
   if (worldFile) {
-    return parseWorldFile(worldFile.name, await readSidecar(files, worldFile));
+    return parseWorldFile(worldFile.name, await readSidecar(context, worldFile));
   }
   throw new AppError('rasters.errors.notGeoreferenced', `No transform for name=${raster.name}`, {
     fileName: raster.name,
@@ -66,20 +63,21 @@ function findCrs(
 }
 
 export async function inspectImage(
-  files: FileStore,
+  context: ServiceContext,
   file: StagedFile,
   format: ImageFormat,
   rasterFiles: RasterFiles,
 ): Promise<StagedImage> {
+  const { files } = context.platform;
   const header = await files.readFile(file.path, (source) => readImageHeader(source, format));
   checkPixelCount(file.fileName, header);
-  const prjText = rasterFiles.prjFile && (await readSidecar(files, rasterFiles.prjFile));
+  const prjText = rasterFiles.prjFile && (await readSidecar(context, rasterFiles.prjFile));
   return {
     ...file,
     format,
     widthPx: header.widthPx,
     heightPx: header.heightPx,
-    pixelToCrs: await findTransform(files, header, rasterFiles),
+    pixelToCrs: await findTransform(context, header, rasterFiles),
     ...findCrs([header.crsDefinition, prjText]),
     reductionLevel: findReductionLevel(file.fileName, header.decodingCost),
   };

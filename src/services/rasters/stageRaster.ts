@@ -2,8 +2,8 @@ import { toWriteError } from '@/domain/errors/writeError';
 import { checkFileSize } from '@/domain/rasters/limits';
 import { detectRasterFormat } from '@/formats/raster/imageHeader';
 import type { PickedFile } from '@/platform/files';
-import type { Platform } from '@/platform/Platform';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { type TaskControl, throwIfCancelled } from '@/services/tasks/taskControl';
 import { createTemporaryPath } from '@/storage/paths';
@@ -16,12 +16,13 @@ import { type RasterFiles, selectRasterFiles } from './selectRasterFiles';
 import type { StagedRaster } from './types';
 
 async function inspectRaster(
-  { files, sql }: Platform,
+  context: ServiceContext,
   path: string,
   rasterFiles: RasterFiles,
 ): Promise<StagedRaster> {
+  const { files, sql } = context.platform;
   const fileName = rasterFiles.raster.name;
-  const file = { fileName, path, sizeBytes: (await files.getEntry(path))?.sizeBytes ?? 0 };
+  const file = { fileName, path, sizeBytes: await getFileSizeBytes(files, path) };
   // Some document providers do not report a size before the copy.
   checkFileSize(fileName, file.sizeBytes);
   try {
@@ -31,7 +32,7 @@ async function inspectRaster(
     }
     return format === 'mbtiles'
       ? await withMbtiles(sql, path, (connection) => inspectTileset(connection, file))
-      : await inspectImage(files, file, format, rasterFiles);
+      : await inspectImage(context, file, format, rasterFiles);
   } catch (error) {
     throw toDamagedFileError(fileName, error);
   }
@@ -49,7 +50,7 @@ export async function stageRaster(
   const path = createTemporaryPath();
   try {
     await context.platform.files.copyFromUri(uri, path);
-    const raster = await inspectRaster(context.platform, path, rasterFiles);
+    const raster = await inspectRaster(context, path, rasterFiles);
     throwIfCancelled(control);
     return raster;
   } catch (error) {

@@ -16,7 +16,7 @@ import type { ProjectSettings } from '@/domain/projects/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { insertMedia } from '@/storage/media/mediaRepository';
 import { getLayerFilePath } from '@/storage/paths';
-import { getProject } from '@/storage/projects/projectRepository';
+import { getProject, updateProject } from '@/storage/projects/projectRepository';
 import { insertStakeTarget, updateStakeTarget } from '@/storage/stakeOut/stakeTargetRepository';
 
 import { createReport } from './createReport';
@@ -103,6 +103,20 @@ test('keeps the job details for the next report', async () => {
 
   const project = await context.database.read((session) => getProject(session, layer.projectId));
   expect(project.jobDetails).toEqual(JOB_DETAILS);
+});
+
+test('a second report with the same job details does not count as an edit', async () => {
+  await insertPoint();
+  await printReport();
+  const updatedAt = '2027-01-04T08:00:00.000Z';
+  await context.database.write((transaction) =>
+    updateProject(transaction, layer.projectId, { updatedAt }),
+  );
+
+  await printReport();
+
+  const project = await context.database.read((session) => getProject(session, layer.projectId));
+  expect(project.updatedAt).toBe(updatedAt);
 });
 
 test('lists a vertex with its coordinates, depth, network Z, accuracies and class', async () => {

@@ -8,6 +8,7 @@ import { countStakedTargets } from '@/domain/stakeOut/targets';
 import { toSafeBaseName } from '@/formats/shared/fileNames';
 import { getLanguage } from '@/i18n/createI18n';
 import { createFormatters } from '@/i18n/formatters';
+import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createStageControl, reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { createTemporaryPath } from '@/storage/paths';
@@ -102,6 +103,6 @@ export async function createReport(
       throw toWriteError(error);
     });
   await reportProgress(control, 1);
-  const sizeBytes = (await platform.files.getEntry(file.path))?.sizeBytes ?? 0;
+  const sizeBytes = await getFileSizeBytes(platform.files, file.path);
   return { ...file, sizeBytes, missingPhotoCount: report.missingPhotoCount };
 }

@@ -9,7 +9,7 @@ import type { FormTemplate, TemplateContent } from '@/domain/forms/types';
 import { isFilledCell } from '@/formats/csv/csvTable';
 import { writeText } from '@/formats/shared/bytes';
 import { getExtension, toSafeBaseName } from '@/formats/shared/fileNames';
-import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
+import { pickFileContent } from '@/services/files/pickedFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { createTemporaryPath } from '@/storage/paths';
 
@@ -28,29 +28,8 @@ const templateFileSchema = templateContentSchema.extend({
 async function pickTextFile(
   context: ServiceContext,
 ): Promise<{ fileName: string; text: string } | null> {
-  const { files, fileDialogs } = context.platform;
-  const [file] = await fileDialogs.pickFiles({ allowsMultiple: false });
-  if (!file) {
-    return null;
-  }
-  const path = createTemporaryPath();
-  try {
-    await files.copyFromUri(file.uri, path);
-    const bytes = await files.readFile(path, ({ sizeBytes, readBytes }) => {
-      if (sizeBytes > MAX_FILE_SIZE_MB * 1e6) {
-        const values = { fileName: file.name, limitMb: MAX_FILE_SIZE_MB };
-        throw new AppError(
-          'templates.errors.fileTooLarge',
-          `sizeBytes=${sizeBytes} exceeds the limit`,
-          values,
-        );
-      }
-      return readBytes(0, sizeBytes);
-    });
-    return { fileName: file.name, text: ensureString(bytes) };
-  } finally {
-    await deleteUnusedFiles(context, [path]);
-  }
+  const file = await pickFileContent(context, MAX_FILE_SIZE_MB);
+  return file && { fileName: file.name, text: ensureString(file.bytes) };
 }
 
 export async function shareTemplate(
