@@ -29,8 +29,11 @@ function parseNumber(rawText: string, roles: MarkRoles): number | null {
     const value = Number(plainText);
     return Number.isFinite(value) ? value : null;
   }
-  const match = GROUPED_NUMBER_PATTERN.exec(text);
-  return match ? Number(`${match[1]?.replace(/[^-\d]/g, '')}.${match[3] ?? 0}`) : null;
+  const [, integerText, mark, decimals] = GROUPED_NUMBER_PATTERN.exec(text) ?? [];
+  // With the file's decimal mark, `101,102,103` is a list and `192.168.100.200` an address.
+  const isList = role === 'decimal' && !decimals && (mark === ',' || mark === '.');
+  if (!integerText || isList) return null;
+  return Number(`${integerText.replace(/[^-\d]/g, '')}.${decimals ?? 0}`);
 }
 
 /** Decides how to read `1,234` and `1.234` from the unambiguous numbers of the same file. */
@@ -43,13 +46,13 @@ function detectMarkRoles(cells: string[], separator: string): MarkRoles {
   const hasDecimalComma = hasMatch(/^[^,]*,\d+$/);
 
   function detectCommaRole(): MarkRole {
-    if (hasMatch(/,.*[,.]/)) return hasDecimalComma ? 'unknown' : 'grouping';
+    if (hasMatch(/,.*\./)) return hasDecimalComma ? 'unknown' : 'grouping';
     // Only the locales with a decimal comma separate cells with a semicolon.
     if (hasDecimalComma || separator === ';') return 'decimal';
-    return hasDecimalPoint && separator === ',' ? 'grouping' : 'unknown';
+    return hasMatch(/,.*,/) || (hasDecimalPoint && separator === ',') ? 'grouping' : 'unknown';
   }
   // A height such as 35.120 is common even among decimal commas, so this needs direct evidence.
-  const hasGroupingPoint = !hasDecimalPoint && hasMatch(/\..*[,.]/);
+  const hasGroupingPoint = !hasDecimalPoint && hasMatch(/\..*,/);
   return { comma: detectCommaRole(), point: hasGroupingPoint ? 'grouping' : 'decimal' };
 }
 

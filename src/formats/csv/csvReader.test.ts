@@ -140,7 +140,7 @@ test.each([
   ['columns aligned with spaces', 'Nom X Y Z\n P1  652469.02  6862035.26  35.18\n', 35.18],
   ['a decimal comma among decimal points', 'X;Y;Z\n652469.02;6862035.26;35,180\n', 35.18],
   ['commas between thousands', 'X,Y,Z\n652469.02,6862035.26,"1,035"\n', 1035],
-  ['points between thousands', 'X;Y;Z\n652.469;6.862.035;1.035\n', 1035],
+  ['points between thousands', 'X;Y;Z\n652.469,02;6.862.035,26;1.035\n', 1035],
   ['an altitude in feet', 'X,Y,Altitude (ft)\n652469,6862035,115\n', undefined],
 ])('reads the Z of a file with %s', async (_, text, expectedZ) => {
   const { features } = await readCsv(text);
@@ -202,4 +202,10 @@ test('keeps the values of a column named __proto__', async () => {
   const { features } = await readCsv('X,Y,__proto__\n1,2,valve\n');
 
   expect(Object.values(features[0].attributes)).toEqual(['valve']);
+});
+
+test('keeps a list of parcel numbers as text in a file with decimal commas', async () => {
+  const { features } = await readCsv('X;Y;depth;parcels\n652469;6862035;1,250;101,102,103\n');
+
+  expect(features[0].attributes).toEqual({ depth: 1.25, parcels: '101,102,103' });
 });

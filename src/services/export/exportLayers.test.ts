@@ -5,8 +5,8 @@ import {
   insertTestProject,
 } from '@tests/support/builders';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
-import { storeFiles, unzipTexts } from '@tests/support/formatFiles';
-import { strFromU8 } from 'fflate';
+import { importTestFile, readWithReader, storeFiles, unzipTexts } from '@tests/support/formatFiles';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { createField } from '@/domain/forms/fields';
 import type { Coordinate } from '@/domain/geometry/types';
@@ -151,6 +151,29 @@ test("gives way to a user's attribute that has the name of a quality column", as
     fix_type: 'bolted',
     fix_type_2: 'rtkFixed',
   });
+});
+
+test.each([
+  [[4012, 7], 'integer'],
+  [[4012, 7.5], 'real'],
+])('types a number field that holds %j as %s', async (sizes, expectedType) => {
+  for (const size of sizes) await insertTestFeature(context, layerId, { attributes: { size } });
+
+  const { layers } = await readWithReader(unzipSync((await runExport({ formatId: 'shp' })).bytes));
+
+  expect(layers[0].columns).toContainEqual({ name: 'size', type: expectedType });
+});
+
+test('keeps an empty imported column when the vertex table is on', async () => {
+  const { layerIds } = await importTestFile(context, projectId, {
+    'a.csv': 'lon,lat,owner\n3,46,',
+  });
+
+  const { bytes } = await runExport({ formatId: 'csv', includesVertexTable: true }, [
+    { layerId: layerIds[0] },
+  ]);
+
+  expect(unzipTexts(bytes)['Lilas_ 1_2.csv']).toContain('X,Y,Z,owner,');
 });
 
 test('names the layer of each feature in a merged file', async () => {

@@ -68,19 +68,30 @@ interface LayerSource extends ExportSource {
   idColumnName: string;
 }
 
+/** A number without a unit, such as an identifier, is an integer if all its stored values are. */
+function getColumnType(
+  field: FieldDefinition,
+  storedTypes: StoredValueType[],
+): AttributeColumn['type'] {
+  const hasIntegers = storedTypes.some(
+    ({ name, type }) => name === field.key && type === 'integer',
+  );
+  if (field.type === 'number' && field.unit === '' && hasIntegers) return 'integer';
+  return COLUMN_TYPE_BY_FIELD_TYPE[field.type] ?? 'text';
+}
+
 /**
- * Returns the fields of the form, then the stored attributes that the form no longer lists. A type
+ * Returns the imported columns or the fields of the form, then the other stored attributes. A type
  * widens to hold the values that were stored before the field changed type.
  */
 function deriveColumns(
-  fields: FieldDefinition[],
+  { layer, fields }: LayerSourceRequest,
   storedTypes: StoredValueType[],
 ): AttributeColumn[] {
-  const typeByName = new Map<string, AttributeColumn['type']>(
-    fields
-      .filter((field) => !isMediaField(field))
-      .map((field) => [field.key, COLUMN_TYPE_BY_FIELD_TYPE[field.type] ?? 'text']),
-  );
+  const typeByName = new Map(layer.columns.map(({ name, type }) => [name, type]));
+  for (const field of fields) {
+    if (!isMediaField(field)) typeByName.set(field.key, getColumnType(field, storedTypes));
+  }
   for (const { name, type } of storedTypes) {
     if (type !== 'null') {
       typeByName.set(
@@ -157,7 +168,7 @@ export async function createLayerSource(
     isPlainImport && layer.columns.length > 0
       ? layer.columns
       : deriveColumns(
-          fields,
+          request,
           await database.read((session) => listStoredValueTypes(session, scope)),
         );
   const columnNames = columns.map((column) => column.name);

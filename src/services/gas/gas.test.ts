@@ -11,7 +11,7 @@ import { listLayers } from '@/storage/layers/layerRepository';
 import { appendTrackPoints, insertTrack } from '@/storage/tracks/trackRepository';
 import { colors } from '@/theme/colors';
 
-import { detectGasColumns, parseGasFile, pickGasFile } from './gasFile';
+import { detectGasColumns, hasUtcHeader, parseGasFile, pickGasFile } from './gasFile';
 import { importGasReadings } from './gasLayers';
 
 async function startGasSurvey() {
@@ -147,4 +147,12 @@ describe('a CSV log', () => {
       failures: [{ code, items: [{ lineNumber: 2 }] }],
     });
   });
+});
+
+test.each([
+  ['Time (UTC)', true],
+  ['Time (UTC+1)', false],
+  ['Heure', false],
+])('the header "%s" selects UTC: %s', (header, expected) => {
+  expect(hasUtcHeader([header], { time: 0 })).toBe(expected);
 });
