@@ -14,7 +14,7 @@ export interface TestContext extends Services {
   reopen(): Promise<TestContext>;
 }
 
-async function openTestContext(
+export async function openTestContext(
   platform: NodePlatform,
   rootDirectory: string,
 ): Promise<TestContext> {
