@@ -9,6 +9,7 @@ import {
 import { MAP_FONT } from '@/domain/map/styleFilters';
 import type { OverlayFeature, StyleLayer } from '@/domain/map/types';
 import { traceLocus } from '@/domain/offset/offset';
+import { useAreGlyphsInstalled } from '@/hooks/map/useMapQueries';
 import { useOffset } from '@/hooks/offset/useOffset';
 import { mapColors } from '@/theme/mapColors';
 
@@ -16,6 +17,9 @@ const OFFSET_LAYERS: StyleLayer[] = [
   ...PREVIEW_LAYERS,
   createMarkerLayer('midpoint'),
   createMarkerLayer('vertex'),
+];
+
+const STATION_NUMBER_LAYERS: StyleLayer[] = [
   {
     id: 'station-number',
     type: 'symbol',
@@ -37,6 +41,7 @@ const OFFSET_LAYERS: StyleLayer[] = [
 /** The stations, their rays or circles, and the point that Accept would record. */
 export function OffsetOverlay(): ReactElement {
   const { offset, result } = useOffset();
+  const areGlyphsInstalled = useAreGlyphsInstalled();
   const targets = result?.solution ? [result.solution.vertex.coordinate] : [];
   const shotFeatures = offset.observations.flatMap((observation, index): OverlayFeature[] => [
     { geometry: { type: 'LineString', coordinates: traceLocus(observation) } },
@@ -46,15 +51,25 @@ export function OffsetOverlay(): ReactElement {
     },
   ]);
   return (
-    <MapOverlay
-      id="offset"
-      slot="tool"
-      layers={OFFSET_LAYERS}
-      features={[
-        ...shotFeatures,
-        ...createMarker('snap', targets),
-        ...createMarker('midpoint', targets),
-      ]}
-    />
+    <>
+      <MapOverlay
+        id="offset"
+        slot="tool"
+        layers={OFFSET_LAYERS}
+        features={[
+          ...shotFeatures,
+          ...createMarker('snap', targets),
+          ...createMarker('midpoint', targets),
+        ]}
+      />
+      {areGlyphsInstalled && (
+        <MapOverlay
+          id="station-numbers"
+          slot="tool"
+          layers={STATION_NUMBER_LAYERS}
+          features={shotFeatures}
+        />
+      )}
+    </>
   );
 }
