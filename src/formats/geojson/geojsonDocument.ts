@@ -34,7 +34,7 @@ function parseElements(text: string, path: string): unknown[] {
   const elements = parseJson(`[${text}]`, path) as unknown[];
   if (!elements.some(hasUnsafeInteger)) return elements;
   const quotedText = text.replace(LONG_INTEGER_PATTERN, (match, digits?: string) =>
-    digits ? `:"${digits}"` : match,
+    digits && String(Number(digits)) !== digits ? `:"${digits}"` : match,
   );
   return parseJson(`[${quotedText}]`, path) as unknown[];
 }

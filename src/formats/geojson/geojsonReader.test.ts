@@ -98,7 +98,7 @@ test('refuses JSON that is not GeoJSON', async () => {
 });
 
 test('keeps every digit of a 64-bit identifier', async () => {
-  const properties = { cell: 'DIGITS', note: 'see:617700169958293503,' };
+  const properties = { cell: 'DIGITS', volume: 1e17, note: 'see:617700169958293503,' };
   const text = formatFeatureCollection([{ geometry: POINT, properties }]);
 
   const { features } = await readGeoJson(text.replace('"DIGITS"', '617700169958293503'));
