@@ -2,13 +2,14 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash/chunk';
+import flatMap from 'lodash/flatMap';
 
 import type { SqlValue } from '@/platform/sql';
 
 import type { Transaction } from './Database';
 
-/** SQLITE_MAX_VARIABLE_NUMBER. */
-const MAX_PARAMETER_COUNT = 32_766;
+/** A constant count lets the connection reuse the prepared statement. */
+export const ROWS_PER_STATEMENT = 250;
 
 function getQuotedName(column: SQLiteColumn): string {
   return `"${column.keyAsName ? toSnakeCase(column.name) : column.name}"`;
@@ -21,25 +22,27 @@ function toSqlValue(column: SQLiteColumn, value: unknown = column.default): SqlV
 }
 
 /**
- * Inserts any number of rows, with as few statements as the parameter limit allows. It bypasses
- * the query builder, which allocates several objects for each value.
+ * Inserts any number of rows. It bypasses the query builder, which allocates several objects for
+ * each value.
  */
 export async function insertRows<Table extends SQLiteTable>(
   transaction: Transaction,
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
-  const columnEntries = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const columnNames = columnEntries.map(([, column]) => getQuotedName(column)).join(',');
-  const placeholders = `(${columnEntries.map(() => '?').join(',')})`;
-  const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columnEntries.length);
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).map(([key, column]) => ({
+    key,
+    column,
+  }));
+  const columnNames = columns.map(({ column }) => getQuotedName(column)).join(',');
+  const placeholders = `(${columns.map(() => '?').join(',')})`;
 
-  for (const statementRows of chunk<Record<string, unknown>>(rows, rowsPerStatement)) {
+  for (const statementRows of chunk<Record<string, unknown>>(rows, ROWS_PER_STATEMENT)) {
     await transaction.query(
       `INSERT INTO "${getTableName(table)}" (${columnNames})
        VALUES ${statementRows.map(() => placeholders).join(',')}`,
-      statementRows.flatMap((row) =>
-        columnEntries.map(([key, column]) => toSqlValue(column, row[key])),
+      flatMap(statementRows, (row) =>
+        columns.map(({ key, column }) => toSqlValue(column, row[key])),
       ),
     );
   }

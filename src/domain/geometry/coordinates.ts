@@ -1,3 +1,5 @@
+import flatten from 'lodash/flatten';
+
 import type { Bounds, Coordinate, Geometry, GeometryType } from './types';
 
 const GEOMETRY_TYPE_BY_GEOJSON_TYPE: Record<Geometry['type'], GeometryType> = {
@@ -51,7 +53,7 @@ export function listPaths(geometry: Geometry): Coordinate[][] {
 export function listVertexCoordinates(geometry: Geometry): Coordinate[] {
   const paths = listPaths(geometry);
   const hasRings = getGeometryType(geometry) === 'polygon';
-  return hasRings ? paths.flatMap((ring) => ring.slice(0, -1)) : paths.flat();
+  return flatten(hasRings ? paths.map((ring) => ring.slice(0, -1)) : paths);
 }
 
 export function closeRing(openRing: Coordinate[]): Coordinate[] {

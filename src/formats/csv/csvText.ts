@@ -1,6 +1,7 @@
 import type { AttributeValue } from '@/domain/features/types';
 import type { NoticeLog } from '@/formats/notices';
 import { formatAttributeText } from '@/formats/shared/attributeValues';
+import { formatPlainNumber } from '@/formats/shared/precision';
 
 import type { CsvDialect } from './types';
 
@@ -32,7 +33,8 @@ function formatCell(
   losses?: NoticeLog,
 ): string {
   if (typeof value === 'number') {
-    return String(value).replace('.', dialect.decimalMark);
+    const numberText = formatPlainNumber(value);
+    return dialect.decimalMark === '.' ? numberText : numberText.replace('.', dialect.decimalMark);
   }
   let text = formatAttributeText(value);
   if (FORMULA_PATTERN.test(text) && !NEGATIVE_NUMBER_PATTERN.test(text)) {

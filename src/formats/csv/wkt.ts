@@ -1,5 +1,6 @@
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import { normalizeGeometry } from '@/formats/shared/normalizeGeometry';
+import { formatPlainNumber } from '@/formats/shared/precision';
 
 const HEADER_PATTERN = /^(?:SRID=\d+;)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON))\s*(Z?M?)\s*\(/i;
 const MAX_LIST_DEPTH = 3;
@@ -13,14 +14,25 @@ const GEOMETRY_TYPE_BY_KEYWORD: Record<string, Geometry['type']> = {
   MULTIPOLYGON: 'MultiPolygon',
 };
 
-function parsePositions(text: string, maxDimension: number): number[][] {
-  return text.split(',').map((positionText) => {
-    const position: number[] = [];
-    for (const numberText of positionText.trim().split(' ')) {
-      if (numberText !== '' && position.length < maxDimension) position.push(Number(numberText));
-    }
-    return position;
-  });
+function findNumberEnd(text: string, startIndex: number): number {
+  const spaceIndex = text.indexOf(' ', startIndex);
+  return spaceIndex < 0 ? text.length : spaceIndex;
+}
+
+/** Single spaces separate the numbers of `text`. Slicing it takes half the time of `split`. */
+function parsePosition(text: string, maxDimension: number): number[] {
+  const xEndIndex = text.indexOf(' ');
+  if (xEndIndex < 0) return [];
+  const yEndIndex = findNumberEnd(text, xEndIndex + 1);
+  const x = Number(text.slice(0, xEndIndex));
+  const y = Number(text.slice(xEndIndex + 1, yEndIndex));
+  if (maxDimension === 2 || yEndIndex === text.length) return [x, y];
+  return [x, y, Number(text.slice(yEndIndex + 1, findNumberEnd(text, yEndIndex + 1)))];
+}
+
+function parsePositions(rawText: string, maxDimension: number): number[][] {
+  const text = rawText.includes('  ') ? rawText.replace(/ +/g, ' ') : rawText;
+  return text.split(',').map((positionText) => parsePosition(positionText.trim(), maxDimension));
 }
 
 /** Parses nested lists of positions. `startIndex` is just after the first opening parenthesis. */
@@ -68,8 +80,10 @@ export function parseWkt(text: string): Geometry | null {
 
 /** With `hasZ`, a missing Z is written as 0, because WKT has one dimension for all vertices. */
 export function formatWkt(geometry: Geometry, hasZ: boolean): string {
-  const formatPosition = (position: Coordinate): string =>
-    hasZ ? `${position[0]} ${position[1]} ${position[2] ?? 0}` : `${position[0]} ${position[1]}`;
+  function formatPosition(position: Coordinate): string {
+    const xyText = `${formatPlainNumber(position[0])} ${formatPlainNumber(position[1])}`;
+    return hasZ ? `${xyText} ${formatPlainNumber(position[2] ?? 0)}` : xyText;
+  }
   const formatPath = (path: Coordinate[]): string => `(${path.map(formatPosition).join(',')})`;
   const formatPaths = (paths: Coordinate[][]): string => `(${paths.map(formatPath).join(',')})`;
   const keyword = geometry.type.toUpperCase() + (hasZ ? ' Z ' : ' ');

@@ -3,6 +3,7 @@ import type { Coordinate, Geometry } from '@/domain/geometry/types';
 import type { NoticeLog } from '@/formats/notices';
 import { formatAttributeText } from '@/formats/shared/attributeValues';
 import { getZCoverage } from '@/formats/shared/heights';
+import { formatPlainNumber } from '@/formats/shared/precision';
 import type { FileFeature } from '@/formats/types';
 
 import { findNearestColorIndex } from './dxfColors';
@@ -27,8 +28,12 @@ export interface TargetLayer {
   labelColumnName: string | null;
 }
 
+function formatXy(coordinate: Coordinate): string {
+  return `10\n${formatPlainNumber(coordinate[0])}\n20\n${formatPlainNumber(coordinate[1])}\n`;
+}
+
 function formatPoint(coordinate: Coordinate): string {
-  return `10\n${coordinate[0]}\n20\n${coordinate[1]}\n30\n${coordinate[2] ?? 0}\n`;
+  return `${formatXy(coordinate)}30\n${formatPlainNumber(coordinate[2] ?? 0)}\n`;
 }
 
 /** Returns the paths of each part of a line or a surface. */
@@ -63,7 +68,7 @@ export function createEntityEncoder({
     style: string,
     data: string,
   ): string {
-    const points = vertices.map((vertex) => `10\n${vertex[0]}\n20\n${vertex[1]}\n`).join('');
+    const points = vertices.map(formatXy).join('');
     return `${startEntity('LWPOLYLINE', style)}100\nAcDbPolyline\n90\n${vertices.length}\n70\n${flags}\n${points}${data}`;
   }
 

@@ -17,7 +17,8 @@ export function createRecordParser(path: string): RecordParser {
   let record = parent;
 
   function pushText(chunk: string, isLastChunk: boolean): DxfRecord[] {
-    const lines = (unreadText + chunk).split(/\r?\n/);
+    // Hermes splits on a string many times faster than on a regular expression.
+    const lines = (unreadText + chunk).replaceAll('\r\n', '\n').split('\n');
     const completeLineCount = isLastChunk ? lines.length : lines.length - 1;
     const completeRecords: DxfRecord[] = [];
     let lineIndex = 0;

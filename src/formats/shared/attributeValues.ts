@@ -1,6 +1,8 @@
 import type { AttributeColumn, AttributeValue } from '@/domain/features/types';
 import type { FileFeature, OutputLayer } from '@/formats/types';
 
+import { formatPlainNumber } from './precision';
+
 type ColumnType = AttributeColumn['type'];
 
 const ISO_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
@@ -28,7 +30,8 @@ export function mergeColumnTypes(first: ColumnType | undefined, second: ColumnTy
 /** Converts a value for a format that has only text. */
 export function formatAttributeText(value: AttributeValue | undefined): string {
   if (typeof value === 'string') return value;
-  if (typeof value === 'number' || typeof value === 'boolean') return String(value);
+  if (typeof value === 'number') return formatPlainNumber(value);
+  if (typeof value === 'boolean') return String(value);
   return Array.isArray(value) ? value.join('; ') : '';
 }
 

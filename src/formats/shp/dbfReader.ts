@@ -1,5 +1,6 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { ensureString } from 'ensure-string';
+import memoize from 'lodash/memoize';
 
 import type { AttributeColumn, Attributes, AttributeValue } from '@/domain/features/types';
 import { createDamagedFileError } from '@/formats/errors';
@@ -120,17 +121,19 @@ function parseRecords(
 ): (Attributes | null)[] {
   // One character for each byte, so that only the cells with non-ASCII bytes need a decoder.
   const byteText = latin1toString(bytes);
+  // Values repeat, and decoding one costs more than parsing a whole record.
+  const decodeCell = memoize((cellText: string, startIndex: number) =>
+    removePadding(decodeText(bytes.subarray(startIndex, startIndex + cellText.length), encoding)),
+  );
 
   function readValue(field: DbfField, startIndex: number): AttributeValue {
     if (field.typeCode === 'I' && field.byteCount === 4) {
       return createDataView(bytes).getInt32(startIndex, true);
     }
-    const endIndex = startIndex + field.byteCount;
-    let text = byteText.slice(startIndex, endIndex);
-    if (field.typeCode === 'C' && NON_ASCII_PATTERN.test(text)) {
-      text = decodeText(bytes.subarray(startIndex, endIndex), encoding);
-    }
-    return parseValue(removePadding(text), field);
+    const cellText = byteText.slice(startIndex, startIndex + field.byteCount);
+    const text = removePadding(cellText);
+    const isEncoded = field.typeCode === 'C' && NON_ASCII_PATTERN.test(text);
+    return parseValue(isEncoded ? decodeCell(cellText, startIndex) : text, field);
   }
 
   const records: (Attributes | null)[] = [];

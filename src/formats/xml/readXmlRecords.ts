@@ -24,9 +24,15 @@ export function getChildText(element: XmlElement, name: string): string {
 
 /** Returns the outermost descendants that have one of `names`, in document order. */
 export function listDescendants(element: XmlElement, ...names: string[]): XmlElement[] {
-  return element.children.flatMap((child) =>
-    names.includes(child.name) ? child : listDescendants(child, ...names),
-  );
+  const descendants: XmlElement[] = [];
+  function visitChildren({ children }: XmlElement): void {
+    for (const child of children) {
+      if (names.includes(child.name)) descendants.push(child);
+      else visitChildren(child);
+    }
+  }
+  visitChildren(element);
+  return descendants;
 }
 
 /**

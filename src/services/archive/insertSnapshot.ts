@@ -5,8 +5,10 @@ import { deleteProject } from '@/services/projects/deleteProject';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { TaskControl } from '@/services/tasks/taskControl';
 import { getLayerFilePath } from '@/storage/paths';
+import { SNAPSHOT_PAGE_SIZE } from '@/storage/snapshot/snapshotQueries';
 import { PROJECT_TABLE_NAMES, PROJECT_TABLES } from '@/storage/snapshot/snapshotTables';
 import { createSnapshotWriter, type SnapshotWriter } from '@/storage/snapshot/snapshotWriter';
+import type { FeatureRecord } from '@/storage/snapshot/types';
 
 import { createSnapshotProgress } from './snapshotProgress';
 import { FEATURE_STATUSES, type ProjectSnapshot } from './ProjectSnapshot';
@@ -26,12 +28,18 @@ async function insertContent(
   const progress = createSnapshotProgress(snapshot, options.control);
   for (const status of FEATURE_STATUSES) {
     for (const layer of snapshot.header.layers) {
-      await snapshot.visitFeatures(layer, status, async (records) => {
-        await database.write((transaction) =>
-          writer.insertFeatures(transaction, layer.id, records),
+      // An archive gives a few records at a time, and each commit waits for the disk.
+      const pendingRecords: FeatureRecord[] = [];
+      const commitRecords = (): Promise<void> =>
+        database.write((transaction) =>
+          writer.insertFeatures(transaction, layer.id, pendingRecords.splice(0)),
         );
+      await snapshot.visitFeatures(layer, status, async (records) => {
+        pendingRecords.push(...records);
+        if (pendingRecords.length >= SNAPSHOT_PAGE_SIZE) await commitRecords();
         await progress.addFeatures(records.length);
       });
+      if (pendingRecords.length > 0) await commitRecords();
     }
   }
   for (const tableName of PROJECT_TABLE_NAMES) {

@@ -3,7 +3,6 @@ import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { Feature } from '@/domain/features/types';
 import type { Geometry } from '@/domain/geometry/types';
 import type { SymbologyFieldKeys } from '@/domain/symbology/types';
-import { formatFeatureText } from '@/formats/geojson/featureText';
 import type { SqlSession } from '@/storage/Database';
 import { attachVertices } from '@/storage/features/vertexRepository';
 import { accuracyClassColors } from '@/theme/accuracyClassColors';
@@ -37,7 +36,7 @@ export async function formatMapFeatures(
       label: getSingleValue(feature, labelFieldKey),
       option: getSingleValue(feature, colorFieldKey),
     };
-    return formatFeatureText(properties, geometry, false);
+    return JSON.stringify({ type: 'Feature', properties, geometry });
   }
 
   if (!classSettings) {

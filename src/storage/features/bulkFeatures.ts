@@ -7,13 +7,11 @@ import type { Bounds, Geometry } from '@/domain/geometry/types';
 import { encodeWkbList } from '@/domain/geometry/wkb';
 import type { SqlValue } from '@/platform/sql';
 import type { Transaction } from '@/storage/Database';
+import { ROWS_PER_STATEMENT } from '@/storage/insertRows';
 import { features } from '@/storage/schema/features';
 
 import { addToFeatureCount } from './featureCounts';
 import { isSavedInLayer } from './featureQueries';
-
-/** A constant count lets the connection reuse the prepared statement. */
-const ROWS_PER_STATEMENT = 250;
 
 export type ImportedFeature = Pick<Feature, 'geometry' | 'attributes' | 'color'>;
 

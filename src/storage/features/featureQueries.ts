@@ -5,6 +5,7 @@ import { AppError } from '@/domain/errors/AppError';
 import type { Feature, FeatureId, FeatureWithVertices } from '@/domain/features/types';
 import type { Bounds } from '@/domain/geometry/types';
 import type { SqlSession } from '@/storage/Database';
+import { isInList } from '@/storage/isInList';
 import { features } from '@/storage/schema/features';
 import { layers } from '@/storage/schema/layers';
 
@@ -18,7 +19,7 @@ export function isSavedInLayer(layerId: string): SQL | undefined {
 }
 
 export function listFeaturesById(session: SqlSession, featureIds: FeatureId[]): Promise<Feature[]> {
-  return session.orm.select(featureColumns).from(features).where(inArray(features.id, featureIds));
+  return session.orm.select(featureColumns).from(features).where(isInList(features.id, featureIds));
 }
 
 export async function findFeature(

@@ -3,6 +3,7 @@ import { and, count, eq, gt, max, ne, type SQL, sql } from 'drizzle-orm';
 import type { AttributeColumn, FeatureId } from '@/domain/features/types';
 import type { Geometry } from '@/domain/geometry/types';
 import type { SqlSession } from '@/storage/Database';
+import { isInList } from '@/storage/isInList';
 import { detectorReadings, features } from '@/storage/schema/features';
 import { media } from '@/storage/schema/media';
 
@@ -27,11 +28,7 @@ export interface StoredValueType {
 }
 
 function isInScope({ layerId, featureIds }: FeatureScope): SQL | undefined {
-  // One JSON parameter, because a selection can exceed the parameter limit.
-  const isSelected =
-    featureIds &&
-    sql`${features.id} IN (SELECT value FROM json_each(${JSON.stringify(featureIds)}))`;
-  return and(isSavedInLayer(layerId), isSelected);
+  return and(isSavedInLayer(layerId), featureIds && isInList(features.id, featureIds));
 }
 
 export async function summarizeGeometries(

@@ -26,7 +26,9 @@ export async function updateFeatureHeights(
   if (changedFeatures.length === 0) return;
   const wkbList = encodeWkbList(changedFeatures.map((feature) => feature.geometry));
   const referenceRows = changedFeatures.flatMap(({ id, vertices }) =>
-    vertices.map((vertex, vertexIndex) => [id, vertexIndex, vertex.heightReference]),
+    vertices.flatMap(({ ellipsoidalHeightM, heightReference }, vertexIndex) =>
+      ellipsoidalHeightM === null ? [] : [[id, vertexIndex, heightReference]],
+    ),
   );
   await transaction.query(
     `UPDATE features SET geometry = change.column2

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type {
   Feature,
@@ -10,6 +10,7 @@ import { createUnmeasuredVertex } from '@/domain/features/vertices';
 import { listVertexCoordinates } from '@/domain/geometry/coordinates';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { insertRows } from '@/storage/insertRows';
+import { isInList } from '@/storage/isInList';
 import { detectorReadings, vertexMetadata } from '@/storage/schema/features';
 
 interface VertexSplice {
@@ -27,12 +28,15 @@ async function insertVertexRows(
   startIndex: number,
 ): Promise<void> {
   const metadataRows = vertices.map((vertex, index) => ({
-    ...vertex,
     featureId,
     vertexIndex: startIndex + index,
+    origin: vertex.origin,
+    heightReference: vertex.heightReference,
+    ellipsoidalHeightM: vertex.ellipsoidalHeightM,
+    measurement: vertex.measurement,
   }));
-  const readingRows = metadataRows.flatMap(({ reading, vertexIndex }) =>
-    reading ? { ...reading, featureId, vertexIndex } : [],
+  const readingRows = vertices.flatMap(({ reading }, index) =>
+    reading ? { ...reading, featureId, vertexIndex: startIndex + index } : [],
   );
   await insertRows(transaction, vertexMetadata, metadataRows);
   await insertRows(transaction, detectorReadings, readingRows);
@@ -120,7 +124,7 @@ export async function attachVertices(
   const metadataRows = await session.orm
     .select()
     .from(vertexMetadata)
-    .where(inArray(vertexMetadata.featureId, featureIds));
+    .where(isInList(vertexMetadata.featureId, featureIds));
   for (const { featureId, vertexIndex, ...metadata } of metadataRows) {
     const vertex = verticesById.get(featureId)?.[vertexIndex];
     if (vertex) Object.assign(vertex, metadata);
@@ -129,7 +133,7 @@ export async function attachVertices(
   const readingRows = await session.orm
     .select()
     .from(detectorReadings)
-    .where(inArray(detectorReadings.featureId, featureIds));
+    .where(isInList(detectorReadings.featureId, featureIds));
   for (const { featureId, vertexIndex, ...reading } of readingRows) {
     const vertex = verticesById.get(featureId)?.[vertexIndex];
     if (vertex) vertex.reading = reading;

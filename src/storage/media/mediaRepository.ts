@@ -1,9 +1,10 @@
-import { and, asc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import omit from 'lodash/omit';
 
 import type { FeatureId } from '@/domain/features/types';
 import type { Media } from '@/domain/media/types';
 import type { SqlSession, Transaction } from '@/storage/Database';
+import { isInList } from '@/storage/isInList';
 import { getLayerFilePath } from '@/storage/paths';
 import { features } from '@/storage/schema/features';
 import { media } from '@/storage/schema/media';
@@ -36,7 +37,7 @@ async function listFilePaths(session: SqlSession, condition: SQL | undefined): P
 
 /** Returns the media of one page of features, oldest first, without the changes of open forms. */
 export function listSavedMedia(session: SqlSession, featureIds: FeatureId[]): Promise<Media[]> {
-  return listMedia(session, and(inArray(media.featureId, featureIds), ne(media.state, 'added')));
+  return listMedia(session, and(isInList(media.featureId, featureIds), ne(media.state, 'added')));
 }
 
 /** Returns the media of a feature with the unsaved changes of its form. */

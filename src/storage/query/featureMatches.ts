@@ -1,9 +1,10 @@
-import { and, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Attributes, FeatureId } from '@/domain/features/types';
 import { toRadians } from '@/domain/geometry/angles';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 import type { FeatureQuery } from '@/domain/query/types';
+import { normalizeSearchText } from '@/domain/text/searchText';
 import type { SqlSession } from '@/storage/Database';
 import { isSavedInLayer } from '@/storage/features/featureQueries';
 import { features } from '@/storage/schema/features';
@@ -32,16 +33,22 @@ async function selectMatches(
   order: SQL,
 ): Promise<FeatureMatches> {
   const { id, west, south, east, north } = features;
+  // An order by id follows the index here, whereas inside the aggregate it would need a sort.
+  const matches = session.orm
+    .select({ id, west, south, east, north })
+    .from(features)
+    .where(and(isSavedInLayer(layerId), condition))
+    .orderBy(order)
+    .as('matches');
   const [row] = await session.orm
     .select({
-      idsJson: sql<string>`json_group_array(${id} ORDER BY ${order})`,
-      west: sql<number>`min(${west})`,
-      south: sql<number>`min(${south})`,
-      east: sql<number>`max(${east})`,
-      north: sql<number>`max(${north})`,
+      idsJson: sql<string>`json_group_array(${matches.id})`,
+      west: sql<number>`min(${matches.west})`,
+      south: sql<number>`min(${matches.south})`,
+      east: sql<number>`max(${matches.east})`,
+      north: sql<number>`max(${matches.north})`,
     })
-    .from(features)
-    .where(and(isSavedInLayer(layerId), condition));
+    .from(matches);
   const featureIds: FeatureId[] = JSON.parse(row?.idsJson ?? '[]');
   return {
     featureIds,
@@ -72,15 +79,20 @@ function buildOrderSql(order: FeatureSearch['order']): SQL {
   return sql`${deltaX} * ${deltaX} + ${deltaY} * ${deltaY}`;
 }
 
+function buildWordSql(word: string): SQL | undefined {
+  // The length rejects most values before the slower pattern does.
+  const isInValue = sql`EXISTS (SELECT 1 FROM json_each(${features.attributes})
+    WHERE octet_length(value) >= ${normalizeSearchText(word).length}
+      AND ${matchText(sql`value`, 'contains', word)})`;
+  return /^#\d+$/.test(word) ? or(isInValue, eq(features.id, Number(word.slice(1)))) : isInValue;
+}
+
 /** Each word must be in some attribute value, or be the `#id` of the feature. */
 export async function findSearchMatches(
   session: SqlSession,
   { layerId, searchText, order }: FeatureSearch,
 ): Promise<FeatureId[]> {
-  const wordConditions = (searchText.match(/\S+/g) ?? []).map(
-    (word) => sql`(EXISTS (SELECT 1 FROM json_each(${features.attributes})
-      WHERE ${matchText(sql`value`, 'contains', word)}) OR '#' || ${features.id} = ${word})`,
-  );
+  const wordConditions = (searchText.match(/\S+/g) ?? []).map(buildWordSql);
   return (await selectMatches(session, layerId, and(...wordConditions), buildOrderSql(order)))
     .featureIds;
 }

@@ -4,6 +4,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Feature, FeatureId } from '@/domain/features/types';
 import type { SqlSession } from '@/storage/Database';
 import { listFeaturePage } from '@/storage/features/featurePages';
+import { isInList } from '@/storage/isInList';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 import { features } from '@/storage/schema/features';
@@ -50,6 +51,7 @@ export async function listFeatureRecords(
     { afterId, pageSize: SNAPSHOT_PAGE_SIZE },
     status,
   );
+  const featureIds = page.map((feature) => feature.id);
   const recordsById = new Map<unknown, FeatureRecord>(
     page.map(({ layerId: _layerId, ...feature }) => [feature.id, { ...feature, related: {} }]),
   );
@@ -58,7 +60,7 @@ export async function listFeatureRecords(
     const rows: Row[] = await session.orm
       .select()
       .from(table)
-      .where(inArray(table.featureId, [...recordsById.keys()]))
+      .where(isInList(table.featureId, featureIds))
       .orderBy(rowId);
     for (const { featureId, ...row } of rows) {
       const related = recordsById.get(featureId)?.related ?? {};
@@ -106,6 +108,6 @@ export function listRowsById(
   return session.orm
     .select(getTableColumns(table))
     .from(table)
-    .where(inArray(rowId, rowIds))
+    .where(isInList(rowId, rowIds))
     .orderBy(rowId);
 }
