@@ -93,7 +93,9 @@ async function importAndExport(context: ServiceContext, conversion: Conversion):
   );
 
   const layerIds: string[] = [];
-  for (const path of (await stageFiles(context, listInputFiles(inputPath))).paths) {
+  const source = await stageFiles(context, listInputFiles(inputPath));
+  source.warnings.forEach(reportNotice);
+  for (const path of source.paths) {
     const imported = await importFile(context, { projectId, path, choices });
     reportQuestions(imported.questions, conversion);
     imported.warnings.forEach(reportNotice);

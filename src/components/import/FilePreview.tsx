@@ -40,7 +40,7 @@ function findBlocker(
 
 export function FilePreview({ project, file, onFinish }: FilePreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { path, number, total } = file;
+  const { path, number, total, sourceWarnings } = file;
   const { reading, preview, placement, choices, updateChoices, importing } = useFileImport(
     project,
     path,
@@ -125,7 +125,7 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
     <Screen title={title} footer={footer}>
       <PreviewSections
         fileName={fileName}
-        preview={preview}
+        preview={{ ...preview, warnings: [...preview.warnings, ...sourceWarnings] }}
         placement={placement}
         choices={choices}
         onChange={updateChoices}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import type { Notice } from '@/formats/notices';
 import { type LongTask, useLongTask } from '@/hooks/useLongTask';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServices } from '@/hooks/useServices';
@@ -17,7 +18,7 @@ interface ImportQueue {
 export interface ImportSession {
   staging: LongTask<PickedFile[], ImportSource>;
   /** The file in the preview, or `null` before the first and after the last. */
-  currentFile: { path: string; number: number; total: number } | null;
+  currentFile: { path: string; number: number; total: number; sourceWarnings: Notice[] } | null;
   results: ImportResult[];
   pickFiles: () => void;
   openStoredFile: (file: StoredFile) => void;
@@ -69,7 +70,12 @@ export function useImportSession(): ImportSession {
     staging,
     currentFile:
       queue && path
-        ? { path, number: queue.fileIndex + 1, total: queue.source.paths.length }
+        ? {
+            path,
+            number: queue.fileIndex + 1,
+            total: queue.source.paths.length,
+            sourceWarnings: queue.source.warnings,
+          }
         : null,
     results,
     pickFiles: () => picking.run(undefined, (pickedFiles) => openFiles(pickedFiles, false)),

@@ -74,6 +74,8 @@ export const formatsTexts = {
       '{{count}} external reference (XREF) is skipped: bind it in your CAD program',
     externalReference_other:
       '{{count, integer}} external references (XREF) are skipped: bind them in your CAD program',
+    fileSkipped_one: '{{count}} other file in the archive is skipped',
+    fileSkipped_other: '{{count, integer}} other files in the archive are skipped',
     photoSkipped_one: '{{count}} photo is skipped',
     photoSkipped_other: '{{count, integer}} photos are skipped',
     outsideCrsArea_one: '{{count}} feature lies outside the area of the coordinate system',

@@ -80,6 +80,8 @@ export const formatsTexts: typeof englishTexts = {
       '{{count}} référence externe (XREF) est ignorée : liez-la dans votre logiciel de DAO',
     externalReference_other:
       '{{count, integer}} références externes (XREF) sont ignorées : liez-les dans votre logiciel de DAO',
+    fileSkipped_one: '{{count}} autre fichier de l’archive est ignoré',
+    fileSkipped_other: '{{count, integer}} autres fichiers de l’archive sont ignorés',
     photoSkipped_one: '{{count}} photo est ignorée',
     photoSkipped_other: '{{count, integer}} photos sont ignorées',
     outsideCrsArea_one: '{{count}} objet est hors de la zone du système de coordonnées',

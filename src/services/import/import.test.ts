@@ -173,6 +173,15 @@ describe('stageFiles', () => {
     ]);
   });
 
+  test('lists the files of an archive that it does not import', async () => {
+    const names = ['a.shp', 'a.dbf', 'a.shp.xml', '.DS_Store', 'photos/V-101.jpg'];
+    const archive = zipSync(Object.fromEntries(names.map((name) => [name, strToU8('')])));
+
+    expect((await stageTestFiles(context, { 'a.zip': archive })).warnings).toEqual([
+      { code: 'fileSkipped', count: 1, items: [{ text: 'photos/V-101.jpg' }] },
+    ]);
+  });
+
   test('leaves no file behind when an archive is damaged', async () => {
     await expect(stageTestFiles(context, { 'a.zip': 'text' })).rejects.toThrow();
 

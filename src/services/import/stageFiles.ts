@@ -3,10 +3,12 @@ import sumBy from 'lodash/sumBy';
 import { AppError } from '@/domain/errors/AppError';
 import { toWriteError } from '@/domain/errors/writeError';
 import { assertFileSize, assertFreeSpace } from '@/formats/errors';
+import { createNoticeLog, type Notice, type NoticeLog } from '@/formats/notices';
 import { createUnsupportedFileError, findReader } from '@/formats/registry';
 import { getBaseName, getExtension, getFileName } from '@/formats/shared/fileNames';
 import { SIDECAR_EXTENSIONS } from '@/formats/shp/shpReader';
 import { extractZip } from '@/formats/zip/extractZip';
+import { listZipEntries } from '@/formats/zip/zipDirectory';
 import type { FileStore, PickedFile } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
@@ -22,6 +24,8 @@ export interface ImportSource {
   directory: string;
   /** The files to import one by one: neither sidecar files nor the archives that held them. */
   paths: string[];
+  /** Lists the other files of the archives. */
+  warnings: Notice[];
 }
 
 export function isZipFile(path: string): boolean {
@@ -50,9 +54,18 @@ function assertImportable(pickedFiles: PickedFile[]): void {
   pickedFiles.forEach(assertSizeLimit);
 }
 
+/** Leaves out hidden files, and those named after a data file, such as its index or metadata. */
+function listSkippedNames(entryNames: string[], dataNames: string[]): string[] {
+  const prefixes = ['.', ...dataNames.map((name) => `${getBaseName(name).toLowerCase()}.`)];
+  return entryNames.filter(
+    (name) => !prefixes.some((prefix) => getFileName(name).toLowerCase().startsWith(prefix)),
+  );
+}
+
 async function unpackArchive(
   files: FileStore,
   path: string,
+  warnings: NoticeLog,
   control: TaskControl,
 ): Promise<string[]> {
   const outputDirectory = `${path}.content`;
@@ -69,12 +82,16 @@ async function unpackArchive(
     const values = { fileName: getFileName(path) };
     throw new AppError('import.errors.emptyArchive', `No supported entry in path=${path}`, values);
   }
-  const dataNames = readableNames.filter(
+  const specificNames = readableNames.filter(
     (name) => !GENERIC_EXTENSIONS.includes(getExtension(name)),
   );
-  return (dataNames.length > 0 ? dataNames : readableNames).map(
-    (name) => `${outputDirectory}/${name}`,
-  );
+  const dataNames = specificNames.length > 0 ? specificNames : readableNames;
+  const entries = await files.readFile(path, (source) => listZipEntries(source, path));
+  const entryNames = entries.map((entry) => entry.name);
+  for (const name of listSkippedNames(entryNames, dataNames)) {
+    warnings.addNotice('fileSkipped', { text: name });
+  }
+  return dataNames.map((name) => `${outputDirectory}/${name}`);
 }
 
 export function discardSource(context: ServiceContext, source: ImportSource): Promise<void> {
@@ -93,20 +110,22 @@ export async function stageFiles(
     sumBy(pickedFiles, (file) => file.sizeBytes ?? 0),
     await files.getFreeBytes(),
   );
-  const source: ImportSource = { directory: createTemporaryPath(), paths: [] };
+  const directory = createTemporaryPath();
+  const paths: string[] = [];
+  const warnings = createNoticeLog();
   try {
     for (const { name, uri } of pickedFiles) {
-      const path = `${source.directory}/${name.replace(/[/\\]|^\.+$/g, '_')}`;
+      const path = `${directory}/${name.replace(/[/\\]|^\.+$/g, '_')}`;
       await files.copyFromUri(uri, path);
       // A document provider may not report the size beforehand.
       assertSizeLimit({ name, sizeBytes: await getFileSizeBytes(files, path) });
       await reportProgress(control, 0);
-      if (isZipFile(name)) source.paths.push(...(await unpackArchive(files, path, control)));
-      else if (findReader(name)) source.paths.push(path);
+      if (isZipFile(name)) paths.push(...(await unpackArchive(files, path, warnings, control)));
+      else if (findReader(name)) paths.push(path);
     }
-    return source;
+    return { directory, paths, warnings: warnings.listNotices() };
   } catch (error) {
-    await discardSource(context, source);
+    await deleteUnusedFiles(context, [directory]);
     throw toWriteError(error);
   }
 }
