@@ -15,7 +15,7 @@ export interface FakeTiler extends Tiler {
 const ONE_PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
-/** Speaks the page's protocol without decoding the image, for tests that have no browser. */
+/** Implements the page's protocol without decoding the image, for tests that have no browser. */
 export function createFakeTiler(): FakeTiler {
   let outcome: Outcome = 'completed';
 

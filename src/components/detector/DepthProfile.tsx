@@ -49,13 +49,13 @@ export function DepthProfile({ points }: DepthProfileProps): ReactElement {
   const { t } = useTranslation();
   const { describeLength, formatLength } = useFormatters();
   const { ground, network } = projectProfile(points);
-  const soil = [...ground, [WIDTH - MARGIN, HEIGHT], [MARGIN, HEIGHT]];
+  const groundPolygon = [...ground, [WIDTH - MARGIN, HEIGHT], [MARGIN, HEIGHT]];
   const depthsM = points.flatMap(({ depthM }) => depthM ?? []);
   return (
     <Card>
       <View accessible role="img" aria-label={t('detector.profile.chart')} style={styles.chart}>
         <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width="100%" height="100%">
-          <Polygon points={soil.join(' ')} fill={colors.surfaceMuted} />
+          <Polygon points={groundPolygon.join(' ')} fill={colors.surfaceMuted} />
           <Polyline points={ground.join(' ')} fill="none" stroke={colors.brand} strokeWidth={2} />
           <Polyline points={network.join(' ')} fill="none" stroke={colors.accent} strokeWidth={3} />
           {network.length <= MAX_MARKER_COUNT &&

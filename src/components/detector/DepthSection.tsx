@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FeaturePartProps } from '@/components/feature/types';
-import { LengthDialog } from '@/components/shared/LengthDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { PickerSheet } from '@/components/shared/PickerSheet';
 import { Section } from '@/components/shared/Section';
-import { computeDepthProfile, MAX_TYPED_DEPTH_M } from '@/domain/detector/depths';
+import { computeDepthProfile } from '@/domain/detector/depths';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { useReadingFormatters, useSetVertexDepth } from '@/hooks/detector/useDetector';
 
+import { DepthDialog } from './DepthDialog';
 import { DepthProfile } from './DepthProfile';
 
 /** The depth profile of a line, and the way to type the depth of any of its vertices. */
@@ -62,15 +62,13 @@ export function DepthSection({
         />
       )}
       {vertexIndex !== null && (
-        <LengthDialog
+        <DepthDialog
           title={
             vertices.length === 1
               ? t('detector.enterDepth')
               : t('detector.vertex', { number: vertexIndex + 1 })
           }
-          label={t('features.vertex.depth')}
-          lengthM={vertices[vertexIndex]?.reading?.depthM ?? null}
-          maxLengthM={MAX_TYPED_DEPTH_M}
+          reading={vertices[vertexIndex]?.reading ?? null}
           onSubmit={(depthM) =>
             depthUpdate.run({ featureId, vertexIndex, depthM }, () => setVertexIndex(null))
           }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LengthDialog } from '@/components/shared/LengthDialog';
-import { applyTypedDepth, MAX_TYPED_DEPTH_M } from '@/domain/detector/depths';
+import { applyTypedDepth } from '@/domain/detector/depths';
 import type { DetectorReading } from '@/domain/features/types';
 import { useToolRunner } from '@/hooks/recording/useToolRunner';
 import { useServices } from '@/hooks/useServices';
+
+import { DepthDialog } from './DepthDialog';
 
 interface LastVertexDepthDialogProps {
   reading: DetectorReading | null;
@@ -26,11 +27,9 @@ export function LastVertexDepthDialog({
   }
 
   return (
-    <LengthDialog
+    <DepthDialog
       title={t('detector.lastVertexDepth')}
-      label={t('features.vertex.depth')}
-      lengthM={reading?.depthM ?? null}
-      maxLengthM={MAX_TYPED_DEPTH_M}
+      reading={reading}
       onSubmit={handleSubmit}
       onCancel={onClose}
     />

@@ -26,7 +26,7 @@ export function VertexStepper({
   const { vertex } = locateVertex(shape, selectedIndex);
   const { origin, measurement, coordinate } = vertex;
   const details = [
-    t(`editing.origin.${origin}`),
+    t(`features.origin.${origin}`),
     measurement &&
       `H ${getEstimatePrefix([vertex])}${formatAccuracy(measurement.horizontalAccuracyM)}`,
     `Z ${formatNumber(coordinate[2] ?? null, 2)}`,

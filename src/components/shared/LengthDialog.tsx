@@ -14,11 +14,12 @@ interface LengthDialogProps {
   submitLabel?: string;
   lengthM: number | null;
   maxLengthM: number;
+  allowsZero?: boolean;
   onSubmit: (lengthM: number) => void;
   onCancel: () => void;
 }
 
-/** Asks for a length above 0, in the user's unit. */
+/** Asks for a positive length, in the user's unit. */
 export function LengthDialog({
   lengthM,
   maxLengthM,

@@ -8,16 +8,22 @@ import { NumberDialog, type NumberDialogProps } from './NumberDialog';
 interface QuantityDialogProps extends Omit<NumberDialogProps, 'findError'> {
   /** In `unit`, as is the submitted value. */
   maxValue: number;
+  allowsZero?: boolean;
 }
 
-/** Asks for one number above 0. */
-export function QuantityDialog({ maxValue, ...dialogProps }: QuantityDialogProps): ReactElement {
+/** Asks for one positive number. */
+export function QuantityDialog({
+  maxValue,
+  allowsZero = false,
+  ...dialogProps
+}: QuantityDialogProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
 
   function findError(value: number): string | null {
     const maximum = `${formatNumber(Math.floor(maxValue))} ${dialogProps.unit}`;
-    return value > 0 && value <= maxValue ? null : t('recording.outOfRange', { maximum });
+    const isInRange = value === 0 ? allowsZero : value > 0 && value <= maxValue;
+    return isInRange ? null : t('recording.outOfRange', { maximum });
   }
 
   return <NumberDialog {...dialogProps} findError={findError} />;

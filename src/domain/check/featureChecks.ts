@@ -97,7 +97,7 @@ function getAccuracyM(vertex: Vertex): number {
   return vertex.measurement?.horizontalAccuracyM ?? 0;
 }
 
-function findPoorAccuracies(vertices: Vertex[], thresholdM: number): Finding | null {
+function findAccuracyOverThreshold(vertices: Vertex[], thresholdM: number): Finding | null {
   const finding = findFaultyVertices(
     'accuracyOverThreshold',
     vertices,
@@ -120,6 +120,6 @@ export function checkFeature(
     findRepeatedVertices(feature),
     findFaultyVertices('missingZ', vertices, (vertex) => vertex.coordinate.length === 2),
     findMixedHeightReferences(vertices, project.geoidId),
-    findPoorAccuracies(vertices, project.precisionThresholdM),
+    findAccuracyOverThreshold(vertices, project.precisionThresholdM),
   ].filter((finding) => finding !== null);
 }

@@ -14,7 +14,7 @@ interface FeaturePoint {
 
 interface LineEndpoint extends FeaturePoint {
   /** False once another end joins it, or once its gap has been reported from the other side. */
-  isLoose: boolean;
+  isDangling: boolean;
   /** False when the whole line lies near this end: its two ends are then close without a gap. */
   canFormLoop: boolean;
 }
@@ -61,11 +61,11 @@ export function createLineEndCheck(): LineEndCheck {
     if (!coordinate) return;
     const nearest = index.findNearest(coordinate);
     if (nearest && nearest.distanceM <= JOIN_DISTANCE_M) {
-      nearest.item.isLoose = false;
+      nearest.item.isDangling = false;
       return;
     }
     const canFormLoop = path.some((vertex) => estimateDistanceM(coordinate, vertex) > MAX_GAP_M);
-    const lineEnd = { coordinate, reference, isLoose: true, canFormLoop };
+    const lineEnd = { coordinate, reference, isDangling: true, canFormLoop };
     index.insertItem(lineEnd);
     lineEnds.push(lineEnd);
   }
@@ -80,12 +80,12 @@ export function createLineEndCheck(): LineEndCheck {
       }
     },
     findGap(lineEnd) {
-      if (!lineEnd.isLoose) return null;
+      if (!lineEnd.isDangling) return null;
       const nearest = index.findNearest(lineEnd.coordinate, (other) =>
         lineEnd.canFormLoop ? other !== lineEnd : other.reference !== lineEnd.reference,
       );
       if (!nearest) return null;
-      nearest.item.isLoose = false;
+      nearest.item.isDangling = false;
       return {
         kind: 'lineEndGap',
         coordinate: lineEnd.coordinate,

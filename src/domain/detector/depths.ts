@@ -18,9 +18,9 @@ export interface ProfilePoint {
   depthM: number | null;
 }
 
-/** Keeps the current, the frequency and the raw text of `reading`. */
+/** Keeps the current, the frequency and the raw text of `reading`. 0 means not measured. */
 export function applyTypedDepth(reading: DetectorReading | null, depthM: number): DetectorReading {
-  return { currentMA: null, frequencyHz: null, raw: null, ...reading, depthM };
+  return { currentMA: null, frequencyHz: null, raw: null, ...reading, depthM: depthM || null };
 }
 
 export function computeDepthProfile(

@@ -27,7 +27,7 @@ function canMeetCondition(
     : (source.type === 'boolean') === (typeof value === 'boolean');
 }
 
-/** A condition that can no longer be met would hide its field for good. */
+/** A condition that can no longer be met would hide its field permanently. */
 function dropUnreachableConditions(fields: FieldDefinition[]): FieldDefinition[] {
   return fields.map((field) =>
     field.visibleWhen && !canMeetCondition(fields, field.visibleWhen)

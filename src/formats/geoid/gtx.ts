@@ -1,6 +1,7 @@
 // NOAA's GTX format: a 40-byte header, then one Float32 per node, all big-endian.
 import { AppError } from '@/domain/errors/AppError';
 import type { GridExtent, NodeGrid } from '@/domain/geodesy/types';
+import { createDataView } from '@/formats/shared/bytes';
 
 export const GTX_HEADER_BYTES = 40;
 
@@ -32,7 +33,7 @@ function isValidExtent(extent: GridExtent, sizeBytes: number): boolean {
 
 /** The grid reads its nodes from `bytes` on demand. */
 export function readGtx(bytes: Uint8Array): NodeGrid {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   const extent = bytes.length >= GTX_HEADER_BYTES ? readGtxHeader(view) : null;
   if (!extent || !isValidExtent(extent, bytes.length)) {
     throw new AppError(

@@ -4,6 +4,7 @@
 import range from 'lodash/range';
 
 import type { NodeGrid } from '@/domain/geodesy/types';
+import { createDataView } from '@/formats/shared/bytes';
 
 import { GTX_HEADER_BYTES, readGtx, readGtxHeader } from './gtx';
 
@@ -22,7 +23,7 @@ function getNodeOffset(nodeIndex: number): number {
 }
 
 export function readPackedGrid(bytes: Uint8Array): NodeGrid {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   return {
     ...readGtxHeader(view),
     getNodeValue(nodeIndex) {
@@ -39,7 +40,7 @@ export function packGtx(gtxBytes: Uint8Array): Uint8Array {
   const grid = readGtx(gtxBytes);
   const nodeCount = grid.rowCount * grid.columnCount;
   const bytes = new Uint8Array(getBlockOffset(nodeCount - 1) + BLOCK_BYTES);
-  const view = new DataView(bytes.buffer);
+  const view = createDataView(bytes);
   bytes.set(gtxBytes.subarray(0, GTX_HEADER_BYTES));
 
   for (const firstIndex of range(0, nodeCount, NODES_PER_BLOCK)) {

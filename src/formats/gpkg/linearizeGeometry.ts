@@ -10,7 +10,7 @@ function computeBulge(start: Coordinate, end: Coordinate, other: Coordinate): nu
 }
 
 /** Returns the points after `start`, up to `end`, with an interpolated Z. */
-function sampleArc(start: Coordinate, end: Coordinate, bulge: number): Coordinate[] {
+function sampleBulgeSegment(start: Coordinate, end: Coordinate, bulge: number): Coordinate[] {
   const points =
     bulge === 0 ? [] : sampleBulge([start[0], start[1], 0], [end[0], end[1], 0], bulge);
   const innerPoints = points.map(([x, y], index): Coordinate =>
@@ -29,8 +29,8 @@ function sampleCircularString(points: Coordinate[]): Coordinate[] {
     if (!start || !middle) return [end];
     const isCircle = start[0] === end[0] && start[1] === end[1];
     return [
-      ...sampleArc(start, middle, isCircle ? 1 : computeBulge(start, middle, end)),
-      ...sampleArc(middle, end, isCircle ? 1 : computeBulge(middle, end, start)),
+      ...sampleBulgeSegment(start, middle, isCircle ? 1 : computeBulge(start, middle, end)),
+      ...sampleBulgeSegment(middle, end, isCircle ? 1 : computeBulge(middle, end, start)),
     ];
   });
 }

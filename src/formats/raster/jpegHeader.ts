@@ -12,6 +12,7 @@ const MAX_TRAILER_BYTES = 65_536;
 const START_OF_SCAN = 0xffda;
 const PROGRESSIVE_FRAME = 0xffc2;
 const SUPPORTED_FRAMES = [0xffc0, 0xffc1, PROGRESSIVE_FRAME];
+const FRAME_OFFSETS = { height: 5, width: 7, componentCount: 9 };
 
 /** Lists the segments that precede `endMarker`. JPEG and JPEG 2000 share this syntax. */
 export async function listMarkerSegments(
@@ -59,9 +60,9 @@ export async function readJpegHeader(source: ByteSource): Promise<ImageHeader> {
     throw createUnsupportedEncodingError('The JPEG has no Huffman-coded DCT frame');
   }
   const view = await readView(source, frame.byteOffset, frame.byteCount);
-  const heightPx = view.getUint16(5);
-  const widthPx = view.getUint16(7);
-  const sampleCount = widthPx * heightPx * view.getUint8(9);
+  const heightPx = view.getUint16(FRAME_OFFSETS.height);
+  const widthPx = view.getUint16(FRAME_OFFSETS.width);
+  const sampleCount = widthPx * heightPx * view.getUint8(FRAME_OFFSETS.componentCount);
   // A progressive decoder holds every 16-bit coefficient, whatever the output size.
   const coefficientBytes = frame.marker === PROGRESSIVE_FRAME ? 2 * sampleCount : 0;
   return {

@@ -7,6 +7,9 @@ import { readJpegHeader } from './jpegHeader';
 
 export type TileFormat = 'png' | 'jpg' | 'webp';
 
+const SIGNATURES = { png: '89504e47', jpg: 'ffd8', webp: '52494646' };
+const PNG_WIDTH_OFFSET = 16;
+
 /** Each of the three kinds of first chunk stores the width in its own way (RFC 9649). */
 function readWebpWidth(view: DataView): number {
   const chunkKind = String.fromCharCode(view.getUint8(15));
@@ -23,13 +26,13 @@ export async function readTileImageHeader(
   bytes: Uint8Array,
 ): Promise<{ format: TileFormat; widthPx: number } | null> {
   const signature = toHex(bytes.subarray(0, 4));
-  if (signature === '89504e47') {
-    return { format: 'png', widthPx: createDataView(bytes).getUint32(16) };
+  if (signature === SIGNATURES.png) {
+    return { format: 'png', widthPx: createDataView(bytes).getUint32(PNG_WIDTH_OFFSET) };
   }
-  if (signature.startsWith('ffd8')) {
+  if (signature.startsWith(SIGNATURES.jpg)) {
     return { format: 'jpg', widthPx: (await readJpegHeader(createMemorySource(bytes))).widthPx };
   }
-  return signature === '52494646'
+  return signature === SIGNATURES.webp
     ? { format: 'webp', widthPx: readWebpWidth(createDataView(bytes)) }
     : null;
 }

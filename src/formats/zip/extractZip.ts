@@ -10,6 +10,7 @@ import { listZipEntries, type ZipEntry } from './zipDirectory';
 
 const LOCAL_HEADER_SIGNATURE = 0x0403_4b50;
 const LOCAL_HEADER_BYTES = 30;
+const LOCAL_HEADER_OFFSETS = { nameLength: 26, extraLength: 28 };
 const STORED_CHUNK_BYTES = 256 * 1024;
 // Deflate expands at most 1,032 times, so one chunk never exceeds 17 MB.
 const DEFLATED_CHUNK_BYTES = 16 * 1024;
@@ -29,7 +30,9 @@ async function readDataOffset(source: ByteSource, path: string, entry: ZipEntry)
   if (!isComplete || header.getUint32(0, true) !== LOCAL_HEADER_SIGNATURE) {
     throw createDamagedFileError(path, `no local header at headerOffset=${entry.headerOffset}`);
   }
-  const variableBytes = header.getUint16(26, true) + header.getUint16(28, true);
+  const variableBytes =
+    header.getUint16(LOCAL_HEADER_OFFSETS.nameLength, true) +
+    header.getUint16(LOCAL_HEADER_OFFSETS.extraLength, true);
   const dataOffset = entry.headerOffset + LOCAL_HEADER_BYTES + variableBytes;
   if (dataOffset + entry.compressedBytes > source.sizeBytes) {
     throw createDamagedFileError(path, `entry name=${entry.name} ends after the archive`);

@@ -25,6 +25,21 @@ const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
+const END_RECORD_OFFSETS = { directoryBytes: 12, directoryOffset: 16 };
+const ZIP64_END_RECORD_OFFSETS = { directoryBytes: 40, directoryOffset: 48 };
+const ENTRY_OFFSETS = {
+  hostSystem: 5,
+  flags: 8,
+  method: 10,
+  crc: 16,
+  compressedBytes: 20,
+  sizeBytes: 24,
+  nameLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  headerOffset: 42,
+};
+
 export interface ZipEntry {
   /** A relative path with `/` separators and no `..` segment. */
   name: string;
@@ -53,12 +68,12 @@ function locateDirectory(
     zip64Offset >= 0 && tail.getUint32(zip64Offset, true) === ZIP64_END_RECORD_SIGNATURE;
   return isZip64
     ? {
-        directoryBytes: getUint64(tail, zip64Offset + 40),
-        directoryOffset: getUint64(tail, zip64Offset + 48),
+        directoryBytes: getUint64(tail, zip64Offset + ZIP64_END_RECORD_OFFSETS.directoryBytes),
+        directoryOffset: getUint64(tail, zip64Offset + ZIP64_END_RECORD_OFFSETS.directoryOffset),
       }
     : {
-        directoryBytes: tail.getUint32(recordOffset + 12, true),
-        directoryOffset: tail.getUint32(recordOffset + 16, true),
+        directoryBytes: tail.getUint32(recordOffset + END_RECORD_OFFSETS.directoryBytes, true),
+        directoryOffset: tail.getUint32(recordOffset + END_RECORD_OFFSETS.directoryOffset, true),
       };
 }
 
@@ -79,7 +94,8 @@ function listZip64Values(extraFields: Uint8Array): number[] {
 /** The Windows file manager writes names in the DOS code page. */
 function decodeName(header: DataView, nameBytes: Uint8Array): string {
   const isDosName =
-    header.getUint8(5) === DOS_HOST_SYSTEM && !(header.getUint16(8, true) & UTF8_FLAG);
+    header.getUint8(ENTRY_OFFSETS.hostSystem) === DOS_HOST_SYSTEM &&
+    !(header.getUint16(ENTRY_OFFSETS.flags, true) & UTF8_FLAG);
   return isDosName ? decodeDosText(nameBytes) : ensureString(nameBytes);
 }
 
@@ -123,19 +139,19 @@ function parseEntry(
     const value = header.getUint32(byteOffset, true);
     return value === ZIP64_MARKER ? (zip64Values.shift() ?? value) : value;
   }
-  const flags = header.getUint16(8, true);
-  const method = header.getUint16(10, true);
+  const flags = header.getUint16(ENTRY_OFFSETS.flags, true);
+  const method = header.getUint16(ENTRY_OFFSETS.method, true);
   const isKnownMethod = method === STORED_METHOD || method === DEFLATE_METHOD;
   if (flags & ENCRYPTED_FLAG || !isKnownMethod) {
     throw createUnsupportedError(path, `flags=${flags}, method=${method}`);
   }
   return {
     name: toRelativeName(storedName, path),
-    sizeBytes: takeValue(24),
-    compressedBytes: takeValue(20),
+    sizeBytes: takeValue(ENTRY_OFFSETS.sizeBytes),
+    compressedBytes: takeValue(ENTRY_OFFSETS.compressedBytes),
     isDeflated: method === DEFLATE_METHOD,
-    crc: header.getInt32(16, true),
-    headerOffset: takeValue(42),
+    crc: header.getInt32(ENTRY_OFFSETS.crc, true),
+    headerOffset: takeValue(ENTRY_OFFSETS.headerOffset),
   };
 }
 
@@ -153,15 +169,15 @@ export async function listZipEntries(source: ByteSource, path: string): Promise<
       throw createDamagedFileError(path, `no directory entry at byteOffset=${byteOffset}`);
     }
     const nameOffset = byteOffset + ENTRY_HEADER_BYTES;
-    const nameEndOffset = nameOffset + header.getUint16(28, true);
-    const extraEndOffset = nameEndOffset + header.getUint16(30, true);
+    const nameEndOffset = nameOffset + header.getUint16(ENTRY_OFFSETS.nameLength, true);
+    const extraEndOffset = nameEndOffset + header.getUint16(ENTRY_OFFSETS.extraLength, true);
     const storedName = decodeName(header, directory.subarray(nameOffset, nameEndOffset));
     const isDirectory = /[/\\]$/.test(storedName);
     if (!isDirectory) {
       const zip64Values = listZip64Values(directory.subarray(nameEndOffset, extraEndOffset));
       entries.push(parseEntry(header, storedName, zip64Values, path));
     }
-    byteOffset = extraEndOffset + header.getUint16(32, true);
+    byteOffset = extraEndOffset + header.getUint16(ENTRY_OFFSETS.commentLength, true);
   }
   return entries;
 }

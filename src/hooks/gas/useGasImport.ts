@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
+import { toDateText } from '@/domain/forms/dates';
 import type { GasReading } from '@/domain/gas/types';
 import type { Project } from '@/domain/projects/types';
 import { useTracksQuery } from '@/hooks/tracks/useTracks';
@@ -34,7 +34,7 @@ export function usePickGasFile(): ServiceMutation<void, CsvFile | null> {
 
 export function useGasFilePreview(project: Project, file: CsvFile): GasFilePreview {
   const tracks = useTracksQuery(project.id).data ?? [];
-  const trackDates = uniq(tracks.map((track) => format(track.startedAt, 'yyyy-MM-dd')));
+  const trackDates = uniq(tracks.map((track) => toDateText(new Date(track.startedAt))));
   const [changes, setChanges] = useState<Partial<GasMapping>>({});
   const { columnNames } = file.layout;
   const columns = changes.columns ?? detectGasColumns(columnNames);

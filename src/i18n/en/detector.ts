@@ -3,6 +3,7 @@ export const detectorTexts = {
   noDepth: 'Depth not measured',
   signal: 'Signal',
   enterDepth: 'Enter a depth',
+  clearDepthHint: 'Enter 0 to mark it as not measured.',
   lastVertexDepth: 'Depth at the last vertex',
   vertex: 'Vertex {{number}}',
   usage:

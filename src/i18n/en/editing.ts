@@ -10,14 +10,7 @@ export const editingTexts = {
     previous: 'Previous vertex',
     next: 'Next vertex',
   },
-  origin: {
-    gnss: 'Measured',
-    offset: 'Offset',
-    digitized: 'Placed by hand',
-    snapped: 'Snapped',
-    extended: 'Extended',
-    imported: 'Imported',
-  },
+
   actions: {
     move: 'Move',
     remeasure: 'GNSS',

@@ -5,6 +5,7 @@ export const detectorTexts: typeof englishTexts = {
   noDepth: 'Profondeur non mesurée',
   signal: 'Signal',
   enterDepth: 'Saisir une profondeur',
+  clearDepthHint: 'Saisissez 0 pour la marquer comme non mesurée.',
   lastVertexDepth: 'Profondeur au dernier sommet',
   vertex: 'Sommet {{number}}',
   usage:

@@ -12,14 +12,7 @@ export const editingTexts: typeof englishTexts = {
     previous: 'Sommet précédent',
     next: 'Sommet suivant',
   },
-  origin: {
-    gnss: 'Levé',
-    offset: 'Déporté',
-    digitized: 'Placé à la main',
-    snapped: 'Accroché',
-    extended: 'Prolongé',
-    imported: 'Importé',
-  },
+
   actions: {
     move: 'Déplacer',
     remeasure: 'GNSS',

@@ -1,10 +1,11 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 
 import { limitImageSize } from '@/domain/media/imageSize';
 import type { FileStore } from '@/platform/files';
 import type { ImageConversion, Images } from '@/platform/media';
 import { rasterizeSvg } from '@/platform/rasterizeSvg';
+
+import { moveCachedFile } from './moveCachedFile';
 
 const SAVE_OPTIONS = {
   jpeg: { format: SaveFormat.JPEG, compress: 0.85 },
@@ -37,12 +38,7 @@ export function createNativeImages(files: FileStore): Images {
   return {
     async convertImage(sourceUri, targetPath, conversion) {
       const { uri, width, height } = await renderToCache(sourceUri, conversion);
-      try {
-        await files.copyFromUri(uri, targetPath);
-      } finally {
-        const cachedFile = new File(uri);
-        if (cachedFile.exists) cachedFile.delete();
-      }
+      await moveCachedFile(files, uri, targetPath);
       return { widthPx: width, heightPx: height };
     },
     rasterizeSvg,

@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
@@ -7,6 +6,7 @@ import type { FileStore } from '@/platform/files';
 import type { Printer } from '@/platform/printer';
 import { fontAssets } from '@/theme/fontAssets';
 
+import { moveCachedFile } from './moveCachedFile';
 import { readAssetBytes } from './readAssetBytes';
 
 export function createNativePrinter(files: FileStore): Printer {
@@ -23,12 +23,7 @@ export function createNativePrinter(files: FileStore): Printer {
         textZoom: 100,
       });
       const path = `${basePath}.pdf`;
-      try {
-        await files.copyFromUri(uri, path);
-      } finally {
-        const cachedFile = new File(uri);
-        if (cachedFile.exists) cachedFile.delete();
-      }
+      await moveCachedFile(files, uri, path);
       return { path, mimeType: 'application/pdf' };
     },
   };

@@ -168,3 +168,13 @@ test('a typed depth replaces the measured one and keeps the signal', async () =>
     { vertices: [{ reading: { depthM: 1.2, currentMA: 12 } }] },
   ]);
 });
+
+test('a typed depth of 0 marks the vertex as not measured', async () => {
+  const { context, sendReading, readPoints } = await startLocating();
+  await sendReading(0.85);
+  const [point] = await readPoints();
+
+  await setVertexDepth(context, { featureId: point?.id ?? NaN, vertexIndex: 0, depthM: 0 });
+
+  expect(await readPoints()).toMatchObject([{ vertices: [{ reading: { depthM: null } }] }]);
+});

@@ -23,7 +23,7 @@ export interface RasterFiles {
   prjFile: PickedFile | undefined;
 }
 
-/** A sidecar must bear the image's name: the world file of another sheet would misplace it. */
+/** A sidecar must have the image's base name: the world file of another sheet would misplace it. */
 export function selectRasterFiles(pickedFiles: PickedFile[]): RasterFiles {
   const rasters = pickedFiles.filter(({ name }) => RASTER_EXTENSIONS.includes(getExtension(name)));
   const [raster] = rasters;
