@@ -7,24 +7,29 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import { createTemporaryPath } from '@/storage/paths';
 import { createMbtiles, insertTile, withMbtiles } from '@/storage/rasters/mbtiles';
 
-import { renderSiteTile } from './renderSiteTile';
+import { drawSiteTile } from './drawSiteTile';
 import { convertSitePointToWgs84 } from './sampleSite';
 
-const PLAN_BOUNDS: Bounds = [
-  ...convertSitePointToWgs84([-60, -75]),
-  ...convertSitePointToWgs84([60, 75]),
-];
 const ZOOM_LEVELS = [
-  { zoom: 16, sizePx: 512 },
-  { zoom: 17, sizePx: 512 },
-  { zoom: 18, sizePx: 1024 },
+  { zoom: 16, sizePx: 512, radiusM: 200 },
+  { zoom: 17, sizePx: 1024, radiusM: 150 },
+  { zoom: 18, sizePx: 1024, radiusM: 90 },
 ];
+
+function computeSiteBounds(radiusM: number): Bounds {
+  return [
+    ...convertSitePointToWgs84([-radiusM, -radiusM]),
+    ...convertSitePointToWgs84([radiusM, radiusM]),
+  ];
+}
 
 async function encodeTile(address: TileAddress, sizePx: number): Promise<Uint8Array> {
   const canvas = new OffscreenCanvas(sizePx, sizePx);
-  canvas
-    .getContext('2d', { willReadFrequently: true })
-    ?.putImageData(new ImageData(renderSiteTile(address, sizePx), sizePx), 0, 0);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) {
+    throw new Error(`No 2D context for a canvas with sizePx=${sizePx}`);
+  }
+  drawSiteTile(context, address);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 });
   return new Uint8Array(await blob.arrayBuffer());
 }
@@ -34,8 +39,8 @@ export async function insertSitePlan(context: ServiceContext, projectId: string)
   const file = { fileName: 'Site plan.mbtiles', path: createTemporaryPath(), sizeBytes: 0 };
   const raster = await withMbtiles(context.platform.sql, file.path, async (connection) => {
     await createMbtiles(connection, async () => {
-      for (const { zoom, sizePx } of ZOOM_LEVELS) {
-        for (const address of listTiles(PLAN_BOUNDS, zoom)) {
+      for (const { zoom, sizePx, radiusM } of ZOOM_LEVELS) {
+        for (const address of listTiles(computeSiteBounds(radiusM), zoom)) {
           const image = await encodeTile(address, sizePx);
           file.sizeBytes += image.length;
           await insertTile(connection, address, image);

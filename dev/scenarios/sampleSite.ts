@@ -9,7 +9,7 @@ export const SITE_ORIGIN: [number, number] = [2.35215, 48.85668];
 /** The grid is turned anticlockwise from north. */
 export const SITE_ROTATION_DEG = 9;
 
-export const EARTH_RADIUS_M = 6_378_137;
+const EARTH_RADIUS_M = 6_378_137;
 
 export function convertSitePointToWgs84([x, y]: SitePoint): [number, number] {
   const rotationRad = toRadians(SITE_ROTATION_DEG);

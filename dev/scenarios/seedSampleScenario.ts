@@ -115,6 +115,8 @@ export async function seedSampleScenario(platform: Platform): Promise<void> {
       kind: 'background',
       sourceType: 'osm',
       color: '#219DBB',
+      // The site is invented, so real streets would not match it.
+      visible: false,
     });
     for (const sampleLayer of SAMPLE_LAYERS) {
       photoTargets.push(

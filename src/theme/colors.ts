@@ -30,6 +30,8 @@ export interface Palette {
   background: string;
   card: string;
   control: string;
+  /** The track of a switch that is off. It has a contrast of 3:1 with a card. */
+  inactiveControl: string;
   border: string;
   borderStrong: string;
   text: string;
@@ -43,6 +45,7 @@ export const lightPalette: Palette = {
   background: colors.surface,
   card: colors.surfaceRaised,
   control: colors.surfaceMuted,
+  inactiveControl: '#82949D',
   border: colors.border,
   borderStrong: colors.borderStrong,
   text: colors.text,
@@ -62,6 +65,7 @@ export const brandPalette: Palette = {
   background: colors.brand,
   card: 'rgba(255, 255, 255, 0.09)',
   control: 'rgba(255, 255, 255, 0.12)',
+  inactiveControl: 'rgba(255, 255, 255, 0.42)',
   border: 'rgba(255, 255, 255, 0.14)',
   borderStrong: 'rgba(255, 255, 255, 0.38)',
   text: colors.textOnBrand,

@@ -12,6 +12,7 @@ export const sizes = {
   wideLayoutWidth: 640,
   /** Below this height, the map's toolbar gives way to a bottom panel. */
   shortLayoutHeight: 740,
+  landscapePhoneHeight: 480,
 } as const;
 
 export const shadows = {

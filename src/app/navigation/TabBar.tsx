@@ -7,8 +7,9 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { SafeArea } from '@/components/shared/SafeArea';
 import { Touchable } from '@/components/shared/Touchable';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { brandPalette, colors } from '@/theme/colors';
-import { sizes } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 const TABS = [
   { routeName: 'ProjectsTab', icon: 'folder-multiple-outline', labelKey: 'common.tabs.projects' },
@@ -19,6 +20,7 @@ const TABS = [
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <SafeArea edges={['left', 'right', 'bottom']} style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
@@ -32,7 +34,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               aria-label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+              style={[styles.tab, isLandscapePhone && styles.compactTab]}
             >
               <Icon name={icon} color={color} />
               <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={1.3}>

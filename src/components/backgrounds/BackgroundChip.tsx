@@ -29,20 +29,21 @@ export function BackgroundChip({
     ? t(`backgrounds.status.${problem.kind}`)
     : t(`backgrounds.status.${problem.kind}Chip`, values);
   if (problem.kind === 'offline') {
-    return <Badge intent="warning" icon="cloud-off-outline" label={label} />;
+    return <Badge intent="warning" icon="cloud-off-outline" label={label} isFloating={!isCompact} />;
   }
   return (
     <Touchable
       aria-label={t('backgrounds.status.retryLayer', values)}
       accessibilityHint={problem.cause}
       onPress={problem.retry}
-      style={styles.target}
+      style={[styles.target, isCompact && styles.centered]}
     >
-      <Badge intent="danger" icon="refresh" label={label} />
+      <Badge intent="danger" icon="refresh" label={label} isFloating={!isCompact} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.target, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: sizes.target, maxWidth: '100%' },
+  centered: { justifyContent: 'center' },
 });

@@ -19,7 +19,7 @@ export function MatchesChip(): ReactNode {
       hitSlop={spacing.md}
       onPress={() => store.setState({ matches: null })}
     >
-      <Badge intent="warning" icon="close" label={t('map.matchCount', { count })} />
+      <Badge isFloating intent="warning" icon="close" label={t('map.matchCount', { count })} />
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { Intent } from '@/theme/colors';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, shadows, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,14 +12,16 @@ interface BadgeProps {
   label: string;
   intent?: Intent;
   icon?: IconName;
+  /** For a badge over the map: it gets a shadow, and its label may take two lines. */
+  isFloating?: boolean;
 }
 
-export function Badge({ label, intent = 'info', icon }: BadgeProps): ReactElement {
+export function Badge({ label, intent = 'info', icon, isFloating = false }: BadgeProps): ReactElement {
   const { background, foreground } = usePalette().intents[intent];
   return (
-    <View style={[styles.badge, { backgroundColor: background }]}>
+    <View style={[styles.badge, { backgroundColor: background }, isFloating && styles.floating]}>
       {icon && <Icon name={icon} size={15} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground} numberOfLines={1} style={styles.label}>
+      <AppText variant="captionStrong" color={foreground} numberOfLines={isFloating ? 2 : 1} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  floating: { paddingVertical: 6, borderRadius: radii.sheet, boxShadow: shadows.floating },
   label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingBottom: spacing.xs,
   },
-  subtitleInset: { paddingBottom: spacing.sm },
+  subtitleInset: { paddingTop: 2, paddingBottom: spacing.sm },
   emblem: { marginRight: 10 },
   titles: { flex: 1 },
 });

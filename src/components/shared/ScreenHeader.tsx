@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PaletteContext } from '@/contexts/PaletteContext';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { brandPalette, colors } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -34,11 +35,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLandscapePhone = useIsLandscapePhone();
   const isHomeTab = exitButton === 'none';
   return (
     <PaletteContext value={brandPalette}>
       <SafeArea edges={['top', 'left', 'right']} style={styles.header}>
-        <View style={[styles.bar, isHomeTab && styles.homeBar]}>
+        <View style={[styles.bar, isHomeTab && styles.homeBar, isLandscapePhone && styles.compactBar]}>
           {!isHomeTab && (
             <IconButton
               icon={exitButton === 'close' ? 'close' : 'arrow-left'}
@@ -67,6 +69,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  homeBar: { minHeight: 60, paddingLeft: spacing.md },
-  titles: { flex: 1, marginLeft: spacing.xs },
+  homeBar: { width: '100%', maxWidth: sizes.readableWidth, minHeight: 60, alignSelf: 'center', paddingLeft: spacing.md },
+  compactBar: { minHeight: sizes.target },
+  titles: { flex: 1, marginLeft: spacing.xs, paddingVertical: spacing.xs },
 });

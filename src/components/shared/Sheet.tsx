@@ -41,7 +41,7 @@ export function Sheet({ hasList, footer, children, ...headerProps }: SheetProps)
       }
     });
   const layoutStyle = isWideLayout
-    ? [styles.sideSheet, { width: sizes.sidePanelWidth + insets.right }]
+    ? [styles.sideSheet, { width: sizes.sidePanelWidth + insets.right, marginTop: insets.top }]
     : [styles.bottomSheet, { marginTop: insets.top + spacing.xl }];
 
   return (
@@ -49,7 +49,7 @@ export function Sheet({ hasList, footer, children, ...headerProps }: SheetProps)
       <View style={styles.frame}>
         <Animated.View style={[styles.sheet, layoutStyle, slideStyle]}>
           <SafeArea
-            edges={isWideLayout ? ['top', 'right', 'bottom'] : ['bottom']}
+            edges={isWideLayout ? ['right', 'bottom'] : ['bottom']}
             style={styles.content}
           >
             <GestureDetector gesture={dragGesture}>
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: { flexShrink: 1, backgroundColor: colors.surface },
   bottomSheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  sideSheet: { flexGrow: 1, alignSelf: 'flex-end' },
+  // It starts under the status bar, whose icons are white.
+  sideSheet: { flexGrow: 1, alignSelf: 'flex-end', borderTopLeftRadius: radii.sheet },
   content: { flexGrow: 1, flexShrink: 1 },
 });

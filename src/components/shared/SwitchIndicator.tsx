@@ -18,7 +18,7 @@ export function SwitchIndicator({ isOn }: SwitchIndicatorProps): ReactElement {
       style={[
         styles.track,
         isOn && styles.trackOn,
-        { backgroundColor: isOn ? palette.action : palette.borderStrong },
+        { backgroundColor: isOn ? palette.action : palette.inactiveControl },
       ]}
     >
       <View style={[styles.thumb, { backgroundColor: palette.background }]}>

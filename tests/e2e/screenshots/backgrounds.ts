@@ -48,8 +48,11 @@ defineScreenshots('backgrounds', {
     await addFailingWms(preview);
     await preview.press(preview.t('common.back'));
   },
-  offline: async ({ page, openProject }) => {
+  offline: async ({ t, page, openProject, press }) => {
     await openProject();
+    await press(t('layers.title'));
+    await press(t('layers.show', { name: 'OpenStreetMap' }));
+    await press(t('common.back'));
     await page.evaluate(() => window.simulator.network.setOnline(false));
   },
 });

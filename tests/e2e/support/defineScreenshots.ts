@@ -36,7 +36,11 @@ async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   const variants = VARIANTS.filter(({ name }) => isSelected(name, process.env.SIZES));
   for (const { name, viewport, textSize } of variants) {
     await page.setViewportSize(viewport);
-    await page.addStyleTag({ content: `* { text-size-adjust: ${textSize} !important; }` });
+    // Icons are glyphs of a font, but a phone's text size setting does not apply to them.
+    await page.addStyleTag({
+      content: `* { text-size-adjust: ${textSize} !important; }
+        [style*='material-community'] { text-size-adjust: 100% !important; }`,
+    });
     await waitUntilRequestsStop(page);
     await page.locator('[data-map-busy]').waitFor({ state: 'hidden' });
     await page.screenshot({ path: `${pathPrefix}.${name}.png` });

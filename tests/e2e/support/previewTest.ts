@@ -1,23 +1,25 @@
 import { isLoopbackUrl } from '@dev/fakes/fetchFromLoopback';
 import { test as baseTest, expect, type Route } from '@playwright/test';
-import memoize from 'lodash/memoize';
+import { PNG } from 'pngjs';
 
 import type { Language } from '@/domain/settings/types';
 
 import { createPreviewDriver, type PreviewDriver } from './createPreviewDriver';
-import { parseTileAddress, renderStreetTile } from './streetTiles';
 
-const getTileImage = memoize((url: string) => {
-  const tileAddress = parseTileAddress(url);
-  return tileAddress && renderStreetTile(tileAddress);
-});
+/** A `{z}/{x}/{y}` URL or a WMTS GetTile request. */
+const TILE_URL_PATTERN = /\/\d+\/\d+\/\d+\.\w+$|TILEMATRIX=/;
 
-/** No request leaves the machine: a tile is drawn here, and anything else fails. */
+function createPlainTile(): Buffer {
+  const image = new PNG({ width: 1, height: 1 });
+  image.data.set([243, 240, 233, 255]);
+  return PNG.sync.write(image);
+}
+
+/** No request leaves the machine: a tile is a plain image, and anything else fails. */
 function answerRemoteRequest(route: Route): Promise<void> {
-  const body = getTileImage(route.request().url());
-  return body
+  return TILE_URL_PATTERN.test(route.request().url())
     ? route.fulfill({
-        body,
+        body: createPlainTile(),
         contentType: 'image/png',
         headers: { 'access-control-allow-origin': '*' },
       })
