@@ -10,7 +10,7 @@ export const sizes = {
   sidePanelWidth: 380,
   /** From this width on, sheets become side panels. */
   wideLayoutWidth: 640,
-  /** Below this height, the map's toolbar gives way to a bottom panel. */
+  /** Below this height, the map's toolbar gives way to a tool's panel. */
   shortLayoutHeight: 740,
   landscapePhoneHeight: 480,
 } as const;

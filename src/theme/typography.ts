@@ -34,4 +34,7 @@ export const textVariants = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** At a larger scale, the position bar's two lines wrap on a 360 pt screen. */
+export const MAX_STATUS_BAR_FONT_SCALE = 1.1;
+
 export type TextVariant = keyof typeof textVariants;

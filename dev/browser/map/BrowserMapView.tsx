@@ -46,7 +46,7 @@ export function BrowserMapView({
     const { initialCamera, backgroundColor } = getLatestProps();
     const map = new MapLibreMap({
       container,
-      style: createBaseStyle(backgroundColor),
+      style: { ...createBaseStyle(backgroundColor), glyphs: 'glyphs://{fontstack}#{range}' },
       center: initialCamera.center,
       zoom: initialCamera.zoom,
       maxZoom: MAX_ZOOM,

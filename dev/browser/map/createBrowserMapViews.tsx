@@ -1,11 +1,14 @@
 import type { FakeMapTiles } from '@dev/fakes/createFakeMap';
 import type { SimulatedOperator } from '@dev/fakes/createSimulatedOperator';
+import { Asset } from 'expo-asset';
 import memoize from 'lodash/memoize';
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
 
+import { glyphAssets } from '@/assets/glyphs/glyphAssets';
 import type { MapViews } from '@/platform/map';
 import type { SqlConnection, SqlEngine } from '@/platform/sql';
 
+import { fetchAssetBytes } from '../fetchAssetBytes';
 import { BrowserDragHandle } from './BrowserDragHandle';
 import { BrowserMapView } from './BrowserMapView';
 import { BrowserSource } from './BrowserSource';
@@ -32,6 +35,12 @@ async function readTile(connection: SqlConnection, tileAddress: string): Promise
   return row?.[0] instanceof Uint8Array ? row[0].slice().buffer : new ArrayBuffer(0);
 }
 
+/** As on the phone, a range that is not bundled is empty. `rangeName` is such as `0-255`. */
+async function readGlyphRange(rangeName: string): Promise<ArrayBufferLike> {
+  const asset = glyphAssets[Number.parseInt(rangeName, 10)];
+  return asset ? (await fetchAssetBytes(Asset.fromModule(asset))).buffer : new ArrayBuffer(0);
+}
+
 export function createBrowserMapViews(
   sql: SqlEngine,
   tiles: FakeMapTiles,
@@ -40,6 +49,8 @@ export function createBrowserMapViews(
   // metro.config.js copies the worker to the public directory.
   setWorkerUrl('/maplibre-gl-worker.mjs');
   const openDatabase = memoize((path: string) => sql.openDatabase(path));
+  addProtocol('glyphs', async ({ url }) => ({
+ data: await readGlyphRange(new URL(url).hash.slice(1)) }));
   addProtocol('mbtiles', async ({ url }) => {
     const [path = '', tileAddress] = url.replace('mbtiles://', '').split('#');
     const connection = await openDatabase(path);

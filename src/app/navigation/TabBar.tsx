@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.brandDeep, borderTopWidth: 1, borderTopColor: brandPalette.card },
   tabs: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center', flexDirection: 'row' },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  compactTab: { minHeight: sizes.target, flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +11,21 @@ import { ScrollBody } from '@/components/shared/ScrollBody';
 import { TextField } from '@/components/shared/TextField';
 import { GEOMETRY_TYPES, type GeometryType } from '@/domain/geometry/types';
 import { useAddCaptureLayer } from '@/hooks/layers/useLayerMutations';
+import { useFittingTemplates } from '@/hooks/templates/useTemplates';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
-export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
+/** The chosen template is a parameter, so that the template editor can hand back a new one. */
+type NewLayerScreenProps = StaticScreenProps<{ projectId: string; templateId?: string | null }>;
+
+export function NewLayerScreen({ route }: NewLayerScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const creation = useAddCaptureLayer();
   const [nameText, setNameText] = useState('');
   const [geometryType, setGeometryType] = useState<GeometryType>('point');
-  // A template can be restricted to one geometry type, so each type keeps its own choice.
-  const [templateIds, setTemplateIds] = useState<Partial<Record<GeometryType, string | null>>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = nameText.trim();
-  const templateId = templateIds[geometryType] ?? null;
+  const templateId = useFittingTemplates(geometryType).find(({ id }) => id === route.params.templateId)?.id ?? null;
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: name !== '' });
 
   function handleCreate(): void {
@@ -53,6 +55,7 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
         <TextField
           label={t('common.name')}
           isRequired
+          autoFocus
           value={nameText}
           onChangeText={setNameText}
           error={wasSubmitted && name === '' ? t('common.nameRequired') : undefined}
@@ -70,7 +73,8 @@ export function NewLayerScreen({ route }: StaticScreenProps<{ projectId: string 
         <LayerTemplateField
           geometryType={geometryType}
           templateId={templateId}
-          onChange={(newId) => setTemplateIds({ ...templateIds, [geometryType]: newId })}
+          onChange={(newId) => navigation.dispatch(CommonActions.setParams({ templateId: newId }))}
+ onCreate={(starterId) => navigation.navigate('TemplateEditor', { starterId, layer: { id: null, name } })}
         />
       </ScrollBody>
     </Screen>

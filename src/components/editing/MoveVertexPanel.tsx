@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AimingTools } from '@/components/recording/AimingTools';
 import { DistanceFigure } from '@/components/recording/DistanceFigure';
@@ -53,8 +54,10 @@ export function MoveVertexPanel({ session, onMove, onClose }: MoveVertexPanelPro
           liveEnd={crosshairVertex?.coordinate ?? null}
           crsCode={crsCode}
         />
-        <AimingTools crsCode={crsCode} onTypeVertex={onMove} />
+        <Row isSingleLine style={styles.tools}><AimingTools crsCode={crsCode} onTypeVertex={onMove} /></Row>
       </Row>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ tools: { flex: 1.5 } });

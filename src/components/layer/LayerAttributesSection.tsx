@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,7 @@ function canLabelFeatures(field: FieldDefinition): boolean {
 
 export function LayerAttributesSection({ layer }: LayerProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const edit = useEditLayer(layer.id);
   const fields = useSymbologyFieldsQuery(layer).data ?? [];
   const symbology = getSymbology(layer);
@@ -39,6 +41,7 @@ export function LayerAttributesSection({ layer }: LayerProps): ReactElement {
             geometryType={layer.geometryType}
             templateId={layer.templateId}
             onChange={(templateId) => edit.run({ templateId })}
+ onCreate={(starterId) => navigation.navigate('TemplateEditor', { starterId, layer: { id: layer.id, name: layer.name } })}
           />
         )}
         <OptionalChoiceField

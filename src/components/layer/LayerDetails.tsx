@@ -28,13 +28,13 @@ export function LayerDetails({ layer }: LayerProps): ReactElement {
       <ScrollBody>
         <LayerActions layer={layer} />
         {hasFeatures && !layer.editable && <ReadOnlyNotice layer={layer} />}
+        {hasFeatures && <LayerAttributesSection layer={layer} />}
         <Section title={t('layers.style.title')}>
           <Card>
             {hasFeatures && <SymbolFields layer={layer} />}
             <OpacityField layer={layer} />
           </Card>
         </Section>
-        {hasFeatures && <LayerAttributesSection layer={layer} />}
         {layer.editable && <ClassSettingsSection layer={layer} />}
         <DeleteLayerButton layer={layer} />
       </ScrollBody>

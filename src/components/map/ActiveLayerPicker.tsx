@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { LayerFeatureCount } from '@/components/layer/LayerFeatureCount';
 import { LayerSymbol } from '@/components/layer/LayerSymbol';
 import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
@@ -18,10 +20,16 @@ import type { MapPartProps } from './types';
 
 export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const activation = useActivateLayer();
   const [isOpen, setIsOpen] = useState(false);
   const editableLayers = sortByDrawOrder(layers.filter((layer) => layer.editable)).reverse();
   const activeLayer = editableLayers.find((layer) => layer.id === project.activeLayerId);
+
+  function handleNewLayer(): void {
+    setIsOpen(false);
+    navigation.navigate('NewLayer', { projectId: project.id });
+  }
 
   return (
     <>
@@ -46,6 +54,7 @@ export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactEleme
         <Sheet
           title={t('map.activeLayer.title')}
           subtitle={t('map.activeLayer.hint')}
+ footer={<Button variant="outline" icon="plus" label={t('layers.newLayer')} onPress={handleNewLayer} />}
           onClose={() => setIsOpen(false)}
         >
           {editableLayers.length === 0 ? (

@@ -36,7 +36,7 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
   const isWideLayout = useIsWideLayout();
   const isShortLayout = useIsShortLayout();
   const hasBottomPanel = tool !== undefined && !isWideLayout;
-  const hasToolbar = !hasBottomPanel || !isShortLayout;
+  const hasToolbar = !tool || !isShortLayout;
   const mapEdges: Edge[] = tool && isWideLayout ? ['left'] : ['left', 'right'];
   useProjectPositioning(partProps.project);
   useInstrumentProject(partProps.project);
@@ -59,7 +59,7 @@ export function MapFrame({ request, ...partProps }: MapFrameProps): ReactElement
               <MapToolbar {...partProps} />
             </SafeArea>
           )}
-          <LostDeviceBanner />
+          <LostDeviceBanner edges={mapEdges} />
           <View style={styles.body}>
             <View
               onLayout={handleMapLayout}

@@ -61,7 +61,7 @@ export function MeasurePanel({ project }: MapPartProps): ReactElement {
       subtitle={t('recording.digitize.hint')}
       onClose={closeTool}
       footer={
-        <Row>
+        <Row isSingleLine>
           <Button
             variant="outline"
             label={t('common.clear')}

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { StatusPill } from './StatusPill';
 
@@ -49,7 +50,7 @@ export function FixPills({ sample, isMocked, isRejected }: FixPillsProps): React
           variant="label"
           color={textColor}
           aria-label={`${t('position.detail.satellites')} ${satelliteCountText}`}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
         >
           {satelliteCountText}
         </AppText>

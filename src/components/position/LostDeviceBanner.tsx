@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { Edge } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
@@ -12,8 +13,13 @@ import { usePositionProblem } from '@/hooks/position/usePosition';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
 
+interface LostDeviceBannerProps {
+  /** The sides where the banner reaches the edge of the screen. */
+  edges?: Edge[];
+}
+
 /** Names the instruments whose connection dropped, and opens Devices. It is empty without any. */
-export function LostDeviceBanner(): ReactElement | null {
+export function LostDeviceBanner({ edges = ['left', 'right'] }: LostDeviceBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSourceLost = usePositionProblem() === 'receiverLost';
@@ -22,7 +28,7 @@ export function LostDeviceBanner(): ReactElement | null {
     return null;
   }
   return (
-    <SafeArea role="alert" aria-live="assertive" edges={['left', 'right']} style={styles.banner}>
+    <SafeArea role="alert" aria-live="assertive" edges={edges} style={styles.banner}>
       <Touchable onPress={() => navigation.navigate('Devices')} style={styles.content}>
         <Icon name="link-off" size={22} color={colors.textOnBrand} />
         <View style={styles.texts}>

@@ -12,6 +12,7 @@ import type { ProjectSettings } from '@/domain/projects/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
+import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
 
 import { CoordinateLine } from './CoordinateLine';
 import { FixPills } from './FixPills';
@@ -61,7 +62,7 @@ export function PositionStatusBar({ project }: PositionStatusBarProps): ReactEle
           {freshPosition ? (
             <CoordinateLine position={freshPosition} crsCode={crsCode} isRejected={isRejected} />
           ) : (
-            <AppText variant="message" isMuted numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <AppText variant="message" isMuted numberOfLines={1} maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}>
               {t(`position.problems.${problem ?? 'noFix'}.hint`)}
             </AppText>
           )}

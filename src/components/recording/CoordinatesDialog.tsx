@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
 import { Dialog } from '@/components/shared/Dialog';
-import { Notice } from '@/components/shared/Notice';
 import { NumberField } from '@/components/shared/NumberField';
 import { getCrs, isInAreaOfUse } from '@/domain/geodesy/crs';
 import { getCrsTransform } from '@/domain/geodesy/transform';
@@ -81,6 +80,7 @@ export function CoordinatesDialog({
     <Dialog
       title={t('recording.coordinates.title')}
       message={shortName}
+ error={wasSubmitted && isOutsideArea ? t('recording.coordinates.outsideArea', { crsName: shortName }) : undefined}
       onDismiss={onClose}
       actions={
         <>
@@ -101,12 +101,6 @@ export function CoordinatesDialog({
           onChangeText={(text) => setTexts((current) => ({ ...current, [axis]: text }))}
         />
       ))}
-      {wasSubmitted && isOutsideArea && (
-        <Notice
-          intent="danger"
-          message={t('recording.coordinates.outsideArea', { crsName: shortName })}
-        />
-      )}
     </Dialog>
   );
 }

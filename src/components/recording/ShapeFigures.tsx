@@ -36,6 +36,7 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
       )}
       <Row>
         <Figure
+ isNarrow
           label={t('recording.figures.vertices')}
           value={formatNumber(countShapeVertices(shape))}
         />

@@ -1,17 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useHasRoomForFooter } from '@/hooks/useHasRoomForFooter';
 import { colors } from '@/theme/colors';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { ModalLayer } from './ModalLayer';
+import { Notice } from './Notice';
+import { PanelContent } from './PanelContent';
 import { Row } from './Row';
 import { SafeArea } from './SafeArea';
 
 interface DialogProps {
   title: string;
   message?: string;
+  /** A refusal that concerns no single field. It stays in view above the buttons. */
+  error?: string;
   /** Called by Android Back. */
   onDismiss: () => void;
   /** Wide buttons, the confirming one last. */
@@ -23,26 +28,24 @@ interface DialogProps {
 export function Dialog({
   title,
   message,
+  error,
   onDismiss,
   actions,
   children,
 }: DialogProps): ReactElement {
+  const hasRoomForFooter = useHasRoomForFooter();
+  const footer = (<>{error !== undefined && <Notice intent="danger" message={error} />}<Row style={styles.actions}>{actions}</Row></>);
   return (
     <ModalLayer onDismiss={onDismiss} isBackdropPressable={false}>
       <SafeArea edges={['top', 'bottom']} style={styles.frame}>
         <View style={styles.dialog}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <PanelContent footer={hasRoomForFooter && footer}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
             {message !== undefined && <AppText isMuted>{message}</AppText>}
             {children}
-            <Row style={styles.actions}>{actions}</Row>
-          </ScrollView>
+</PanelContent>
         </View>
       </SafeArea>
     </ModalLayer>
@@ -55,10 +58,12 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     flexShrink: 1,
+    paddingTop: 20,
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.sm,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.md, padding: 20 },
-  actions: { marginTop: spacing.sm },
+  actions: { marginTop: spacing.xs },
 });

@@ -11,6 +11,8 @@ interface FigureProps {
   unit?: string;
   color?: string;
   isCentered?: boolean;
+  /** For a count, which leaves more of the `Row` to longer figures. */
+  isNarrow?: boolean;
 }
 
 /** A labelled number. In a `Row`, figures get equal widths, so a changing value moves nothing. */
@@ -20,12 +22,13 @@ export function Figure({
   unit,
   color,
   isCentered = false,
+  isNarrow = false,
 }: FigureProps): ReactElement {
   return (
     <View
       accessible
       aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-      style={[styles.figure, isCentered && styles.centered]}
+      style={[styles.figure, isCentered && styles.centered, isNarrow && styles.narrow]}
     >
       <AppText variant="caption" isMuted numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {label}
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
   figure: { flex: 1 },
   // Android gives a whole line the height of its last nested text.
   unit: { lineHeight: textVariants.figure.lineHeight },
+  narrow: { flex: 0.7 },
   centered: { alignItems: 'center' },
 });

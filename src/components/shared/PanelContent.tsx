@@ -20,7 +20,7 @@ export function PanelContent({
 }: PanelContentProps & { isCollapsed?: boolean }): ReactElement {
   const [viewportHeightPt, setViewportHeightPt] = useState(Infinity);
   const [contentHeightPt, setContentHeightPt] = useState(0);
-  const isClipped = !isCollapsed && contentHeightPt - spacing.md > viewportHeightPt;
+  const isClipped = !isCollapsed && contentHeightPt - spacing.sm > viewportHeightPt;
   return (
     <>
       {hasList ? (

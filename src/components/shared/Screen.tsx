@@ -13,7 +13,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps extends ScreenHeaderProps {
   /** `brand` is navy. Shared components take their colours from it. */
   background?: 'light' | 'brand';
-  /** Stays above the keyboard. Usually a `Row` of buttons. */
+  /** Stays above the keyboard, if both fit. Usually a `Row` of buttons. */
   footer?: ReactNode;
   /** An accent `Button` at the bottom right. Give the `ScrollBody` `hasFloatingAction`. */
   floatingAction?: ReactNode;

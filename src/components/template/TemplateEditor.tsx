@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,11 +22,12 @@ import { TemplatePreview } from './TemplatePreview';
 interface TemplateEditorProps {
   library: TemplateLibrary;
   initialEdit: TemplateEdit;
+  /** Closes the screen. */
+  onSaved: (templateId: string) => void;
 }
 
-export function TemplateEditor({ library, initialEdit }: TemplateEditorProps): ReactElement {
+export function TemplateEditor({ library, initialEdit, onSaved }: TemplateEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showToast } = useNotifications();
   const scrollRef = useAnimatedRef<ScrollView>();
   const saving = useSaveTemplate();
@@ -47,11 +47,11 @@ export function TemplateEditor({ library, initialEdit }: TemplateEditorProps): R
       return;
     }
     const layerIds = edit.layerIds.filter((id) => fittingLayers.some((layer) => layer.id === id));
-    saving.run({ ...edit, name, layerIds }, () => {
+    saving.run({ ...edit, name, layerIds }, (templateId) => {
       setStep('saved');
       showToast(t('forms.savedNamed', { title: name }));
       allowLeaving();
-      navigation.goBack();
+      onSaved(templateId);
     });
   }
 
@@ -82,6 +82,7 @@ export function TemplateEditor({ library, initialEdit }: TemplateEditorProps): R
         <TextField
           label={t('common.name')}
           isRequired
+          autoFocus={initialEdit.name === ''}
           value={edit.name}
           error={step === 'refused' && name === '' ? t('common.nameRequired') : undefined}
           onChangeText={(text) => updateEdit({ name: text })}

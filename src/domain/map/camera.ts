@@ -18,7 +18,7 @@ export const DEFAULT_CAMERA: MapCamera = { center: [2.5, 46.6], zoom: 4.2, beari
 const WORLD_SIZE_AT_ZOOM_0_PT = 512;
 
 /** The part of each side of the map that fitted bounds fill, clear of the rails. */
-const FIT_FRACTION = 0.62;
+const FIT_FRACTIONS = { width: 0.62, height: 0.8 };
 
 export function toLngLat(coordinate: Coordinate): LngLat {
   return [coordinate[0], coordinate[1]];
@@ -34,7 +34,7 @@ export function computeFittingCamera([west, south, east, north]: Bounds, size: M
   const bottomDeg = toMercatorDeg(south);
   const topDeg = toMercatorDeg(north);
   const pointsPerDeg =
-    FIT_FRACTION * Math.min(size.widthPt / (east - west), size.heightPt / (topDeg - bottomDeg));
+    Math.min(FIT_FRACTIONS.width * size.widthPt / (east - west), FIT_FRACTIONS.height * size.heightPt / (topDeg - bottomDeg));
   return {
     center: [(west + east) / 2, fromMercatorDeg((bottomDeg + topDeg) / 2)],
     zoom: clamp(Math.log2((pointsPerDeg * 360) / WORLD_SIZE_AT_ZOOM_0_PT), 0, SURVEY_ZOOM),

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { fitsLayer } from '@/domain/forms/templateEditing';
 import type { FormTemplate, TemplateContent } from '@/domain/forms/types';
+import type { GeometryType } from '@/domain/geometry/types';
 import { type ServiceMutation, useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import {
@@ -25,7 +27,13 @@ export function useTemplateLibraryQuery(): UseQueryResult<TemplateLibrary> {
   });
 }
 
-export function useSaveTemplate(): ServiceMutation<TemplateEdit> {
+/** Returns the templates that a layer of `geometryType` can use. */
+export function useFittingTemplates(geometryType: GeometryType | null): FormTemplate[] {
+  const templates = useTemplateLibraryQuery().data?.templates ?? [];
+  return templates.filter((template) => fitsLayer(template, { geometryType }));
+}
+
+export function useSaveTemplate(): ServiceMutation<TemplateEdit, string> {
   return useServiceMutation(saveTemplate);
 }
 

@@ -9,7 +9,7 @@ export const formsTexts = {
   noFields: {
     title: 'This layer has no form',
     message:
-      'Save keeps the position alone. To add attributes, link a form to the layer in the Forms tab.',
+      'Save keeps the position alone. To add attributes, open the layer in Layers and give it a form.',
   },
   discardNew: {
     point: 'Discard this point?',

@@ -14,6 +14,6 @@ export const mapTexts = {
     title: 'Active layer',
     hint: 'New features of its type go into this layer.',
     choose: 'Choose a layer',
-    empty: 'This project has no layer to record into. Add one in Layers.',
+    empty: 'This project has no layer to record into.',
   },
 };

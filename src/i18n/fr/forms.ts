@@ -11,7 +11,7 @@ export const formsTexts: typeof englishTexts = {
   noFields: {
     title: 'Cette couche n’a pas de formulaire',
     message:
-      'Seule la position sera enregistrée. Pour saisir des attributs, associez un formulaire à la couche dans l’onglet Formulaires.',
+      'Seule la position sera enregistrée. Pour saisir des attributs, ouvrez la couche dans Couches et donnez-lui un formulaire.',
   },
   discardNew: {
     point: 'Abandonner ce point ?',
@@ -36,7 +36,7 @@ export const formsTexts: typeof englishTexts = {
     atMost: 'Saisissez {{max}} ou moins.',
   },
   media: {
-    camera: 'Appareil photo',
+    camera: 'Caméra',
     gallery: 'Galerie',
     previous: 'Image précédente',
     next: 'Image suivante',

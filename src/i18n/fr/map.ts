@@ -16,6 +16,6 @@ export const mapTexts: typeof englishTexts = {
     title: 'Couche active',
     hint: 'Elle reçoit les nouveaux objets de son type.',
     choose: 'Choisir une couche',
-    empty: 'Ce projet n’a aucune couche de saisie. Ajoutez-en une dans Couches.',
+    empty: 'Ce projet n’a aucune couche de saisie.',
   },
 };

@@ -69,7 +69,7 @@ export const recordingTexts: typeof englishTexts = {
     time: 'Temps',
     interval: 'Intervalle entre les sommets',
     start: 'Démarrer',
-    running: 'Sommets automatiques : intervalle de {{interval}}',
+    running: 'Sommets automatiques · {{interval}}',
     stop: 'Arrêter les sommets automatiques',
   },
   extend: {

@@ -4,7 +4,7 @@ export const templatesTexts: typeof englishTexts = {
   newForm: 'Nouveau formulaire',
   editForm: 'Modifier le formulaire',
   blankForm: 'Formulaire vierge',
-  starterHint: 'Partez d’un métier. Chaque champ reste modifiable.',
+  starterHint: 'Partez d’un métier. Tout reste modifiable.',
   openFile: 'Ouvrir un fichier de formulaire',
   shareFile: 'Partager le fichier',
   added: 'Ajouté : {{name}}',

@@ -33,16 +33,14 @@ export function loadTemplateLibrary({ database }: ServiceContext): Promise<Templ
 export function saveTemplate(
   { database }: ServiceContext,
   { id, layerIds, ...content }: TemplateEdit,
-): Promise<void> {
+): Promise<FormTemplate['id']> {
   return database.write(async (transaction) => {
     if (id !== null) {
       await updateTemplate(transaction, { ...content, id });
     }
-    await bindTemplate(
-      transaction,
-      id ?? (await insertTemplate(transaction, content)).id,
-      layerIds,
-    );
+    const templateId = id ?? (await insertTemplate(transaction, content)).id;
+    await bindTemplate(transaction, templateId, layerIds);
+    return templateId;
   });
 }
 

@@ -3,6 +3,7 @@ import type { PreviewOptions } from '@dev/browser/previewOptions';
 import type { Page } from '@playwright/test';
 
 import type { Language } from '@/domain/settings/types';
+import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
 
 import type { PreviewDriver } from './createPreviewDriver';
 import { test } from './previewTest';
@@ -12,8 +13,8 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const QUIET_PERIOD_MS = 600;
 
 const VARIANTS = [
-  ...Object.entries(DEVICE_SIZES).map(([name, viewport]) => ({ name, viewport, textSize: '100%' })),
-  { name: 'large-text', viewport: DEVICE_SIZES.small, textSize: '130%' },
+  ...Object.entries(DEVICE_SIZES).map(([name, viewport]) => ({ name, viewport, textScale: 1 })),
+  { name: 'large-text', viewport: DEVICE_SIZES.small, textScale: 1.3 },
 ];
 const LANGUAGES: Language[] = ['en', 'fr'];
 
@@ -22,6 +23,18 @@ type PrepareState = (preview: PreviewDriver) => Promise<unknown>;
 /** `filter` is a comma-separated list. Without one, everything is selected. */
 function isSelected(name: string, filter: string | undefined): boolean {
   return filter?.split(',').includes(name) ?? true;
+}
+
+/** As on a phone, icons keep their size and the position bar grows less than other text. */
+function formatTextScaleCss(textScale: number): string {
+  const scalesBySelector = {
+    '*': textScale,
+    '[data-testid=position-status-bar] *': Math.min(textScale, MAX_STATUS_BAR_FONT_SCALE),
+    '[style*=material-community]': 1,
+  };
+  return Object.entries(scalesBySelector)
+    .map(([selector, scale]) => `${selector} { text-size-adjust: ${100 * scale}% !important; }`)
+    .join('\n');
 }
 
 async function waitUntilRequestsStop(page: Page): Promise<void> {
@@ -34,13 +47,9 @@ async function waitUntilRequestsStop(page: Page): Promise<void> {
 
 async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   const variants = VARIANTS.filter(({ name }) => isSelected(name, process.env.SIZES));
-  for (const { name, viewport, textSize } of variants) {
+  for (const { name, viewport, textScale } of variants) {
     await page.setViewportSize(viewport);
-    // Icons are glyphs of a font, but a phone's text size setting does not apply to them.
-    await page.addStyleTag({
-      content: `* { text-size-adjust: ${textSize} !important; }
-        [style*='material-community'] { text-size-adjust: 100% !important; }`,
-    });
+    await page.addStyleTag({ content: formatTextScaleCss(textScale) });
     await waitUntilRequestsStop(page);
     await page.locator('[data-map-busy]').waitFor({ state: 'hidden' });
     await page.screenshot({ path: `${pathPrefix}.${name}.png` });
