@@ -50,7 +50,8 @@ export function createBrowserMapViews(
   setWorkerUrl('/maplibre-gl-worker.mjs');
   const openDatabase = memoize((path: string) => sql.openDatabase(path));
   addProtocol('glyphs', async ({ url }) => ({
- data: await readGlyphRange(new URL(url).hash.slice(1)) }));
+    data: await readGlyphRange(new URL(url).hash.slice(1)),
+  }));
   addProtocol('mbtiles', async ({ url }) => {
     const [path = '', tileAddress] = url.replace('mbtiles://', '').split('#');
     const connection = await openDatabase(path);

@@ -25,7 +25,8 @@ export function NewLayerScreen({ route }: NewLayerScreenProps): ReactElement {
   const [geometryType, setGeometryType] = useState<GeometryType>('point');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = nameText.trim();
-  const templateId = useFittingTemplates(geometryType).find(({ id }) => id === route.params.templateId)?.id ?? null;
+  const templateId =
+    useFittingTemplates(geometryType).find(({ id }) => id === route.params.templateId)?.id ?? null;
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: name !== '' });
 
   function handleCreate(): void {
@@ -74,7 +75,9 @@ export function NewLayerScreen({ route }: NewLayerScreenProps): ReactElement {
           geometryType={geometryType}
           templateId={templateId}
           onChange={(newId) => navigation.dispatch(CommonActions.setParams({ templateId: newId }))}
- onCreate={(starterId) => navigation.navigate('TemplateEditor', { starterId, layer: { id: null, name } })}
+          onCreate={(starterId) =>
+            navigation.navigate('TemplateEditor', { starterId, layer: { id: null, name } })
+          }
         />
       </ScrollBody>
     </Screen>

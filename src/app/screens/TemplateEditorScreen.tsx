@@ -40,7 +40,9 @@ export function TemplateEditorScreen({ route }: TemplateEditorScreenProps): Reac
 
   function handleSaved(savedTemplateId: string): void {
     if (layer?.id === null) {
-      navigation.dispatch(StackActions.popTo('NewLayer', { templateId: savedTemplateId }, { merge: true }));
+      navigation.dispatch(
+        StackActions.popTo('NewLayer', { templateId: savedTemplateId }, { merge: true }),
+      );
     } else {
       navigation.goBack();
     }
@@ -48,7 +50,13 @@ export function TemplateEditorScreen({ route }: TemplateEditorScreenProps): Reac
 
   return (
     <QueryBoundary query={useTemplateLibraryQuery()} screenTitle={t('templates.editForm')}>
-      {(library) => <TemplateEditor library={library} initialEdit={getInitialEdit(library)} onSaved={handleSaved} />}
+      {(library) => (
+        <TemplateEditor
+          library={library}
+          initialEdit={getInitialEdit(library)}
+          onSaved={handleSaved}
+        />
+      )}
     </QueryBoundary>
   );
 }

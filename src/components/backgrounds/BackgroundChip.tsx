@@ -29,7 +29,9 @@ export function BackgroundChip({
     ? t(`backgrounds.status.${problem.kind}`)
     : t(`backgrounds.status.${problem.kind}Chip`, values);
   if (problem.kind === 'offline') {
-    return <Badge intent="warning" icon="cloud-off-outline" label={label} isFloating={!isCompact} />;
+    return (
+      <Badge intent="warning" icon="cloud-off-outline" label={label} isFloating={!isCompact} />
+    );
   }
   return (
     <Touchable

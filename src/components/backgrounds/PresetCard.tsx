@@ -29,7 +29,9 @@ export function PresetCard({ presetId, isInProject, onPress }: PresetCardProps):
     >
       <PresetIllustration presetId={presetId} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
         <AppText variant="caption" isMuted>
           {t(`backgrounds.presets.${presetId}.description`)}
         </AppText>

@@ -54,7 +54,9 @@ export function MoveVertexPanel({ session, onMove, onClose }: MoveVertexPanelPro
           liveEnd={crosshairVertex?.coordinate ?? null}
           crsCode={crsCode}
         />
-        <Row isSingleLine style={styles.tools}><AimingTools crsCode={crsCode} onTypeVertex={onMove} /></Row>
+        <Row isSingleLine style={styles.tools}>
+          <AimingTools crsCode={crsCode} onTypeVertex={onMove} />
+        </Row>
       </Row>
     </Panel>
   );

@@ -39,7 +39,11 @@ export function FeatureFigures({
     return measurement ? (
       <Row>
         {accuracyFigure}
-        <Figure isNarrow label={t('features.sheet.samples')} value={formatNumber(measurement.sampleCount)} />
+        <Figure
+          isNarrow
+          label={t('features.sheet.samples')}
+          value={formatNumber(measurement.sampleCount)}
+        />
         <Figure label={t('features.sheet.stdDev')} {...describeAccuracy(measurement.stdDevM)} />
       </Row>
     ) : null;
@@ -56,7 +60,11 @@ export function FeatureFigures({
         {geometryType === 'line' && (
           <Figure label={t('features.sheet.length')} {...describeLength(lengthM)} />
         )}
-        <Figure isNarrow={geometryType === 'line'} label={t('features.sheet.vertices')} value={formatNumber(vertices.length)} />
+        <Figure
+          isNarrow={geometryType === 'line'}
+          label={t('features.sheet.vertices')}
+          value={formatNumber(vertices.length)}
+        />
         {accuracyFigure}
       </Row>
     </>

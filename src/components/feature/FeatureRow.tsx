@@ -84,7 +84,7 @@ export function FeatureRow({
           </View>
         }
         control={distanceM === null ? 'chevron' : undefined}
-        trailing={
+        badge={
           distanceM !== null && (
             <Badge label={formatters.formatLength(distanceM, distanceM < 10 ? 1 : 0)} />
           )

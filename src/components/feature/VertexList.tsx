@@ -63,7 +63,7 @@ export function VertexList({
           <ListRow
             title={getVertexName(index)}
             subtitle={summarizeVertex(item)}
-            trailing={
+            badge={
               classSettings ? (
                 <ClassBadge accuracyClass={classifyVertex(item, classSettings)} />
               ) : (

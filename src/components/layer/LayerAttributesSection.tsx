@@ -41,7 +41,12 @@ export function LayerAttributesSection({ layer }: LayerProps): ReactElement {
             geometryType={layer.geometryType}
             templateId={layer.templateId}
             onChange={(templateId) => edit.run({ templateId })}
- onCreate={(starterId) => navigation.navigate('TemplateEditor', { starterId, layer: { id: layer.id, name: layer.name } })}
+            onCreate={(starterId) =>
+              navigation.navigate('TemplateEditor', {
+                starterId,
+                layer: { id: layer.id, name: layer.name },
+              })
+            }
           />
         )}
         <OptionalChoiceField

@@ -49,7 +49,8 @@ export function LayerTemplateField({
             variant="outline"
             icon="pencil-outline"
             isWide
-            label={t('templates.editForm')}
+            label={t('layers.form.edit')}
+            accessibilityLabel={t('templates.editForm')}
             onPress={() => navigation.navigate('TemplateEditor', { templateId })}
           />
         )}
@@ -57,7 +58,8 @@ export function LayerTemplateField({
           variant="outline"
           icon="plus"
           isWide
-          label={t('templates.newForm')}
+          label={t(templateId === null ? 'templates.newForm' : 'layers.form.new')}
+          accessibilityLabel={t('templates.newForm')}
           onPress={() => setIsChoosingStarter(true)}
         />
       </Row>

@@ -54,7 +54,14 @@ export function ActiveLayerPicker({ project, layers }: MapPartProps): ReactEleme
         <Sheet
           title={t('map.activeLayer.title')}
           subtitle={t('map.activeLayer.hint')}
- footer={<Button variant="outline" icon="plus" label={t('layers.newLayer')} onPress={handleNewLayer} />}
+          footer={
+            <Button
+              variant="outline"
+              icon="plus"
+              label={t('layers.newLayer')}
+              onPress={handleNewLayer}
+            />
+          }
           onClose={() => setIsOpen(false)}
         >
           {editableLayers.length === 0 ? (

@@ -14,6 +14,7 @@ import { StakeOutButton } from '@/components/stakeOut/StakeOutButton';
 import { InterruptedTrackCard } from '@/components/tracks/InterruptedTrackCard';
 import { RunningTrackRail } from '@/components/tracks/RunningTrackRail';
 import { TrackButton } from '@/components/tracks/TrackButton';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { sizes, spacing } from '@/theme/metrics';
 
@@ -31,6 +32,7 @@ export function FloatingControls({ project, layers }: MapPartProps): ReactElemen
   const navigation = useNavigation();
   const tool = useActiveTool();
   const isWideLayout = useIsWideLayout();
+  const isLandscapePhone = useIsLandscapePhone();
   const resumeOffers = !tool && (
     <>
       <UnfinishedWorkBanner projectId={project.id} />
@@ -70,7 +72,7 @@ export function FloatingControls({ project, layers }: MapPartProps): ReactElemen
           {!tool?.isInspector && <CameraRail />}
         </View>
         {!tool && (
-          <View style={styles.rightRails}>
+          <View style={[styles.rightRails, isLandscapePhone && styles.horizontalRails]}>
             <Rail>
               <StakeOutButton project={project} />
               <Divider />
@@ -122,6 +124,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
   },
+  horizontalRails: { alignItems: 'flex-end', gap: spacing.sm },
   captions: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { colors } from '@/theme/colors';
 import { radii, shadows } from '@/theme/metrics';
 
@@ -9,8 +10,10 @@ interface RailProps {
   children: ReactNode;
 }
 
+/** It is horizontal on a phone in landscape, whose map is too low for a column of buttons. */
 export function Rail({ children }: RailProps): ReactElement {
-  return <View style={styles.rail}>{children}</View>;
+  const isHorizontal = useIsLandscapePhone();
+  return <View style={[styles.rail, isHorizontal && styles.horizontal]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -20,4 +23,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
     overflow: 'hidden',
   },
+  horizontal: { flexDirection: 'row' },
 });

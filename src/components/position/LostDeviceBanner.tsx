@@ -19,7 +19,9 @@ interface LostDeviceBannerProps {
 }
 
 /** Names the instruments whose connection dropped, and opens Devices. It is empty without any. */
-export function LostDeviceBanner({ edges = ['left', 'right'] }: LostDeviceBannerProps): ReactElement | null {
+export function LostDeviceBanner({
+  edges = ['left', 'right'],
+}: LostDeviceBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSourceLost = usePositionProblem() === 'receiverLost';

@@ -62,7 +62,12 @@ export function PositionStatusBar({ project }: PositionStatusBarProps): ReactEle
           {freshPosition ? (
             <CoordinateLine position={freshPosition} crsCode={crsCode} isRejected={isRejected} />
           ) : (
-            <AppText variant="message" isMuted numberOfLines={1} maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}>
+            <AppText
+              variant="message"
+              isMuted
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+            >
               {t(`position.problems.${problem ?? 'noFix'}.hint`)}
             </AppText>
           )}

@@ -80,7 +80,11 @@ export function CoordinatesDialog({
     <Dialog
       title={t('recording.coordinates.title')}
       message={shortName}
- error={wasSubmitted && isOutsideArea ? t('recording.coordinates.outsideArea', { crsName: shortName }) : undefined}
+      error={
+        wasSubmitted && isOutsideArea
+          ? t('recording.coordinates.outsideArea', { crsName: shortName })
+          : undefined
+      }
       onDismiss={onClose}
       actions={
         <>

@@ -36,7 +36,7 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
       )}
       <Row>
         <Figure
- isNarrow
+          isNarrow
           label={t('recording.figures.vertices')}
           value={formatNumber(countShapeVertices(shape))}
         />

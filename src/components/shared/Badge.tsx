@@ -16,12 +16,22 @@ interface BadgeProps {
   isFloating?: boolean;
 }
 
-export function Badge({ label, intent = 'info', icon, isFloating = false }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  intent = 'info',
+  icon,
+  isFloating = false,
+}: BadgeProps): ReactElement {
   const { background, foreground } = usePalette().intents[intent];
   return (
     <View style={[styles.badge, { backgroundColor: background }, isFloating && styles.floating]}>
       {icon && <Icon name={icon} size={15} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground} numberOfLines={isFloating ? 2 : 1} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        numberOfLines={isFloating ? 2 : 1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

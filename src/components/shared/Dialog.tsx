@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useHasRoomForFooter } from '@/hooks/useHasRoomForFooter';
 import { colors } from '@/theme/colors';
 import { radii, shadows, spacing } from '@/theme/metrics';
 
@@ -33,19 +32,23 @@ export function Dialog({
   actions,
   children,
 }: DialogProps): ReactElement {
-  const hasRoomForFooter = useHasRoomForFooter();
-  const footer = (<>{error !== undefined && <Notice intent="danger" message={error} />}<Row style={styles.actions}>{actions}</Row></>);
+  const footer = (
+    <>
+      {error !== undefined && <Notice intent="danger" message={error} />}
+      <Row style={styles.actions}>{actions}</Row>
+    </>
+  );
   return (
     <ModalLayer onDismiss={onDismiss} isBackdropPressable={false}>
       <SafeArea edges={['top', 'bottom']} style={styles.frame}>
         <View style={styles.dialog}>
-          <PanelContent footer={hasRoomForFooter && footer}>
+          <PanelContent footer={footer}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
             {message !== undefined && <AppText isMuted>{message}</AppText>}
             {children}
-</PanelContent>
+          </PanelContent>
         </View>
       </SafeArea>
     </ModalLayer>

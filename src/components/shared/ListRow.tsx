@@ -15,7 +15,9 @@ interface ListRowProps {
   icon?: IconName;
   /** Replaces `icon`, for a swatch or a thumbnail. */
   leading?: ReactNode;
-  /** Badges or buttons, outside the pressable area. */
+  /** A status at the end of the row, inside the pressable area. */
+  badge?: ReactNode;
+  /** Buttons, outside the pressable area. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** The indicator at the end of the row. A radio, a checkbox or a switch shows `isChecked`. */
@@ -35,6 +37,7 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   onPress,
   control,
@@ -61,6 +64,7 @@ export function ListRow({
           </AppText>
         )}
       </View>
+      {badge}
       {control === 'chevron' && <Icon name="chevron-right" color={palette.textMuted} />}
       {control === 'switch' && <SwitchIndicator isOn={isChecked ?? false} />}
       {(control === 'radio' || control === 'checkbox') && (

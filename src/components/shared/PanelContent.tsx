@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useHasRoomForFooter } from '@/hooks/useHasRoomForFooter';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -20,6 +21,7 @@ export function PanelContent({
 }: PanelContentProps & { isCollapsed?: boolean }): ReactElement {
   const [viewportHeightPt, setViewportHeightPt] = useState(Infinity);
   const [contentHeightPt, setContentHeightPt] = useState(0);
+  const hasRoomForFooter = useHasRoomForFooter();
   const isClipped = !isCollapsed && contentHeightPt - spacing.sm > viewportHeightPt;
   return (
     <>
@@ -45,6 +47,7 @@ export function PanelContent({
             styles.content,
             hasList && styles.listFooter,
             isClipped && styles.separatedFooter,
+            !hasRoomForFooter && styles.collapsed,
           ]}
         >
           {footer}

@@ -34,7 +34,7 @@ export function PanelHeader({
       <View style={[styles.header, subtitle !== undefined && styles.subtitleInset]}>
         {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {title}
           </AppText>
           {subtitle !== undefined && (
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
-  hiddenHandle: { marginTop: 0, opacity: 0 },
+  hiddenHandle: { marginTop: 2, opacity: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,7 +40,9 @@ export function ScreenHeader({
   return (
     <PaletteContext value={brandPalette}>
       <SafeArea edges={['top', 'left', 'right']} style={styles.header}>
-        <View style={[styles.bar, isHomeTab && styles.homeBar, isLandscapePhone && styles.compactBar]}>
+        <View
+          style={[styles.bar, isHomeTab && styles.homeBar, isLandscapePhone && styles.compactBar]}
+        >
           {!isHomeTab && (
             <IconButton
               icon={exitButton === 'close' ? 'close' : 'arrow-left'}
@@ -69,7 +71,13 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  homeBar: { width: '100%', maxWidth: sizes.readableWidth, minHeight: 60, alignSelf: 'center', paddingLeft: spacing.md },
+  homeBar: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    minHeight: 60,
+    alignSelf: 'center',
+    paddingLeft: spacing.md,
+  },
   compactBar: { minHeight: sizes.target },
   titles: { flex: 1, marginLeft: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -15,12 +15,12 @@ interface SectionProps {
 export function Section({ title, hint, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
       {children}
       {hint !== undefined && (
-        <AppText variant="caption" isMuted>
+        <AppText variant="caption" isMuted style={styles.hint}>
           {hint}
         </AppText>
       )}
@@ -29,5 +29,7 @@ export function Section({ title, hint, children }: SectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
+  section: { gap: spacing.md },
+  title: { marginBottom: -spacing.xs },
+  hint: { marginTop: -spacing.xs },
 });

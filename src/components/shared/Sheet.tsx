@@ -48,10 +48,7 @@ export function Sheet({ hasList, footer, children, ...headerProps }: SheetProps)
     <ModalLayer onDismiss={headerProps.onClose}>
       <View style={styles.frame}>
         <Animated.View style={[styles.sheet, layoutStyle, slideStyle]}>
-          <SafeArea
-            edges={isWideLayout ? ['right', 'bottom'] : ['bottom']}
-            style={styles.content}
-          >
+          <SafeArea edges={isWideLayout ? ['right', 'bottom'] : ['bottom']} style={styles.content}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <PanelHeader {...headerProps} />

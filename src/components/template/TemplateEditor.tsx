@@ -26,7 +26,11 @@ interface TemplateEditorProps {
   onSaved: (templateId: string) => void;
 }
 
-export function TemplateEditor({ library, initialEdit, onSaved }: TemplateEditorProps): ReactElement {
+export function TemplateEditor({
+  library,
+  initialEdit,
+  onSaved,
+}: TemplateEditorProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useNotifications();
   const scrollRef = useAnimatedRef<ScrollView>();

@@ -33,8 +33,10 @@ export function computeMetresPerPoint({ center, zoom }: MapCamera): number {
 export function computeFittingCamera([west, south, east, north]: Bounds, size: MapSize): MapCamera {
   const bottomDeg = toMercatorDeg(south);
   const topDeg = toMercatorDeg(north);
-  const pointsPerDeg =
-    Math.min(FIT_FRACTIONS.width * size.widthPt / (east - west), FIT_FRACTIONS.height * size.heightPt / (topDeg - bottomDeg));
+  const pointsPerDeg = Math.min(
+    (FIT_FRACTIONS.width * size.widthPt) / (east - west),
+    (FIT_FRACTIONS.height * size.heightPt) / (topDeg - bottomDeg),
+  );
   return {
     center: [(west + east) / 2, fromMercatorDeg((bottomDeg + topDeg) / 2)],
     zoom: clamp(Math.log2((pointsPerDeg * 360) / WORLD_SIZE_AT_ZOOM_0_PT), 0, SURVEY_ZOOM),

@@ -189,7 +189,7 @@ export function createLabelLayer(layer: StyledLayer, filter: Expression): StyleL
       'text-size': 13,
       'symbol-placement': layer.geometryType === 'line' ? 'line' : 'point',
       'text-anchor': isPointLayer ? 'bottom-left' : 'bottom',
-      'text-offset': isPointLayer ? [0.9, -0.5] : [0, -0.3],
+      'text-offset': isPointLayer ? [1.1, -0.7] : [0, -0.3],
     },
     paint: {
       'text-color': mapColors.outline,

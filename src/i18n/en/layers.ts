@@ -52,7 +52,12 @@ export const layersTexts = {
     line: 'Lines',
     polygon: 'Surfaces',
   },
-  form: { label: 'Form', hint: 'Filled in for each feature. Changing it keeps the stored values.' },
+  form: {
+    label: 'Form',
+    edit: 'Edit',
+    new: 'New',
+    hint: 'Filled in for each feature. Changing it keeps the stored values.',
+  },
   style: {
     title: 'Style',
     color: 'Colour',

@@ -56,6 +56,8 @@ export const layersTexts: typeof englishTexts = {
   },
   form: {
     label: 'Formulaire',
+    edit: 'Modifier',
+    new: 'Nouveau',
     hint: 'Rempli pour chaque objet. En changer conserve les valeurs enregistrées.',
   },
   style: {

@@ -29,8 +29,7 @@ export const positionTexts: typeof englishTexts = {
       status: 'Localisation refusée',
       hint: 'Levé impossible. Touchez pour corriger.',
       title: 'Autorisation de localisation requise',
-      message:
-        'Pour lever avec le GPS du téléphone, autorisez la localisation pour Jalon dans les réglages. La carte et la numérisation restent disponibles.',
+      message: 'Pour lever, autorisez la localisation dans les réglages. Dessiner reste possible.',
     },
     locationApproximate: {
       status: 'Position approximative',
