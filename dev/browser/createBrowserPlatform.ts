@@ -1,5 +1,4 @@
 import type { FakeCamera } from '@dev/fakes/createFakeCamera';
-import type { FakeFeedback } from '@dev/fakes/createFakeFeedback';
 import type { FakeInstruments } from '@dev/fakes/createFakeInstruments';
 import { createFakeMapTiles, type FakeMapTiles } from '@dev/fakes/createFakeMap';
 import { createFakeNetwork, type FakeNetwork } from '@dev/fakes/createFakeNetwork';
@@ -15,7 +14,7 @@ import { createSampleInstruments } from '@dev/scenarios/createSampleInstruments'
 
 import type { Platform } from '@/platform/Platform';
 
-import { createBrowserFeedback } from './createBrowserFeedback';
+import { type BrowserFeedback, createBrowserFeedback } from './createBrowserFeedback';
 import { type BrowserFileDialogs, createBrowserFileDialogs } from './createBrowserFileDialogs';
 import { type BrowserFileStore, createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserGeoidAssets } from './createBrowserGeoidAssets';
@@ -35,7 +34,7 @@ export interface BrowserPlatform extends Omit<Platform, keyof FakeInstruments>, 
   fileDialogs: BrowserFileDialogs;
   camera: FakeCamera;
   mapTiles: FakeMapTiles;
-  feedback: FakeFeedback;
+  feedback: BrowserFeedback;
   network: FakeNetwork;
   system: FakeSystem;
 }
@@ -50,6 +49,7 @@ export async function createBrowserPlatform({
   const sql = injectSqlFaults(createBrowserSqlEngine(files, storageName), writeFaults);
   const fileDialogs = createBrowserFileDialogs(files);
   const network = createFakeNetwork((url, options) => fetch(url, options));
+  network.setOnline(navigator.onLine);
   const mapTiles = createFakeMapTiles();
   const instruments = createSampleInstruments();
   return {

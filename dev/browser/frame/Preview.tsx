@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { BrowserPlatform } from '../createBrowserPlatform';
 import type { PreviewOptions } from '../previewOptions';
 import { ChoiceControl } from '../simulator/ChoiceControl';
 import { SimulatorPanel } from '../simulator/SimulatorPanel';
+import { stepAfterEachMeasurement } from '../stepAfterEachMeasurement';
 import { DeviceScreen } from './DeviceScreen';
 import { DEVICE_SIZES, type DeviceSizeName } from './screenMetrics';
 
@@ -32,6 +33,11 @@ export function Preview({ platform, frame }: PreviewProps): ReactElement {
     windowSize.width >= MIN_FRAMED_WINDOW.width &&
     windowSize.height >= MIN_FRAMED_WINDOW.height;
   const { width, height } = isFramed ? DEVICE_SIZES[sizeName] : windowSize;
+  const isPanelHidden = frame === 'device' && !isFramed;
+  useEffect(
+    () => (isPanelHidden ? stepAfterEachMeasurement(platform) : undefined),
+    [isPanelHidden, platform],
+  );
 
   return (
     <div className={isFramed ? 'preview framed' : 'preview'}>

@@ -54,6 +54,7 @@ export function TemplateEditorScreen({ route }: TemplateEditorScreenProps): Reac
         <TemplateEditor
           library={library}
           initialEdit={getInitialEdit(library)}
+          canChooseLayers={!layer}
           onSaved={handleSaved}
         />
       )}

@@ -80,6 +80,7 @@ export function ProjectEditor({ project }: ProjectEditorProps): ReactElement {
               error={fieldState.error?.message}
               onChangeText={field.onChange}
               isRequired
+              autoFocus={project === null}
               returnKeyType="done"
             />
           )}

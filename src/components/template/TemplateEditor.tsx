@@ -22,6 +22,8 @@ import { TemplatePreview } from './TemplatePreview';
 interface TemplateEditorProps {
   library: TemplateLibrary;
   initialEdit: TemplateEdit;
+  /** False when the template is being made for one layer. */
+  canChooseLayers: boolean;
   /** Closes the screen. */
   onSaved: (templateId: string) => void;
 }
@@ -29,6 +31,7 @@ interface TemplateEditorProps {
 export function TemplateEditor({
   library,
   initialEdit,
+  canChooseLayers,
   onSaved,
 }: TemplateEditorProps): ReactElement {
   const { t } = useTranslation();
@@ -96,12 +99,14 @@ export function TemplateEditor({
           scrollRef={scrollRef}
           onChange={(fields) => updateEdit({ fields })}
         />
-        <BindingSection
-          edit={edit}
-          templates={library.templates}
-          layers={fittingLayers}
-          onChange={updateEdit}
-        />
+        {canChooseLayers && (
+          <BindingSection
+            edit={edit}
+            templates={library.templates}
+            layers={fittingLayers}
+            onChange={updateEdit}
+          />
+        )}
       </ScrollBody>
       {isPreviewOpen && (
         <TemplatePreview name={name} fields={edit.fields} onClose={() => setIsPreviewOpen(false)} />

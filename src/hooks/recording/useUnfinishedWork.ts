@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import type { UnfinishedWork } from '@/domain/recording/types';
 import { useEditingActions } from '@/hooks/editing/useEditing';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
@@ -9,8 +11,11 @@ import { useRecordingActions } from './useRecordingActions';
 import { useToolConfirmations } from './useToolConfirmations';
 
 export function useUnfinishedWork(projectId: string): UnfinishedWork[] {
+  // Each return to the map starts without data, so that a form just saved is never offered.
+  const isFocused = useIsFocused();
   const query = useServiceQuery({
-    queryKey: ['unfinishedWork', projectId],
+    queryKey: ['unfinishedWork', projectId, isFocused],
+    isEnabled: isFocused,
     topics: ['drafts', 'layers'],
     loadData: (services) => listUnfinishedWork(services, projectId),
   });

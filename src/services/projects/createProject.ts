@@ -67,8 +67,8 @@ export function createProject(
       sourceType: 'osm',
       color: LAYER_COLORS[0],
     });
-    await insertCaptureLayer('polygon', LAYER_COLORS[2]);
-    await insertCaptureLayer('line', LAYER_COLORS[1]);
+    await insertCaptureLayer('polygon', LAYER_COLORS[3]);
+    await insertCaptureLayer('line', LAYER_COLORS[6]);
     const pointLayer = await insertCaptureLayer('point', LAYER_COLORS[0]);
     await updateProject(transaction, projectId, { activeLayerId: pointLayer.id });
     return getProject(transaction, projectId);
