@@ -13,4 +13,4 @@ export const IS_LINE = createGeometryFilter('LineString');
 export const IS_POLYGON = createGeometryFilter('Polygon');
 
 /** The `text-font` of every symbol layer: the only font whose glyphs the app bundles. */
-export const MAP_FONT = 'NotoSans';
+export const MAP_FONT = 'RobotoMedium';

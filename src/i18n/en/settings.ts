@@ -52,7 +52,7 @@ export const settingsTexts = {
     },
     software: {
       title: 'Software and fonts',
-      text: 'MapLibre and OpenJPEG (BSD), Proj4js (MIT), SQLite (public domain), Roboto and Noto Sans (Open Font Licence), Roboto Slab and Material Design Icons (Apache 2.0).',
+      text: 'MapLibre and OpenJPEG (BSD), Proj4js (MIT), SQLite (public domain), Roboto (Open Font Licence), Roboto Slab and Material Design Icons (Apache 2.0).',
     },
   },
 };

@@ -56,7 +56,7 @@ export const settingsTexts: typeof englishTexts = {
     },
     software: {
       title: 'Logiciels et polices',
-      text: 'MapLibre et OpenJPEG (BSD), Proj4js (MIT), SQLite (domaine public), Roboto et Noto Sans (Open Font License), Roboto Slab et Material Design Icons (Apache 2.0).',
+      text: 'MapLibre et OpenJPEG (BSD), Proj4js (MIT), SQLite (domaine public), Roboto (Open Font License), Roboto Slab et Material Design Icons (Apache 2.0).',
     },
   },
 };

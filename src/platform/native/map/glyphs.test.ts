@@ -20,7 +20,7 @@ beforeEach(async () => {
 test('each of the 256 ranges of the Basic Multilingual Plane has a file', async () => {
   await installGlyphs();
 
-  expect(await files.listDirectory('glyphs/NotoSans')).toHaveLength(256);
+  expect(await files.listDirectory('glyphs/RobotoMedium')).toHaveLength(256);
 });
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
 ])('the range of %s holds the bundled glyphs', async (_character, rangeName) => {
   await installGlyphs();
 
-  expect(await files.readBytes(`glyphs/NotoSans/${rangeName}.pbf`)).toEqual(ASSET_BYTES);
+  expect(await files.readBytes(`glyphs/RobotoMedium/${rangeName}.pbf`)).toEqual(ASSET_BYTES);
 });
 
 test('the URL template keeps its placeholders unencoded', () => {
@@ -43,7 +43,7 @@ test('an interrupted installation is completed by the next one', async () => {
 
   await installGlyphs();
 
-  expect(await files.readBytes('glyphs/NotoSans/0-255.pbf')).toEqual(ASSET_BYTES);
+  expect(await files.readBytes('glyphs/RobotoMedium/0-255.pbf')).toEqual(ASSET_BYTES);
 });
 
 test('a complete installation is not repeated', async () => {
