@@ -92,7 +92,7 @@ test.each([
   'rgbsmall_byte_LZW_predictor_2.tif',
   'rgbwcmyk01_YeGeo_kakadu.jp2',
   'small_world_pct.tif',
-])('%s lands where gdalwarp puts it', async (fileName) => {
+])('%s matches gdalwarp', async (fileName) => {
   const tileset = await importFile(resolveRasterPath(fileName));
 
   expectMatchWithGdalwarp(tileset.path, resolveRasterPath(fileName), tileset.maxZoom);
@@ -105,7 +105,7 @@ test.each([
   ['byte_without_geotransform.jp2', 'EPSG:32611'],
   ['rotated.tif', 'EPSG:3857'],
   ['smallChezineLambert.jpg', 'EPSG:27572'],
-])('%s lands where gdalwarp puts it, given the CRS %s', async (fileName, crsCode) => {
+])('%s matches gdalwarp, given the CRS %s', async (fileName, crsCode) => {
   const tileset = await importFile(resolveRasterPath(fileName), { crsCode });
 
   expectMatchWithGdalwarp(tileset.path, resolveRasterPath(fileName), tileset.maxZoom, crsCode);
@@ -132,7 +132,7 @@ test('oddsize1bit.tif is refused for its missing georeferencing', async () => {
   });
 });
 
-test('oddsize1bit.tif lands where gdalwarp puts it, given a world file', async () => {
+test('oddsize1bit.tif matches gdalwarp, given a world file', async () => {
   const path = join(createTemporaryDirectory(), 'plan.tif');
   writeFileSync(path, readFileSync(resolveRasterPath('oddsize1bit.tif')));
   writeFileSync(path.replace('.tif', '.tfw'), '1\n0\n0\n-1\n842000\n6520000\n');
@@ -159,7 +159,7 @@ describe('a Lambert 93 orthophoto', () => {
     ],
     ['ortho.jp2', '-co BLOCKXSIZE=500 -co BLOCKYSIZE=500 -co GeoJP2=NO'],
     ['ortho.jp2', '-ot UInt16 -scale 0 255 0 4095'],
-  ])('as %s with %s lands where gdalwarp puts it', async (fileName, translateOptions) => {
+  ])('as %s with %s matches gdalwarp', async (fileName, translateOptions) => {
     const path = generateOrthophoto(fileName, translateOptions);
 
     const tileset = await importFile(path);
@@ -167,7 +167,7 @@ describe('a Lambert 93 orthophoto', () => {
     expectMatchWithGdalwarp(tileset.path, path, tileset.maxZoom);
   });
 
-  test('as a JPEG with its world file and .prj lands where gdalwarp puts it', async () => {
+  test('as a JPEG with its world file and .prj matches gdalwarp', async () => {
     const path = generateOrthophoto('ortho.jpg', '-co WORLDFILE=YES');
     writeFileSync(
       path.replace('.jpg', '.prj'),
@@ -183,18 +183,15 @@ describe('a Lambert 93 orthophoto', () => {
     ['ortho.tif', '-co BLOCKYSIZE=1101'],
     ['ortho.jp2', '-co BLOCKXSIZE=2048 -co BLOCKYSIZE=2048'],
     ['ortho.jpg', '-co WORLDFILE=YES'],
-  ])(
-    'as %s at half resolution lands where gdalwarp puts it',
-    async (fileName, translateOptions) => {
-      const path = generateOrthophoto(fileName, translateOptions);
+  ])('as %s at half resolution matches gdalwarp', async (fileName, translateOptions) => {
+    const path = generateOrthophoto(fileName, translateOptions);
 
-      const tileset = await importFile(path, { crsCode: 'EPSG:2154', reductionLevel: 1 });
+    const tileset = await importFile(path, { crsCode: 'EPSG:2154', reductionLevel: 1 });
 
-      expectMatchWithGdalwarp(tileset.path, path, tileset.maxZoom, 'EPSG:2154');
-    },
-  );
+    expectMatchWithGdalwarp(tileset.path, path, tileset.maxZoom, 'EPSG:2154');
+  });
 
-  test('has overviews that land where gdalwarp puts them', async () => {
+  test('has overviews that match gdalwarp', async () => {
     const path = generateOrthophoto('ortho.tif', '-co TILED=YES');
 
     const tileset = await importFile(path);

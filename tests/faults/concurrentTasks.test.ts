@@ -1,5 +1,6 @@
 import { insertTestFeature } from '@tests/support/builders';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
+import { pickTestFiles } from '@tests/support/pickTestFiles';
 import { buildGeoTags, buildTiff } from '@tests/support/rasterFiles';
 import { insertSurvey } from '@tests/support/surveyFixture';
 import once from 'lodash/once';
@@ -111,12 +112,10 @@ test('a backup fails rather than omit a draft that is saved meanwhile', async ()
 
 test('deleting a project cancels its raster import', async () => {
   const context = await createTestContext();
-  const { fileDialogs, tiler } = context.platform;
+  const { tiler } = context.platform;
   const { projectId } = await insertSurvey(context);
-  fileDialogs.setNextPickedFiles([
-    { name: 'ortho.tif', content: buildTiff({ tags: buildGeoTags() }) },
-  ]);
-  const raster = await stageRaster(context, await fileDialogs.pickFiles({ allowsMultiple: true }));
+  const contents = { 'ortho.tif': buildTiff({ tags: buildGeoTags() }) };
+  const raster = await stageRaster(context, await pickTestFiles(context, contents));
   tiler.setOutcome('pending');
   const rasterImport = context.rasterImport.startImport({ projectId, raster });
   await waitForQueuedWork();

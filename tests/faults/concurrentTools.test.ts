@@ -96,7 +96,9 @@ test('a feature saved between two chunks of an import survives the failure of th
     return false;
   });
 
-  await expect(importGeoJson(context, projectId, truncatedContent)).rejects.toThrow();
+  await expect(importGeoJson(context, projectId, truncatedContent)).rejects.toMatchObject({
+    code: 'formats.errors.damaged',
+  });
 
   await saving;
   expect(await readSavedFeatures(context, pipes.id)).toHaveLength(1);
@@ -119,7 +121,9 @@ describe('switching projects', () => {
     recording.optionStore.setState({ automaticInterval: { type: 'distance', distanceM: 1 } });
     writeFaults.failWrites();
     await recording.appendVertex(THIRD);
-    await expect(recording.pauseDraft()).rejects.toThrow();
+    await expect(recording.pauseDraft()).rejects.toMatchObject({
+      code: 'common.errors.storageFull',
+    });
     writeFaults.restoreWrites();
 
     context.positioning.acquirePositions();
@@ -139,7 +143,7 @@ describe('a new geoid', () => {
     coordinate: [expect.any(Number), expect.any(Number), expect.closeTo(300 - 48, -1)],
   };
 
-  test('applies to a vertex whose write waited behind the change', async () => {
+  test('applies to a vertex whose write was queued after the change', async () => {
     const { recording, changeSettings, readDraftVertices } = await startLine();
 
     await Promise.all([changeSettings({ geoidId: 'RAF20' }), recording.appendVertex(THIRD)]);

@@ -5,6 +5,7 @@ import { createNodePlatform } from '@dev/fakes/createNodePlatform';
 import { createTemporaryDirectory } from '@tests/support/cleanup';
 import { createTestContext, openTestContext } from '@tests/support/createTestContext';
 import { dumpStorage } from '@tests/support/dumpStorage';
+import { pickTestFiles } from '@tests/support/pickTestFiles';
 import { readDrafts, readSavedFeatures } from '@tests/support/surveyFixture';
 
 import { openArchive } from '@/services/archive/openArchive';
@@ -22,10 +23,8 @@ function openStorageFixture() {
 
 async function openArchiveFixture() {
   const context = await createTestContext();
-  const { fileDialogs } = context.platform;
   const content = readFileSync(join(FIXTURE_DIRECTORY, 'project.jalon'));
-  fileDialogs.setNextPickedFiles([{ name: 'project.jalon', content }]);
-  const [pickedFile] = await fileDialogs.pickFiles({ allowsMultiple: false });
+  const [pickedFile] = await pickTestFiles(context, { 'project.jalon': content });
   await openArchive(context, pickedFile);
   return context;
 }

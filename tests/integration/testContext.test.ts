@@ -30,7 +30,9 @@ test('a failed commit leaves no row', async () => {
   const context = await createTestContext();
   context.platform.writeFaults.failWrites((operation) => operation.target === 'COMMIT');
 
-  await expect(insertTestProject(context)).rejects.toThrow();
+  await expect(insertTestProject(context)).rejects.toMatchObject({
+    code: 'common.errors.storageFull',
+  });
 
   expect(await context.database.read(listProjectSummaries)).toEqual([]);
 });

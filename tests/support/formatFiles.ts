@@ -22,6 +22,7 @@ import { DEFAULT_IMPORT_CHOICES, type ImportChoices } from '@/services/import/ty
 
 import { createTemporaryDirectory } from './cleanup';
 import type { TestContext } from './createTestContext';
+import { pickTestFiles } from './pickTestFiles';
 
 /** File contents by name. The first file is the main one. */
 export type FileContents = Record<string, string | Uint8Array>;
@@ -95,11 +96,7 @@ export async function writeWithWriter(
 }
 
 export async function stageTestFiles(context: TestContext, contents: FileContents) {
-  const { fileDialogs } = context.platform;
-  fileDialogs.setNextPickedFiles(
-    Object.entries(contents).map(([name, content]) => ({ name, content })),
-  );
-  return stageFiles(context, await fileDialogs.pickFiles({ allowsMultiple: true }));
+  return stageFiles(context, await pickTestFiles(context, contents));
 }
 
 export async function importTestFile(

@@ -21,7 +21,7 @@ test('the current date is the local one, shortly after midnight too', () => {
   expect(getInitialValue(field, {}, new Date(2027, 0, 8, 0, 5))).toBe('2027-01-08');
 });
 
-test('a remembered option that the template no longer lists gives way to the default', () => {
+test('a remembered option that the template no longer lists falls back to the default', () => {
   const field = buildField('Type', 'choice', {
     options: ['Valve'],
     defaultValue: 'Valve',

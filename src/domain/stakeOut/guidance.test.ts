@@ -8,12 +8,12 @@ import { createPointDesign } from './targets';
 
 const SETTINGS = { crsCode: LAMBERT_93, geoidId: 'RAF20', stakeToleranceM: 0.1 };
 
-function guideTo(coordinate: Coordinate, position: GroundPosition): Guidance | null {
+function computeGuidance(coordinate: Coordinate, position: GroundPosition): Guidance | null {
   return createGuide(createPointDesign({ coordinate, heightReference: null }), SETTINGS)(position);
 }
 
 test('the deltas and the bearing lead from the position to the target, on the grid', () => {
-  const guidance = guideTo(
+  const guidance = computeGuidance(
     convertFromGridOffset(4, 3),
     buildGroundPosition(convertFromGridOffset(0, 0)),
   );
@@ -27,7 +27,7 @@ test('the deltas and the bearing lead from the position to the target, on the gr
 });
 
 test('ground above the design height is a cut', () => {
-  const guidance = guideTo([3, 46.5, 35], buildGroundPosition([3, 46.5, 35.12]));
+  const guidance = computeGuidance([3, 46.5, 35], buildGroundPosition([3, 46.5, 35.12]));
 
   expect(guidance?.height).toEqual({ status: 'known', cutM: expect.closeTo(0.12, 6) });
 });
@@ -35,7 +35,7 @@ test('ground above the design height is a cut', () => {
 test('cut and fill are withheld when the position is ellipsoidal and the target is not', () => {
   const position = buildGroundPosition([3, 46.5, 80], { heightReference: 'ellipsoid' });
 
-  expect(guideTo([3, 46.5, 35], position)?.height.status).toBe('referencesDiffer');
+  expect(computeGuidance([3, 46.5, 35], position)?.height.status).toBe('referencesDiffer');
 });
 
 test('a rejected position is never within the tolerance', () => {

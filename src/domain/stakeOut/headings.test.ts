@@ -21,14 +21,14 @@ test('a compass heading is corrected for both declination and convergence', () =
   );
 });
 
-function walkThrough(...coordinates: Coordinate[]): WalkingDirection | null {
+function computeWalkingDirection(...coordinates: Coordinate[]): WalkingDirection | null {
   return coordinates
     .map((coordinate) => buildGroundPosition(coordinate))
     .reduce<WalkingDirection | null>(updateWalkingDirection, null);
 }
 
 test('the walking direction holds while the user stands', () => {
-  const direction = walkThrough(
+  const direction = computeWalkingDirection(
     convertFromGridOffset(0, 0),
     convertFromGridOffset(1, 0),
     convertFromGridOffset(1, 0.05),

@@ -7,7 +7,7 @@ import type { FeatureId } from '@/domain/features/types';
 import { useToolRunner } from '@/hooks/recording/useToolRunner';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useServices } from '@/hooks/useServices';
-import type { SessionState } from '@/services/recording/sessionController';
+import type { SessionState } from '@/services/drafts/sessionController';
 
 interface EditingActions {
   startEdit: (featureId: FeatureId) => void;

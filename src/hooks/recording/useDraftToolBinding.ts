@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { useMap } from '@/hooks/map/useMap';
 import { useServices } from '@/hooks/useServices';
-import { bindToolsToMap } from '@/services/recording/bindToolsToMap';
+import { bindToolsToMap } from '@/services/drafts/bindToolsToMap';
 
 import { useOpenDraftForm } from './useOpenDraftForm';
 

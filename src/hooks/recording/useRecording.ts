@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import type { RecordingOptions } from '@/services/recording/recordingService';
 import type { Recording } from '@/services/recording/recordingSession';
-import type { SessionState } from '@/services/recording/sessionController';
+import type { SessionState } from '@/services/drafts/sessionController';
 
 export function useRecordingState(): SessionState<Recording> {
   return useStore(useServices().recording.store);

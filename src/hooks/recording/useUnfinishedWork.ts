@@ -4,7 +4,7 @@ import type { UnfinishedWork } from '@/domain/recording/types';
 import { useEditingActions } from '@/hooks/editing/useEditing';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
-import { discardUnfinishedWork, listUnfinishedWork } from '@/services/recording/unfinishedWork';
+import { discardUnfinishedWork, listUnfinishedWork } from '@/services/drafts/unfinishedWork';
 
 import { useOpenDraftForm } from './useOpenDraftForm';
 import { useRecordingActions } from './useRecordingActions';

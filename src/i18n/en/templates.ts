@@ -108,6 +108,5 @@ export const templatesTexts = {
     notAForm: '{{fileName}} is not a Jalon form. Open a file that was shared from the Forms tab.',
     notAList:
       '{{fileName}} has no list to read. Choose a text or CSV file with one option on each line.',
-    fileTooLarge: '{{fileName}} is too large for a form. The limit is {{limitMb}} MB.',
   },
 };

@@ -112,7 +112,5 @@ export const templatesTexts: typeof englishTexts = {
       '{{fileName}} n’est pas un formulaire Jalon. Ouvrez un fichier partagé depuis l’onglet Formulaires.',
     notAList:
       '{{fileName}} ne contient pas de liste lisible. Choisissez un fichier texte ou CSV avec une option par ligne.',
-    fileTooLarge:
-      '{{fileName}} est trop volumineux pour un formulaire. La limite est de {{limitMb}} Mo.',
   },
 };

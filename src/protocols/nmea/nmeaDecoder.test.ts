@@ -132,7 +132,7 @@ test('the date from RMC advances at midnight', () => {
   ]);
 });
 
-describe('the sky', () => {
+describe('the satellite list', () => {
   test('tells apart satellites of two constellations that share an id', () => {
     const [epoch] = decodeEpochs(
       buildGga(),

@@ -2,6 +2,7 @@ import { insertTestProject } from '@tests/support/builders';
 import { insertCompleteProject } from '@tests/support/completeProject';
 import { createTestContext } from '@tests/support/createTestContext';
 import { dumpStorage } from '@tests/support/dumpStorage';
+import { pickTestFiles } from '@tests/support/pickTestFiles';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
@@ -25,8 +26,7 @@ async function exportCompleteProject(includesRasters = true) {
 }
 
 async function openBytes(context, content) {
-  context.platform.fileDialogs.setNextPickedFiles([{ name: 'survey.jalon', content }]);
-  const [pickedFile] = await context.platform.fileDialogs.pickFiles({ allowsMultiple: false });
+  const [pickedFile] = await pickTestFiles(context, { 'survey.jalon': content });
   return openArchive(context, pickedFile);
 }
 

@@ -45,7 +45,7 @@ async function listFindings(): Promise<FeatureFinding[]> {
   return (await checkProject(context, layer.projectId)).groups.flatMap((group) => group.findings);
 }
 
-test('finds nothing in a sound survey', async () => {
+test('finds nothing in a valid survey', async () => {
   await insertShape('point', {}, [0, 0]);
   await insertShape('line', {}, [0, 0], [10, 0], [10, 10]);
   await insertShape('polygon', {}, [0, 0], [10, 0], [10, 10]);
@@ -154,7 +154,7 @@ test.each([0, 0.51])('accepts line ends that are %f m apart', async (gapM) => {
   expect(await listFindings()).toEqual([]);
 });
 
-test('reports only the loose end beside a junction', async () => {
+test('reports only the dangling end beside a junction', async () => {
   await insertShape('line', {}, [0, 0], [10, 0]);
   const featureId = await insertShape('line', {}, [10, 0.1], [10, 10]);
   await insertShape('line', {}, [10, 0], [20, 0]);

@@ -9,13 +9,13 @@ import {
 import type { FeatureId } from '@/domain/features/types';
 import type { AveragingService } from '@/services/averaging/averagingService';
 import { playConfirmation } from '@/services/feedback/playOutcome';
-import { loadDraft } from '@/services/recording/draftPersistence';
-import { saveWorkingCopy } from '@/services/recording/saveWorkingCopy';
+import { loadDraft } from '@/services/drafts/draftPersistence';
+import { saveWorkingCopy } from '@/services/drafts/saveWorkingCopy';
 import {
   createSessionController,
   type SessionState,
   type ToolSession,
-} from '@/services/recording/sessionController';
+} from '@/services/drafts/sessionController';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 export type EditingSession = ToolSession<GeometryEdit>;

@@ -144,7 +144,7 @@ test('keeps a stored attribute that the form no longer lists', async () => {
   );
 });
 
-test("gives way to a user's attribute that has the name of a quality column", async () => {
+test("renames a quality column that has the name of a user's attribute", async () => {
   await insertTestFeature(context, layerId, { attributes: { fix_type: 'bolted' } });
 
   expect((await exportFeatures())[0].properties).toMatchObject({

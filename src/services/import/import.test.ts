@@ -110,7 +110,7 @@ describe('importFile', () => {
   test('leaves no layer behind when the file turns out to be truncated', async () => {
     await expect(
       importTestFile(context, projectId, { 'a.geojson': LARGE_COLLECTION.slice(0, -9) }),
-    ).rejects.toThrow();
+    ).rejects.toMatchObject({ code: 'formats.errors.damaged' });
 
     expect(await context.database.read(listAllLayerIds)).toEqual([]);
   });
@@ -183,7 +183,9 @@ describe('stageFiles', () => {
   });
 
   test('leaves no file behind when an archive is damaged', async () => {
-    await expect(stageTestFiles(context, { 'a.zip': 'text' })).rejects.toThrow();
+    await expect(stageTestFiles(context, { 'a.zip': 'text' })).rejects.toMatchObject({
+      code: 'formats.errors.damaged',
+    });
 
     expect(await context.platform.files.listDirectory('temporary')).toEqual([]);
   });

@@ -127,7 +127,7 @@ test('writes a new file after a bulk change', async () => {
   expect((await prepareLayerFile(context, sourceKey))?.path).not.toBe(file?.path);
 });
 
-test('folds the edits into a new file once they are too many', async () => {
+test('merges the edits into a new file once they are too many', async () => {
   const { context, layerId, sourceKey } = await createLayerWithPoints(LARGE_FEATURE_COUNT);
   await prepareLayerFile(context, sourceKey);
   await context.database.write(async (transaction) => {

@@ -235,7 +235,7 @@ describe('the phone', () => {
 });
 
 describe('the open project', () => {
-  test('holds samples back until its geoid has loaded', async () => {
+  test('queues samples until its geoid has loaded', async () => {
     const { operator, positioning, positions } = await startWithReceiver();
 
     const loading = positioning.setProject({ ...PROJECT, geoidId: 'RAF20' });

@@ -86,7 +86,9 @@ test('a failed save leaves every height unchanged', async () => {
   const featureId = await insertPoint(MEASURED_VERTEX);
   await insertTarget({});
 
-  await expect(changeSettings({ geoidId: 'RAGTBT2016', crsCode: 'EPSG:0' })).rejects.toThrow();
+  await expect(changeSettings({ geoidId: 'RAGTBT2016', crsCode: 'EPSG:0' })).rejects.toThrow(
+    'EPSG:0',
+  );
 
   expect(await readVertex(featureId)).toEqual(MEASURED_VERTEX);
 });

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import { insertTestProject } from '@tests/support/builders';
 import { createTestContext, type TestContext } from '@tests/support/createTestContext';
+import { pickTestFiles } from '@tests/support/pickTestFiles';
 import { buildGeoTags, buildTiff } from '@tests/support/rasterFiles';
 
 import { deleteProject } from '@/services/projects/deleteProject';
@@ -23,16 +24,12 @@ beforeEach(async () => {
   projectId = (await insertTestProject(context)).id;
 });
 
-async function stageFiles(contents: Record<string, string | Uint8Array>) {
-  const { fileDialogs } = context.platform;
-  fileDialogs.setNextPickedFiles(
-    Object.entries(contents).map(([name, content]) => ({ name, content })),
-  );
-  return stageRaster(context, await fileDialogs.pickFiles({ allowsMultiple: true }));
+async function stageRasterFiles(contents: Record<string, string | Uint8Array>) {
+  return stageRaster(context, await pickTestFiles(context, contents));
 }
 
 async function importFiles(contents: Record<string, Uint8Array> = { 'ortho.tif': GEOTIFF }) {
-  const raster = (await stageFiles(contents)) as PlacedRaster;
+  const raster = (await stageRasterFiles(contents)) as PlacedRaster;
   return context.rasterImport.startImport({ projectId, raster });
 }
 
@@ -50,7 +47,7 @@ async function expectNoLayerOrFile(): Promise<void> {
 
 describe('opening a file', () => {
   test('reads the size, position and CRS of a GeoTIFF', async () => {
-    expect(await stageFiles({ 'ortho.tif': GEOTIFF })).toMatchObject({
+    expect(await stageRasterFiles({ 'ortho.tif': GEOTIFF })).toMatchObject({
       widthPx: 100,
       heightPx: 50,
       pixelToCrs: [0.2, 0, 0, -0.2, 700_000, 6_600_000],
@@ -59,7 +56,7 @@ describe('opening a file', () => {
   });
 
   test('reads sidecar files whose names differ in case', async () => {
-    const raster = await stageFiles({
+    const raster = await stageRasterFiles({
       'plan.tif': buildTiff(),
       'PLAN.TFW': WORLD_FILE,
       'Plan.prj': 'EPSG:3946',
@@ -73,7 +70,7 @@ describe('opening a file', () => {
 
   test('names the missing world file rather than use that of another image', async () => {
     await expect(
-      stageFiles({ 'plan.tif': buildTiff(), 'other.tfw': WORLD_FILE }),
+      stageRasterFiles({ 'plan.tif': buildTiff(), 'other.tfw': WORLD_FILE }),
     ).rejects.toMatchObject({
       code: 'rasters.errors.notGeoreferenced',
       values: { worldFileName: 'plan.tfw' },
@@ -81,7 +78,7 @@ describe('opening a file', () => {
   });
 
   test('names a datum that has no known shift', async () => {
-    const raster = await stageFiles({
+    const raster = await stageRasterFiles({
       'a.tif': buildTiff({ tags: buildGeoTags({ epsgCode: 26711 }) }),
     });
 
@@ -91,7 +88,7 @@ describe('opening a file', () => {
   test('offers half resolution for a single strip of 36 megapixels', async () => {
     const tiff = buildTiff({ widthPx: 6000, heightPx: 6000, tags: buildGeoTags() });
 
-    expect(await stageFiles({ 'a.tif': tiff })).toMatchObject({ reductionLevel: 1 });
+    expect(await stageRasterFiles({ 'a.tif': tiff })).toMatchObject({ reductionLevel: 1 });
   });
 
   test('refuses a file over 2 GB before copying it', async () => {
@@ -110,7 +107,7 @@ describe('opening a file', () => {
     ['tooManyPixels', { 'a.tif': buildTiff({ widthPx: 40_000, heightPx: 30_000 }) }],
     ['unsupportedEncoding', { 'a.tif': buildTiff({ tags: { 259: [6] } }) }],
   ])('refuses with %s and keeps no copy', async (errorName, contents) => {
-    await expect(stageFiles(contents)).rejects.toMatchObject({
+    await expect(stageRasterFiles(contents)).rejects.toMatchObject({
       code: `rasters.errors.${errorName}`,
     });
     await expectNoLayerOrFile();
@@ -127,7 +124,10 @@ describe('importing an image', () => {
   });
 
   test('adds one layer when it is started twice', async () => {
-    const request = { projectId, raster: (await stageFiles({ 'a.tif': GEOTIFF })) as PlacedRaster };
+    const request = {
+      projectId,
+      raster: (await stageRasterFiles({ 'a.tif': GEOTIFF })) as PlacedRaster,
+    };
 
     const [first, second] = await Promise.all(
       [request, request].map(context.rasterImport.startImport),
@@ -160,7 +160,7 @@ describe('importing an image', () => {
   test('leaves nothing when its project has been deleted', async () => {
     await deleteProject(context, projectId);
 
-    await expect(importFiles()).rejects.toThrow();
+    await expect(importFiles()).rejects.toMatchObject({ code: 'common.errors.writeFailed' });
     await expectNoLayerOrFile();
   });
 });
@@ -191,7 +191,7 @@ describe('importing an MBTiles file', () => {
     ['noImageTiles', 'DELETE FROM tiles'],
     ['damaged', 'DROP TABLE tiles'],
   ])('refuses with %s after %s', async (errorName, sqlChanges) => {
-    await expect(stageFiles(await buildMbtiles(sqlChanges))).rejects.toMatchObject({
+    await expect(stageRasterFiles(await buildMbtiles(sqlChanges))).rejects.toMatchObject({
       code: `rasters.errors.${errorName}`,
     });
   });

@@ -14,7 +14,7 @@ import { upsertFormDraft } from '@/storage/forms/formDraftRepository';
 import { deleteLayerRow } from '@/storage/layers/layerRepository';
 import { type ProjectChanges, updateProject } from '@/storage/projects/projectRepository';
 
-import { listUnfinishedWork } from './unfinishedWork';
+import { listUnfinishedWork } from '@/services/drafts/unfinishedWork';
 
 const FIRST = buildGridVertex(0);
 const SECOND = buildGridVertex(10);

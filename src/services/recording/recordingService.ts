@@ -30,8 +30,8 @@ import {
   type Recording,
   type RecordingSession,
 } from './recordingSession';
-import { saveWorkingCopy } from './saveWorkingCopy';
-import { createSessionController, type SessionState } from './sessionController';
+import { saveWorkingCopy } from '@/services/drafts/saveWorkingCopy';
+import { createSessionController, type SessionState } from '@/services/drafts/sessionController';
 
 export interface RecordingOptions {
   /** Whether Add vertex averages, or takes a single position. */

@@ -14,8 +14,8 @@ import { listUsedLayerIds } from '@/storage/drafts/draftRepository';
 import { listLayers } from '@/storage/layers/layerRepository';
 import { getProject } from '@/storage/projects/projectRepository';
 
-import { type DraftContent, loadDraft } from './draftPersistence';
-import type { ToolSession } from './sessionController';
+import { type DraftContent, loadDraft } from '@/services/drafts/draftPersistence';
+import type { ToolSession } from '@/services/drafts/sessionController';
 
 export interface Recording {
   draft: Draft;

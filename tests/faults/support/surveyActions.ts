@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { NodePlatform } from '@dev/fakes/createNodePlatform';
 import { walkInDirection } from '@dev/fakes/operatorCommands';
 import { convertFromGridOffset } from '@tests/support/lambertGrid';
+import { pickTestFiles } from '@tests/support/pickTestFiles';
 import { buildGridVertex } from '@tests/support/surveyFixture';
 import times from 'lodash/times';
 
@@ -34,9 +35,8 @@ export function formatPointCollection(pointCount: number, note = ''): string {
 }
 
 export async function importGeoJson(services: NodeServices, projectId: string, content: string) {
-  const { fileDialogs } = services.platform;
-  fileDialogs.setNextPickedFiles([{ name: 'hydrants.geojson', content }]);
-  const source = await stageFiles(services, await fileDialogs.pickFiles({ allowsMultiple: true }));
+  const pickedFiles = await pickTestFiles(services, { 'hydrants.geojson': content });
+  const source = await stageFiles(services, pickedFiles);
   const request = { projectId, path: source.paths[0], choices: DEFAULT_IMPORT_CHOICES };
   return importFile(services, request).finally(() => discardSource(services, source));
 }

@@ -10,7 +10,7 @@ import type { DiscoveredDevice } from '@/platform/transports';
 
 import { createNativeBluetooth } from './createNativeBluetooth';
 
-async function scanWhile(emitEvents: () => void): Promise<DiscoveredDevice[]> {
+async function scanDevicesDuring(emitEvents: () => void): Promise<DiscoveredDevice[]> {
   classicModule.getBondedDevices.mockResolvedValue([
     { name: 'Paired', address: 'A', type: 'CLASSIC', bonded: true },
   ]);
@@ -31,7 +31,7 @@ async function scanWhile(emitEvents: () => void): Promise<DiscoveredDevice[]> {
 test('a scan on Android lists paired and nearby serial devices', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  const devices = await scanWhile(() =>
+  const devices = await scanDevicesDuring(() =>
     DeviceEventEmitter.emit('DEVICE_DISCOVERED', {
       device: { name: 'Nearby', address: 'B', type: 'DUAL', bonded: false },
     }),
@@ -46,7 +46,7 @@ test('a scan on Android lists paired and nearby serial devices', async () => {
 test('a scan on iOS lists only named BLE devices', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
-  const devices = await scanWhile(() => {
+  const devices = await scanDevicesDuring(() => {
     DeviceEventEmitter.emit('ScanEvent', [null, { id: 'C', name: 'Rover' }]);
     DeviceEventEmitter.emit('ScanEvent', [null, { id: 'D', name: null }]);
   });
@@ -57,7 +57,7 @@ test('a scan on iOS lists only named BLE devices', async () => {
 test('aborting a scan stops both kinds of discovery', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
-  await scanWhile(() => undefined);
+  await scanDevicesDuring(() => undefined);
 
   expect(bleModule.stopDeviceScan).toHaveBeenCalled();
   expect(classicModule.cancelDiscovery).toHaveBeenCalled();
