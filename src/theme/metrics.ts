@@ -6,14 +6,16 @@ export const sizes = {
   /** The smallest target for a gloved thumb. */
   target: 48,
   control: 52,
-  readableWidth: 640,
   sidePanelWidth: 380,
   /** From this width on, sheets become side panels. */
   wideLayoutWidth: 640,
-  /** Below this height, the map's toolbar gives way to a tool's panel. */
+  /** Below this height, the map's toolbar is hidden while a tool's panel is open. */
   shortLayoutHeight: 740,
   landscapePhoneHeight: 480,
 } as const;
+
+/** Centres content, and limits its width on a wide screen. */
+export const readableColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const shadows = {
   floating: '0 2px 8px rgba(2, 48, 71, 0.22)',

@@ -34,7 +34,13 @@ export const textVariants = {
   },
 } satisfies Record<string, TextStyle>;
 
-/** At a larger scale, the position bar's two lines wrap on a 360 pt screen. */
-export const MAX_STATUS_BAR_FONT_SCALE = 1.1;
+/** Limits of the system font scale, for text whose container cannot grow or scroll. */
+export const maxFontScales = {
+  /** At a larger scale, the position bar's two lines wrap on a 360 pt screen. */
+  statusBar: 1.1,
+  attribution: 1.1,
+  singleLine: 1.15,
+  buttonLabel: 1.3,
+} as const;
 
 export type TextVariant = keyof typeof textVariants;

@@ -9,7 +9,8 @@ import { SafeArea } from '@/components/shared/SafeArea';
 import { Touchable } from '@/components/shared/Touchable';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { brandPalette, colors } from '@/theme/colors';
-import { sizes, spacing } from '@/theme/metrics';
+import { readableColumn, sizes, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 const TABS = [
   { routeName: 'ProjectsTab', icon: 'folder-multiple-outline', labelKey: 'common.tabs.projects' },
@@ -37,7 +38,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               style={[styles.tab, isLandscapePhone && styles.compactTab]}
             >
               <Icon name={icon} color={color} />
-              <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="iconLabel"
+                color={color}
+                maxFontSizeMultiplier={maxFontScales.buttonLabel}
+              >
                 {t(labelKey)}
               </AppText>
             </Touchable>
@@ -50,7 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.brandDeep, borderTopWidth: 1, borderTopColor: brandPalette.card },
-  tabs: { width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center', flexDirection: 'row' },
+  tabs: { ...readableColumn, flexDirection: 'row' },
   tab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
   compactTab: { minHeight: sizes.target, flexDirection: 'row', gap: spacing.sm },
 });

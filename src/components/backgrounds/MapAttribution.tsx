@@ -6,6 +6,7 @@ import { formatAttribution } from '@/domain/backgrounds/onlineSources';
 import type { Layer } from '@/domain/layers/types';
 import { mapColors } from '@/theme/mapColors';
 import { spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 interface MapAttributionProps {
   layers: Layer[];
@@ -18,7 +19,12 @@ export function MapAttribution({ layers }: MapAttributionProps): ReactElement | 
     return null;
   }
   return (
-    <AppText variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.1} style={styles.text}>
+    <AppText
+      variant="caption"
+      numberOfLines={3}
+      maxFontSizeMultiplier={maxFontScales.attribution}
+      style={styles.text}
+    >
       {attribution}
     </AppText>
   );

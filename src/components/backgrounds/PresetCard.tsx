@@ -8,6 +8,7 @@ import { Touchable } from '@/components/shared/Touchable';
 import type { BackgroundPreset } from '@/domain/backgrounds/presets';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 import { PresetIllustration } from './PresetIllustration';
 
@@ -29,7 +30,7 @@ export function PresetCard({ presetId, isInProject, onPress }: PresetCardProps):
     >
       <PresetIllustration presetId={presetId} />
       <View style={styles.texts}>
-        <AppText variant="label" maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" maxFontSizeMultiplier={maxFontScales.buttonLabel}>
           {title}
         </AppText>
         <AppText variant="caption" isMuted>

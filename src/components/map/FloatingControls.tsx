@@ -26,7 +26,7 @@ import { Rail } from './Rail';
 import { ScaleBar } from './ScaleBar';
 import type { MapPartProps } from './types';
 
-/** Everything that floats over the map. The rails give way to a tool's panel. */
+/** Everything that floats over the map. The rails are hidden while a tool is open. */
 export function FloatingControls({ project, layers }: MapPartProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 interface MapButtonProps {
   icon: IconName;
@@ -37,7 +38,11 @@ export function MapButton({
       style={[styles.button, isAccent && styles.accent]}
     >
       <Icon name={icon} color={iconColor} />
-      <AppText variant="iconLabel" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="iconLabel"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.buttonLabel}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 import { THUMBNAIL_SIZE } from './MediaThumbnail';
 
@@ -34,7 +35,11 @@ export function MediaTile({
       style={styles.tile}
     >
       {isBusy ? <ActivityIndicator color={colors.action} /> : <Icon name={icon} />}
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        maxFontSizeMultiplier={maxFontScales.buttonLabel}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

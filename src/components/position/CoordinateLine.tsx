@@ -6,7 +6,7 @@ import type { GroundPosition } from '@/domain/position/types';
 import { usePositionAxes } from '@/hooks/position/usePositionAxes';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import { fontFamilies, MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
+import { fontFamilies, maxFontScales } from '@/theme/typography';
 
 interface CoordinateLineProps {
   position: GroundPosition;
@@ -27,13 +27,13 @@ export function CoordinateLine({
           key={label}
           variant="message"
           color={isRejected ? colors.textOnBrand : colors.textMuted}
-          maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.statusBar}
         >
           {`${label} `}
           <AppText
             variant="message"
             color={isRejected ? colors.textOnBrand : colors.text}
-            maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.statusBar}
             style={styles.value}
           >
             {value}

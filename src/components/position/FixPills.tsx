@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { formatSampleAccuracy } from '@/i18n/describeMeasurement';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
+import { maxFontScales } from '@/theme/typography';
 
 import { StatusPill } from './StatusPill';
 
@@ -50,7 +50,7 @@ export function FixPills({ sample, isMocked, isRejected }: FixPillsProps): React
           variant="label"
           color={textColor}
           aria-label={`${t('position.detail.satellites')} ${satelliteCountText}`}
-          maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.statusBar}
         >
           {satelliteCountText}
         </AppText>

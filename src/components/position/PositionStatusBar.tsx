@@ -12,7 +12,7 @@ import type { ProjectSettings } from '@/domain/projects/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/metrics';
-import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
+import { maxFontScales } from '@/theme/typography';
 
 import { CoordinateLine } from './CoordinateLine';
 import { FixPills } from './FixPills';
@@ -66,7 +66,7 @@ export function PositionStatusBar({ project }: PositionStatusBarProps): ReactEle
               variant="message"
               isMuted
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.statusBar}
             >
               {t(`position.problems.${problem ?? 'noFix'}.hint`)}
             </AppText>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import type { Satellite } from '@/domain/position/types';
 import { constellationColors } from '@/theme/constellationColors';
 import { spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 const FULL_SCALE_DB_HZ = 55;
 
@@ -41,7 +42,7 @@ export function SignalBars({ satellites }: SignalBarsProps): ReactElement {
           <AppText
             variant="iconLabel"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={maxFontScales.singleLine}
             adjustsFontSizeToFit
           >
             {name}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import { textVariants, MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
+import { textVariants, maxFontScales } from '@/theme/typography';
 
 interface StatusPillProps {
   label: string;
@@ -19,7 +19,7 @@ export function StatusPill({ label, color, isRejected = false }: StatusPillProps
       <AppText
         variant="button"
         color={isRejected ? colors.danger : color}
-        maxFontSizeMultiplier={MAX_STATUS_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.statusBar}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { textVariants } from '@/theme/typography';
+import { maxFontScales, textVariants } from '@/theme/typography';
 
 import { AppText } from './AppText';
 
@@ -30,7 +30,12 @@ export function Figure({
       aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
       style={[styles.figure, isCentered && styles.centered, isNarrow && styles.narrow]}
     >
-      <AppText variant="caption" isMuted numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="caption"
+        isMuted
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.singleLine}
+      >
         {label}
       </AppText>
       <AppText
@@ -38,7 +43,7 @@ export function Figure({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={maxFontScales.singleLine}
       >
         {value}
         {unit ? (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -34,7 +35,12 @@ export function PanelHeader({
       <View style={[styles.header, subtitle !== undefined && styles.subtitleInset]}>
         {emblem ? <View style={styles.emblem}>{emblem}</View> : null}
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.singleLine}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (

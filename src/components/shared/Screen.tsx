@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { brandPalette, lightPalette } from '@/theme/colors';
-import { radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { radii, readableColumn, shadows, spacing } from '@/theme/metrics';
 
 import { SafeArea } from './SafeArea';
 import { ScreenFooter } from './ScreenFooter';
@@ -55,7 +55,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, width: '100%', maxWidth: sizes.readableWidth, alignSelf: 'center' },
+  column: { flex: 1, ...readableColumn },
   floatingAction: {
     position: 'absolute',
     right: spacing.lg,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHasRoomForFooter } from '@/hooks/useHasRoomForFooter';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
-import { sizes, spacing } from '@/theme/metrics';
+import { readableColumn, spacing } from '@/theme/metrics';
 
 import { Divider } from './Divider';
 import { SafeArea } from './SafeArea';
@@ -28,9 +28,7 @@ export function ScreenFooter({ children }: ScreenFooterProps): ReactElement {
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
   content: {
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    alignSelf: 'center',
+    ...readableColumn,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

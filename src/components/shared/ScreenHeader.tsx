@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaletteContext } from '@/contexts/PaletteContext';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { brandPalette, colors } from '@/theme/colors';
-import { sizes, spacing } from '@/theme/metrics';
+import { readableColumn, sizes, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -71,13 +71,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.brand },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  homeBar: {
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    minHeight: 60,
-    alignSelf: 'center',
-    paddingLeft: spacing.md,
-  },
+  homeBar: { ...readableColumn, minHeight: 60, paddingLeft: spacing.md },
   compactBar: { minHeight: sizes.target },
   titles: { flex: 1, marginLeft: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { radii, sizes, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -45,7 +46,7 @@ export function ToolButton({
       style={[styles.tile, tileColors, isDisabled && styles.disabled]}
     >
       <Icon name={icon} size={22} color={color} />
-      <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={1.3}>
+      <AppText variant="iconLabel" color={color} maxFontSizeMultiplier={maxFontScales.buttonLabel}>
         {label}
       </AppText>
     </Touchable>

@@ -118,7 +118,7 @@ function getEsriCrsName(crs: Crs): string {
   );
 }
 
-function formatWkt(crs: Crs, dialect: Dialect): string {
+function formatCrsWkt(crs: Crs, dialect: Dialect): string {
   const isEsri = dialect === 'esri';
   const authority = !isEsri && crs.epsgCode ? [`AUTHORITY["EPSG","${crs.epsgCode}"]`] : [];
   if (!crs.projection) {
@@ -136,10 +136,10 @@ function formatWkt(crs: Crs, dialect: Dialect): string {
 
 /** Returns the content of a shapefile's `.prj`. */
 export function formatEsriWkt(crs: Crs): string {
-  return formatWkt(crs, 'esri');
+  return formatCrsWkt(crs, 'esri');
 }
 
 /** Returns OGC WKT 1, as a GeoPackage stores it. */
 export function formatOgcWkt(crs: Crs): string {
-  return formatWkt(crs, 'ogc');
+  return formatCrsWkt(crs, 'ogc');
 }

@@ -1,7 +1,7 @@
 import type { BackgroundPreset } from '@/domain/backgrounds/presets';
 import type { WmsCapabilities, WmsLogin, WmsSource } from '@/domain/backgrounds/types';
 import { buildCapabilitiesUrl } from '@/domain/backgrounds/wmsRequests';
-import { LAYER_COLORS } from '@/domain/layers/layerColors';
+import { LAYER_COLOR_BY_NAME } from '@/domain/layers/layerColors';
 import { readCapabilities } from '@/formats/wms/wmsDocuments';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { TaskControl } from '@/services/tasks/taskControl';
@@ -13,7 +13,7 @@ import { runWithPasswordCleanup, storeWmsPassword } from './wmsLogins';
 /** The capabilities of a national service weigh several megabytes. */
 const CAPABILITIES_TIMEOUT_MS = 60_000;
 
-const BACKGROUND_DEFAULTS = { kind: 'background', color: LAYER_COLORS[0] } as const;
+const BACKGROUND_DEFAULTS = { kind: 'background', color: LAYER_COLOR_BY_NAME.teal } as const;
 
 export interface WmsConnection {
   serviceUrl: string;

@@ -9,7 +9,7 @@ import { getProject } from '@/storage/projects/projectRepository';
 import { listTemplateFields } from '@/storage/templates/templateRepository';
 
 import { exportSources } from './exportSources';
-import { createLayerSource, createVertexSource } from './layerSources';
+import { createLayerSource, createVertexSource } from './layerExportSources';
 import { planMedia } from './planMedia';
 import type { Attachment, ExportResult, ExportSettings, ExportSource } from './types';
 

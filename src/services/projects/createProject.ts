@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { createField, createFieldKey } from '@/domain/forms/fields';
 import type { FormTemplate } from '@/domain/forms/types';
 import type { GeometryType } from '@/domain/geometry/types';
-import { LAYER_COLORS } from '@/domain/layers/layerColors';
+import { LAYER_COLOR_BY_NAME } from '@/domain/layers/layerColors';
 import type { Layer } from '@/domain/layers/types';
 import type { Project, ProjectSettings } from '@/domain/projects/types';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -65,11 +65,11 @@ export function createProject(
       name: 'OpenStreetMap',
       kind: 'background',
       sourceType: 'osm',
-      color: LAYER_COLORS[0],
+      color: LAYER_COLOR_BY_NAME.teal,
     });
-    await insertCaptureLayer('polygon', LAYER_COLORS[3]);
-    await insertCaptureLayer('line', LAYER_COLORS[6]);
-    const pointLayer = await insertCaptureLayer('point', LAYER_COLORS[0]);
+    await insertCaptureLayer('polygon', LAYER_COLOR_BY_NAME.green);
+    await insertCaptureLayer('line', LAYER_COLOR_BY_NAME.blue);
+    const pointLayer = await insertCaptureLayer('point', LAYER_COLOR_BY_NAME.teal);
     await updateProject(transaction, projectId, { activeLayerId: pointLayer.id });
     return getProject(transaction, projectId);
   });

@@ -3,7 +3,7 @@ import type { PreviewOptions } from '@dev/browser/previewOptions';
 import type { Page } from '@playwright/test';
 
 import type { Language } from '@/domain/settings/types';
-import { MAX_STATUS_BAR_FONT_SCALE } from '@/theme/typography';
+import { maxFontScales } from '@/theme/typography';
 
 import type { PreviewDriver } from './createPreviewDriver';
 import { test } from './previewTest';
@@ -29,7 +29,7 @@ function isSelected(name: string, filter: string | undefined): boolean {
 function formatTextScaleCss(textScale: number): string {
   const scalesBySelector = {
     '*': textScale,
-    '[data-testid=position-status-bar] *': Math.min(textScale, MAX_STATUS_BAR_FONT_SCALE),
+    '[data-testid=position-status-bar] *': Math.min(textScale, maxFontScales.statusBar),
     '[style*=material-community]': 1,
   };
   return Object.entries(scalesBySelector)

@@ -1,14 +1,15 @@
 import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
 import range from 'lodash/range';
 
 import { glyphAssets } from '@/assets/glyphs/glyphAssets';
 import { MAP_FONT } from '@/domain/map/styleFilters';
 
 import { getDocumentFile, getDocumentUri, prepareTargetFile } from '../documentPaths';
+import { readAssetBytes } from '../readAssetBytes';
 
 const GLYPHS_DIRECTORY = 'glyphs';
-const COMPLETION_MARKER_PATH = `${GLYPHS_DIRECTORY}/complete`;
+/** It names the font, so that an update which changes the font installs the new glyphs. */
+const COMPLETION_MARKER_PATH = `${GLYPHS_DIRECTORY}/${MAP_FONT}.complete`;
 const RANGE_SIZE = 256;
 
 export function getGlyphUrlTemplate(): string {
@@ -26,8 +27,7 @@ export async function installGlyphs(): Promise<void> {
     file.create({ overwrite: true });
     const assetModule = glyphAssets[firstCodePoint];
     if (assetModule !== undefined) {
-      const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
-      file.write(await new File(localUri ?? uri).bytes());
+      file.write(await readAssetBytes(Asset.fromModule(assetModule)));
     }
   }
   getDocumentFile(COMPLETION_MARKER_PATH).create({ overwrite: true });
