@@ -61,7 +61,7 @@ export function FeatureFormEditor({
       }
     >
       <AttributeFields form={form} fields={fields} media={media} mediaActions={mediaActions}>
-        <QualityBadges feature={feature} />
+        <QualityBadges feature={feature} crsCode={featureForm.crsCode} />
         {wasRestored && <Notice intent="info" icon="history" message={t('forms.restored')} />}
         {fields.length === 0 && (
           <Notice

@@ -8,12 +8,15 @@ import type { FeatureWithVertices } from '@/domain/features/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 
+import { SizeBadge } from './SizeBadge';
+
 interface QualityBadgesProps {
   feature: FeatureWithVertices;
+  crsCode: string;
 }
 
 /** Sums up the measurement that the form belongs to. */
-export function QualityBadges({ feature }: QualityBadgesProps): ReactElement {
+export function QualityBadges({ feature, crsCode }: QualityBadgesProps): ReactElement {
   const { t } = useTranslation();
   const { formatAccuracy } = useFormatters();
   const { vertices, fixType, meanAccuracyM } = feature;
@@ -31,6 +34,7 @@ export function QualityBadges({ feature }: QualityBadgesProps): ReactElement {
         <Badge intent="neutral" label={t(`features.origin.${pointVertex.origin}`)} />
       )}
       {!pointVertex && <Badge label={t('features.vertexCount', { count: vertices.length })} />}
+      <SizeBadge geometry={feature.geometry} crsCode={crsCode} />
       {!pointVertex && meanAccuracyM !== null && (
         <Badge label={`± ${getEstimatePrefix(vertices)}${formatAccuracy(meanAccuracyM)}`} />
       )}

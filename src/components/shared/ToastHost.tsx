@@ -13,7 +13,10 @@ import { SafeArea } from './SafeArea';
 
 const DURATION_MS_BY_INTENT = { success: 2500, info: 4000, danger: 7000 };
 
-/** Shows the latest toast at the top, clear of the keyboard and the main action. It takes no touch. */
+/** Clears the map's project strip and toolbar. */
+const TOP_OFFSET_PT = 88;
+
+/** Shows the latest toast near the top, clear of the keyboard and the main action. It takes no touch. */
 export function ToastHost(): ReactElement | null {
   const store = useNotificationStore();
   const toast = useStore(store, (state) => state.toast);
@@ -49,14 +52,13 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: spacing.xs,
+    top: TOP_OFFSET_PT,
     left: spacing.md,
     right: spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
     alignItems: 'center',

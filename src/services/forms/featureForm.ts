@@ -24,10 +24,12 @@ import { getLastValues, upsertLastValues } from '@/storage/forms/lastValueReposi
 import { getLayer } from '@/storage/layers/layerRepository';
 import { commitMediaChanges, listFormMedia } from '@/storage/media/mediaRepository';
 import { readLayerFields } from '@/storage/templates/templateRepository';
+import { getProject } from '@/storage/projects/projectRepository';
 
 export interface FeatureForm {
   feature: FeatureWithVertices;
   layer: Layer;
+  crsCode: string;
   fields: FieldDefinition[];
   /** The inputs before any change, one for each field. */
   initialInputs: InputValue[];
@@ -46,6 +48,7 @@ export async function loadFeatureForm(
   return context.database.read(async (session) => {
     const feature = await getFeature(session, featureId);
     const layer = await getLayer(session, feature.layerId);
+    const { crsCode } = await getProject(session, layer.projectId);
     const draft = await findFormDraft(session, featureId);
     const lastValues = await getLastValues(session, layer.id);
     const layerFields = await readLayerFields(session, layer);
@@ -71,6 +74,7 @@ export async function loadFeatureForm(
     return {
       feature,
       layer,
+      crsCode,
       fields,
       initialInputs,
       restoredInputs,

@@ -186,9 +186,11 @@ export function createRecordingService(
       return;
     }
     const vertex = averagePositions([position], crsCode);
-    // An earlier vertex may still be in the queue, so the condition is tested again there.
+    // An earlier vertex or the start of a point may still be in the queue, so test again there.
     void commitVertices((recording) =>
-      isDue(recording) && !isRepeatedVertex(recording.draft, vertex.coordinate)
+      recording.draft.shape.geometryType !== 'point' &&
+      isDue(recording) &&
+      !isRepeatedVertex(recording.draft, vertex.coordinate)
         ? applyAction(recording, { type: 'append', vertex })
         : recording,
     );

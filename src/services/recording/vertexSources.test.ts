@@ -110,6 +110,17 @@ test('a walk of 14 m in steps of 1.4 m adds 3 automatic vertices at an interval 
   expect(await readVertices()).toHaveLength(3);
 });
 
+test('an automatic vertex never becomes the point that is interrupting its line', async () => {
+  const { context, projectId, operator } = await startLine();
+  context.recording.optionStore.setState({ automaticInterval: { type: 'distance', distanceM: 5 } });
+
+  void context.recording.startDraft({ projectId, geometryType: 'point', inputMode: 'gnss' });
+  operator.emitEpochs(2);
+  await context.recording.pauseDraft();
+
+  expect(await readDrafts(context, projectId)).toEqual([]);
+});
+
 describe('Snap end', () => {
   const VALVE = convertFromGridOffset(20, 0, 35.123);
   const VALVE_FEATURE = { geometry: { type: 'Point' as const, coordinates: VALVE } };
