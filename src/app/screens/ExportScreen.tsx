@@ -1,12 +1,10 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportForm } from '@/components/export/ExportForm';
-import { Button } from '@/components/shared/Button';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { NoFeaturesPage } from '@/components/export/NoFeaturesPage';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
-import { Screen } from '@/components/shared/Screen';
 import { useExportCandidatesQuery } from '@/hooks/export/useExport';
 import { useProjectQuery } from '@/hooks/projects/useProjectQueries';
 import type { FeatureScope } from '@/storage/features/featureStatistics';
@@ -17,22 +15,10 @@ type ExportScreenProps = StaticScreenProps<{ projectId: string; selection?: Feat
 export function ExportScreen({ route }: ExportScreenProps): ReactElement {
   const { projectId, selection } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const projectQuery = useProjectQuery(projectId);
   const candidatesQuery = useExportCandidatesQuery(projectId, selection);
   const title = t('export.title');
 
-  const emptyScreen = (
-    <Screen title={title}>
-      <EmptyState
-        icon="export-variant"
-        title={t('export.empty.title')}
-        message={t('export.empty.message')}
-      >
-        <Button label={t('export.empty.action')} onPress={() => navigation.goBack()} />
-      </EmptyState>
-    </Screen>
-  );
   return (
     <QueryBoundary query={projectQuery} screenTitle={title}>
       {(project) => (
@@ -41,7 +27,7 @@ export function ExportScreen({ route }: ExportScreenProps): ReactElement {
             candidates.length > 0 ? (
               <ExportForm project={project} candidates={candidates} />
             ) : (
-              emptyScreen
+              <NoFeaturesPage project={project} />
             )
           }
         </QueryBoundary>

@@ -8,10 +8,12 @@ import { Icon } from '@/components/shared/Icon';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
+import { Row } from '@/components/shared/Row';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
 import { useConvertToEditable } from '@/hooks/import/useConvertToEditable';
+import { useShowLayersOnMap } from '@/hooks/import/useShowLayersOnMap';
 import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 import type { ImportResult } from '@/services/import/types';
 
@@ -33,10 +35,16 @@ export function ImportSummary({
   const layerIds = results.flatMap((result) => result.layerIds);
   const layers =
     useLayersQuery(projectId).data?.filter((layer) => layerIds.includes(layer.id)) ?? [];
-  const featureCount = sumBy(results, (result) => result.featureCount);
+  const showOnMap = useShowLayersOnMap(projectId, layerIds);
+const featureCount = sumBy(results, (result) => result.featureCount);
 
-  return (
-    <Screen title={t('import.title')} footer={<Button label={t('common.done')} onPress={onDone} />}>
+  const footer = (
+<Row>
+<Button variant="outline" label={t('common.done')} onPress={onDone} />
+<Button variant="accent" icon="map-outline" isWide label={t('import.result.showOnMap')} onPress={showOnMap} />
+</Row>);
+
+return ( <Screen title={t('import.title')} footer={footer}>
       <ScrollBody>
         {featureCount > 0 ? (
           <Notice intent="success" title={t('import.done', { count: featureCount })} />

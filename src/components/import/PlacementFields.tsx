@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CrsPicker } from '@/components/crs/CrsPicker';
-import { ChoiceChips } from '@/components/shared/ChoiceChips';
-import { FieldFrame } from '@/components/shared/FieldFrame';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
@@ -13,6 +11,8 @@ import { describeError } from '@/i18n/describeError';
 import type { Placement } from '@/services/import/checkPlacement';
 import type { ImportChoices } from '@/services/import/types';
 import { spacing } from '@/theme/metrics';
+
+import { CrsSuggestions } from './CrsSuggestions';
 
 interface PlacementFieldsProps {
   placement: Placement;
@@ -47,14 +47,8 @@ export function PlacementFields({
         suggestedCrsCodes={suggestedCrsCodes}
         onChange={handleCrsChange}
       />
-      {suggestedCrsCodes.length > 0 && (!isCrsDeclared || boundsCheck === 'outside') && (
-        <FieldFrame label={t('import.crs.suggestions')}>
-          <ChoiceChips
-            choices={suggestedCrsCodes.map((value) => ({ value, label: getCrs(value).shortName }))}
-            selectedValue={crsCode}
-            onSelect={handleCrsChange}
-          />
-        </FieldFrame>
+      {(!isCrsDeclared || boundsCheck === 'outside') && (
+        <CrsSuggestions suggestedCrsCodes={suggestedCrsCodes} crsCode={crsCode} onChange={handleCrsChange} />
       )}
       {crsCode !== null && boundsCheck !== 'inside' && (
         <Notice

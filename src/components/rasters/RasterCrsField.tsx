@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CrsPicker } from '@/components/crs/CrsPicker';
+import { CrsSuggestions } from '@/components/import/CrsSuggestions';
 import { Notice } from '@/components/shared/Notice';
 import { getCrs } from '@/domain/geodesy/crs';
 import { checkBoundsInCrs, suggestCrsForBounds } from '@/domain/geodesy/crsSuggestions';
@@ -14,15 +15,15 @@ import type { StagedImage } from '@/services/rasters/types';
 interface RasterCrsFieldProps {
   projectId: string;
   image: StagedImage;
-  isOnEarth: boolean;
+  isCrsDeclared: boolean;
+isOnEarth: boolean;
   onChange: (crsCode: string) => void;
 }
 
 export function RasterCrsField({
   projectId,
   image,
-  isOnEarth,
-  onChange,
+  isCrsDeclared, isOnEarth, onChange,
 }: RasterCrsFieldProps): ReactElement {
   const { t } = useTranslation();
   const projectCrsCode = useProjectQuery(projectId).data?.crsCode;
@@ -46,8 +47,8 @@ export function RasterCrsField({
         crsCode={crsCode}
         suggestedCrsCodes={suggestedCrsCodes}
         purpose="import"
-        onChange={onChange}
-      />
+        onChange={onChange} />
+{!isCrsDeclared && <CrsSuggestions suggestedCrsCodes={suggestedCrsCodes} crsCode={crsCode} onChange={onChange} />}
       {crsCode !== null && !isOnEarth && (
         <Notice intent="danger" message={t('rasters.errors.offEarth')} />
       )}

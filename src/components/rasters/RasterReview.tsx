@@ -62,7 +62,7 @@ export function RasterReview({
           <RasterCrsField
             projectId={projectId}
             image={image}
-            isOnEarth={footprint !== null}
+            isCrsDeclared={isPlaced(stagedRaster)} isOnEarth={footprint !== null}
             onChange={(crsCode) => setRaster({ ...image, crsCode })}
           />
         )}

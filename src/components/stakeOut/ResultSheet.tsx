@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
+import { Row } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
 import { useSelectGoal } from '@/hooks/stakeOut/useStakeGoal';
 import type { StakeResult } from '@/services/stakeOut/markStaked';
@@ -20,7 +21,8 @@ export function ResultSheet({ project, goal, result, onClose }: ResultSheetProps
   const navigation = useNavigation();
   const selectGoal = useSelectGoal();
   const { target, nextGoal } = result;
-  const isListComplete = goal.selection.type === 'target' && !nextGoal;
+  const isWithinTolerance = (target.residualM ?? 0) <= project.stakeToleranceM;
+const isListComplete = goal.selection.type === 'target' && !nextGoal;
   const lastLabel = t(isListComplete ? 'stakeOut.actions.showList' : 'common.continue');
 
   function handleContinue(): void {
@@ -37,9 +39,9 @@ export function ResultSheet({ project, goal, result, onClose }: ResultSheetProps
       title={t('stakeOut.result.title', { name: target.name })}
       subtitle={isListComplete ? t('stakeOut.result.allStaked') : undefined}
       onClose={onClose}
-      footer={
-        <Button
-          icon="arrow-right"
+      footer={ <Row>
+{!isWithinTolerance && <Button variant="outline" isWide icon="restart" label={t('stakeOut.result.stakeAgain')} onPress={onClose} />}
+<Button isWide icon="arrow-right"
           label={
             nextGoal
               ? t(
@@ -48,8 +50,7 @@ export function ResultSheet({ project, goal, result, onClose }: ResultSheetProps
                 )
               : lastLabel
           }
-          onPress={handleContinue}
-        />
+          onPress={handleContinue} /></Row>
       }
     >
       <ResidualSummary project={project} target={target} />

@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/metrics';
 
 import { AddTargetButtons } from './AddTargetButtons';
+import { ExportResidualsButton } from './ExportResidualsButton';
 import { ProgressCard } from './ProgressCard';
 import { TargetListActions } from './TargetListActions';
 import { TargetRow } from './TargetRow';
@@ -42,20 +43,12 @@ export function TargetListPage({ project, targets }: TargetListPageProps): React
     }
   }
 
-  return (
-    <Screen
+  const mainAction = remainingTargets.length > 0 ? ( <Button variant="accent" icon="navigation-variant" label={t('stakeOut.list.start')} onPress={handleStart} /> ) : <ExportResidualsButton projectId={project.id} />;
+
+return ( <Screen
       title={t('stakeOut.list.title')}
       headerActions={hasTargets && <TargetListActions projectId={project.id} />}
-      footer={
-        remainingTargets.length > 0 && (
-          <Button
-            variant="accent"
-            icon="navigation-variant"
-            label={t('stakeOut.list.start')}
-            onPress={handleStart}
-          />
-        )
-      }
+      footer={hasTargets && mainAction}
     >
       <FlashList
         data={targets}

@@ -13,6 +13,7 @@ import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Sheet } from '@/components/shared/Sheet';
 import { getFileName } from '@/formats/shared/fileNames';
 import { useExportSettings } from '@/hooks/export/useExport';
+import { useShareFile } from '@/hooks/export/useFileDelivery';
 import { useProjectQuery } from '@/hooks/projects/useProjectQueries';
 import { useExportTrack } from '@/hooks/tracks/useTracks';
 import type { ExportResult } from '@/services/export/types';
@@ -30,9 +31,15 @@ export function TrackExportSheet({ track, onClose }: TrackExportSheetProps): Rea
   const [includesPoints, setIncludesPoints] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
   const exporting = useExportTrack();
-  const header = { title: t('export.title'), subtitle: track.name, onClose };
+  const sharing = useShareFile();
+const header = { title: t('export.title'), subtitle: track.name, onClose };
 
-  if (result) {
+  function handleExported(exportResult: ExportResult): void {
+setResult(exportResult);
+sharing.run(exportResult);
+}
+
+if (result) {
     return (
       <Sheet {...header} footer={<DeliveryButtons file={result} />}>
         <Notice
@@ -53,7 +60,7 @@ export function TrackExportSheet({ track, onClose }: TrackExportSheetProps): Rea
             icon="export-variant"
             label={t('tracks.export.action')}
             onPress={() =>
-              exporting.run({ trackId: track.id, settings, includesPoints }, setResult)
+              exporting.run({ trackId: track.id, settings, includesPoints }, handleExported)
             }
           />
         }

@@ -4,6 +4,7 @@ export const exportTexts = {
     title: 'Nothing to export yet',
     message: 'Record, draw or import a feature first. Unfinished drafts are not exported.',
     action: 'Back to the map',
+stakeOutOnly: 'Send the residuals as a spreadsheet or as a report.',
   },
   layers: {
     title: 'Layers',

@@ -79,6 +79,7 @@ export const importTexts = {
     readOnlyHint:
       'Imported layers are read-only. Tap a feature on the map to see its attributes, or convert the layer to edit it.',
     again: 'Import another file',
+showOnMap: 'Show on the map',
   },
   convert: {
     action: 'Convert to editable',

@@ -6,6 +6,7 @@ export const exportTexts: typeof englishTexts = {
     title: 'Rien à exporter pour l’instant',
     message: 'Levez, dessinez ou importez d’abord un objet. Les brouillons ne sont pas exportés.',
     action: 'Retour à la carte',
+stakeOutOnly: 'Envoyez les écarts sous forme de tableau ou de rapport.',
   },
   layers: {
     title: 'Couches',

@@ -83,6 +83,7 @@ export const importTexts: typeof englishTexts = {
     readOnlyHint:
       'Les couches importées sont en lecture seule. Touchez un objet sur la carte pour voir ses attributs, ou convertissez la couche pour la modifier.',
     again: 'Importer un autre fichier',
+showOnMap: 'Voir sur la carte',
   },
   convert: {
     action: 'Rendre modifiable',

@@ -83,7 +83,8 @@ export const stakeOutTexts: typeof englishTexts = {
     residual: 'Écart de {{residual}}',
     within: 'Dans la tolérance de {{tolerance}}.',
     outside:
-      'Hors de la tolérance de {{tolerance}}. Marquez à nouveau la cible pour remplacer cette mesure.',
+      'Hors de la tolérance de {{tolerance}}. Une nouvelle mesure remplacera celle-ci.',
+stakeAgain: 'Refaire',
     differences: 'Mesuré − théorique',
     allStaked: 'Toutes les cibles sont implantées',
     next: { target: 'La plus proche : {{name}}', vertex: 'Suivant : sommet {{number}}' },
