@@ -16,8 +16,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     timezoneId: 'Europe/Paris',
-    // The map needs WebGL, which a machine without a GPU provides only in software.
-    launchOptions: { executablePath: findChromiumPath(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: { executablePath: findChromiumPath(),
+// The map needs WebGL, which a machine without a GPU emulates. The rest of the page draws
+// faster without that emulation.
+args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-gpu-rasterization'] },
   },
   projects: [
     { name: 'journeys', testDir: 'tests/e2e', testMatch: '*.spec.ts' },

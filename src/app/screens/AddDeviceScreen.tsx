@@ -1,16 +1,17 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NearbyDevicesSection } from '@/components/devices/NearbyDevicesSection';
 import { OtherConnectionsSection } from '@/components/devices/OtherConnectionsSection';
+import { AntennaHeightDialog } from '@/components/position/AntennaHeightDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
 import { LOCATOR_ENDPOINT } from '@/domain/devices/endpoints';
-import type { DeviceEndpoint, DeviceKind } from '@/domain/devices/types';
+import type { Device, DeviceEndpoint, DeviceKind } from '@/domain/devices/types';
 import { useHasSerialProfile } from '@/hooks/devices/useBluetoothState';
 import { useConnectNewDevice } from '@/hooks/devices/useDevices';
 import type { DiscoveredDevice } from '@/platform/transports';
@@ -21,9 +22,17 @@ export function AddDeviceScreen({ route }: StaticScreenProps<{ kind: DeviceKind 
   const navigation = useNavigation();
   const hasSerialProfile = useHasSerialProfile();
   const connection = useConnectNewDevice();
+const [addedReceiver, setAddedReceiver] = useState<Device | null>(null);
 
-  function handleSelect(endpoint: DeviceEndpoint | DiscoveredDevice): void {
-    connection.run({ ...endpoint, kind }, () => navigation.goBack());
+  /** A receiver needs its antenna height before the first point, and a gas tracker its field. */
+function handleAdded(device: Device): void {
+if (device.kind === 'gnss' && !device.settings.isAntennaHeightApplied) { setAddedReceiver(device); }
+else if (device.kind === 'gasTracker') { navigation.dispatch(StackActions.replace('Device', { deviceId: device.id })); }
+else { navigation.goBack(); }
+}
+
+function handleSelect(endpoint: DeviceEndpoint | DiscoveredDevice): void {
+    connection.run({ ...endpoint, kind }, handleAdded);
   }
 
   return (
@@ -49,6 +58,7 @@ export function AddDeviceScreen({ route }: StaticScreenProps<{ kind: DeviceKind 
         />
         <OtherConnectionsSection kind={kind} onSelect={handleSelect} />
       </ScrollBody>
+{addedReceiver && <AntennaHeightDialog sourceId={addedReceiver.id} antennaHeightM={addedReceiver.settings.antennaHeightM} onClose={() => navigation.goBack()} />}
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/shared/Badge';
-import { Touchable } from '@/components/shared/Touchable';
+import { ChipButton } from '@/components/devices/ChipButton';
 import type { Project } from '@/domain/projects/types';
-import { useDetectorState, useReadingFormatters } from '@/hooks/detector/useDetector';
-import { spacing } from '@/theme/metrics';
+import { useDetectorState } from '@/hooks/detector/useDetector';
 
 import { KeptReadingsSheet } from './KeptReadingsSheet';
+import { RecordedDepthBadge } from './RecordedDepthBadge';
 
 interface DetectorChipsProps {
   project: Project;
@@ -15,7 +14,6 @@ interface DetectorChipsProps {
 
 export function DetectorChips({ project }: DetectorChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDepth } = useReadingFormatters();
   const { keptReadings, recordedReading } = useDetectorState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [oldestReading] = keptReadings;
@@ -23,12 +21,10 @@ export function DetectorChips({ project }: DetectorChipsProps): ReactElement {
   return (
     <>
       {oldestReading && (
-        <Touchable aria-label={keptLabel} hitSlop={spacing.md} onPress={() => setIsSheetOpen(true)}>
-          <Badge intent="warning" icon="map-marker-alert-outline" label={keptLabel} />
-        </Touchable>
+        <ChipButton intent="warning" icon="map-marker-alert-outline" label={keptLabel} onPress={() => setIsSheetOpen(true)} />
       )}
       {recordedReading && (
-        <Badge intent="success" icon="check" label={formatDepth(recordedReading)} />
+        <RecordedDepthBadge reading={recordedReading} />
       )}
       {oldestReading && isSheetOpen && (
         <KeptReadingsSheet

@@ -15,6 +15,7 @@ import { ConnectionBadge } from './ConnectionBadge';
 import { ConnectionFailure } from './ConnectionFailure';
 import { DEVICE_ICONS } from './deviceIcons';
 import { LastSentence } from './LastSentence';
+import { ReceiverSignals } from './ReceiverSignals';
 
 interface DeviceCardProps {
   device: KnownDevice;
@@ -54,7 +55,7 @@ export function DeviceCard({ device }: DeviceCardProps): ReactElement {
           )
         }
       />
-      {isSource && status.state === 'connected' && <ReceiverSummary receiver={device} />}
+      {isSource && status.state === 'connected' && <><ReceiverSummary receiver={device} /><ReceiverSignals /></>}
       <ConnectionFailure error={status.error} />
       {(status.state === 'connected' || status.state === 'listening') && (
         <LastSentence deviceId={deviceId} />

@@ -32,14 +32,9 @@ export function ReceiverSettings({ receiver }: ReceiverSettingsProps): ReactElem
           isChecked={isSource}
           onPress={() => sourceSelection.run(isSource ? PHONE_SOURCE_ID : receiver.id)}
         />
-        <ListRow
-          icon="earth"
-          title={t('devices.receiver.itrf')}
-          subtitle={t('devices.receiver.itrfHint')}
-          control="switch"
-          isChecked={isItrf}
-          onPress={() => deviceUpdate.run({ settings: { isItrf: !isItrf } })}
-        />
+        {!isAntennaHeightApplied && (
+          <AntennaHeightRow sourceId={receiver.id} antennaHeightM={antennaHeightM} />
+        )}
         <ListRow
           icon="arrow-collapse-down"
           title={t('devices.receiver.heightApplied')}
@@ -50,9 +45,14 @@ export function ReceiverSettings({ receiver }: ReceiverSettingsProps): ReactElem
             deviceUpdate.run({ settings: { isAntennaHeightApplied: !isAntennaHeightApplied } })
           }
         />
-        {!isAntennaHeightApplied && (
-          <AntennaHeightRow sourceId={receiver.id} antennaHeightM={antennaHeightM} />
-        )}
+        <ListRow
+          icon="earth"
+          title={t('devices.receiver.itrf')}
+          subtitle={t('devices.receiver.itrfHint')}
+          control="switch"
+          isChecked={isItrf}
+          onPress={() => deviceUpdate.run({ settings: { isItrf: !isItrf } })}
+        />
       </ListCard>
     </Section>
   );

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipButton } from '@/components/devices/ChipButton';
 import { DEVICE_ICONS } from '@/components/devices/deviceIcons';
 import { Badge } from '@/components/shared/Badge';
-import { Touchable } from '@/components/shared/Touchable';
 import type { Device } from '@/domain/devices/types';
 import { isGasAlarm } from '@/domain/gas/gasReadings';
 import { useGasTracker } from '@/hooks/gas/useGasTracker';
 import { useFormatters } from '@/hooks/useFormatters';
 import { UNKNOWN_VALUE } from '@/i18n/formatters';
-import { spacing } from '@/theme/metrics';
 
 interface GasChipProps {
   tracker: Device;
@@ -31,17 +30,11 @@ export function GasChip({ tracker }: GasChipProps): ReactElement {
   const label = gasField ? valueLabel : t('gas.live.setUp');
   return (
     <>
-      <Touchable
-        aria-label={label}
-        hitSlop={spacing.md}
-        onPress={() => navigation.navigate('Device', { deviceId: tracker.id })}
-      >
-        <Badge
+      <ChipButton
           intent={isAlarm ? 'danger' : 'info'}
           icon={isAlarm ? 'alarm-light' : DEVICE_ICONS.gasTracker}
           label={label}
-        />
-      </Touchable>
+         onPress={() => navigation.navigate('Device', { deviceId: tracker.id })} />
       {problem && <Badge intent="warning" label={t(`gas.live.${problem}`)} />}
     </>
   );

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
-import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { PickerField } from '@/components/shared/PickerField';
 import { QuantityDialog } from '@/components/shared/QuantityDialog';
 import { Section } from '@/components/shared/Section';
 import { createGasScale, GAS_CLASSES } from '@/domain/gas/gasReadings';
-import { GAS_UNITS, type GasScale, type GasUnit } from '@/domain/gas/types';
+import { GAS_UNITS, type GasScale } from '@/domain/gas/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -26,11 +26,7 @@ export function GasScaleSection({ scale, onChange }: GasScaleSectionProps): Reac
   const [isEditing, setIsEditing] = useState(false);
   const unit = t(`gas.units.${scale.unit}`);
 
-  function handleUnitSelect(selectedUnit: GasUnit): void {
-    if (selectedUnit !== scale.unit) {
-      onChange(createGasScale(selectedUnit));
-    }
-  }
+  
 
   function handleThresholdSubmit(alarmThreshold: number): void {
     onChange({ ...scale, alarmThreshold });
@@ -39,10 +35,9 @@ export function GasScaleSection({ scale, onChange }: GasScaleSectionProps): Reac
 
   return (
     <Section title={t('gas.scale.title')} hint={t('gas.scale.hint')}>
-      <ChoiceChips
-        choices={GAS_UNITS.map((value) => ({ value, label: t(`gas.units.${value}`) }))}
+      <PickerField label={t('gas.scale.unit')} choices={GAS_UNITS.map((value) => ({ value, label: t(`gas.units.${value}`) }))}
         selectedValue={scale.unit}
-        onSelect={handleUnitSelect}
+        onSelect={(selectedUnit) => onChange(createGasScale(selectedUnit))}
       />
       <ListCard>
         <ListRow

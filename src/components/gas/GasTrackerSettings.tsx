@@ -11,7 +11,6 @@ import type { GasField } from '@/domain/gas/types';
 import { useUpdateDevice } from '@/hooks/devices/useDevices';
 import { useGasTracker, useNumericFields } from '@/hooks/gas/useGasTracker';
 import { useFormatters } from '@/hooks/useFormatters';
-import { UNKNOWN_VALUE } from '@/i18n/formatters';
 
 import { GasScaleSection } from './GasScaleSection';
 
@@ -43,10 +42,8 @@ export function GasTrackerSettings({ tracker }: GasTrackerSettingsProps): ReactE
     if (!gasField) {
       return t(numericFields.length > 0 ? 'gas.field.choose' : 'gas.field.waiting');
     }
-    return t('gas.field.chosen', {
-      number: gasField.index + 1,
-      value: formatInputNumber(value) || UNKNOWN_VALUE,
-    });
+    const number = gasField.index + 1;
+return value === null ? t('gas.field.number', { number }) : t('gas.field.chosen', { number, value: formatInputNumber(value) });
   }
 
   return (

@@ -7,11 +7,10 @@ import { RejectionNotice } from '@/components/averaging/RejectionNotice';
 import { Button } from '@/components/shared/Button';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';
-import { IconButton } from '@/components/shared/IconButton';
 import { Panel } from '@/components/shared/Panel';
 import { Row } from '@/components/shared/Row';
 import { needsBaselineSide } from '@/domain/offset/offset';
-import { BASELINE_SIDES, OFFSET_METHODS } from '@/domain/offset/types';
+import { BASELINE_SIDES } from '@/domain/offset/types';
 import { useIsAveraging } from '@/hooks/averaging/useAverage';
 import { useFitOffset, useOffset } from '@/hooks/offset/useOffset';
 import { useIsPositionAccepted } from '@/hooks/position/usePosition';
@@ -20,6 +19,7 @@ import { useServices } from '@/hooks/useServices';
 import type { RecordingSession } from '@/services/recording/recordingSession';
 
 import { OffsetGuidance } from './OffsetGuidance';
+import { OffsetTools } from './OffsetTools';
 import { ShotList } from './ShotList';
 import { SolutionFigures } from './SolutionFigures';
 import { TypedShotDialog } from './TypedShotDialog';
@@ -58,22 +58,6 @@ export function OffsetPanel({ session, title }: OffsetPanelProps): ReactElement 
       title={t('offset.title')}
       subtitle={title}
       onClose={() => runOperation(services.recording.setInputMode('gnss'))}
-      headerActions={
-        offset.observations.length > 0 && (
-          <>
-            <IconButton
-              icon="sigma"
-              label={t('offset.averageStation')}
-              onPress={() => services.averaging.startAverage(session.project)}
-            />
-            <IconButton
-              icon="undo"
-              label={t('offset.removeShot')}
-              onPress={services.offset.removeLastShot}
-            />
-          </>
-        )
-      }
       footer={
         <Row>
           <Button
@@ -105,14 +89,8 @@ export function OffsetPanel({ session, title }: OffsetPanelProps): ReactElement 
           />
         </FieldFrame>
       )}
-      {offset.observations.length > 0 && <ShotList observations={offset.observations} />}
-      {offset.observations.length < 2 && (
-        <ChoiceChips
-          choices={OFFSET_METHODS.map((value) => ({ value, label: t(`offset.methods.${value}`) }))}
-          selectedValue={offset.method}
-          onSelect={services.offset.selectMethod}
-        />
-      )}
+      <OffsetTools onAverage={() => services.averaging.startAverage(session.project)} />
+{offset.observations.length > 0 && <ShotList observations={offset.observations} />}
       {isTyping && <TypedShotDialog onClose={() => setIsTyping(false)} />}
     </Panel>
   );

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LengthDialog } from '@/components/shared/LengthDialog';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';
 import type { Device } from '@/domain/devices/types';
-import { SHOT_FIELDS } from '@/domain/offset/typedShot';
 import { useUpdateDevice } from '@/hooks/devices/useDevices';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import { InstrumentHeightDialog } from './InstrumentHeightDialog';
 
 interface RangefinderSettingsProps {
   rangefinder: Device;
@@ -49,18 +49,7 @@ export function RangefinderSettings({ rangefinder }: RangefinderSettingsProps): 
         />
       </ListCard>
       {isEditing && (
-        <LengthDialog
-          title={t('offset.fields.instrumentHeightM')}
-          label={t('offset.settings.heightLabel')}
-          lengthM={instrumentHeightM}
-          maxLengthM={SHOT_FIELDS.instrumentHeightM.max}
-          onSubmit={(heightM) =>
-            deviceUpdate.run({ settings: { instrumentHeightM: heightM } }, () =>
-              setIsEditing(false),
-            )
-          }
-          onCancel={() => setIsEditing(false)}
-        />
+        <InstrumentHeightDialog rangefinder={rangefinder} onClose={() => setIsEditing(false)} />
       )}
     </Section>
   );

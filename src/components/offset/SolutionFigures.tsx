@@ -25,6 +25,13 @@ export function SolutionFigures({ solution }: SolutionFiguresProps): ReactElemen
   const [first, second] = misclosuresM.map((misclosureM) => formatLength(misclosureM));
   return (
     <>
+      {misclosuresM.length > 0 && (
+        <Notice
+          intent={hasLargeMisclosure(solution) ? 'warning' : 'neutral'}
+          title={hasLargeMisclosure(solution) ? t('offset.largeMisclosure') : undefined}
+          message={t('offset.misclosure', { first, second })}
+        />
+      )}
       <Row>
         <Figure label={t('offset.accuracy')} value={`≈ ${accuracy.value}`} unit={accuracy.unit} />
         {z === undefined ? (
@@ -35,13 +42,6 @@ export function SolutionFigures({ solution }: SolutionFiguresProps): ReactElemen
           <Figure label={isEllipsoidal ? t('offset.ellipsoidalZ') : 'Z'} {...describeLength(z)} />
         )}
       </Row>
-      {misclosuresM.length > 0 && (
-        <Notice
-          intent={hasLargeMisclosure(solution) ? 'warning' : 'neutral'}
-          title={hasLargeMisclosure(solution) ? t('offset.largeMisclosure') : undefined}
-          message={t('offset.misclosure', { first, second })}
-        />
-      )}
     </>
   );
 }

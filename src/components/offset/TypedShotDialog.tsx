@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { Dialog } from '@/components/shared/Dialog';
 import { NumberField } from '@/components/shared/NumberField';
+import { Row } from '@/components/shared/Row';
 import { parseShotField, SHOT_FIELDS, type ShotFieldName } from '@/domain/offset/typedShot';
 import { useIsPositionAccepted } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -56,6 +58,18 @@ export function TypedShotDialog({ onClose }: TypedShotDialogProps): ReactElement
     onClose();
   }
 
+function renderField(name: ShotFieldName): ReactElement { return (
+        <NumberField
+          
+          label={t(`offset.fields.${name}`)}
+          isRequired={name === 'horizontalDistanceM'}
+          allowsNegative={SHOT_FIELDS[name].min < 0}
+          unit={SHOT_FIELDS[name].isAngle ? formatters.angleSymbol : formatters.lengthSymbol}
+          value={texts[name] ?? ''}
+          error={wasSubmitted ? getError(name) : undefined}
+          onChangeText={(text) => setTexts({ ...texts, [name]: text })}
+        style={SHOT_FIELDS[name].isAngle && styles.angleField} />); }
+
   return (
     <Dialog
       title={t('offset.typed.title')}
@@ -73,6 +87,8 @@ export function TypedShotDialog({ onClose }: TypedShotDialogProps): ReactElement
         </>
       }
     >
+{renderField('horizontalDistanceM')}
+<Row>{renderField('azimuthDeg')}{renderField('inclinationDeg')}</Row>
       <ChoiceChips
         choices={[
           { value: false, label: t('offset.typed.magneticNorth') },
@@ -81,18 +97,11 @@ export function TypedShotDialog({ onClose }: TypedShotDialogProps): ReactElement
         selectedValue={isAzimuthTrue}
         onSelect={setIsAzimuthTrue}
       />
-      {FIELD_NAMES.map((name) => (
-        <NumberField
-          key={name}
-          label={t(`offset.fields.${name}`)}
-          isRequired={name === 'horizontalDistanceM'}
-          allowsNegative={SHOT_FIELDS[name].min < 0}
-          unit={SHOT_FIELDS[name].isAngle ? formatters.angleSymbol : formatters.lengthSymbol}
-          value={texts[name] ?? ''}
-          error={wasSubmitted ? getError(name) : undefined}
-          onChangeText={(text) => setTexts({ ...texts, [name]: text })}
-        />
-      ))}
+{renderField('instrumentHeightM')}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  angleField: { flex: 1 },
+});

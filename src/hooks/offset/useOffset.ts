@@ -6,7 +6,8 @@ import { computePointBounds } from '@/domain/geometry/coordinates';
 import { type Offset, solveOffset, traceLocus } from '@/domain/offset/offset';
 import type { OffsetResult } from '@/domain/offset/types';
 import { useKnownDevices } from '@/hooks/devices/useDevices';
-import { useMap } from '@/hooks/map/useMap';
+import { useMap, useMapState } from '@/hooks/map/useMap';
+import { type ServiceMutation, useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServices } from '@/hooks/useServices';
 
 export function useOffset(): { offset: Offset; result: OffsetResult | null } {
@@ -20,11 +21,18 @@ export function useConnectedRangefinder(): KnownDevice | undefined {
   );
 }
 
+export function useSetInstrumentHeight(deviceId: string): ServiceMutation<number> {
+return useServiceMutation(({ offset }, heightM) => offset.setInstrumentHeight(deviceId, heightM));
+}
+
 /** Keeps the stations, the rays and the target in view. */
 export function useFitOffset(): void {
   const { fitBounds } = useMap();
-  const { offset, result } = useOffset();
-  useEffect(() => {
+  const size = useMapState((state) => state.size);
+const { offset, result } = useOffset();
+
+// `size` is a dependency, because each shot makes the panel take more space from the map.
+useEffect(() => {
     const coordinates = offset.observations.flatMap(traceLocus);
     if (result?.solution) {
       coordinates.push(result.solution.vertex.coordinate);
@@ -32,5 +40,5 @@ export function useFitOffset(): void {
     if (coordinates.length > 0) {
       fitBounds(computePointBounds(coordinates));
     }
-  }, [fitBounds, offset, result]);
+  }, [fitBounds, offset, result, size]);
 }

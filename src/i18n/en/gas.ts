@@ -17,7 +17,8 @@ export const gasTexts = {
     chosen: 'Field {{number}} · now {{value}}',
   },
   scale: {
-    title: 'Unit and alarm',
+    title: 'Alarm',
+unit: 'Unit of the readings',
     hint: 'Each reading keeps the colour that it gets when it is recorded.',
     threshold: 'Alarm threshold',
     thresholdLabel: 'Alarm from',

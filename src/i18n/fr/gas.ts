@@ -19,7 +19,8 @@ export const gasTexts: typeof englishTexts = {
     chosen: 'Champ {{number}} · actuellement {{value}}',
   },
   scale: {
-    title: 'Unité et alarme',
+    title: 'Alarme',
+unit: 'Unité des mesures',
     hint: 'Chaque mesure garde la couleur reçue à son enregistrement.',
     threshold: 'Seuil d’alarme',
     thresholdLabel: 'Alarme à partir de',

@@ -26,6 +26,8 @@ export interface OffsetService {
   /** The station is the current position. Without an accepted one, the shot is refused. */
   addShot(shot: Shot): void;
   removeLastShot(): void;
+/** Stores the height of a rangefinder, and applies it to the shots that were not typed. */
+setInstrumentHeight(deviceId: string, instrumentHeightM: number): Promise<void>;
   /** Replaces the station of the last shot with the average in progress. */
   acceptStationAverage(): void;
   acceptOffset(): Promise<void>;
@@ -94,7 +96,12 @@ export function createOffsetService(
     selectSide: (side) => store.setState({ side }),
     removeLastShot: () =>
       store.setState(({ observations }) => ({ observations: observations.slice(0, -1) })),
-    acceptStationAverage() {
+    async setInstrumentHeight(deviceId, instrumentHeightM) {
+await devices.updateDevice(deviceId, { settings: { instrumentHeightM } });
+const observations = store.getState().observations.map(({ shot, ...observation }) => ({ ...observation, shot: shot.instrumentName === null ? shot : { ...shot, instrumentHeightM } }));
+store.setState({ observations });
+},
+acceptStationAverage() {
       const station = averaging.acceptAverage();
       const { observations } = store.getState();
       const last = observations.at(-1);

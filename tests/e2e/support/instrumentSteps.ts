@@ -1,33 +1,39 @@
 import { SIMULATED_GAS_TRACKER_ENDPOINT } from '@dev/fakes/createSimulatedGasTracker';
 import { SIMULATED_RANGEFINDER_ENDPOINT } from '@dev/fakes/createSimulatedRangefinder';
+import { SIMULATED_RECEIVER_ENDPOINT } from '@dev/fakes/createSimulatedReceiver';
 import { convertSitePointToWgs84, type SitePoint } from '@dev/scenarios/sampleSite';
 
 import type { DeviceKind } from '@/domain/devices/types';
-import { devices } from '@/storage/schema/devices';
 
 import type { PreviewDriver } from './createPreviewDriver';
 
-const SCANNED_NAMES = {
+const DEVICE_NAMES: Record<DeviceKind, string> = {
+  gnss: SIMULATED_RECEIVER_ENDPOINT.name,
   rangefinder: SIMULATED_RANGEFINDER_ENDPOINT.name,
+  detector: 'RD8100',
   gasTracker: SIMULATED_GAS_TRACKER_ENDPOINT.name,
 };
 
-/** Adds a simulated instrument from the home tabs, and stays on Devices. */
+/** Starts on Devices. It ends there too, or on the settings of a gas tracker. */
 export async function addInstrument(
-  { t, press, waitForText }: PreviewDriver,
-  kind: Exclude<DeviceKind, 'gnss'>,
+  { page, t, press, fill }: PreviewDriver,
+  kind: DeviceKind,
 ): Promise<void> {
-  await press(t('common.tabs.devices'));
   await press(t('devices.add.action'));
   await press(t(`devices.kinds.${kind}.examples`));
-  await press(kind === 'detector' ? t('devices.add.locatorDescription') : SCANNED_NAMES[kind]);
-  await waitForText(t('devices.ntrip.setUp'));
+  await press(DEVICE_NAMES[kind]);
+  if (kind === 'gnss') {
+    await fill(t('position.antenna.field'), '2');
+    await press(t('common.save'));
+  }
+  await page.getByText(t('devices.add.otherConnections')).waitFor({ state: 'detached' });
 }
 
 export async function openMapWithInstrument(
   preview: PreviewDriver,
-  kind: Exclude<DeviceKind, 'gnss'>,
+  kind: 'rangefinder' | 'detector',
 ): Promise<void> {
+  await preview.press(preview.t('common.tabs.devices'));
   await addInstrument(preview, kind);
   await preview.press(preview.t('common.tabs.projects'));
   await preview.openProject();
