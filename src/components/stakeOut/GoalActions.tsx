@@ -20,7 +20,7 @@ export function GoalActions({ project, goal }: GoalProps): ReactElement {
   useApproachSignals(goal.design, project);
 
   return (
-    <Row>
+    <Row isSingleLine>
       {selection.type !== 'target' && getGeometryType(selection.feature.geometry) !== 'point' && (
         <Button
           variant="outline"

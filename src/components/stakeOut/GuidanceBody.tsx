@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/shared/AppText';
+import { Divider } from '@/components/shared/Divider';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { useGuidance } from '@/hooks/stakeOut/useGuidance';
 import { useStakeFormatters } from '@/hooks/stakeOut/useStakeFormatters';
@@ -61,7 +62,8 @@ export function GuidanceBody({ project, goal, actions }: GuidanceBodyProps): Rea
             <GuidanceFigures project={project} goal={goal} guidance={guidance} />
           </View>
         </ScrollBody>
-        <View style={styles.actions}>{actions}</View>
+        <Divider />
+<View style={styles.actions}>{actions}</View>
       </View>
     </View>
   );
@@ -75,6 +77,6 @@ const styles = StyleSheet.create({
   readouts: { flexGrow: 1, gap: spacing.xs },
   sideDirection: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
   sideReadouts: { justifyContent: 'center' },
-  actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   distanceBlock: { alignItems: 'center' },
 });

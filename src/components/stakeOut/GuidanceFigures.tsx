@@ -71,5 +71,5 @@ export function GuidanceFigures({ project, goal, guidance }: GuidanceFiguresProp
 
 const styles = StyleSheet.create({
   figures: { gap: 0 },
-  bearing: { flex: 0.72, flexDirection: 'row' },
+  bearing: { flex: 0.8, flexDirection: 'row' },
 });

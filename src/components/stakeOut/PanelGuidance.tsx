@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/shared/Badge';
 import { useGuidance } from '@/hooks/stakeOut/useGuidance';
 import { useStakeFormatters } from '@/hooks/stakeOut/useStakeFormatters';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
 import { GoalCard } from './GoalCard';
+import { GuidanceDial } from './GuidanceDial';
 import { GuidanceFigures } from './GuidanceFigures';
 import { GuidanceWarnings } from './GuidanceWarnings';
 import type { GoalProps } from './types';
@@ -12,7 +16,9 @@ import type { GoalProps } from './types';
 export function PanelGuidance({ project, goal }: GoalProps): ReactElement {
   const { formatDistance } = useStakeFormatters(project);
   const guidance = useGuidance(goal.design, project);
-  const isWithinTolerance = guidance?.zone === 'withinTolerance';
+  const isWideLayout = useIsWideLayout();
+const isShortLayout = useIsShortLayout();
+const isWithinTolerance = guidance?.zone === 'withinTolerance';
 
   return (
     <>
@@ -23,8 +29,13 @@ export function PanelGuidance({ project, goal }: GoalProps): ReactElement {
           label={formatDistance(guidance?.distanceM ?? null)}
         />
       </GoalCard>
+{isWideLayout && !isShortLayout && <View style={styles.dial}><GuidanceDial project={project} guidance={guidance} /></View>}
       <GuidanceFigures project={project} goal={goal} guidance={guidance} />
       <GuidanceWarnings project={project} guidance={guidance} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dial: { height: 280 },
+});

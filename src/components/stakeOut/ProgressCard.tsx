@@ -1,16 +1,21 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PlanThumbnail } from '@/components/map/PlanThumbnail';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Row } from '@/components/shared/Row';
+import { getCrs } from '@/domain/geodesy/crs';
+import type { ColoredGeometry } from '@/domain/projects/thumbnail';
 import type { Project } from '@/domain/projects/types';
 import { countStakedTargets } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { colors } from '@/theme/colors';
+
+import { getTargetStatus, TARGET_STATUS_ICONS } from './targetStatus';
 
 interface ProgressCardProps {
   project: Project;
@@ -21,8 +26,8 @@ export function ProgressCard({ project, targets }: ProgressCardProps): ReactElem
   const { t } = useTranslation();
   const stakedCount = countStakedTargets(targets);
   const outsideCount = targets.filter(
-    ({ residualM }) => (residualM ?? 0) > project.stakeToleranceM,
-  ).length;
+    (target) => getTargetStatus(target, project.stakeToleranceM) === 'outside').length;
+const planItems = useMemo(() => targets.map((target): ColoredGeometry => ({ geometry: { type: 'Point', coordinates: [target.x, target.y] }, color: TARGET_STATUS_ICONS[getTargetStatus(target, project.stakeToleranceM)].color })), [targets, project.stakeToleranceM]);
   const progressText = t('stakeOut.list.progress', { count: stakedCount, total: targets.length });
 
   return (
@@ -31,7 +36,7 @@ export function ProgressCard({ project, targets }: ProgressCardProps): ReactElem
         <AppText variant="heading">{progressText}</AppText>
         {outsideCount > 0 && (
           <Badge
-            intent="warning"
+            intent="danger"
             icon="alert-outline"
             label={t('stakeOut.list.outsideCount', { count: outsideCount })}
           />
@@ -42,7 +47,8 @@ export function ProgressCard({ project, targets }: ProgressCardProps): ReactElem
         label={progressText}
         color={colors.success}
       />
-    </Card>
+    {targets.length > 1 && <PlanThumbnail items={planItems} isGeographic={getCrs(project.crsCode).isGeographic} label={t('stakeOut.list.plan')} />}
+</Card>
   );
 }
 

@@ -31,7 +31,7 @@ export function ResidualSummary({ project, target }: ResidualSummaryProps): Reac
   return (
     <>
       <Notice
-        intent={isWithinTolerance ? 'success' : 'warning'}
+        intent={isWithinTolerance ? 'success' : 'danger'}
         title={t('stakeOut.result.residual', { residual: formatAccuracy(target.residualM) })}
         message={t(isWithinTolerance ? 'stakeOut.result.within' : 'stakeOut.result.outside', {
           tolerance: formatDistance(project.stakeToleranceM),

@@ -9,6 +9,7 @@ import { useSelectGoal } from '@/hooks/stakeOut/useStakeGoal';
 import type { StakeResult } from '@/services/stakeOut/markStaked';
 
 import { ResidualSummary } from './ResidualSummary';
+import { getTargetStatus } from './targetStatus';
 import type { GoalProps } from './types';
 
 interface ResultSheetProps extends GoalProps {
@@ -21,7 +22,7 @@ export function ResultSheet({ project, goal, result, onClose }: ResultSheetProps
   const navigation = useNavigation();
   const selectGoal = useSelectGoal();
   const { target, nextGoal } = result;
-  const isWithinTolerance = (target.residualM ?? 0) <= project.stakeToleranceM;
+  const isWithinTolerance = getTargetStatus(target, project.stakeToleranceM) === 'within';
 const isListComplete = goal.selection.type === 'target' && !nextGoal;
   const lastLabel = t(isListComplete ? 'stakeOut.actions.showList' : 'common.continue');
 
@@ -39,8 +40,8 @@ const isListComplete = goal.selection.type === 'target' && !nextGoal;
       title={t('stakeOut.result.title', { name: target.name })}
       subtitle={isListComplete ? t('stakeOut.result.allStaked') : undefined}
       onClose={onClose}
-      footer={ <Row>
-{!isWithinTolerance && <Button variant="outline" isWide icon="restart" label={t('stakeOut.result.stakeAgain')} onPress={onClose} />}
+      footer={ <Row isSingleLine>
+{!isWithinTolerance && <Button variant="outline"  label={t('stakeOut.result.stakeAgain')} onPress={onClose} />}
 <Button isWide icon="arrow-right"
           label={
             nextGoal

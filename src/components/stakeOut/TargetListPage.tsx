@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
-import { EmptyState } from '@/components/shared/EmptyState';
+import { NoResults } from '@/components/shared/NoResults';
 import { Screen } from '@/components/shared/Screen';
+import { SearchField } from '@/components/shared/SearchField';
 import type { Project } from '@/domain/projects/types';
 import { findNearestTarget } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
+import { matchesSearchText } from '@/domain/text/searchText';
 import { useStartGuidance } from '@/hooks/stakeOut/useStakeGoal';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/metrics';
@@ -25,11 +27,14 @@ interface TargetListPageProps {
   targets: StakeTarget[];
 }
 
+const MAX_TARGET_COUNT_WITHOUT_SEARCH = 9;
+
 export function TargetListPage({ project, targets }: TargetListPageProps): ReactElement {
   const { t } = useTranslation();
   const { positioning } = useServices();
   const startGuidance = useStartGuidance(project.id);
   const [openTarget, setOpenTarget] = useState<StakeTarget | null>(null);
+  const [searchText, setSearchText] = useState('');
   const remainingTargets = targets.filter((target) => !target.staked);
   const hasTargets = targets.length > 0;
 
@@ -51,22 +56,17 @@ return ( <Screen
       footer={hasTargets && mainAction}
     >
       <FlashList
-        data={targets}
+        data={targets.filter(({ name }) => matchesSearchText(name, searchText))}
+keyboardShouldPersistTaps="handled"
+ListEmptyComponent={hasTargets ? NoResults : null}
         keyExtractor={(target) => target.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
-            {hasTargets ? (
-              <ProgressCard project={project} targets={targets} />
-            ) : (
-              <EmptyState
-                icon="flag-outline"
-                title={t('stakeOut.list.empty.title')}
-                message={t('stakeOut.list.empty.message')}
-              />
-            )}
-            <AddTargetButtons project={project} />
+            {hasTargets && <ProgressCard project={project} targets={targets} />}
+<AddTargetButtons project={project} hasDescriptions={!hasTargets} />
+{(targets.length > MAX_TARGET_COUNT_WITHOUT_SEARCH || searchText !== '') && <SearchField label={t('stakeOut.list.search')} value={searchText} onChangeText={setSearchText} />}
           </View>
         }
         renderItem={({ item }) => (

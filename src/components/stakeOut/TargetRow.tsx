@@ -12,8 +12,9 @@ import { getTargetCoordinate } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
-import { colors, lightPalette } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+
+import { getTargetStatus, TARGET_STATUS_ICONS } from './targetStatus';
 
 interface TargetRowProps {
   project: Project;
@@ -21,12 +22,6 @@ interface TargetRowProps {
   onPress: () => void;
   onDetailsPress: () => void;
 }
-
-const STATUS_ICONS = {
-  remaining: { name: 'flag-outline', color: colors.action },
-  within: { name: 'check-circle', color: colors.success },
-  outside: { name: 'alert-outline', color: lightPalette.intents.warning.foreground },
-} as const;
 
 export function TargetRow({
   project,
@@ -45,14 +40,13 @@ export function TargetRow({
       ? formatLength(computeGridVector(position.coordinate, coordinate, crsCode).distanceM, 0)
       : null,
   );
-  const stakedStatus = (residualM ?? 0) <= stakeToleranceM ? 'within' : 'outside';
-  const status = target.staked ? stakedStatus : 'remaining';
+  const status = getTargetStatus(target, stakeToleranceM);
 
   return (
     <View style={styles.row}>
       <ListCard>
         <ListRow
-          leading={<Icon {...STATUS_ICONS[status]} />}
+          leading={<Icon {...TARGET_STATUS_ICONS[status]} />}
           title={name}
           subtitle={
             distance

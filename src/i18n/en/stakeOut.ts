@@ -86,6 +86,8 @@ stakeAgain: 'Stake again',
   list: {
     title: 'Targets',
     start: 'Stake out the nearest',
+search: 'Search targets',
+plan: 'Plan of the targets',
     progress_one: '{{count}} of {{total}} staked',
     progress_other: '{{count}} of {{total}} staked',
     outsideCount_one: '{{count}} out of tolerance',
@@ -100,9 +102,9 @@ stakeAgain: 'Stake again',
     stakedAt: 'Staked on {{time}}',
     designCoordinates: 'Design coordinates',
     empty: {
-      title: 'No target yet',
+      title: 'Add your first targets',
       message:
-        'Import a CSV list with name, X, Y and optional Z, type coordinates or tap the map. To stake out a vertex or a line, tap its feature on the map.',
+        'To stake out a vertex or a line, tap its feature on the map.',
     },
     deleteOne: {
       action: 'Delete target',
@@ -116,7 +118,8 @@ stakeAgain: 'Stake again',
     },
   },
   add: { csv: 'Import CSV', coordinates: 'Coordinates', map: 'On the map' },
-  pick: {
+  addHints: { csv: 'A list with name, X, Y and optional Z', coordinates: 'Type the X and Y of one point', map: 'Tap where the target is' },
+pick: {
     title: 'New target',
     hint: 'Tap the map where the target is',
     moveHint: 'Tap again to move it',

@@ -87,11 +87,13 @@ export const stakeOutTexts: typeof englishTexts = {
 stakeAgain: 'Refaire',
     differences: 'Mesuré − théorique',
     allStaked: 'Toutes les cibles sont implantées',
-    next: { target: 'La plus proche : {{name}}', vertex: 'Suivant : sommet {{number}}' },
+    next: { target: 'Suivante : {{name}}', vertex: 'Suivant : sommet {{number}}' },
   },
   list: {
     title: 'Cibles',
     start: 'Implanter la plus proche',
+search: 'Rechercher une cible',
+plan: 'Plan des cibles',
     progress_one: '{{count}} implantée sur {{total}}',
     progress_other: '{{count}} implantées sur {{total}}',
     outsideCount_one: '{{count}} hors tolérance',
@@ -106,9 +108,9 @@ stakeAgain: 'Refaire',
     stakedAt: 'Implantée le {{time}}',
     designCoordinates: 'Coordonnées théoriques',
     empty: {
-      title: 'Aucune cible',
+      title: 'Ajoutez vos premières cibles',
       message:
-        'Importez une liste CSV (nom, X, Y et Z facultatif), saisissez des coordonnées ou touchez la carte. Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
+        'Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
     },
     deleteOne: {
       action: 'Supprimer la cible',
@@ -122,7 +124,8 @@ stakeAgain: 'Refaire',
     },
   },
   add: { csv: 'Fichier CSV', coordinates: 'Coordonnées', map: 'Sur la carte' },
-  pick: {
+  addHints: { csv: 'Une liste avec nom, X, Y et Z facultatif', coordinates: 'Saisissez X et Y pour un point', map: 'Touchez l’emplacement de la cible' },
+pick: {
     title: 'Nouvelle cible',
     hint: 'Touchez la carte à l’endroit de la cible',
     moveHint: 'Touchez à nouveau pour la déplacer',
