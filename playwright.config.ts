@@ -16,10 +16,16 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     timezoneId: 'Europe/Paris',
-    launchOptions: { executablePath: findChromiumPath(),
-// The map needs WebGL, which a machine without a GPU emulates. The rest of the page draws
-// faster without that emulation.
-args: ['--enable-unsafe-swiftshader', '--disable-gpu-compositing', '--disable-gpu-rasterization'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // The map needs WebGL, which a machine without a GPU emulates. The rest of the page draws
+      // faster without that emulation.
+      args: [
+        '--enable-unsafe-swiftshader',
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+      ],
+    },
   },
   projects: [
     { name: 'journeys', testDir: 'tests/e2e', testMatch: '*.spec.ts' },

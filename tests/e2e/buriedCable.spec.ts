@@ -26,12 +26,19 @@ function standOnCable(preview: PreviewDriver, chainageM: number): Promise<void> 
   return preview.emitEpochs(1, { coordinate, hasNoise: false });
 }
 
-async function locateCable(preview: PreviewDriver, chainageM: number, depthM: number): Promise<void> {
+async function locateCable(
+  preview: PreviewDriver,
+  chainageM: number,
+  depthM: number,
+): Promise<void> {
   await standOnCable(preview, chainageM);
   await preview.page.evaluate((value) => window.simulator.locator.sendReading(value), depthM);
 }
 
-async function exportArchive(preview: PreviewDriver, formatName: string): Promise<Record<string, Uint8Array>> {
+async function exportArchive(
+  preview: PreviewDriver,
+  formatName: string,
+): Promise<Record<string, Uint8Array>> {
   await preview.press(formatName);
   await preview.press('Export 3 features');
   const { content } = await preview.downloadSharedFile();
@@ -45,7 +52,9 @@ function listDxfVertices(text: string): number[][] {
   return [...matches].map((match) => match.slice(1).map(Number));
 }
 
-test('a technician maps a buried cable through a receiver drop, and delivers it', async ({ preview }) => {
+test('a technician maps a buried cable through a receiver drop, and delivers it', async ({
+  preview,
+}) => {
   test.slow();
   const { page, press, fill, pickFiles, waitForText, emitEpochs } = preview;
   await preview.open({ scenario: 'empty' });

@@ -24,7 +24,10 @@ function buildTargetFile(): Buffer {
 }
 
 /** Sets the peg 3 cm east and 4 cm north of the target. */
-async function walkAndStake(preview: PreviewDriver, { x, y }: (typeof TARGETS)[number]): Promise<void> {
+async function walkAndStake(
+  preview: PreviewDriver,
+  { x, y }: (typeof TARGETS)[number],
+): Promise<void> {
   await preview.waitForText(/Tolerance 0.10/);
   const destination = getCrsTransform('EPSG:2154').toWgs84([x + 0.03, y + 0.04]);
   await preview.emitEpochs(4, { hasNoise: false, destination });
@@ -32,7 +35,9 @@ async function walkAndStake(preview: PreviewDriver, { x, y }: (typeof TARGETS)[n
   await measureStake(preview);
 }
 
-test('a surveyor stakes out a CSV list, sends the residuals and restores the project', async ({ preview }) => {
+test('a surveyor stakes out a CSV list, sends the residuals and restores the project', async ({
+  preview,
+}) => {
   test.slow();
   const { page, press, pickFiles, waitForText, downloadSharedFile } = preview;
   await preview.open({ scenario: 'empty' });
@@ -61,7 +66,12 @@ test('a surveyor stakes out a CSV list, sends the residuals and restores the pro
     const { content } = await downloadSharedFile();
     const { data } = Papa.parse(content.toString().trim(), { header: true, dynamicTyping: true });
     expect(data).toMatchObject(
-      TARGETS.map((target) => ({ ...target, delta_east_m: 0.03, delta_north_m: 0.04, residual_m: 0.05 })),
+      TARGETS.map((target) => ({
+        ...target,
+        delta_east_m: 0.03,
+        delta_north_m: 0.04,
+        residual_m: 0.05,
+      })),
     );
   });
 

@@ -26,10 +26,22 @@ test('a receiver that the user picks from the scan shows its fix', async () => {
 
   await chooseKind('GNSS receiver');
   fireEvent.press(await screen.findByText('RTK Rover 4F2A'));
+  await pressButton('Cancel');
   await screen.findByText('Connected');
   await app.emitEpochs(1, { fixType: 'rtkFloat' });
 
   expect(await screen.findByText(/^RTK float/)).toBeOnTheScreen();
+});
+
+test('a new receiver asks for its antenna height', async () => {
+  const app = await openDevices();
+  await chooseKind('GNSS receiver');
+  fireEvent.press(await screen.findByText('RTK Rover 4F2A'));
+
+  await typeText('Height above the ground', '2');
+  await pressButton('Save');
+
+  expect(app.services.positioning.getState().source.antennaHeightM).toBe(2);
 });
 
 test('the scan starts by itself once Bluetooth is turned on', async () => {

@@ -22,16 +22,20 @@ export function AddDeviceScreen({ route }: StaticScreenProps<{ kind: DeviceKind 
   const navigation = useNavigation();
   const hasSerialProfile = useHasSerialProfile();
   const connection = useConnectNewDevice();
-const [addedReceiver, setAddedReceiver] = useState<Device | null>(null);
+  const [addedReceiver, setAddedReceiver] = useState<Device | null>(null);
 
   /** A receiver needs its antenna height before the first point, and a gas tracker its field. */
-function handleAdded(device: Device): void {
-if (device.kind === 'gnss' && !device.settings.isAntennaHeightApplied) { setAddedReceiver(device); }
-else if (device.kind === 'gasTracker') { navigation.dispatch(StackActions.replace('Device', { deviceId: device.id })); }
-else { navigation.goBack(); }
-}
+  function handleAdded(device: Device): void {
+    if (device.kind === 'gnss' && !device.settings.isAntennaHeightApplied) {
+      setAddedReceiver(device);
+    } else if (device.kind === 'gasTracker') {
+      navigation.dispatch(StackActions.replace('Device', { deviceId: device.id }));
+    } else {
+      navigation.goBack();
+    }
+  }
 
-function handleSelect(endpoint: DeviceEndpoint | DiscoveredDevice): void {
+  function handleSelect(endpoint: DeviceEndpoint | DiscoveredDevice): void {
     connection.run({ ...endpoint, kind }, handleAdded);
   }
 
@@ -58,7 +62,13 @@ function handleSelect(endpoint: DeviceEndpoint | DiscoveredDevice): void {
         />
         <OtherConnectionsSection kind={kind} onSelect={handleSelect} />
       </ScrollBody>
-{addedReceiver && <AntennaHeightDialog sourceId={addedReceiver.id} antennaHeightM={addedReceiver.settings.antennaHeightM} onClose={() => navigation.goBack()} />}
+      {addedReceiver && (
+        <AntennaHeightDialog
+          sourceId={addedReceiver.id}
+          antennaHeightM={addedReceiver.settings.antennaHeightM}
+          onClose={() => navigation.goBack()}
+        />
+      )}
     </Screen>
   );
 }

@@ -43,5 +43,10 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
       />
     );
   }
-  return <FileChooser session={session} />;
+  return (
+    <FileChooser
+      session={session}
+      onRasterPress={() => navigation.navigate('RasterImport', { projectId })}
+    />
+  );
 }

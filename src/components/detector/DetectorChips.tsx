@@ -21,11 +21,14 @@ export function DetectorChips({ project }: DetectorChipsProps): ReactElement {
   return (
     <>
       {oldestReading && (
-        <ChipButton intent="warning" icon="map-marker-alert-outline" label={keptLabel} onPress={() => setIsSheetOpen(true)} />
+        <ChipButton
+          intent="warning"
+          icon="map-marker-alert-outline"
+          label={keptLabel}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
-      {recordedReading && (
-        <RecordedDepthBadge reading={recordedReading} />
-      )}
+      {recordedReading && <RecordedDepthBadge reading={recordedReading} />}
       {oldestReading && isSheetOpen && (
         <KeptReadingsSheet
           keptReading={oldestReading}

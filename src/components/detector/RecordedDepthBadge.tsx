@@ -20,5 +20,7 @@ export function RecordedDepthBadge({ reading }: RecordedDepthBadgeProps): ReactE
     return () => clearTimeout(timer);
   }, [reading]);
 
-  return reading === expiredReading ? null : <Badge intent="success" icon="check" label={formatDepth(reading)} />;
+  return reading === expiredReading ? null : (
+    <Badge intent="success" icon="check" label={formatDepth(reading)} />
+  );
 }

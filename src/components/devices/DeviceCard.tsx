@@ -55,7 +55,12 @@ export function DeviceCard({ device }: DeviceCardProps): ReactElement {
           )
         }
       />
-      {isSource && status.state === 'connected' && <><ReceiverSummary receiver={device} /><ReceiverSignals /></>}
+      {isSource && status.state === 'connected' && (
+        <>
+          <ReceiverSummary receiver={device} />
+          <ReceiverSignals />
+        </>
+      )}
       <ConnectionFailure error={status.error} />
       {(status.state === 'connected' || status.state === 'listening') && (
         <LastSentence deviceId={deviceId} />

@@ -28,10 +28,8 @@ interface ExportFormProps {
 
 /** The survey is selected, and imported reference layers only when there is nothing else. */
 function listDefaultLayerIds(candidates: ExportCandidate[]): string[] {
-  const captureCandidates = candidates.filter(({ layer }) => layer.kind === 'capture');
-  return (captureCandidates.length > 0 ? captureCandidates : candidates).map(
-    ({ layer }) => layer.id,
-  );
+  const surveyCandidates = candidates.filter(({ isSurveyData }) => isSurveyData);
+  return (surveyCandidates.length > 0 ? surveyCandidates : candidates).map(({ layer }) => layer.id);
 }
 
 export function ExportForm({ project, candidates }: ExportFormProps): ReactElement {
@@ -79,7 +77,7 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
     </>
   );
   return (
-    <Screen title={t('export.title')} footer={footer}>
+    <Screen title={t('export.title')} subtitle={project.name} footer={footer}>
       <ScrollBody>
         <DeliveryLinks projectId={project.id} />
         <FormatSection

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getFileIcon } from '@/components/files/fileIcons';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';
-import { OptionTile } from '@/components/shared/OptionTile';
-import { Row } from '@/components/shared/Row';
 import { Section } from '@/components/shared/Section';
 import { getCrs } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
@@ -14,6 +13,8 @@ import { ARCHIVE_EXTENSION } from '@/formats/jalon/archiveLayout';
 import { EXPORT_FORMAT_IDS, FORMAT_WRITERS, resolveOutputCrs } from '@/formats/registry';
 import type { OutputCrs } from '@/formats/types';
 import type { FormatSettings } from '@/services/export/types';
+
+import { FormatTile, TILE_MARGIN } from './FormatTile';
 
 interface FormatSectionProps {
   projectCrsCode: string;
@@ -33,6 +34,7 @@ export function FormatSection({
   const writer = FORMAT_WRITERS[settings.formatId];
   const outputCrs = resolveOutputCrs(writer, settings.outputCrs);
   const hasCrsChoice = writer.crsChoices.length > 1 && projectCrsCode !== WGS84_CRS_CODE;
+  const description = t(`formats.descriptions.${settings.formatId}`);
   const getCrsName = (choice: OutputCrs): string =>
     getCrs(choice === 'wgs84' ? WGS84_CRS_CODE : projectCrsCode).shortName;
 
@@ -40,11 +42,15 @@ export function FormatSection({
     <>
       <Section
         title={t('export.format')}
-        hint={hasCrsChoice ? undefined : t('export.crs.fixed', { crsName: getCrsName(outputCrs) })}
+        hint={
+          hasCrsChoice
+            ? description
+            : `${description} · ${t('export.crs.fixed', { crsName: getCrsName(outputCrs) })}`
+        }
       >
-        <Row>
+        <View style={styles.tiles}>
           {EXPORT_FORMAT_IDS.map((formatId) => (
-            <OptionTile
+            <FormatTile
               key={formatId}
               icon={getFileIcon(FORMAT_WRITERS[formatId].extension)}
               title={FORMAT_WRITERS[formatId].name}
@@ -54,14 +60,14 @@ export function FormatSection({
             />
           ))}
           {onArchivePress && (
-            <OptionTile
+            <FormatTile
               icon={getFileIcon(ARCHIVE_EXTENSION)}
               title={t('export.archive.title')}
               description={t('export.archive.description')}
               onPress={onArchivePress}
             />
           )}
-        </Row>
+        </View>
       </Section>
       {hasCrsChoice && (
         <FieldFrame
@@ -90,3 +96,7 @@ export function FormatSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+});

@@ -25,14 +25,23 @@ export function NoFeaturesPage({ project }: NoFeaturesPageProps): ReactElement {
   const [isBackupOpen, setIsBackupOpen] = useState(false);
 
   const backupButton = (
-    <Button variant="outline" icon="archive-arrow-down-outline" label={t('archive.backUp')} onPress={() => setIsBackupOpen(true)} />
+    <Button
+      variant="outline"
+      icon="archive-arrow-down-outline"
+      label={t('archive.backUp')}
+      onPress={() => setIsBackupOpen(true)}
+    />
   );
 
   function renderOptions(targets: StakeTarget[]): ReactElement {
     const stakedCount = countStakedTargets(targets);
     if (stakedCount === 0) {
       return (
-        <EmptyState icon="export-variant" title={t('export.empty.title')} message={t('export.empty.message')}>
+        <EmptyState
+          icon="export-variant"
+          title={t('export.empty.title')}
+          message={t('export.empty.message')}
+        >
           <Button label={t('export.empty.action')} onPress={() => navigation.goBack()} />
           {backupButton}
         </EmptyState>
@@ -46,7 +55,12 @@ export function NoFeaturesPage({ project }: NoFeaturesPageProps): ReactElement {
         message={t('export.empty.stakeOutOnly')}
       >
         <ExportResidualsButton projectId={project.id} />
-        <Button variant="outline" icon="file-document-outline" label={t('report.link')} onPress={() => navigation.navigate('Report', { projectId: project.id })} />
+        <Button
+          variant="outline"
+          icon="file-document-outline"
+          label={t('report.link')}
+          onPress={() => navigation.navigate('Report', { projectId: project.id })}
+        />
         {backupButton}
       </EmptyState>
     );

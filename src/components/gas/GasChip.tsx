@@ -31,10 +31,11 @@ export function GasChip({ tracker }: GasChipProps): ReactElement {
   return (
     <>
       <ChipButton
-          intent={isAlarm ? 'danger' : 'info'}
-          icon={isAlarm ? 'alarm-light' : DEVICE_ICONS.gasTracker}
-          label={label}
-         onPress={() => navigation.navigate('Device', { deviceId: tracker.id })} />
+        intent={isAlarm ? 'danger' : 'info'}
+        icon={isAlarm ? 'alarm-light' : DEVICE_ICONS.gasTracker}
+        label={label}
+        onPress={() => navigation.navigate('Device', { deviceId: tracker.id })}
+      />
       {problem && <Badge intent="warning" label={t(`gas.live.${problem}`)} />}
     </>
   );

@@ -26,8 +26,6 @@ export function GasScaleSection({ scale, onChange }: GasScaleSectionProps): Reac
   const [isEditing, setIsEditing] = useState(false);
   const unit = t(`gas.units.${scale.unit}`);
 
-  
-
   function handleThresholdSubmit(alarmThreshold: number): void {
     onChange({ ...scale, alarmThreshold });
     setIsEditing(false);
@@ -35,7 +33,9 @@ export function GasScaleSection({ scale, onChange }: GasScaleSectionProps): Reac
 
   return (
     <Section title={t('gas.scale.title')} hint={t('gas.scale.hint')}>
-      <PickerField label={t('gas.scale.unit')} choices={GAS_UNITS.map((value) => ({ value, label: t(`gas.units.${value}`) }))}
+      <PickerField
+        label={t('gas.scale.unit')}
+        choices={GAS_UNITS.map((value) => ({ value, label: t(`gas.units.${value}`) }))}
         selectedValue={scale.unit}
         onSelect={(selectedUnit) => onChange(createGasScale(selectedUnit))}
       />

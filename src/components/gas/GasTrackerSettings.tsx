@@ -43,7 +43,9 @@ export function GasTrackerSettings({ tracker }: GasTrackerSettingsProps): ReactE
       return t(numericFields.length > 0 ? 'gas.field.choose' : 'gas.field.waiting');
     }
     const number = gasField.index + 1;
-return value === null ? t('gas.field.number', { number }) : t('gas.field.chosen', { number, value: formatInputNumber(value) });
+    return value === null
+      ? t('gas.field.number', { number })
+      : t('gas.field.chosen', { number, value: formatInputNumber(value) });
   }
 
   return (

@@ -12,7 +12,11 @@ interface CrsSuggestionsProps {
 }
 
 /** The coordinate systems that fit a file's coordinates. It is empty without any. */
-export function CrsSuggestions({ suggestedCrsCodes, crsCode, onChange }: CrsSuggestionsProps): ReactElement | null {
+export function CrsSuggestions({
+  suggestedCrsCodes,
+  crsCode,
+  onChange,
+}: CrsSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   if (suggestedCrsCodes.length === 0) {
     return null;

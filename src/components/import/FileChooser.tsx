@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { getFileIcon } from '@/components/files/fileIcons';
 import { Button } from '@/components/shared/Button';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
@@ -25,9 +24,10 @@ import { colors } from '@/theme/colors';
 
 interface FileChooserProps {
   session: ImportSession;
+  onRasterPress: () => void;
 }
 
-export function FileChooser({ session }: FileChooserProps): ReactElement {
+export function FileChooser({ session, onRasterPress }: FileChooserProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes, formatRelativeTime } = useFormatters();
   const { requestConfirmation } = useNotifications();
@@ -68,42 +68,44 @@ export function FileChooser({ session }: FileChooserProps): ReactElement {
   }
 
   const footer = (
-    <>
-      {staging.error && (
-        <Notice
-          intent="danger"
-          title={t('import.files.failed')}
-          message={describeError(t, staging.error)}
-        />
-      )}
-      <Button
-        variant="accent"
-        icon="folder-open-outline"
-        label={t('import.files.pick')}
-        onPress={session.pickFiles}
-      />
-    </>
+    <Button
+      variant="accent"
+      icon="folder-open-outline"
+      label={t('import.files.pick')}
+      onPress={session.pickFiles}
+    />
   );
   return (
     <Screen title={t('import.title')} footer={footer}>
-      <QueryBoundary query={storedFilesQuery}>
-        {(storedFiles) =>
-          storedFiles.length === 0 ? (
-            <EmptyState
-              icon="file-import-outline"
-              title={t('import.files.title')}
-              message={instructions}
-            />
-          ) : (
-            <ScrollBody>
-              <Notice intent="info" title={t('import.files.title')} message={instructions} />
+      <ScrollBody>
+        {staging.error ? (
+          <Notice
+            intent="danger"
+            title={t('import.files.failed')}
+            message={describeError(t, staging.error)}
+          />
+        ) : (
+          <Notice intent="info" title={t('import.files.title')} message={instructions} />
+        )}
+        <ListCard>
+          <ListRow
+            icon="image-outline"
+            title={t('rasters.title')}
+            subtitle={t('import.files.rasterHint')}
+            control="chevron"
+            onPress={onRasterPress}
+          />
+        </ListCard>
+        <QueryBoundary query={storedFilesQuery}>
+          {(storedFiles) =>
+            storedFiles.length > 0 && (
               <Section title={t('import.files.stored')} hint={t('import.files.storedHint')}>
                 <ListCard>{storedFiles.map(renderFile)}</ListCard>
               </Section>
-            </ScrollBody>
-          )
-        }
-      </QueryBoundary>
+            )
+          }
+        </QueryBoundary>
+      </ScrollBody>
       <ProgressDialog title={t('import.files.opening')} task={staging} />
     </Screen>
   );

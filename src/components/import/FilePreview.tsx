@@ -122,9 +122,8 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
     </>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} subtitle={fileName} footer={footer}>
       <PreviewSections
-        fileName={fileName}
         preview={{ ...preview, warnings: [...preview.warnings, ...sourceWarnings] }}
         placement={placement}
         choices={choices}

@@ -36,15 +36,23 @@ export function ImportSummary({
   const layers =
     useLayersQuery(projectId).data?.filter((layer) => layerIds.includes(layer.id)) ?? [];
   const showOnMap = useShowLayersOnMap(projectId, layerIds);
-const featureCount = sumBy(results, (result) => result.featureCount);
+  const featureCount = sumBy(results, (result) => result.featureCount);
 
   const footer = (
-<Row>
-<Button variant="outline" label={t('common.done')} onPress={onDone} />
-<Button variant="accent" icon="map-outline" isWide label={t('import.result.showOnMap')} onPress={showOnMap} />
-</Row>);
+    <Row isSingleLine>
+      <Button variant="outline" label={t('common.done')} onPress={onDone} />
+      <Button
+        variant="accent"
+        icon="map-outline"
+        isWide
+        label={t('import.result.showOnMap')}
+        onPress={showOnMap}
+      />
+    </Row>
+  );
 
-return ( <Screen title={t('import.title')} footer={footer}>
+  return (
+    <Screen title={t('import.title')} footer={footer}>
       <ScrollBody>
         {featureCount > 0 ? (
           <Notice intent="success" title={t('import.done', { count: featureCount })} />

@@ -48,7 +48,11 @@ export function PlacementFields({
         onChange={handleCrsChange}
       />
       {(!isCrsDeclared || boundsCheck === 'outside') && (
-        <CrsSuggestions suggestedCrsCodes={suggestedCrsCodes} crsCode={crsCode} onChange={handleCrsChange} />
+        <CrsSuggestions
+          suggestedCrsCodes={suggestedCrsCodes}
+          crsCode={crsCode}
+          onChange={handleCrsChange}
+        />
       )}
       {crsCode !== null && boundsCheck !== 'inside' && (
         <Notice

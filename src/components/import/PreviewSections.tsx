@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeList } from '@/components/files/NoticeList';
-import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Card } from '@/components/shared/Card';
 import { Row } from '@/components/shared/Row';
@@ -20,7 +19,6 @@ import { ShapePreview } from './ShapePreview';
 import { UnitField } from './UnitField';
 
 interface PreviewSectionsProps {
-  fileName: string;
   preview: ImportPreview;
   placement: Placement | null;
   choices: ImportChoices;
@@ -28,7 +26,6 @@ interface PreviewSectionsProps {
 }
 
 export function PreviewSections({
-  fileName,
   preview,
   placement,
   choices,
@@ -47,27 +44,24 @@ export function PreviewSections({
 
   return (
     <ScrollBody>
-      <Card>
-        <AppText variant="heading" numberOfLines={2}>
-          {fileName}
-        </AppText>
-        {placement && (
+      {placement && (
+        <Card>
           <ShapePreview layers={layers} crsCode={placement.crsCode} swapsAxes={choices.swapsAxes} />
-        )}
-        <Row>
-          <Badge label={t('common.featureCount', { count: featureCount })} />
-          {layers.length > 1 && (
-            <Badge label={t('import.preview.layerCount', { count: layers.length })} />
-          )}
-          {warnings.length > 0 && (
-            <Badge
-              intent="warning"
-              icon="alert-outline"
-              label={t('import.preview.warningCount', { count: warnings.length })}
-            />
-          )}
-        </Row>
-      </Card>
+          <Row>
+            <Badge label={t('common.featureCount', { count: featureCount })} />
+            {layers.length > 1 && (
+              <Badge label={t('import.preview.layerCount', { count: layers.length })} />
+            )}
+            {warnings.length > 0 && (
+              <Badge
+                intent="warning"
+                icon="alert-outline"
+                label={t('import.preview.warningCount', { count: warnings.length })}
+              />
+            )}
+          </Row>
+        </Card>
+      )}
       {placement && (
         <PlacementFields placement={placement} swapsAxes={choices.swapsAxes} onChange={onChange} />
       )}

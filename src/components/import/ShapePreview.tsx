@@ -27,7 +27,9 @@ function listSampleGeometries(layers: LayerPreview[], swapsAxes: boolean): Color
 export function ShapePreview({ layers, crsCode, swapsAxes }: ShapePreviewProps): ReactElement {
   const { t } = useTranslation();
   const isGeographic = crsCode !== null && getCrs(crsCode).isGeographic;
-const items = useMemo(() => listSampleGeometries(layers, swapsAxes), [layers, swapsAxes]);
+  const items = useMemo(() => listSampleGeometries(layers, swapsAxes), [layers, swapsAxes]);
 
-return <PlanThumbnail items={items} isGeographic={isGeographic} label={t('import.preview.shapes')} />;
+  return (
+    <PlanThumbnail items={items} isGeographic={isGeographic} label={t('import.preview.shapes')} />
+  );
 }

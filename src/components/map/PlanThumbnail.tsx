@@ -19,7 +19,10 @@ const WIDTH = 300;
 /** Draws `items` to scale and north up, across the width of a card. */
 export function PlanThumbnail({ items, isGeographic, label }: PlanThumbnailProps): ReactElement {
   const height = useIsShortLayout() ? 96 : 150;
-  const shapes = useMemo(() => drawThumbnail(items, { width: WIDTH, height, isGeographic }), [items, height, isGeographic]);
+  const shapes = useMemo(
+    () => drawThumbnail(items, { width: WIDTH, height, isGeographic }),
+    [items, height, isGeographic],
+  );
 
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>

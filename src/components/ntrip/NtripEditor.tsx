@@ -62,7 +62,11 @@ export function NtripEditor({ storedPassword }: NtripEditorProps): ReactElement 
     <Screen
       title={t('devices.ntrip.title')}
       footer={
-        account && !form.isDirty ? <Button label={t('common.done')} onPress={() => navigation.goBack()} /> : <Button label={t('devices.ntrip.save')} isBusy={saving.isPending} onPress={handleSave} />
+        account && !form.isDirty ? (
+          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        ) : (
+          <Button label={t('devices.ntrip.save')} isBusy={saving.isPending} onPress={handleSave} />
+        )
       }
     >
       <ScrollBody ref={scrollRef}>

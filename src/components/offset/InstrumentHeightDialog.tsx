@@ -11,7 +11,10 @@ interface InstrumentHeightDialogProps {
   onClose: () => void;
 }
 
-export function InstrumentHeightDialog({ rangefinder, onClose }: InstrumentHeightDialogProps): ReactElement {
+export function InstrumentHeightDialog({
+  rangefinder,
+  onClose,
+}: InstrumentHeightDialogProps): ReactElement {
   const { t } = useTranslation();
   const heightUpdate = useSetInstrumentHeight(rangefinder.id);
 

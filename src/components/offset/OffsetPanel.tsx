@@ -90,7 +90,7 @@ export function OffsetPanel({ session, title }: OffsetPanelProps): ReactElement 
         </FieldFrame>
       )}
       <OffsetTools onAverage={() => services.averaging.startAverage(session.project)} />
-{offset.observations.length > 0 && <ShotList observations={offset.observations} />}
+      {offset.observations.length > 0 && <ShotList observations={offset.observations} />}
       {isTyping && <TypedShotDialog onClose={() => setIsTyping(false)} />}
     </Panel>
   );

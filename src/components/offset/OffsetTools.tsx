@@ -26,14 +26,42 @@ export function OffsetTools({ onAverage }: OffsetToolsProps): ReactElement {
   return (
     <ToolRow>
       {OFFSET_METHODS.map((method) => (
-        <ToolButton key={method} icon={METHOD_ICONS[method]} label={t(`offset.methods.${method}`)} isSelected={method === offset.method} onPress={() => services.offset.selectMethod(method)} />
+        <ToolButton
+          key={method}
+          icon={METHOD_ICONS[method]}
+          label={t(`offset.methods.${method}`)}
+          isSelected={method === offset.method}
+          onPress={() => services.offset.selectMethod(method)}
+        />
       ))}
-      <ToolButton icon="undo" label={t('common.undo')} accessibilityLabel={t('offset.removeShot')} isDisabled={!hasShot} onPress={services.offset.removeLastShot} />
-      <ToolButton icon="sigma" label={t('recording.actions.average')} accessibilityLabel={t('offset.averageStation')} isDisabled={!hasShot} onPress={onAverage} />
+      <ToolButton
+        icon="undo"
+        label={t('common.undo')}
+        accessibilityLabel={t('offset.removeShot')}
+        isDisabled={!hasShot}
+        onPress={services.offset.removeLastShot}
+      />
+      <ToolButton
+        icon="sigma"
+        label={t('recording.actions.average')}
+        accessibilityLabel={t('offset.averageStation')}
+        isDisabled={!hasShot}
+        onPress={onAverage}
+      />
       {rangefinder && (
-        <ToolButton icon="arrow-expand-vertical" label={t('offset.height')} accessibilityLabel={t('offset.fields.instrumentHeightM')} onPress={() => setIsEditingHeight(true)} />
+        <ToolButton
+          icon="arrow-expand-vertical"
+          label={t('offset.height')}
+          accessibilityLabel={t('offset.fields.instrumentHeightM')}
+          onPress={() => setIsEditingHeight(true)}
+        />
       )}
-      {rangefinder && isEditingHeight && <InstrumentHeightDialog rangefinder={rangefinder} onClose={() => setIsEditingHeight(false)} />}
+      {rangefinder && isEditingHeight && (
+        <InstrumentHeightDialog
+          rangefinder={rangefinder}
+          onClose={() => setIsEditingHeight(false)}
+        />
+      )}
     </ToolRow>
   );
 }

@@ -58,17 +58,20 @@ export function TypedShotDialog({ onClose }: TypedShotDialogProps): ReactElement
     onClose();
   }
 
-function renderField(name: ShotFieldName): ReactElement { return (
-        <NumberField
-          
-          label={t(`offset.fields.${name}`)}
-          isRequired={name === 'horizontalDistanceM'}
-          allowsNegative={SHOT_FIELDS[name].min < 0}
-          unit={SHOT_FIELDS[name].isAngle ? formatters.angleSymbol : formatters.lengthSymbol}
-          value={texts[name] ?? ''}
-          error={wasSubmitted ? getError(name) : undefined}
-          onChangeText={(text) => setTexts({ ...texts, [name]: text })}
-        style={SHOT_FIELDS[name].isAngle && styles.angleField} />); }
+  function renderField(name: ShotFieldName): ReactElement {
+    return (
+      <NumberField
+        label={t(`offset.fields.${name}`)}
+        isRequired={name === 'horizontalDistanceM'}
+        allowsNegative={SHOT_FIELDS[name].min < 0}
+        unit={SHOT_FIELDS[name].isAngle ? formatters.angleSymbol : formatters.lengthSymbol}
+        value={texts[name] ?? ''}
+        error={wasSubmitted ? getError(name) : undefined}
+        onChangeText={(text) => setTexts({ ...texts, [name]: text })}
+        style={SHOT_FIELDS[name].isAngle && styles.angleField}
+      />
+    );
+  }
 
   return (
     <Dialog
@@ -87,8 +90,11 @@ function renderField(name: ShotFieldName): ReactElement { return (
         </>
       }
     >
-{renderField('horizontalDistanceM')}
-<Row>{renderField('azimuthDeg')}{renderField('inclinationDeg')}</Row>
+      {renderField('horizontalDistanceM')}
+      <Row>
+        {renderField('azimuthDeg')}
+        {renderField('inclinationDeg')}
+      </Row>
       <ChoiceChips
         choices={[
           { value: false, label: t('offset.typed.magneticNorth') },
@@ -97,7 +103,7 @@ function renderField(name: ShotFieldName): ReactElement { return (
         selectedValue={isAzimuthTrue}
         onSelect={setIsAzimuthTrue}
       />
-{renderField('instrumentHeightM')}
+      {renderField('instrumentHeightM')}
     </Dialog>
   );
 }

@@ -16,14 +16,16 @@ interface RasterCrsFieldProps {
   projectId: string;
   image: StagedImage;
   isCrsDeclared: boolean;
-isOnEarth: boolean;
+  isOnEarth: boolean;
   onChange: (crsCode: string) => void;
 }
 
 export function RasterCrsField({
   projectId,
   image,
-  isCrsDeclared, isOnEarth, onChange,
+  isCrsDeclared,
+  isOnEarth,
+  onChange,
 }: RasterCrsFieldProps): ReactElement {
   const { t } = useTranslation();
   const projectCrsCode = useProjectQuery(projectId).data?.crsCode;
@@ -47,8 +49,15 @@ export function RasterCrsField({
         crsCode={crsCode}
         suggestedCrsCodes={suggestedCrsCodes}
         purpose="import"
-        onChange={onChange} />
-{!isCrsDeclared && <CrsSuggestions suggestedCrsCodes={suggestedCrsCodes} crsCode={crsCode} onChange={onChange} />}
+        onChange={onChange}
+      />
+      {!isCrsDeclared && (
+        <CrsSuggestions
+          suggestedCrsCodes={suggestedCrsCodes}
+          crsCode={crsCode}
+          onChange={onChange}
+        />
+      )}
       {crsCode !== null && !isOnEarth && (
         <Notice intent="danger" message={t('rasters.errors.offEarth')} />
       )}

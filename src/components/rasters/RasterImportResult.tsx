@@ -21,7 +21,7 @@ export function RasterImportResult({
 }: RasterImportResultProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
-    <Row>
+    <Row isSingleLine>
       <Button variant="outline" label={t('common.done')} onPress={onDone} />
       {rasterSummary && (
         <Button

@@ -62,7 +62,8 @@ export function RasterReview({
           <RasterCrsField
             projectId={projectId}
             image={image}
-            isCrsDeclared={isPlaced(stagedRaster)} isOnEarth={footprint !== null}
+            isCrsDeclared={isPlaced(stagedRaster)}
+            isOnEarth={footprint !== null}
             onChange={(crsCode) => setRaster({ ...image, crsCode })}
           />
         )}

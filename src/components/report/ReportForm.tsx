@@ -33,7 +33,7 @@ export function ReportForm({ project, candidates, stakedCount }: ReportSources):
   const [jobDetails, setJobDetails] = useState(storedJobDetails);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [layerIds, setLayerIds] = useState(() =>
-    candidates.filter(({ layer }) => layer.editable).map(({ layer }) => layer.id),
+    candidates.filter(({ isSurveyData }) => isSurveyData).map(({ layer }) => layer.id),
   );
   const [file, setFile] = useState<ReportFile | null>(null);
   const creation = useCreateReport();

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DeliveryButtons } from '@/components/files/DeliveryButtons';
 import { Button } from '@/components/shared/Button';
-import { ListCard } from '@/components/shared/ListCard';
-import { ListRow } from '@/components/shared/ListRow';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
-import { ScrollBody } from '@/components/shared/ScrollBody';
 import { getFileName } from '@/formats/shared/fileNames';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ReportFile } from '@/services/report/types';
@@ -22,15 +20,12 @@ export function ReportSummary({ file, onEdit }: ReportSummaryProps): ReactElemen
   const { formatBytes } = useFormatters();
   return (
     <Screen title={t('report.title')} footer={<DeliveryButtons file={file} />}>
-      <ScrollBody>
-        <Notice intent="success" title={t('report.ready')} />
-        <ListCard>
-          <ListRow
-            icon="file-pdf-box"
-            title={getFileName(file.path)}
-            subtitle={formatBytes(file.sizeBytes)}
-          />
-        </ListCard>
+      <EmptyState
+        icon="file-check-outline"
+        intent="success"
+        title={t('report.ready')}
+        message={`${getFileName(file.path)}\n${formatBytes(file.sizeBytes)}`}
+      >
         {file.missingPhotoCount > 0 && (
           <Notice
             intent="warning"
@@ -38,7 +33,7 @@ export function ReportSummary({ file, onEdit }: ReportSummaryProps): ReactElemen
           />
         )}
         <Button variant="text" label={t('report.edit')} onPress={onEdit} />
-      </ScrollBody>
+      </EmptyState>
     </Screen>
   );
 }

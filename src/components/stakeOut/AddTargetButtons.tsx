@@ -20,27 +20,45 @@ interface AddTargetButtonsProps {
   hasDescriptions: boolean;
 }
 
-export function AddTargetButtons({ project, hasDescriptions }: AddTargetButtonsProps): ReactElement {
+export function AddTargetButtons({
+  project,
+  hasDescriptions,
+}: AddTargetButtonsProps): ReactElement {
   const { t } = useTranslation();
   const returnToMap = useReturnToMap(project.id);
   const picking = usePickTargetFile();
   const [file, setFile] = useState<CsvFile | null>(null);
   const [isTyping, setIsTyping] = useState(false);
   const sources = [
-    { name: 'csv', icon: 'file-delimited-outline', isDisabled: picking.isPending, onPress: () => picking.run(undefined, setFile) },
+    {
+      name: 'csv',
+      icon: 'file-delimited-outline',
+      isDisabled: picking.isPending,
+      onPress: () => picking.run(undefined, setFile),
+    },
     { name: 'coordinates', icon: 'keyboard-outline', onPress: () => setIsTyping(true) },
-    { name: 'map', icon: 'gesture-tap', onPress: () => returnToMap({ type: 'startTool', toolId: 'pickTarget' }) },
+    {
+      name: 'map',
+      icon: 'gesture-tap',
+      onPress: () => returnToMap({ type: 'startTool', toolId: 'pickTarget' }),
+    },
   ] as const;
 
   return (
     <>
       {hasDescriptions ? (
         <Section title={t('stakeOut.list.empty.title')} hint={t('stakeOut.list.empty.message')}>
-        <ListCard>
-          {sources.map(({ name, ...props }) => (
-            <ListRow key={name} {...props} title={t(`stakeOut.add.${name}`)} subtitle={t(`stakeOut.addHints.${name}`)} control="chevron" />
-          ))}
-        </ListCard>
+          <ListCard>
+            {sources.map(({ name, ...props }) => (
+              <ListRow
+                key={name}
+                {...props}
+                title={t(`stakeOut.add.${name}`)}
+                subtitle={t(`stakeOut.addHints.${name}`)}
+                control="chevron"
+              />
+            ))}
+          </ListCard>
         </Section>
       ) : (
         <Row>

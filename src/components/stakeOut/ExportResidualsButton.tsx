@@ -14,7 +14,10 @@ interface ExportResidualsButtonProps {
   isIconOnly?: boolean;
 }
 
-export function ExportResidualsButton({ projectId, isIconOnly = false }: ExportResidualsButtonProps): ReactElement {
+export function ExportResidualsButton({
+  projectId,
+  isIconOnly = false,
+}: ExportResidualsButtonProps): ReactElement {
   const { t } = useTranslation();
   const exporting = useExportResiduals(projectId);
   const sharing = useShareFile();
@@ -35,8 +38,16 @@ export function ExportResidualsButton({ projectId, isIconOnly = false }: ExportR
         onPress={() => exporting.run(undefined, handleExported)}
       />
       {file && (
-        <Sheet title={t('stakeOut.export.action')} onClose={() => setFile(null)} footer={<DeliveryButtons file={file} />}>
-          <Notice intent="success" title={t('export.result.title')} message={t('stakeOut.export.message')} />
+        <Sheet
+          title={t('stakeOut.export.action')}
+          onClose={() => setFile(null)}
+          footer={<DeliveryButtons file={file} />}
+        >
+          <Notice
+            intent="success"
+            title={t('export.result.title')}
+            message={t('stakeOut.export.message')}
+          />
         </Sheet>
       )}
     </>

@@ -63,7 +63,7 @@ export function GuidanceBody({ project, goal, actions }: GuidanceBodyProps): Rea
           </View>
         </ScrollBody>
         <Divider />
-<View style={styles.actions}>{actions}</View>
+        <View style={styles.actions}>{actions}</View>
       </View>
     </View>
   );

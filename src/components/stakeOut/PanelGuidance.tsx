@@ -17,8 +17,8 @@ export function PanelGuidance({ project, goal }: GoalProps): ReactElement {
   const { formatDistance } = useStakeFormatters(project);
   const guidance = useGuidance(goal.design, project);
   const isWideLayout = useIsWideLayout();
-const isShortLayout = useIsShortLayout();
-const isWithinTolerance = guidance?.zone === 'withinTolerance';
+  const isShortLayout = useIsShortLayout();
+  const isWithinTolerance = guidance?.zone === 'withinTolerance';
 
   return (
     <>
@@ -29,7 +29,11 @@ const isWithinTolerance = guidance?.zone === 'withinTolerance';
           label={formatDistance(guidance?.distanceM ?? null)}
         />
       </GoalCard>
-{isWideLayout && !isShortLayout && <View style={styles.dial}><GuidanceDial project={project} guidance={guidance} /></View>}
+      {isWideLayout && !isShortLayout && (
+        <View style={styles.dial}>
+          <GuidanceDial project={project} guidance={guidance} />
+        </View>
+      )}
       <GuidanceFigures project={project} goal={goal} guidance={guidance} />
       <GuidanceWarnings project={project} guidance={guidance} />
     </>

@@ -26,8 +26,16 @@ export function ProgressCard({ project, targets }: ProgressCardProps): ReactElem
   const { t } = useTranslation();
   const stakedCount = countStakedTargets(targets);
   const outsideCount = targets.filter(
-    (target) => getTargetStatus(target, project.stakeToleranceM) === 'outside').length;
-const planItems = useMemo(() => targets.map((target): ColoredGeometry => ({ geometry: { type: 'Point', coordinates: [target.x, target.y] }, color: TARGET_STATUS_ICONS[getTargetStatus(target, project.stakeToleranceM)].color })), [targets, project.stakeToleranceM]);
+    (target) => getTargetStatus(target, project.stakeToleranceM) === 'outside',
+  ).length;
+  const planItems = useMemo(
+    () =>
+      targets.map((target): ColoredGeometry => ({
+        geometry: { type: 'Point', coordinates: [target.x, target.y] },
+        color: TARGET_STATUS_ICONS[getTargetStatus(target, project.stakeToleranceM)].color,
+      })),
+    [targets, project.stakeToleranceM],
+  );
   const progressText = t('stakeOut.list.progress', { count: stakedCount, total: targets.length });
 
   return (
@@ -47,8 +55,14 @@ const planItems = useMemo(() => targets.map((target): ColoredGeometry => ({ geom
         label={progressText}
         color={colors.success}
       />
-    {targets.length > 1 && <PlanThumbnail items={planItems} isGeographic={getCrs(project.crsCode).isGeographic} label={t('stakeOut.list.plan')} />}
-</Card>
+      {targets.length > 1 && (
+        <PlanThumbnail
+          items={planItems}
+          isGeographic={getCrs(project.crsCode).isGeographic}
+          label={t('stakeOut.list.plan')}
+        />
+      )}
+    </Card>
   );
 }
 

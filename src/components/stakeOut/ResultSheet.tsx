@@ -23,7 +23,7 @@ export function ResultSheet({ project, goal, result, onClose }: ResultSheetProps
   const selectGoal = useSelectGoal();
   const { target, nextGoal } = result;
   const isWithinTolerance = getTargetStatus(target, project.stakeToleranceM) === 'within';
-const isListComplete = goal.selection.type === 'target' && !nextGoal;
+  const isListComplete = goal.selection.type === 'target' && !nextGoal;
   const lastLabel = t(isListComplete ? 'stakeOut.actions.showList' : 'common.continue');
 
   function handleContinue(): void {
@@ -40,18 +40,25 @@ const isListComplete = goal.selection.type === 'target' && !nextGoal;
       title={t('stakeOut.result.title', { name: target.name })}
       subtitle={isListComplete ? t('stakeOut.result.allStaked') : undefined}
       onClose={onClose}
-      footer={ <Row isSingleLine>
-{!isWithinTolerance && <Button variant="outline"  label={t('stakeOut.result.stakeAgain')} onPress={onClose} />}
-<Button isWide icon="arrow-right"
-          label={
-            nextGoal
-              ? t(
-                  `stakeOut.result.next.${nextGoal.selection.type === 'target' ? 'target' : 'vertex'}`,
-                  { name: nextGoal.title, number: nextGoal.index + 1 },
-                )
-              : lastLabel
-          }
-          onPress={handleContinue} /></Row>
+      footer={
+        <Row isSingleLine>
+          {!isWithinTolerance && (
+            <Button variant="outline" label={t('stakeOut.result.stakeAgain')} onPress={onClose} />
+          )}
+          <Button
+            isWide
+            icon="arrow-right"
+            label={
+              nextGoal
+                ? t(
+                    `stakeOut.result.next.${nextGoal.selection.type === 'target' ? 'target' : 'vertex'}`,
+                    { name: nextGoal.title, number: nextGoal.index + 1 },
+                  )
+                : lastLabel
+            }
+            onPress={handleContinue}
+          />
+        </Row>
       }
     >
       <ResidualSummary project={project} target={target} />

@@ -48,25 +48,42 @@ export function TargetListPage({ project, targets }: TargetListPageProps): React
     }
   }
 
-  const mainAction = remainingTargets.length > 0 ? ( <Button variant="accent" icon="navigation-variant" label={t('stakeOut.list.start')} onPress={handleStart} /> ) : <ExportResidualsButton projectId={project.id} />;
+  const mainAction =
+    remainingTargets.length > 0 ? (
+      <Button
+        variant="accent"
+        icon="navigation-variant"
+        label={t('stakeOut.list.start')}
+        onPress={handleStart}
+      />
+    ) : (
+      <ExportResidualsButton projectId={project.id} />
+    );
 
-return ( <Screen
+  return (
+    <Screen
       title={t('stakeOut.list.title')}
       headerActions={hasTargets && <TargetListActions projectId={project.id} />}
       footer={hasTargets && mainAction}
     >
       <FlashList
         data={targets.filter(({ name }) => matchesSearchText(name, searchText))}
-keyboardShouldPersistTaps="handled"
-ListEmptyComponent={hasTargets ? NoResults : null}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={hasTargets ? NoResults : null}
         keyExtractor={(target) => target.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
             {hasTargets && <ProgressCard project={project} targets={targets} />}
-<AddTargetButtons project={project} hasDescriptions={!hasTargets} />
-{(targets.length > MAX_TARGET_COUNT_WITHOUT_SEARCH || searchText !== '') && <SearchField label={t('stakeOut.list.search')} value={searchText} onChangeText={setSearchText} />}
+            <AddTargetButtons project={project} hasDescriptions={!hasTargets} />
+            {(targets.length > MAX_TARGET_COUNT_WITHOUT_SEARCH || searchText !== '') && (
+              <SearchField
+                label={t('stakeOut.list.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )}
           </View>
         }
         renderItem={({ item }) => (

@@ -7,7 +7,10 @@ export const TARGET_STATUS_ICONS = {
   outside: { name: 'alert-outline', color: colors.danger },
 } as const;
 
-export function getTargetStatus({ residualM }: StakeTarget, toleranceM: number): keyof typeof TARGET_STATUS_ICONS {
+export function getTargetStatus(
+  { residualM }: StakeTarget,
+  toleranceM: number,
+): keyof typeof TARGET_STATUS_ICONS {
   if (residualM === null) return 'remaining';
   return residualM <= toleranceM ? 'within' : 'outside';
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/shared/Button';
-import { Notice } from '@/components/shared/Notice';
-import { Row } from '@/components/shared/Row';
+import { IconButton } from '@/components/shared/IconButton';
+import { ResumeCard } from '@/components/shared/ResumeCard';
 import { useEndTrack, useInterruptedTrack, useResumeTrack } from '@/hooks/tracks/useTracks';
+import { colors } from '@/theme/colors';
+import { shadows } from '@/theme/metrics';
 
 import type { ProjectTracksProps } from './types';
 
@@ -19,26 +21,24 @@ export function InterruptedTrackCard({ projectId }: ProjectTracksProps): ReactEl
   }
 
   return (
-    <Notice
-      intent="warning"
-      icon="map-marker-path"
-      title={t('tracks.interrupted.title', { name: track.name })}
-      message={t('tracks.interrupted.message')}
-    >
-      <Row>
-        <Button
-          variant="outline"
-          isWide
+    <ResumeCard
+      title={t('tracks.interrupted.title')}
+      subtitle={track.name}
+      declineButton={
+        <IconButton
+          icon="stop-circle-outline"
+          color={colors.danger}
           label={t('tracks.interrupted.end')}
           onPress={() => ending.run(track.id)}
         />
-        <Button
-          isWide
-          label={t('tracks.interrupted.resume')}
-          isBusy={resuming.isPending}
-          onPress={() => resuming.run(track.id)}
-        />
-      </Row>
-    </Notice>
+      }
+      isBusy={resuming.isPending}
+      onResume={() => resuming.run(track.id)}
+      style={styles.card}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { boxShadow: shadows.floating },
+});

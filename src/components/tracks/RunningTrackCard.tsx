@@ -14,6 +14,7 @@ import { useTracksQuery } from '@/hooks/tracks/useTracks';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TrackSession } from '@/services/tracks/trackService';
 
+import { TrackPlan } from './TrackPlan';
 import { TrackWarnings } from './TrackWarnings';
 import type { ProjectTracksProps } from './types';
 
@@ -46,6 +47,7 @@ export function RunningTrackCard({ projectId, session }: RunningTrackCardProps):
           <Figure label={t('tracks.figures.duration')} value={duration} />
           <Figure label={t('tracks.figures.points')} value={formatNumber(pointCount)} />
         </Row>
+        <TrackPlan track={track} />
         <AppText variant="caption" isMuted>
           {t('tracks.settings.summary', {
             interval,

@@ -32,14 +32,14 @@ export function TrackExportSheet({ track, onClose }: TrackExportSheetProps): Rea
   const [result, setResult] = useState<ExportResult | null>(null);
   const exporting = useExportTrack();
   const sharing = useShareFile();
-const header = { title: t('export.title'), subtitle: track.name, onClose };
+  const header = { title: t('export.title'), subtitle: track.name, onClose };
 
   function handleExported(exportResult: ExportResult): void {
-setResult(exportResult);
-sharing.run(exportResult);
-}
+    setResult(exportResult);
+    sharing.run(exportResult);
+  }
 
-if (result) {
+  if (result) {
     return (
       <Sheet {...header} footer={<DeliveryButtons file={result} />}>
         <Notice

@@ -12,6 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNotifications } from '@/hooks/useNotifications';
 
 import { TrackExportSheet } from './TrackExportSheet';
+import { TrackPlan } from './TrackPlan';
 import type { TrackProps } from './types';
 
 interface TrackMenuProps extends TrackProps {
@@ -71,6 +72,7 @@ export function TrackMenu({ track, onClose }: TrackMenuProps): ReactElement {
       subtitle={`${formatDateTime(track.startedAt)} · ${summary}`}
       onClose={onClose}
     >
+      <TrackPlan track={track} />
       <ListCard>
         {pointCount > 0 && (
           <ListRow icon="map-outline" title={t('tracks.showOnMap')} onPress={handleShow} />

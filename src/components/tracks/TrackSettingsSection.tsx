@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import type { IconName } from '@/components/shared/Icon';
 import { ListCard } from '@/components/shared/ListCard';
+import { OptionTile } from '@/components/shared/OptionTile';
+import { Row } from '@/components/shared/Row';
 import { Section } from '@/components/shared/Section';
 import { DEFAULT_TRACK_SETTINGS, type TrackSettings } from '@/domain/tracks/types';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversions';
@@ -19,6 +20,7 @@ const DEFAULT_INTERVALS = {
   distance: { intervalSec: null, intervalM: 5 },
 };
 const INTERVAL_MODES = ['time', 'distance'] as const;
+const MODE_ICONS = { time: 'timer-outline', distance: 'map-marker-distance' } as const;
 
 export function TrackSettingsSection(): ReactElement {
   const { t } = useTranslation();
@@ -48,17 +50,24 @@ export function TrackSettingsSection(): ReactElement {
 
   return (
     <Section title={t('tracks.settings.title')} hint={t('tracks.settings.hint')}>
-      <ChoiceChips<keyof typeof DEFAULT_INTERVALS>
-        choices={INTERVAL_MODES.map((value) => ({ value, label: t(`tracks.settings.${value}`) }))}
-        selectedValue={mode}
-        onSelect={(newMode) => saveChanges(newMode === mode ? {} : DEFAULT_INTERVALS[newMode])}
-      />
+      <Row>
+        {INTERVAL_MODES.map((value) => (
+          <OptionTile
+            key={value}
+            icon={MODE_ICONS[value]}
+            title={t(`tracks.settings.${value}`)}
+            description={t(`tracks.settings.${value}Hint`)}
+            isSelected={value === mode}
+            onPress={() => saveChanges(value === mode ? {} : DEFAULT_INTERVALS[value])}
+          />
+        ))}
+      </Row>
       <ListCard>
         {settings.intervalSec === null ? (
-          renderLengthRow('intervalM', 'map-marker-distance')
+          renderLengthRow('intervalM', MODE_ICONS.distance)
         ) : (
           <TrackSettingRow
-            icon="timer-outline"
+            icon={MODE_ICONS.time}
             label={t('tracks.settings.intervalSec')}
             value={settings.intervalSec}
             unit="s"

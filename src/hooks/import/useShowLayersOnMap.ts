@@ -16,6 +16,10 @@ export function useShowLayersOnMap(projectId: string, layerIds: string[]): () =>
 
   return () =>
     boundsSearch.run(undefined, (layerBounds) =>
-      returnToMap(layerBounds.length > 0 ? { type: 'fitBounds', bounds: layerBounds.reduce(mergeBounds) } : undefined),
+      returnToMap(
+        layerBounds.length > 0
+          ? { type: 'fitBounds', bounds: layerBounds.reduce(mergeBounds) }
+          : undefined,
+      ),
     );
 }

@@ -22,17 +22,17 @@ export function useConnectedRangefinder(): KnownDevice | undefined {
 }
 
 export function useSetInstrumentHeight(deviceId: string): ServiceMutation<number> {
-return useServiceMutation(({ offset }, heightM) => offset.setInstrumentHeight(deviceId, heightM));
+  return useServiceMutation(({ offset }, heightM) => offset.setInstrumentHeight(deviceId, heightM));
 }
 
 /** Keeps the stations, the rays and the target in view. */
 export function useFitOffset(): void {
   const { fitBounds } = useMap();
   const size = useMapState((state) => state.size);
-const { offset, result } = useOffset();
+  const { offset, result } = useOffset();
 
-// `size` is a dependency, because each shot makes the panel take more space from the map.
-useEffect(() => {
+  // `size` is a dependency, because each shot makes the panel take more space from the map.
+  useEffect(() => {
     const coordinates = offset.observations.flatMap(traceLocus);
     if (result?.solution) {
       coordinates.push(result.solution.vertex.coordinate);

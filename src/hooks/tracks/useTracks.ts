@@ -46,13 +46,20 @@ export function useInterruptedTrack(projectId: string): Track | undefined {
   return isRunning || isFetching ? undefined : data?.find((track) => track.endedAt === null);
 }
 
-export function useTrackVerticesQuery({ id, pointCount }: Track): UseQueryResult<TrackVertex[]> {
+function useTrackVerticesQuery({ id, pointCount }: Track): UseQueryResult<TrackVertex[]> {
   return useServiceQuery({
     queryKey: ['trackVertices', id, pointCount],
     topics: [],
     keepsPreviousData: true,
     loadData: (services) => readTrackVertices(services, { id, pointCount }),
   });
+}
+
+/** Returns the points from before the running session out of the database, then the rest from memory. */
+export function useTrackChunks(track: Track): TrackVertex[][] {
+  const session = useSessionOfTrack(track.id);
+  const storedVertices = useTrackVerticesQuery(session?.track ?? track).data ?? [];
+  return session ? [storedVertices, ...session.fullChunks, session.lastChunk] : [storedVertices];
 }
 
 export function useStartTrack(): ServiceMutation<string> {

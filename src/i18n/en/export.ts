@@ -4,7 +4,7 @@ export const exportTexts = {
     title: 'Nothing to export yet',
     message: 'Record, draw or import a feature first. Unfinished drafts are not exported.',
     action: 'Back to the map',
-stakeOutOnly: 'Send the residuals as a spreadsheet or as a report.',
+    stakeOutOnly: 'Send the residuals as a spreadsheet or as a report.',
   },
   layers: {
     title: 'Layers',
@@ -21,7 +21,7 @@ stakeOutOnly: 'Send the residuals as a spreadsheet or as a report.',
     title: 'Coordinates',
     standardHint: 'WGS84 is the standard of this format: any software reads it.',
     projectHint: 'QGIS and GDAL read it, but web maps expect WGS84.',
-    fixed: 'Coordinates are written in {{crsName}}.',
+    fixed: 'coordinates in {{crsName}}',
   },
   csv: {
     title: 'Separator and decimal mark',

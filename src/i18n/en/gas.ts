@@ -18,7 +18,7 @@ export const gasTexts = {
   },
   scale: {
     title: 'Alarm',
-unit: 'Unit of the readings',
+    unit: 'Unit of the readings',
     hint: 'Each reading keeps the colour that it gets when it is recorded.',
     threshold: 'Alarm threshold',
     thresholdLabel: 'Alarm from',

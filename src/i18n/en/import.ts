@@ -5,8 +5,9 @@ export const importTexts = {
     instructions: '{{formats}}, or a ZIP of them. For a shapefile, select all its parts together.',
     pickAnother: 'Choose another file',
     pick: 'Choose files',
+    rasterHint: 'Orthophoto or scanned plan: TIFF, JPEG 2000…',
     stored: 'In Jalon',
-    storedHint: 'Files that you import stay here, ready for your other projects.',
+    storedHint: 'Files that you import or export stay here, ready for your other projects.',
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete this file?',
     deleteMessage: 'Jalon’s copy of {{name}} is deleted. Layers already imported from it stay.',
@@ -79,7 +80,7 @@ export const importTexts = {
     readOnlyHint:
       'Imported layers are read-only. Tap a feature on the map to see its attributes, or convert the layer to edit it.',
     again: 'Import another file',
-showOnMap: 'Show on the map',
+    showOnMap: 'Show on the map',
   },
   convert: {
     action: 'Convert to editable',

@@ -2,7 +2,7 @@ export const offsetTexts = {
   title: 'Offset',
   methods: { single: 'Single', double: 'Double' },
   type: 'Type',
-height: 'Height',
+  height: 'Height',
   removeShot: 'Remove the last shot',
   averageStation: 'Average the station',
   averageHint: 'Stay where you took the shot',

@@ -4,6 +4,7 @@ export const tracksTexts = {
   running: 'Logging',
   runningLabel: 'Track log, logging',
   list: 'Tracks',
+  plan: 'Shape of the track',
   defaultName: 'Track {{number}}',
   start: 'Start logging',
   stop: 'Stop logging',
@@ -12,9 +13,11 @@ export const tracksTexts = {
   inaccurate: 'The position is not accurate enough. Logging continues as soon as it is.',
   figures: { length: 'Length', duration: 'Duration', points: 'Points' },
   settings: {
-    title: 'Log a point',
+    title: 'Interval',
     time: 'By time',
+    timeHint: 'Also while you stand still',
     distance: 'By distance',
+    distanceHint: 'Only while you move',
     intervalSec: 'Time between points',
     intervalM: 'Distance between points',
     accuracyThresholdM: 'Minimum accuracy',
@@ -23,9 +26,7 @@ export const tracksTexts = {
   },
   notification: { title: 'Jalon is logging your track', body: 'Open Jalon to stop.' },
   interrupted: {
-    title: '{{name}} was interrupted',
-    message: 'Its points are saved. It resumes with a new segment.',
-    resume: 'Resume',
+    title: 'Track interrupted',
     end: 'End track',
   },
   foregroundOnly: {

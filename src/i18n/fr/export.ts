@@ -6,7 +6,7 @@ export const exportTexts: typeof englishTexts = {
     title: 'Rien à exporter pour l’instant',
     message: 'Levez, dessinez ou importez d’abord un objet. Les brouillons ne sont pas exportés.',
     action: 'Retour à la carte',
-stakeOutOnly: 'Envoyez les écarts sous forme de tableau ou de rapport.',
+    stakeOutOnly: 'Envoyez les écarts sous forme de tableau ou de rapport.',
   },
   layers: {
     title: 'Couches',
@@ -23,7 +23,7 @@ stakeOutOnly: 'Envoyez les écarts sous forme de tableau ou de rapport.',
     title: 'Coordonnées',
     standardHint: 'Le WGS84 est le standard de ce format : tout logiciel le lit.',
     projectHint: 'QGIS et GDAL le lisent, mais les cartes web attendent du WGS84.',
-    fixed: 'Les coordonnées sont écrites en {{crsName}}.',
+    fixed: 'coordonnées en {{crsName}}',
   },
   csv: {
     title: 'Séparateur et décimale',

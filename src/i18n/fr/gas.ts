@@ -20,13 +20,13 @@ export const gasTexts: typeof englishTexts = {
   },
   scale: {
     title: 'Alarme',
-unit: 'Unité des mesures',
+    unit: 'Unité des mesures',
     hint: 'Chaque mesure garde la couleur reçue à son enregistrement.',
     threshold: 'Seuil d’alarme',
     thresholdLabel: 'Alarme à partir de',
   },
   import: {
-    title: 'Importer un relevé de gaz',
+    title: 'Importer un relevé gaz',
     emptyTitle: 'Cartographiez un relevé',
     emptyMessage:
       'Choisissez un fichier CSV avec, par ligne, une valeur et des coordonnées ou une heure. Les lignes qui n’ont qu’une heure sont placées le long de votre trace.',

@@ -8,8 +8,9 @@ export const importTexts: typeof englishTexts = {
       '{{formats}}, ou un ZIP qui en contient. Pour un shapefile, sélectionnez tous ses fichiers à la fois.',
     pickAnother: 'Choisir un autre fichier',
     pick: 'Choisir des fichiers',
+    rasterHint: 'Orthophoto ou plan scanné : TIFF, JPEG 2000…',
     stored: 'Dans Jalon',
-    storedHint: 'Les fichiers importés restent ici, prêts pour vos autres projets.',
+    storedHint: 'Les fichiers importés ou exportés restent ici, prêts pour vos autres projets.',
     delete: 'Supprimer {{name}}',
     deleteTitle: 'Supprimer ce fichier ?',
     deleteMessage:
@@ -83,7 +84,7 @@ export const importTexts: typeof englishTexts = {
     readOnlyHint:
       'Les couches importées sont en lecture seule. Touchez un objet sur la carte pour voir ses attributs, ou convertissez la couche pour la modifier.',
     again: 'Importer un autre fichier',
-showOnMap: 'Voir sur la carte',
+    showOnMap: 'Voir sur la carte',
   },
   convert: {
     action: 'Rendre modifiable',

@@ -4,7 +4,7 @@ export const offsetTexts: typeof englishTexts = {
   title: 'Déport',
   methods: { single: 'Simple', double: 'Double' },
   type: 'Saisir',
-height: 'Hauteur',
+  height: 'Hauteur',
   removeShot: 'Retirer la dernière visée',
   averageStation: 'Moyenner la station',
   averageHint: 'Restez à l’endroit de la visée',

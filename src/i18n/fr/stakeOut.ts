@@ -82,9 +82,8 @@ export const stakeOutTexts: typeof englishTexts = {
     title: 'Implanté : {{name}}',
     residual: 'Écart de {{residual}}',
     within: 'Dans la tolérance de {{tolerance}}.',
-    outside:
-      'Hors de la tolérance de {{tolerance}}. Une nouvelle mesure remplacera celle-ci.',
-stakeAgain: 'Refaire',
+    outside: 'Hors de la tolérance de {{tolerance}}. Une nouvelle mesure remplacera celle-ci.',
+    stakeAgain: 'Refaire',
     differences: 'Mesuré − théorique',
     allStaked: 'Toutes les cibles sont implantées',
     next: { target: 'Suivante : {{name}}', vertex: 'Suivant : sommet {{number}}' },
@@ -92,8 +91,8 @@ stakeAgain: 'Refaire',
   list: {
     title: 'Cibles',
     start: 'Implanter la plus proche',
-search: 'Rechercher une cible',
-plan: 'Plan des cibles',
+    search: 'Rechercher une cible',
+    plan: 'Plan des cibles',
     progress_one: '{{count}} implantée sur {{total}}',
     progress_other: '{{count}} implantées sur {{total}}',
     outsideCount_one: '{{count}} hors tolérance',
@@ -109,8 +108,7 @@ plan: 'Plan des cibles',
     designCoordinates: 'Coordonnées théoriques',
     empty: {
       title: 'Ajoutez vos premières cibles',
-      message:
-        'Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
+      message: 'Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
     },
     deleteOne: {
       action: 'Supprimer la cible',
@@ -124,8 +122,12 @@ plan: 'Plan des cibles',
     },
   },
   add: { csv: 'Fichier CSV', coordinates: 'Coordonnées', map: 'Sur la carte' },
-  addHints: { csv: 'Une liste avec nom, X, Y et Z facultatif', coordinates: 'Saisissez X et Y pour un point', map: 'Touchez l’emplacement de la cible' },
-pick: {
+  addHints: {
+    csv: 'Une liste avec nom, X, Y et Z facultatif',
+    coordinates: 'Saisissez X et Y pour un point',
+    map: 'Touchez l’emplacement de la cible',
+  },
+  pick: {
     title: 'Nouvelle cible',
     hint: 'Touchez la carte à l’endroit de la cible',
     moveHint: 'Touchez à nouveau pour la déplacer',

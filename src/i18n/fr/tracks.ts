@@ -6,6 +6,7 @@ export const tracksTexts: typeof englishTexts = {
   running: 'En cours',
   runningLabel: 'Trace GPS, en cours',
   list: 'Traces',
+  plan: 'Forme de la trace',
   defaultName: 'Trace {{number}}',
   start: 'Démarrer la trace',
   stop: 'Arrêter la trace',
@@ -14,9 +15,11 @@ export const tracksTexts: typeof englishTexts = {
   inaccurate: 'La position n’est pas assez précise. La trace reprendra dès qu’elle le sera.',
   figures: { length: 'Longueur', duration: 'Durée', points: 'Points' },
   settings: {
-    title: 'Enregistrer un point',
-    time: 'Selon le temps',
-    distance: 'Selon la distance',
+    title: 'Intervalle',
+    time: 'Temps',
+    timeHint: 'Des points même à l’arrêt',
+    distance: 'Distance',
+    distanceHint: 'Seulement quand vous avancez',
     intervalSec: 'Temps entre deux points',
     intervalM: 'Distance entre deux points',
     accuracyThresholdM: 'Précision minimale',
@@ -25,9 +28,7 @@ export const tracksTexts: typeof englishTexts = {
   },
   notification: { title: 'Jalon enregistre votre trace', body: 'Ouvrez Jalon pour l’arrêter.' },
   interrupted: {
-    title: '{{name}} a été interrompue',
-    message: 'Ses points sont enregistrés. Elle reprendra sur un nouveau tronçon.',
-    resume: 'Reprendre',
+    title: 'Trace interrompue',
     end: 'Terminer',
   },
   foregroundOnly: {

@@ -1,5 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import orderBy from 'lodash/orderBy';
 
+import { GAS_COLUMNS } from '@/domain/gas/gasReadings';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { countSavedFeatures } from '@/storage/features/featureCounts';
@@ -16,6 +18,8 @@ export interface ExportCandidate {
   featureCount: number;
   mediaCount: number;
   hasDepths: boolean;
+  /** False for reference data. Gas readings are survey data, although their layer is read-only. */
+  isSurveyData: boolean;
 }
 
 /** Returns the layers that have saved features, capture layers first, or only `selection`. */
@@ -38,7 +42,8 @@ export function listExportCandidates(
       if (featureCount === 0) continue;
       const mediaCount = (await listMediaFeatureIds(session, scope)).length;
       const hasDepths = await hasDepthReadings(session, scope);
-      candidates.push({ layer, scope, featureCount, mediaCount, hasDepths });
+      const isSurveyData = layer.kind === 'capture' || isEqual(layer.columns, GAS_COLUMNS);
+      candidates.push({ layer, scope, featureCount, mediaCount, hasDepths, isSurveyData });
     }
     return candidates;
   });

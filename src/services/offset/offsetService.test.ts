@@ -57,6 +57,18 @@ test('an average replaces the station of the last shot', async () => {
   expect(getObservations()[0]?.station.measurement?.sampleCount).toBe(6);
 });
 
+test('an instrument height that is set after a shot applies to that shot', async () => {
+  const { context, rangefinder, getObservations } = await startOffsetLine();
+  const [{ id: deviceId }] = context.devices.store
+    .getState()
+    .devices.filter(({ kind }) => kind === 'rangefinder');
+  rangefinder.sendShot(20, 90);
+
+  await context.offset.setInstrumentHeight(deviceId, 1.6);
+
+  expect(getObservations()[0]?.shot.instrumentHeightM).toBe(1.6);
+});
+
 test('a setting that changes during the connection applies to the next shot', async () => {
   const { context, device, rangefinder, getObservations } = await startOffsetLine();
   rangefinder.sendShot(20, 90);

@@ -26,8 +26,8 @@ export interface OffsetService {
   /** The station is the current position. Without an accepted one, the shot is refused. */
   addShot(shot: Shot): void;
   removeLastShot(): void;
-/** Stores the height of a rangefinder, and applies it to the shots that were not typed. */
-setInstrumentHeight(deviceId: string, instrumentHeightM: number): Promise<void>;
+  /** Stores the height of a rangefinder, and applies it to the shots that were not typed. */
+  setInstrumentHeight(deviceId: string, instrumentHeightM: number): Promise<void>;
   /** Replaces the station of the last shot with the average in progress. */
   acceptStationAverage(): void;
   acceptOffset(): Promise<void>;
@@ -97,11 +97,14 @@ export function createOffsetService(
     removeLastShot: () =>
       store.setState(({ observations }) => ({ observations: observations.slice(0, -1) })),
     async setInstrumentHeight(deviceId, instrumentHeightM) {
-await devices.updateDevice(deviceId, { settings: { instrumentHeightM } });
-const observations = store.getState().observations.map(({ shot, ...observation }) => ({ ...observation, shot: shot.instrumentName === null ? shot : { ...shot, instrumentHeightM } }));
-store.setState({ observations });
-},
-acceptStationAverage() {
+      await devices.updateDevice(deviceId, { settings: { instrumentHeightM } });
+      const observations = store.getState().observations.map(({ shot, ...observation }) => ({
+        ...observation,
+        shot: shot.instrumentName === null ? shot : { ...shot, instrumentHeightM },
+      }));
+      store.setState({ observations });
+    },
+    acceptStationAverage() {
       const station = averaging.acceptAverage();
       const { observations } = store.getState();
       const last = observations.at(-1);

@@ -60,8 +60,8 @@ function sendGasValue({ page }: PreviewDriver, valuePpm: number): Promise<void> 
 
 async function setUpTracker(preview: PreviewDriver): Promise<void> {
   await preview.press(preview.t('common.tabs.devices'));
-await addInstrument(preview, 'gasTracker');
-await preview.waitForText(preview.t('devices.states.connected'));
+  await addInstrument(preview, 'gasTracker');
+  await preview.waitForText(preview.t('devices.states.connected'));
   await sendGasValue(preview, 2.1);
   await preview.press(preview.t('gas.field.choose'));
   await preview.press('CH4=2.1 ppm');
@@ -77,7 +77,7 @@ async function openGasImport({ t, press, openProject }: PreviewDriver): Promise<
 defineScreenshots('instruments', {
   async rangefinder(preview) {
     await preview.press(preview.t('common.tabs.devices'));
-await addInstrument(preview, 'rangefinder');
+    await addInstrument(preview, 'rangefinder');
     await preview.press(SIMULATED_RANGEFINDER_ENDPOINT.name);
   },
   'offset-waiting': (preview) => openOffset(preview, 'single'),
@@ -91,7 +91,7 @@ await addInstrument(preview, 'rangefinder');
     await preview.press(preview.t('common.apply'));
   },
   'offset-double': (preview) => shootTwice(preview, 46.5, 111.3),
-'offset-misclosure': (preview) => shootTwice(preview, 70, 135),
+  'offset-misclosure': (preview) => shootTwice(preview, 70, 135),
   'offset-distances': (preview) => shootTwice(preview, 0, 0),
   'offset-parallel': (preview) => shootTwice(preview, 90, 93),
   cable: locateCable,

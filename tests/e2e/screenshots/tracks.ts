@@ -47,6 +47,6 @@ defineScreenshots('tracks', {
     await logTrack(preview);
     await preview.page.reload();
     await preview.openProject();
-    await preview.waitForText(preview.t('tracks.interrupted.message'));
+    await preview.waitForText(preview.t('tracks.interrupted.title'));
   },
 });
