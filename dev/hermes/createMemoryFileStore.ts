@@ -1,4 +1,4 @@
-import { concatenateBytes } from '@/formats/raster/byteViews';
+import { concatenateBytes, createMemorySource } from '@/formats/raster/byteViews';
 import type { FileStore } from '@/platform/files';
 
 function rejectUnsupportedCall(): never {
@@ -29,13 +29,7 @@ export function createMemoryFileStore(): FileStore {
           sizeBytes: bytes.length,
           modifiedAtMs: 0,
         })),
-    async readFile(path, read) {
-      const bytes = await readBytes(path);
-      return read({
-        sizeBytes: bytes.length,
-        readBytes: async (byteOffset, byteCount) => bytes.slice(byteOffset, byteOffset + byteCount),
-      });
-    },
+    readFile: async (path, read) => read(createMemorySource(await readBytes(path))),
     async writeFile(path, write) {
       const chunks: Uint8Array[] = [];
       const result = await write({ writeBytes: async (bytes) => void chunks.push(bytes.slice()) });

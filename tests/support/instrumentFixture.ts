@@ -18,12 +18,12 @@ export async function startInstrumentSurvey(newDevice: NewDevice) {
   context.gas.setProject(survey.project);
   await setTimeout(0);
 
-  function standAt(eastM: number, horizontalAccuracyM = 0.02): void {
+  function emitPosition(eastM: number, horizontalAccuracyM = 0.02): void {
     const coordinate = convertFromGridOffset(eastM, 0);
     context.platform.operator.update({ coordinate, horizontalAccuracyM });
     context.platform.operator.emitEpochs(1);
   }
 
-  standAt(0);
-  return { ...survey, context, device, standAt };
+  emitPosition(0);
+  return { ...survey, context, device, emitPosition };
 }

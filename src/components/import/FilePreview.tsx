@@ -29,7 +29,7 @@ interface FilePreviewProps {
   onFinish: (result: ImportResult | null) => void;
 }
 
-function findBlocker(
+function findMissingInput(
   { csvLayout }: ImportPreview,
   placement: Placement | null,
 ): 'columns' | 'noFeatures' | 'crs' | null {
@@ -84,7 +84,7 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
     );
   }
 
-  const blocker = findBlocker(preview, placement);
+  const missingInput = findMissingInput(preview, placement);
   const featureCount = sumBy(preview.layers, (layer) => layer.featureCount);
   const footer = (
     <>
@@ -105,9 +105,9 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
           />
         </Row>
       )}
-      {blocker && (
+      {missingInput && (
         <AppText variant="caption" isMuted>
-          {t(`import.blockers.${blocker}`)}
+          {t(`import.missingInputs.${missingInput}`)}
         </AppText>
       )}
       <Row>
@@ -115,7 +115,7 @@ export function FilePreview({ project, file, onFinish }: FilePreviewProps): Reac
         <Button
           isWide
           label={featureCount > 0 ? t('import.action', { count: featureCount }) : t('import.title')}
-          isDisabled={blocker !== null || reading.isPending}
+          isDisabled={missingInput !== null || reading.isPending}
           onPress={() => importing.run({ projectId: project.id, path, choices }, onFinish)}
         />
       </Row>

@@ -5,7 +5,7 @@ import { PlanThumbnail } from '@/components/map/PlanThumbnail';
 import { getCrs } from '@/domain/geodesy/crs';
 import { mapVertices } from '@/domain/geometry/coordinates';
 import { LAYER_COLORS } from '@/domain/layers/layerColors';
-import type { ColoredGeometry } from '@/domain/projects/thumbnail';
+import type { ColoredGeometry } from '@/domain/geometry/thumbnail';
 import type { LayerPreview } from '@/services/import/types';
 import { colors } from '@/theme/colors';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { type ColoredGeometry, drawThumbnail } from '@/domain/projects/thumbnail';
+import { type ColoredGeometry, drawThumbnail } from '@/domain/geometry/thumbnail';
 import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { colors } from '@/theme/colors';
 import { radii } from '@/theme/metrics';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { Icon } from '@/components/shared/Icon';
-import { THUMBNAIL_SIZE } from '@/domain/projects/thumbnail';
+import { THUMBNAIL_SIZE } from '@/domain/geometry/thumbnail';
 import type { ProjectSummary } from '@/domain/projects/types';
 import { useProjectThumbnailQuery } from '@/hooks/projects/useProjectQueries';
 import { colors } from '@/theme/colors';

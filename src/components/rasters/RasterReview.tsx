@@ -12,7 +12,7 @@ import type { PlacedRaster, StagedRaster } from '@/services/rasters/types';
 
 import { FootprintPreview } from './FootprintPreview';
 import { RasterCrsField } from './RasterCrsField';
-import { RasterFacts } from './RasterFacts';
+import { RasterProperties } from './RasterProperties';
 
 interface RasterReviewProps {
   projectId: string;
@@ -78,7 +78,7 @@ export function RasterReview({
             })}
           />
         )}
-        <RasterFacts raster={raster} />
+        <RasterProperties raster={raster} />
         <Button
           variant="outline"
           icon="folder-open-outline"

@@ -9,13 +9,13 @@ import { Card } from '@/components/shared/Card';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Row } from '@/components/shared/Row';
 import { getCrs } from '@/domain/geodesy/crs';
-import type { ColoredGeometry } from '@/domain/projects/thumbnail';
+import type { ColoredGeometry } from '@/domain/geometry/thumbnail';
 import type { Project } from '@/domain/projects/types';
-import { countStakedTargets } from '@/domain/stakeOut/targets';
+import { countStakedTargets, getTargetStatus } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { colors } from '@/theme/colors';
 
-import { getTargetStatus, TARGET_STATUS_ICONS } from './targetStatus';
+import { TARGET_STATUS_ICONS } from './targetStatusIcons';
 
 interface ProgressCardProps {
   project: Project;

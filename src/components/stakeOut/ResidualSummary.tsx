@@ -6,7 +6,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Row } from '@/components/shared/Row';
 import { Section } from '@/components/shared/Section';
 import type { Project } from '@/domain/projects/types';
-import { computeResidual } from '@/domain/stakeOut/targets';
+import { computeResidual, getTargetStatus } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { useStakeFormatters } from '@/hooks/stakeOut/useStakeFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -25,7 +25,7 @@ export function ResidualSummary({ project, target }: ResidualSummaryProps): Reac
   if (!residual || target.residualM === null) {
     return null;
   }
-  const isWithinTolerance = target.residualM <= project.stakeToleranceM;
+  const isWithinTolerance = getTargetStatus(target, project.stakeToleranceM) === 'within';
   const { eastM, northM, height } = residual;
 
   return (

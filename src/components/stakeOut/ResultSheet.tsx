@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Row } from '@/components/shared/Row';
 import { Sheet } from '@/components/shared/Sheet';
+import { getTargetStatus } from '@/domain/stakeOut/targets';
 import { useSelectGoal } from '@/hooks/stakeOut/useStakeGoal';
 import type { StakeResult } from '@/services/stakeOut/markStaked';
 
 import { ResidualSummary } from './ResidualSummary';
-import { getTargetStatus } from './targetStatus';
 import type { GoalProps } from './types';
 
 interface ResultSheetProps extends GoalProps {

@@ -8,13 +8,13 @@ import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { computeGridVector } from '@/domain/geometry/measures';
 import type { Project } from '@/domain/projects/types';
-import { getTargetCoordinate } from '@/domain/stakeOut/targets';
+import { getTargetCoordinate, getTargetStatus } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { usePositionState } from '@/hooks/position/usePosition';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/metrics';
 
-import { getTargetStatus, TARGET_STATUS_ICONS } from './targetStatus';
+import { TARGET_STATUS_ICONS } from './targetStatusIcons';
 
 interface TargetRowProps {
   project: Project;

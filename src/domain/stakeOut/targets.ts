@@ -8,7 +8,7 @@ import { createCoordinate, mapVertices } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
 
 import { createGuide, type Guidance, type GuidanceSettings, type StakeDesign } from './guidance';
-import type { DesignPoint, StakeTarget, TargetDefinition } from './types';
+import type { DesignPoint, StakeTarget, TargetDefinition, TargetStatus } from './types';
 
 export function getTargetCoordinate({ x, y, z }: TargetDefinition, crsCode: string): Coordinate {
   return getCrsTransform(crsCode).toWgs84(createCoordinate(x, y, z));
@@ -67,4 +67,13 @@ export function computeResidual(target: StakeTarget, settings: GuidanceSettings)
     createCoordinate(measuredX, measuredY, measuredZ),
   );
   return createGuide(design, settings)({ coordinate, heightReference: measuredHeightReference });
+}
+
+/** A residual equal to the tolerance is within it. */
+export function getTargetStatus(
+  { residualM }: Pick<StakeTarget, 'residualM'>,
+  toleranceM: number,
+): TargetStatus {
+  if (residualM === null) return 'remaining';
+  return residualM <= toleranceM ? 'within' : 'outside';
 }

@@ -34,3 +34,5 @@ export const DIAL_ORIENTATIONS = ['compass', 'walking', 'north'] as const;
 
 /** What the top of the dial points at. */
 export type DialOrientation = (typeof DIAL_ORIENTATIONS)[number];
+
+export type TargetStatus = 'remaining' | 'within' | 'outside';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { ThumbnailShape } from '@/domain/projects/thumbnail';
+import type { ThumbnailShape } from '@/domain/geometry/thumbnail';
 import type { Project, ProjectSummary } from '@/domain/projects/types';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { loadProjectThumbnail } from '@/services/projects/loadProjectThumbnail';

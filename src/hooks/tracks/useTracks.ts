@@ -55,7 +55,7 @@ function useTrackVerticesQuery({ id, pointCount }: Track): UseQueryResult<TrackV
   });
 }
 
-/** Returns the points from before the running session out of the database, then the rest from memory. */
+/** Returns the stored points, then the in-memory chunks of the running session. */
 export function useTrackChunks(track: Track): TrackVertex[][] {
   const session = useSessionOfTrack(track.id);
   const storedVertices = useTrackVerticesQuery(session?.track ?? track).data ?? [];

@@ -38,7 +38,7 @@ export const importTexts = {
     swapped: 'The coordinates fit {{crsName}} better the other way round.',
     swap: 'Swap X and Y',
   },
-  blockers: {
+  missingInputs: {
     columns: 'Choose the coordinate columns first.',
     noFeatures: 'This file has no feature that can be imported.',
     crs: 'Choose the coordinate system first.',

@@ -42,7 +42,7 @@ export const importTexts: typeof englishTexts = {
     swapped: 'Les coordonnées correspondent mieux à {{crsName}} dans l’autre ordre.',
     swap: 'Inverser X et Y',
   },
-  blockers: {
+  missingInputs: {
     columns: 'Choisissez d’abord les colonnes de coordonnées.',
     noFeatures: 'Ce fichier ne contient aucun objet importable.',
     crs: 'Choisissez d’abord le système de coordonnées.',

@@ -20,7 +20,7 @@ async function startLocating() {
   }
 
   async function keepReading(depthM: number): Promise<KeptReading> {
-    survey.standAt(0, REJECTED_ACCURACY_M);
+    survey.emitPosition(0, REJECTED_ACCURACY_M);
     await sendReading(depthM);
     const [keptReading] = detector.store.getState().keptReadings;
     if (!keptReading) {
@@ -42,8 +42,8 @@ async function startLocating() {
 }
 
 test('a reading records a point at the current position', async () => {
-  const { standAt, sendReading, readPoints } = await startLocating();
-  standAt(7);
+  const { emitPosition, sendReading, readPoints } = await startLocating();
+  emitPosition(7);
 
   await sendReading(0.85);
 
@@ -81,11 +81,11 @@ test('a reading that arrives while the line closes is saved as a point', async (
 });
 
 test('readings add vertices to the line in progress', async () => {
-  const { startLine, standAt, sendReading, readDraftDepths } = await startLocating();
+  const { startLine, emitPosition, sendReading, readDraftDepths } = await startLocating();
   await startLine();
 
   await sendReading(0.8);
-  standAt(5);
+  emitPosition(5);
   await sendReading(1.1);
 
   expect(await readDraftDepths()).toEqual([0.8, 1.1]);
@@ -121,9 +121,9 @@ test('a reading that cannot be written is kept', async () => {
 });
 
 test('a double tap places a kept reading once', async () => {
-  const { context, keepReading, standAt, readPoints } = await startLocating();
+  const { context, keepReading, emitPosition, readPoints } = await startLocating();
   const keptReading = await keepReading(0.85);
-  standAt(0);
+  emitPosition(0);
 
   await Promise.all([keptReading, keptReading].map(context.detector.placeAtPosition));
 

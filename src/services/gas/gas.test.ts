@@ -48,10 +48,10 @@ async function startGasSurvey() {
 
 describe('a connected tracker', () => {
   test('maps each value in the colour of its class', async () => {
-    const { gasTracker, standAt, readGasFeatures } = await startGasSurvey();
+    const { gasTracker, emitPosition, readGasFeatures } = await startGasSurvey();
 
     gasTracker.sendValue(120);
-    standAt(2);
+    emitPosition(2);
     gasTracker.sendValue(2);
 
     expect(await readGasFeatures()).toMatchObject([

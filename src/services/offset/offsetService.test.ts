@@ -28,8 +28,8 @@ test('a double tap on Accept adds one offset vertex', async () => {
 });
 
 test('a shot from a rejected position is refused', async () => {
-  const { context, standAt, rangefinder, getObservations } = await startOffsetLine();
-  standAt(0, 3);
+  const { context, emitPosition, rangefinder, getObservations } = await startOffsetLine();
+  emitPosition(0, 3);
 
   rangefinder.sendShot(20, 90);
 

@@ -2,7 +2,7 @@ import {
   type ColoredGeometry,
   drawThumbnail,
   type ThumbnailShape,
-} from '@/domain/projects/thumbnail';
+} from '@/domain/geometry/thumbnail';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { listFeaturePage } from '@/storage/features/featurePages';

@@ -10,11 +10,11 @@ import type { StagedRaster } from '@/services/rasters/types';
 
 import { RASTER_FORMAT_NAMES } from './formatNames';
 
-interface RasterFactsProps {
+interface RasterPropertiesProps {
   raster: StagedRaster;
 }
 
-export function RasterFacts({ raster }: RasterFactsProps): ReactElement {
+export function RasterProperties({ raster }: RasterPropertiesProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes, formatAccuracy } = useFormatters();
   return (

@@ -1,11 +1,6 @@
-import { toRadians } from '@/domain/geometry/angles';
-import {
-  computeBounds,
-  getGeometryType,
-  listPaths,
-  mergeBounds,
-} from '@/domain/geometry/coordinates';
-import type { Coordinate, Geometry, GeometryType } from '@/domain/geometry/types';
+import { toRadians } from './angles';
+import { computeBounds, getGeometryType, listPaths, mergeBounds } from './coordinates';
+import type { Coordinate, Geometry, GeometryType } from './types';
 
 export interface ColoredGeometry {
   geometry: Geometry;
