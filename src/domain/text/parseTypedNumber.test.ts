@@ -27,6 +27,14 @@ test.each(['abc', '1.2.3', '12 m', '-', '1e3', '0x10'])('rejects "%s"', (text) =
   expect(parseTypedNumber(text, 'fr')).toEqual({ isValid: false, problem: 'invalid' });
 });
 
+test('rejects a space that does not separate thousands', () => {
+  expect(parseTypedNumber('1 5', 'fr')).toEqual({ isValid: false, problem: 'invalid' });
+});
+
+test('rejects an integer that would lose its last digits', () => {
+  expect(parseTypedNumber('12345678901234567891', 'fr').isValid).toBe(false);
+});
+
 test('reports blank text as empty', () => {
   expect(parseTypedNumber('  ', 'fr')).toEqual({ isValid: false, problem: 'empty' });
 });

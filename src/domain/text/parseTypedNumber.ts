@@ -8,6 +8,8 @@ const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const ONE_COMMA_GROUP = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 const COMMA_GROUPS = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPS = /^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
+/** As in `1 5`, where the space may stand for a decimal mark. */
+const MISPLACED_SPACE = /^[^.,]*\d\s+(?!\d{3}(\D|$))\d/;
 
 function toCanonicalText(text: string): string | null {
   if (PLAIN_NUMBER.test(text)) return text.replace(',', '.');
@@ -26,5 +28,9 @@ export function parseTypedNumber(typedText: string, language: Language): ParsedN
     return { isValid: false, problem: 'ambiguous' };
   }
   const value = Number(toCanonicalText(text) ?? NaN);
-  return Number.isFinite(value) ? { isValid: true, value } : { isValid: false, problem: 'invalid' };
+  // A longer number, such as a serial number of 20 digits, would be stored rounded.
+  const isExact = Math.abs(value) <= Number.MAX_SAFE_INTEGER;
+  return isExact && !MISPLACED_SPACE.test(typedText)
+    ? { isValid: true, value }
+    : { isValid: false, problem: 'invalid' };
 }
