@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@/domain/text/searchText';
 
 function normalizeName(name: string): string {
-  return normalizeSearchText(name).replaceAll('’', "'").replace(/\s+/g, ' ').trim();
+  return normalizeSearchText(name).replace(/\s+/g, ' ').trim();
 }
 
 /** Ignores what a phone keyboard changes unasked: case, accents, spacing and curly apostrophes. */

@@ -1,8 +1,8 @@
 import deburr from 'lodash/deburr';
 
-/** Removes case and accents, so that "Cœur d'Îlot" and "coeur d'ilot" compare equal. */
+/** Removes case, accents and curly apostrophes, so that "Cœur d’Îlot" and "coeur d'ilot" compare equal. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text).toLowerCase();
+  return deburr(text).toLowerCase().replaceAll('’', "'");
 }
 
 /** Tells whether `text` contains every word of `searchText`, ignoring case and accents. */

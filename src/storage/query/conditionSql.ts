@@ -22,6 +22,17 @@ function toJsonPath(attributeName: string): string {
   return `$."${attributeName.replaceAll('\\', '\\u005c').replaceAll('"', '\\u0022')}"`;
 }
 
+/**
+ * A field that became a number keeps earlier values as text, such as `1,5`. Other text gives NULL,
+ * because SQLite orders any text above any number. A JSON boolean reads as 0 or 1.
+ */
+function readNumber(attribute: SQL): SQL {
+  const text = sql`replace(${attribute}, ',', '.')`;
+  // A comparison with a numeric operand converts the text only if all of it is a number.
+  return sql`CASE WHEN typeof(${attribute}) != 'text' THEN ${attribute}
+    WHEN CAST(${text} AS REAL) = ${text} THEN CAST(${text} AS REAL) END`;
+}
+
 function compareValue(
   attribute: SQL,
   op: keyof typeof COMPARISON_SIGNS,
@@ -29,8 +40,7 @@ function compareValue(
 ): SQL {
   const sign = sql.raw(COMPARISON_SIGNS[op]);
   if (typeof value !== 'string') {
-    // SQLite orders any text above any number, and reads a JSON boolean as 0 or 1.
-    return sql`(${attribute} ${sign} ${Number(value)} AND typeof(${attribute}) != 'text')`;
+    return sql`${readNumber(attribute)} ${sign} ${Number(value)}`;
   }
   return isDateText(value)
     ? sql`(substr(${attribute}, 1, 10) ${sign} ${value} AND ${attribute} GLOB ${DATE_PATTERN})`

@@ -27,10 +27,12 @@ test.each<[string, QueryOperator, QueryCondition['value'], AttributeValue[], num
   ['equals ignores case and accents', 'equals', 'eclate', ['Éclaté', 'Éclatée'], [1]],
   ['equals expands a ligature', 'equals', 'noeud', ['Nœud', 'Noeud', 'Nud'], [1, 2]],
   ['equals ignores the case of Cyrillic', 'equals', 'люк', ['Люк'], [1]],
+  ['equals ignores the form of an apostrophe', 'equals', 'l’eau', ["l'eau", 'l’eau'], [1, 2]],
   ['contains has no wildcards', 'contains', '[*?%_]', ['a[*?%_]b', 'a*b', 'abcd'], [1]],
   ['startsWith matches only the start', 'startsWith', 'v-1', ['V-101', 'AV-101'], [1]],
   ['greaterThan compares numbers numerically', 'greaterThan', 9, [10, 9, 1], [1]],
-  ['greaterThan skips text in a number field', 'greaterThan', 1, ['unknown', 2], [2]],
+  ['greaterThan skips text in a number field', 'greaterThan', 1, ['unknown', '2 or 3', 2], [3]],
+  ['greaterThan reads a number stored as text', 'greaterThan', 9, ['10', '9,5', '8'], [1, 2]],
   ['lessThan skips a missing value', 'lessThan', 1, [null, 0], [2]],
   ['notEquals matches a missing value', 'notEquals', 'a', ['a', 'b', null], [2, 3]],
   [
@@ -87,6 +89,14 @@ test('a search needs each word in some value, and ignores attribute names', asyn
   expect(
     await searchFeatures(context, { layerId, searchText: 'ALLEE vanne', order: 'newest' }),
   ).toEqual([1]);
+});
+
+test('a search finds a number by its decimal comma', async () => {
+  const { context, layerId } = await insertFeatures([{ depth: 1.25 }, { depth: 125 }]);
+
+  expect(await searchFeatures(context, { layerId, searchText: '1,25', order: 'newest' })).toEqual([
+    1,
+  ]);
 });
 
 test('the distance order follows a line and not its bounding box', async () => {

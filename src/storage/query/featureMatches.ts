@@ -84,6 +84,10 @@ function buildWordSql(word: string): SQL | undefined {
   const isInValue = sql`EXISTS (SELECT 1 FROM json_each(${features.attributes})
     WHERE octet_length(value) >= ${normalizeSearchText(word).length}
       AND ${matchText(sql`value`, 'contains', word)})`;
+  // French shows the stored number 1.5 as 1,5.
+  if (/^-?\d+,\d*$/.test(word)) {
+    return or(isInValue, buildWordSql(word.replace(',', '.')));
+  }
   return /^#\d+$/.test(word) ? or(isInValue, eq(features.id, Number(word.slice(1)))) : isInValue;
 }
 

@@ -11,7 +11,10 @@ const LATIN_LETTERS = range(0x41, 0x180)
   .map((codePoint) => String.fromCodePoint(codePoint))
   .filter((character) => /^[a-z]+$/.test(normalizeSearchText(character)));
 
-const VARIANTS_BY_LETTERS = groupBy(LATIN_LETTERS, normalizeSearchText);
+/** The iOS keyboard types the curly one. */
+const APOSTROPHES = ["'", '’'];
+
+const VARIANTS_BY_LETTERS = groupBy([...LATIN_LETTERS, ...APOSTROPHES], normalizeSearchText);
 
 /** Such as `œ`, which a class cannot match against two letters. */
 const LIGATURES = LATIN_LETTERS.filter((letter) => normalizeSearchText(letter).length > 1);
