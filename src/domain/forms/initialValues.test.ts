@@ -30,3 +30,9 @@ test('a remembered option that the template no longer lists falls back to the de
 
   expect(getInitialValue(field, { type: 'Meter' }, new Date())).toBe('Valve');
 });
+
+test('a text sequence restarts when its field becomes a number', () => {
+  const field = buildField('Reference', 'number', { isAutoNumbered: true, defaultValue: 1 });
+
+  expect(getInitialValue(field, { reference: 'V-101' }, new Date())).toBe(1);
+});

@@ -21,6 +21,16 @@ export function incrementSequence(value: AttributeValue): AttributeValue {
   );
 }
 
+/** Returns the first value of the sequence, from `value` on, that is not in `usedValues`. */
+export function skipUsedValues(value: AttributeValue, usedValues: Set<string>): AttributeValue {
+  let unusedValue = value;
+  // The count bounds the loop for a number that is too large to increase by one.
+  for (let count = 0; count < usedValues.size && usedValues.has(String(unusedValue)); count++) {
+    unusedValue = incrementSequence(unusedValue);
+  }
+  return unusedValue;
+}
+
 /** Returns the value with which a new feature starts. `lastValues` are those of its layer. */
 export function getInitialValue(
   field: FieldDefinition,
@@ -29,7 +39,8 @@ export function getInitialValue(
 ): AttributeValue {
   const lastValue = getAttribute(lastValues, field.key);
   if (field.isAutoNumbered) {
-    return incrementSequence(lastValue) ?? field.defaultValue;
+    const nextValue = isOfferedValue(field, lastValue) ? incrementSequence(lastValue) : null;
+    return nextValue ?? field.defaultValue;
   }
   const hasLastValue = Object.hasOwn(lastValues, field.key);
   if (field.remembersLastValue && hasLastValue && isOfferedValue(field, lastValue)) {

@@ -1,3 +1,4 @@
+import { deleteFeature } from '@/services/features/deleteFeature';
 import type { NewFeature } from '@/storage/features/featureMutations';
 import { insertTestFeature, insertTestLayer } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
@@ -60,6 +61,26 @@ test('finishing a line that took its number earlier does not rewind the sequence
   });
 
   expect((await openForm()).initialInputs[0]).toBe('V-103');
+});
+
+test('the number of a deleted feature is not offered again', async () => {
+  const { context, openForm } = await createFixture();
+  const form = await openForm();
+  await saveFeatureForm(context, form, { reference: 'V-101' });
+
+  await deleteFeature(context, form.feature.id);
+
+  expect((await openForm()).initialInputs[0]).toBe('V-102');
+});
+
+test('after an earlier number is typed, the sequence skips the numbers in use', async () => {
+  const { context, openForm } = await createFixture();
+  await saveFeatureForm(context, await openForm(), { reference: 'V-102' });
+  await saveFeatureForm(context, await openForm(), { reference: 'V-103' });
+
+  await saveFeatureForm(context, await openForm(), { reference: 'V-101' });
+
+  expect((await openForm()).initialInputs[0]).toBe('V-104');
 });
 
 test('keepsDraft stores the values and leaves the feature a draft', async () => {

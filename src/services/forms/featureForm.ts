@@ -4,7 +4,7 @@ import { getAttribute } from '@/domain/features/attributes';
 import type { Attributes, FeatureId, FeatureWithVertices } from '@/domain/features/types';
 import { isMediaField } from '@/domain/forms/fields';
 import { listFeatureFields } from '@/domain/forms/formFields';
-import { getInitialValue, pickLastValues } from '@/domain/forms/initialValues';
+import { pickLastValues } from '@/domain/forms/initialValues';
 import { toInputValue } from '@/domain/forms/inputValues';
 import type { FieldDefinition, InputValue } from '@/domain/forms/types';
 import type { Layer } from '@/domain/layers/types';
@@ -20,11 +20,13 @@ import {
   updateDraftAttributes,
   upsertFormDraft,
 } from '@/storage/forms/formDraftRepository';
-import { getLastValues, upsertLastValues } from '@/storage/forms/lastValueRepository';
+import { upsertLastValues } from '@/storage/forms/lastValueRepository';
 import { getLayer } from '@/storage/layers/layerRepository';
 import { commitMediaChanges, listFormMedia } from '@/storage/media/mediaRepository';
 import { readLayerFields } from '@/storage/templates/templateRepository';
 import { getProject } from '@/storage/projects/projectRepository';
+
+import { readInitialValues } from './readInitialValues';
 
 export interface FeatureForm {
   feature: FeatureWithVertices;
@@ -50,7 +52,6 @@ export async function loadFeatureForm(
     const layer = await getLayer(session, feature.layerId);
     const { crsCode } = await getProject(session, layer.projectId);
     const draft = await findFormDraft(session, featureId);
-    const lastValues = await getLastValues(session, layer.id);
     const layerFields = await readLayerFields(session, layer);
     const fields = listFeatureFields(
       layerFields,
@@ -58,14 +59,12 @@ export async function loadFeatureForm(
       await listFormMedia(session, featureId),
     );
 
-    const initialInputs = fields.map((field) => {
-      const isNewValue =
-        feature.status === 'draft' && !Object.hasOwn(feature.attributes, field.key);
-      const value = isNewValue
-        ? getInitialValue(field, lastValues, new Date())
-        : getAttribute(feature.attributes, field.key);
-      return isMediaField(field) ? null : toInputValue(value, language);
-    });
+    const initialValues =
+      feature.status === 'draft' ? await readInitialValues(session, layer.id, layerFields) : {};
+    const values = { ...initialValues, ...feature.attributes };
+    const initialInputs = fields.map((field) =>
+      isMediaField(field) ? null : toInputValue(getAttribute(values, field.key), language),
+    );
     const changedInputs = new Map(Object.entries(draft?.inputValues ?? {}));
     const restoredInputs = fields.map(
       ({ key }, fieldIndex) =>
