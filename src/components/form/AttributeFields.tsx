@@ -6,7 +6,7 @@ import { PhotoField } from '@/components/media/PhotoField';
 import { SketchField } from '@/components/media/SketchField';
 import { FieldFrame } from '@/components/shared/FieldFrame';
 import { ScrollBody } from '@/components/shared/ScrollBody';
-import { isFieldVisible } from '@/domain/forms/evaluateForm';
+import { isFieldRequired, isFieldVisible } from '@/domain/forms/evaluateForm';
 import { isMediaField } from '@/domain/forms/fields';
 import { getFieldId, listFieldMedia } from '@/domain/forms/formFields';
 import type { FieldDefinition, FieldType } from '@/domain/forms/types';
@@ -40,6 +40,7 @@ export function AttributeFields({
 }: AttributeFieldsProps): ReactElement {
   const { control } = form;
   const inputs = useWatch({ control, name: 'inputs' });
+  const content = { fields, inputs, media };
   const { errors, submitCount } = useFormState({ control });
   const scrollRef = useRef<ScrollView>(null);
   const fieldOffsetsRef = useRef<number[]>([]);
@@ -85,7 +86,7 @@ export function AttributeFields({
         {children ? <View style={styles.header}>{children}</View> : null}
         {fields.map(
           (field, fieldIndex) =>
-            isFieldVisible(field, { fields, inputs, media }) && (
+            isFieldVisible(field, content) && (
               <View
                 key={getFieldId(field)}
                 style={
@@ -95,7 +96,7 @@ export function AttributeFields({
                   fieldOffsetsRef.current[fieldIndex] = nativeEvent.layout.y;
                 }}
               >
-                {renderField(field, fieldIndex)}
+                {renderField({ ...field, required: isFieldRequired(field, content) }, fieldIndex)}
               </View>
             ),
         )}

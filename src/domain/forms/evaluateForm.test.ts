@@ -5,7 +5,7 @@ import { buildField } from '@tests/support/formBuilders';
 import { evaluateForm, type FormRules, isFieldVisible } from './evaluateForm';
 import { listFeatureFields } from './formFields';
 import { toInputValue } from './inputValues';
-import type { FieldDefinition, InputValue } from './types';
+import type { FieldDefinition, FieldType, InputValue } from './types';
 
 function evaluateInputs(
   fields: FieldDefinition[],
@@ -90,6 +90,39 @@ test('a field that depends on a hidden field is hidden', () => {
   expect(isFieldVisible(alarmField, { fields, inputs: [false, '40', null], media: [] })).toBe(
     false,
   );
+});
+
+test.each([
+  [false, []],
+  [true, ['required']],
+])('emptying a stored reading beside leak=%s has the problems %j', (hasLeak, expectedProblems) => {
+  const storedAttributes = { leak: true, reading: 40 };
+  const fields = listFeatureFields([leakField, readingField], storedAttributes, []);
+
+  const { problems } = evaluateInputs(fields, [hasLeak, null], { storedAttributes });
+
+  expect(problems).toEqual(expectedProblems);
+});
+
+test('a condition on the number 1.5 is met by "1,50"', () => {
+  const noteField = buildField('Note', 'text', {
+    visibleWhen: { fieldKey: 'depth', value: '1.5' },
+  });
+  const fields = [buildField('Depth', 'number'), noteField];
+
+  expect(isFieldVisible(noteField, { fields, inputs: ['1,50', null], media: [] })).toBe(true);
+});
+
+test.each<[AttributeValue, FieldType, InputValue, AttributeValue]>([
+  ['110', 'number', '125', 125],
+  [110, 'text', '110 PE', '110 PE'],
+  ['PE', 'multipleChoice', ['PE', 'PVC'], ['PE', 'PVC']],
+])('the stored value %j is edited as its new type %s', (size, type, input, expectedValue) => {
+  const fields = listFeatureFields([buildField('Size', type)], { size }, []);
+
+  const { attributes } = evaluateInputs(fields, [input], { storedAttributes: { size } });
+
+  expect([fields[0]?.type, attributes.size]).toEqual([type, expectedValue]);
 });
 
 test('a field named "constructor" starts empty', () => {

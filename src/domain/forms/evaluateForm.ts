@@ -4,12 +4,13 @@ import { getAttribute, isEmptyValue } from '@/domain/features/attributes';
 import type { Attributes } from '@/domain/features/types';
 import type { Media } from '@/domain/media/types';
 import type { Language } from '@/domain/settings/types';
+import { parseTypedNumber } from '@/domain/text/parseTypedNumber';
 import { normalizeSearchText } from '@/domain/text/searchText';
 
 import { isMediaField } from './fields';
 import { listFieldMedia } from './formFields';
 import { parseInputValue, toInputValue } from './inputValues';
-import type { FieldDefinition, InputValue, VisibilityCondition } from './types';
+import type { FieldDefinition, InputValue } from './types';
 
 export interface FormContent {
   fields: FieldDefinition[];
@@ -34,40 +35,59 @@ interface FormEvaluation {
   problems: { fieldIndex: number; field: FieldDefinition; problem: FieldProblem }[];
 }
 
-/** A field that depends on a hidden field is hidden too. A field that has media is visible. */
+/** Makes `1,50` equal to `1.5` in a number field, and ignores case and accents in any other. */
+function normalizeInput({ type }: FieldDefinition, input: InputValue): InputValue | number {
+  if (typeof input !== 'string') {
+    return input;
+  }
+  // French accepts both decimal marks without ambiguity.
+  const parsed = parseTypedNumber(input, 'fr');
+  return type === 'number' && parsed.isValid ? parsed.value : normalizeSearchText(input.trim());
+}
+
+/** A condition on a hidden field is not met. */
+function isConditionMet(
+  field: FieldDefinition,
+  content: FormContent,
+  visitedFields: FieldDefinition[],
+): boolean {
+  const condition = field.visibleWhen;
+  const sourceIndex = content.fields.findIndex(({ key }) => key === condition?.fieldKey);
+  const sourceField = content.fields[sourceIndex];
+  if (!condition || !sourceField || visitedFields.includes(field)) {
+    return true;
+  }
+  const sourceValues = [content.inputs[sourceIndex] ?? null]
+    .flat()
+    .map((input) => normalizeInput(sourceField, input));
+  return (
+    sourceValues.includes(normalizeInput(sourceField, condition.value)) &&
+    isFieldVisible(sourceField, content, [...visitedFields, field])
+  );
+}
+
+/** A field that has a stored value or media is visible, whatever its condition. */
 export function isFieldVisible(
   field: FieldDefinition,
   content: FormContent,
   visitedFields: FieldDefinition[] = [],
 ): boolean {
-  const condition = field.visibleWhen;
-  const sourceIndex = content.fields.findIndex(({ key }) => key === condition?.fieldKey);
-  const sourceField = content.fields[sourceIndex];
-  const hasMedia = listFieldMedia(field, content.media).length > 0;
-  if (!condition || !sourceField || hasMedia || visitedFields.includes(field)) {
-    return true;
-  }
   return (
-    [content.inputs[sourceIndex]].flat().some((input) => matchesCondition(input, condition)) &&
-    isFieldVisible(sourceField, content, [...visitedFields, field])
+    field.hasStoredValue === true ||
+    listFieldMedia(field, content.media).length > 0 ||
+    isConditionMet(field, content, visitedFields)
   );
 }
 
-function matchesCondition(
-  input: string | boolean | null | undefined,
-  { value }: VisibilityCondition,
-): boolean {
-  const normalizeValue = (text: string): string =>
-    normalizeSearchText(text.trim()).replace(',', '.');
-  return typeof input === 'string' && typeof value === 'string'
-    ? normalizeValue(input) === normalizeValue(value)
-    : input === value;
+/** A field that is visible only for its stored value can be emptied. */
+export function isFieldRequired(field: FieldDefinition, content: FormContent): boolean {
+  return field.required && isConditionMet(field, content, []);
 }
 
 function parseField(
   field: FieldDefinition,
   input: InputValue,
-  { media }: FormContent,
+  content: FormContent,
   { storedAttributes, language, checksRequired }: FormRules,
 ): ParsedField {
   const storedValue = getAttribute(storedAttributes, field.key);
@@ -76,9 +96,9 @@ function parseField(
     ? ({ isValid: true, value: storedValue } as const)
     : parseInputValue(field, input, language);
   const isEmpty = isMediaField(field)
-    ? listFieldMedia(field, media).length === 0
+    ? listFieldMedia(field, content.media).length === 0
     : parsed.isValid && isEmptyValue(parsed.value);
-  return isEmpty && field.required && checksRequired
+  return isEmpty && checksRequired && isFieldRequired(field, content)
     ? { isValid: false, problem: 'required' }
     : parsed;
 }

@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { getAttribute, isEmptyValue } from '@/domain/features/attributes';
 import type { AttributeColumn, Attributes, AttributeValue } from '@/domain/features/types';
 import type { Media } from '@/domain/media/types';
+import { parseTypedNumber } from '@/domain/text/parseTypedNumber';
 
 import { isDateText } from './dates';
 import { createField, hasOptions, isMediaField } from './fields';
@@ -36,19 +37,29 @@ export function isOfferedValue(field: FieldDefinition, value: AttributeValue): b
   return value === null || (canHoldValue(field, value) && isListed);
 }
 
-/** A field that has a stored value is always visible, and takes a type that can show that value. */
+/** After a change of type, tells whether the new input can show a value of the previous type. */
+function canEditValue(field: FieldDefinition, value: AttributeValue): boolean {
+  if (field.type === 'text' && typeof value === 'number') return true;
+  if (field.type === 'multipleChoice' && typeof value === 'string') return true;
+  if (field.type === 'number' && typeof value === 'string') {
+    return parseTypedNumber(value, 'fr').isValid;
+  }
+  return canHoldValue(field, value);
+}
+
+/** Gives `field` a type that can show its stored value. */
 function fitFieldToValue(field: FieldDefinition, value: AttributeValue): FieldDefinition {
   if (isEmptyValue(value)) {
     return field;
   }
-  const type = canHoldValue(field, value) ? field.type : inferFieldType(value);
+  const type = canEditValue(field, value) ? field.type : inferFieldType(value);
   const storedOptions = hasOptions({ type }) ? [value].flat().map(String) : [];
   return {
     ...field,
     type,
     options: uniq([...field.options, ...storedOptions]),
     isMultiline: field.isMultiline || String(value).includes('\n'),
-    visibleWhen: null,
+    hasStoredValue: true,
   };
 }
 

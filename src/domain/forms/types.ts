@@ -44,6 +44,8 @@ export interface FieldDefinition {
   /** A new feature starts with the previous value of its layer plus one: V-101, V-102. */
   isAutoNumbered: boolean;
   visibleWhen: VisibilityCondition | null;
+  /** Set by `listFeatureFields` for one feature, and never in a template. */
+  hasStoredValue?: true;
 }
 
 export interface FormTemplate {
