@@ -2,8 +2,8 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash/chunk';
-import flatMap from 'lodash/flatMap';
 
+import { buildValuesQuery } from '@/platform/buildValuesQuery';
 import type { SqlValue } from '@/platform/sql';
 
 import type { Transaction } from './Database';
@@ -35,15 +35,14 @@ export async function insertRows<Table extends SQLiteTable>(
     column,
   }));
   const columnNames = columns.map(({ column }) => getQuotedName(column)).join(',');
-  const placeholders = `(${columns.map(() => '?').join(',')})`;
 
   for (const statementRows of chunk<Record<string, unknown>>(rows, ROWS_PER_STATEMENT)) {
+    const { sql, parameters } = buildValuesQuery(
+      statementRows.map((row) => columns.map(({ key, column }) => toSqlValue(column, row[key]))),
+    );
     await transaction.query(
-      `INSERT INTO "${getTableName(table)}" (${columnNames})
-       VALUES ${statementRows.map(() => placeholders).join(',')}`,
-      flatMap(statementRows, (row) =>
-        columns.map(({ key, column }) => toSqlValue(column, row[key])),
-      ),
+      `INSERT INTO "${getTableName(table)}" (${columnNames}) ${sql}`,
+      parameters,
     );
   }
 }

@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import flatten from 'lodash/flatten';
 import uniq from 'lodash/uniq';
 
 import { getAttribute } from '@/domain/features/attributes';
@@ -11,6 +10,7 @@ import { formatAttributeText } from '@/formats/shared/attributeValues';
 import { resolveHasZ } from '@/formats/shared/heights';
 import { createColumnNamer, createNameAllocator } from '@/formats/shared/uniqueNames';
 import type { FileFeature, FormatWriter, OutputLayer, WriteRequest } from '@/formats/types';
+import { buildValuesQuery } from '@/platform/buildValuesQuery';
 import type { SqlConnection, SqlValue } from '@/platform/sql';
 
 import { encodeGeometryBlobs } from './geometryBlob';
@@ -44,12 +44,13 @@ async function insertFeatureRows(
   tableName: string,
   rows: SqlValue[][],
 ): Promise<void> {
-  const valueCount = rows[0]?.length ?? 1;
-  for (const statementRows of chunk(rows, Math.floor(MAX_PARAMETER_COUNT / valueCount))) {
-    const tuples = statementRows.map(() => `(NULL${', ?'.repeat(valueCount)})`);
+  // A blob takes one more parameter for each row, and one for the statement.
+  const rowsPerStatement = Math.floor((MAX_PARAMETER_COUNT - 1) / ((rows[0]?.length ?? 0) + 1));
+  for (const statementRows of chunk(rows, rowsPerStatement)) {
+    const { sql, parameters } = buildValuesQuery(statementRows);
     await connection.query(
-      `INSERT INTO ${quoteIdentifier(tableName)} VALUES ${tuples.join(',')}`,
-      flatten(statementRows),
+      `INSERT INTO ${quoteIdentifier(tableName)} SELECT NULL, * FROM (${sql})`,
+      parameters,
     );
   }
 }

@@ -5,6 +5,7 @@ import type { Feature } from '@/domain/features/types';
 import { computeBounds } from '@/domain/geometry/coordinates';
 import type { Bounds, Geometry } from '@/domain/geometry/types';
 import { encodeWkbList } from '@/domain/geometry/wkb';
+import { buildValuesQuery } from '@/platform/buildValuesQuery';
 import type { SqlValue } from '@/platform/sql';
 import type { Transaction } from '@/storage/Database';
 import { ROWS_PER_STATEMENT } from '@/storage/insertRows';
@@ -42,6 +43,10 @@ export function createImportedRows(importedFeatures: ImportedFeature[]): Importe
   }));
 }
 
+function listRowValues({ bounds, color, attributesJson, wkb }: ImportedRow): SqlValue[] {
+  return [bounds[0], bounds[1], bounds[2], bounds[3], color, attributesJson, wkb];
+}
+
 /** Adds saved features to an unpublished layer. It bypasses the query builder for speed. */
 export async function insertImportedRows(
   transaction: Transaction,
@@ -50,16 +55,12 @@ export async function insertImportedRows(
 ): Promise<void> {
   const now = new Date().toISOString();
   for (const statementRows of chunk(rows, ROWS_PER_STATEMENT)) {
-    const parameters: SqlValue[] = [layerId, now, now];
-    for (const { bounds, color, attributesJson, wkb } of statementRows) {
-      parameters.push(bounds[0], bounds[1], bounds[2], bounds[3], color, attributesJson, wkb);
-    }
+    const valuesQuery = buildValuesQuery(statementRows.map(listRowValues));
     await transaction.query(
       `INSERT INTO features (layer_id, status, created_at, updated_at,
          west, south, east, north, color, attributes, geometry)
-       SELECT ?, 'saved', ?, ?, *
-       FROM (VALUES ${statementRows.map(() => '(?,?,?,?,?,?,?)').join(',')})`,
-      parameters,
+       SELECT ?, 'saved', ?, ?, * FROM (${valuesQuery.sql})`,
+      [layerId, now, now, ...valuesQuery.parameters],
     );
   }
   await addToFeatureCount(transaction, layerId, rows.length);

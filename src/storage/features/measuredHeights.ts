@@ -2,6 +2,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { FeatureId, FeatureWithVertices } from '@/domain/features/types';
 import { encodeWkbList } from '@/domain/geometry/wkb';
+import { buildValuesQuery } from '@/platform/buildValuesQuery';
 import type { SqlSession, Transaction } from '@/storage/Database';
 import { features, vertexMetadata } from '@/storage/schema/features';
 
@@ -25,6 +26,9 @@ export async function updateFeatureHeights(
 ): Promise<void> {
   if (changedFeatures.length === 0) return;
   const wkbList = encodeWkbList(changedFeatures.map((feature) => feature.geometry));
+  const geometryQuery = buildValuesQuery(
+    changedFeatures.map(({ id }, index) => [id, wkbList[index] ?? null]),
+  );
   const referenceRows = changedFeatures.flatMap(({ id, vertices }) =>
     vertices.flatMap(({ ellipsoidalHeightM, heightReference }, vertexIndex) =>
       ellipsoidalHeightM === null ? [] : [[id, vertexIndex, heightReference]],
@@ -32,9 +36,9 @@ export async function updateFeatureHeights(
   );
   await transaction.query(
     `UPDATE features SET geometry = change.column2
-     FROM (VALUES ${changedFeatures.map(() => '(?,?)').join(',')}) AS change
+     FROM (${geometryQuery.sql}) AS change
      WHERE features.id = change.column1`,
-    changedFeatures.flatMap(({ id }, index) => [id, wkbList[index] ?? null]),
+    geometryQuery.parameters,
   );
   await transaction.query(
     `UPDATE vertex_metadata SET height_reference = change.value ->> 2
