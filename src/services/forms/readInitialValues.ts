@@ -3,8 +3,8 @@ import { isMediaField } from '@/domain/forms/fields';
 import { getInitialValue, skipUsedValues } from '@/domain/forms/initialValues';
 import type { FieldDefinition } from '@/domain/forms/types';
 import type { SqlSession } from '@/storage/Database';
-import { listStoredOptions } from '@/storage/features/featureStatistics';
 import { getLastValues } from '@/storage/forms/lastValueRepository';
+import { listAttributeValues } from '@/storage/query/featureMatches';
 
 /** Returns the values of a new feature. An auto-number skips those that the layer has, in drafts too. */
 export async function readInitialValues(
@@ -16,10 +16,10 @@ export async function readInitialValues(
   const entries: [string, AttributeValue][] = [];
   for (const field of fields.filter((candidate) => !isMediaField(candidate))) {
     const usedValues = field.isAutoNumbered
-      ? await listStoredOptions(session, layerId, field.key)
+      ? await listAttributeValues(session, layerId, field.key)
       : [];
     const value = getInitialValue(field, lastValues, new Date());
-    entries.push([field.key, skipUsedValues(value, new Set(usedValues))]);
+    entries.push([field.key, skipUsedValues(value, new Set(usedValues.map(String)))]);
   }
   return Object.fromEntries(entries);
 }

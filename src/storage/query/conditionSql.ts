@@ -18,7 +18,7 @@ const COMPARISON_SIGNS = {
 const DATE_PATTERN = '[0-9][0-9][0-9][0-9]-[0-9][0-9]-[0-9][0-9]*';
 
 /** A quoted label ends at its first `"`, so a quote in the name needs a Unicode escape. */
-function toJsonPath(attributeName: string): string {
+export function toJsonPath(attributeName: string): string {
   return `$."${attributeName.replaceAll('\\', '\\u005c').replaceAll('"', '\\u0022')}"`;
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
-import type { Attributes, FeatureId } from '@/domain/features/types';
+import type { Attributes, AttributeValue, FeatureId } from '@/domain/features/types';
 import { toRadians } from '@/domain/geometry/angles';
 import type { Bounds, Coordinate } from '@/domain/geometry/types';
 import type { FeatureQuery } from '@/domain/query/types';
@@ -9,7 +9,7 @@ import type { SqlSession } from '@/storage/Database';
 import { isSavedInLayer } from '@/storage/features/featureQueries';
 import { features } from '@/storage/schema/features';
 
-import { buildConditionSql } from './conditionSql';
+import { buildConditionSql, toJsonPath } from './conditionSql';
 import { matchText } from './textMatching';
 
 export interface FeatureMatches {
@@ -117,4 +117,18 @@ export async function listSampleAttributes(
   return [...(await selectSample('oldest')), ...(await selectSample('newest'))].map(
     (row) => row.attributes,
   );
+}
+
+/** Returns the value of one attribute in each saved feature and draft of a layer. */
+export async function listAttributeValues(
+  session: SqlSession,
+  layerId: string,
+  attributeName: string,
+): Promise<AttributeValue[]> {
+  const value = sql`json_extract(${features.attributes}, ${toJsonPath(attributeName)})`;
+  const [row] = await session.orm
+    .select({ valuesJson: sql<string>`json_group_array(${value})` })
+    .from(features)
+    .where(eq(features.layerId, layerId));
+  return JSON.parse(row?.valuesJson ?? '[]');
 }
