@@ -1,4 +1,5 @@
-import type { GroundPosition } from '@/domain/position/types';
+import { type PrecisionFilter, validateSample } from '@/domain/position/groundPosition';
+import type { GroundPosition, PositionSource } from '@/domain/position/types';
 import type { ProjectSettings } from '@/domain/projects/types';
 
 export type AverageSettings = Pick<ProjectSettings, 'crsCode' | 'avgMinSamples' | 'avgMaxSeconds'>;
@@ -11,12 +12,14 @@ export interface Average {
   elapsedSeconds: number;
   limitSeconds: number;
   isRunning: boolean;
-  /** True when samples were dropped after a change of source, antenna height or height reference. */
+  /** True after a change of source, antenna height, height reference or filter dropped the samples. */
   wasRestarted: boolean;
 }
 
 export type AverageAction =
-  { type: 'addPosition'; position: GroundPosition } | { type: 'addSecond' | 'stop' | 'continue' };
+  | { type: 'addPosition'; position: GroundPosition }
+  | { type: 'checkSetup'; source: PositionSource; filter: PrecisionFilter }
+  | { type: 'addSecond' | 'stop' | 'continue' };
 
 export function createAverage(settings: AverageSettings): Average {
   return {
@@ -47,9 +50,23 @@ function isCompatiblePosition(positions: GroundPosition[], position: GroundPosit
   );
 }
 
+function restartAverage({ settings }: Average): Average {
+  return { ...createAverage(settings), wasRestarted: true };
+}
+
+function checkSetup(average: Average, source: PositionSource, filter: PrecisionFilter): Average {
+  const isStillValid = average.positions.every(
+    ({ sourceId, antennaHeightM, sample }) =>
+      sourceId === source.id &&
+      antennaHeightM === source.antennaHeightM &&
+      validateSample(sample, filter).isAccepted,
+  );
+  return isStillValid ? average : restartAverage(average);
+}
+
 function addPosition(average: Average, position: GroundPosition): Average {
   if (!isCompatiblePosition(average.positions, position)) {
-    return addPosition({ ...createAverage(average.settings), wasRestarted: true }, position);
+    return addPosition(restartAverage(average), position);
   }
   if (!average.isRunning) {
     return average;
@@ -63,6 +80,8 @@ export function reduceAverage(average: Average, action: AverageAction): Average 
   switch (action.type) {
     case 'addPosition':
       return addPosition(average, action.position);
+    case 'checkSetup':
+      return checkSetup(average, action.source, action.filter);
     case 'addSecond': {
       const elapsedSeconds = average.elapsedSeconds + 1;
       return average.isRunning

@@ -23,7 +23,7 @@ export const recordingTexts = {
     accept: 'Accept',
     missingSamples_one: 'Accept needs {{count}} more sample. Continue to collect it.',
     missingSamples_other: 'Accept needs {{count}} more samples. Continue to collect them.',
-    restarted: 'Restarted: the source, antenna height or height reference changed.',
+    restarted: 'Restarted: the source, antenna height, geoid or threshold changed.',
   },
   waitingForAccuracy: 'Waiting for better accuracy',
   missingVertices_one: 'Add {{count}} vertex to finish',
@@ -121,7 +121,7 @@ export const recordingTexts = {
   errors: {
     noLayer: 'No editable layer takes this type of geometry. Add one in Layers.',
     noPosition: 'No acceptable position. Wait for a better fix.',
-    noPointNearby: 'No point of a visible layer is within 5 m.',
+    noPointNearby: 'No point of a visible layer is within {{radius}}.',
     repeatedVertex: 'There is already a vertex here.',
     extendNeedsSegment: 'Extend needs two vertices to give the direction.',
   },

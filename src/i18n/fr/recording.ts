@@ -25,7 +25,8 @@ export const recordingTexts: typeof englishTexts = {
     accept: 'Valider',
     missingSamples_one: 'Il manque {{count}} mesure pour valider. Continuez la moyenne.',
     missingSamples_other: 'Il manque {{count}} mesures pour valider. Continuez la moyenne.',
-    restarted: 'Moyenne relancée : la source, la hauteur d’antenne ou le géoïde a changé.',
+    restarted:
+      'Moyenne relancée : la source, la hauteur d’antenne, le géoïde ou le seuil a changé.',
   },
   waitingForAccuracy: 'En attente d’une meilleure précision',
   missingVertices_one: 'Encore {{count}} sommet pour finir',
@@ -123,7 +124,7 @@ export const recordingTexts: typeof englishTexts = {
   errors: {
     noLayer: 'Aucune couche modifiable n’accepte cette géométrie. Ajoutez-en une dans Couches.',
     noPosition: 'Aucune position acceptable. Attendez une meilleure précision.',
-    noPointNearby: 'Aucun point d’une couche visible à moins de 5 m.',
+    noPointNearby: 'Aucun point d’une couche visible à moins de {{radius}}.',
     repeatedVertex: 'Il y a déjà un sommet ici.',
     extendNeedsSegment: 'Il faut deux sommets pour donner la direction du prolongement.',
   },

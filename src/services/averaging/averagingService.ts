@@ -48,6 +48,14 @@ export function createAveragingService(
     }
   }
 
+  /** The setup can change while no sample arrives, as when the receiver is lost. */
+  function checkSetup(): void {
+    const filter = positioning.getFilter();
+    if (filter) {
+      dispatchAction({ type: 'checkSetup', source: positioning.getState().source, filter });
+    }
+  }
+
   /** The user may walk away while the app is in the background. */
   function handleForegroundChange(isInForeground: boolean): void {
     if (!isInForeground) {
@@ -74,6 +82,7 @@ export function createAveragingService(
         positioning.subscribeToPositions((position) =>
           dispatchAction({ type: 'addPosition', position }),
         ),
+        positioning.store.subscribe(checkSetup),
         context.platform.system.subscribeToForeground(handleForegroundChange),
       ];
     },

@@ -169,13 +169,16 @@ describe('the phone', () => {
     expect(positions[0]?.coordinate[2]).toBe(98.75);
   });
 
-  test('is still fresh 4 s after a sample', async () => {
+  test.each([
+    [4900, null],
+    [5000, 'stale'],
+  ])('%i ms after a sample has the problem %s', async (delayMs, expectedProblem) => {
     const { operator, positioning } = await startWithPhone();
     operator.emitEpochs();
 
-    await jest.advanceTimersByTimeAsync(4000);
+    await jest.advanceTimersByTimeAsync(delayMs);
 
-    expect(positioning.getFreshPosition()).not.toBeNull();
+    expect(positioning.getState().problem).toBe(expectedProblem);
   });
 
   test('asks for the permission when first needed, not at launch', async () => {

@@ -3,6 +3,8 @@ import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KnownDevice } from '@/domain/devices/types';
+import type { GeoidGrid } from '@/domain/geodesy/types';
+import type { PrecisionFilter } from '@/domain/position/groundPosition';
 import {
   type GroundPosition,
   PHONE_SOURCE_ID,
@@ -39,6 +41,9 @@ export interface PositioningService {
   getState(): PositionState;
   /** Returns `null` when there is a problem. The filter may have rejected the position. */
   getFreshPosition(): GroundPosition | null;
+  /** Returns `null` without a project. */
+  getFilter(): PrecisionFilter | null;
+  getGeoid(): GeoidGrid | null;
   subscribeToSamples(listener: (sample: PositionSample) => void): Unsubscribe;
   /** Reports every sample while a project is set, those that the filter rejects included. */
   subscribeToPositions(listener: (position: GroundPosition) => void): Unsubscribe;
@@ -142,6 +147,8 @@ export function createPositioningService(
       const { position, problem } = getState();
       return problem === null ? position : null;
     },
+    getFilter: pipeline.getFilter,
+    getGeoid: pipeline.getGeoid,
     subscribeToSamples(listener) {
       sampleListeners.add(listener);
       return () => sampleListeners.delete(listener);

@@ -12,6 +12,8 @@ export type PositioningProject = PrecisionFilter & Pick<ProjectSettings, 'geoidI
 /** Turns samples into ground positions with the settings of the open project. */
 interface ProjectPipeline {
   setProject(project: PositioningProject | null): Promise<void>;
+  getFilter(): PrecisionFilter | null;
+  getGeoid(): GeoidGrid | null;
   /** Returns `null` without a project, and while its geoid loads. */
   computePosition(sample: PositionSample, source: PositionSource): GroundPosition | null;
   pushSample(sample: PositionSample, source: PositionSource): void;
@@ -46,6 +48,8 @@ export function createProjectPipeline(
   return {
     computePosition,
     pushSample,
+    getFilter: () => project,
+    getGeoid: () => loadedGeoid.grid,
     async setProject(nextProject) {
       project = nextProject;
       if (!nextProject) {

@@ -1,5 +1,5 @@
 import { connectSimulatedReceiver } from '@dev/fakes/connectSimulatedReceiver';
-import { insertTestFeature, insertTestLayer } from '@tests/support/builders';
+import { buildProjectSettings, insertTestFeature, insertTestLayer } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
 import { convertFromGridOffset } from '@tests/support/lambertGrid';
 import { buildGridVertex, insertSurvey, readDrafts } from '@tests/support/surveyFixture';
@@ -62,6 +62,30 @@ describe('an averaged vertex', () => {
     await jest.advanceTimersByTimeAsync(20_000);
 
     expect(getAverage()).toMatchObject({ positions: [], elapsedSeconds: 0, isRunning: true });
+  });
+
+  test('restarts when the antenna height changes while the receiver is lost', async () => {
+    const { context, operator, receiver, getAverage } = await startLine();
+    await measureVertex(context);
+    operator.emitEpochs(5);
+    receiver.setPowered(false);
+
+    await context.positioning.setAntennaHeight(context.positioning.getState().source.id, 1.8);
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(getAverage()).toMatchObject({ positions: [], wasRestarted: true });
+  });
+
+  test('restarts when a new threshold rejects its samples', async () => {
+    const { context, operator, getAverage } = await startLine();
+    await measureVertex(context);
+    operator.update({ horizontalAccuracyM: 0.5 });
+    operator.emitEpochs(5);
+
+    await context.positioning.setProject(buildProjectSettings({ precisionThresholdM: 0.05 }));
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(getAverage()).toMatchObject({ positions: [], wasRestarted: true });
   });
 
   test('stops when the app goes to the background', async () => {

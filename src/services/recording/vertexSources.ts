@@ -7,6 +7,7 @@ import type { Coordinate } from '@/domain/geometry/types';
 import { getLastVertex } from '@/domain/recording/draft';
 import { createExtendedVertex } from '@/domain/recording/extend';
 import type { Services } from '@/services/Services';
+import { createUserFormatters } from '@/services/settings/createUserFormatters';
 
 import { findSnapVertex } from './findSnapVertex';
 import type { RecordingSession } from './recordingSession';
@@ -68,7 +69,8 @@ export async function snapDraftEnd(services: Services, liveEnd: Coordinate | nul
     }
   }
   const message = `No point is within radiusM=${SNAP_END_RADIUS_M}`;
-  throw new AppError('recording.errors.noPointNearby', message);
+  const radius = createUserFormatters(services).formatLength(SNAP_END_RADIUS_M, 0);
+  throw new AppError('recording.errors.noPointNearby', message, { radius });
 }
 
 export async function extendDraft(services: Services, distanceM: number): Promise<void> {
