@@ -160,6 +160,7 @@ test('places a single offset from a TruPulse sentence within 2 mm', () => {
       solveSingleOffset({
         station: createUnmeasuredVertex(station, 'gnss'),
         declinationDeg: computeDeclinationDeg(station, timeMs),
+        geoid: null,
         shot: {
           ...interpretVector(vector, { hasCompass: true, reportsHundredths: true }),
           isAzimuthTrue: false,

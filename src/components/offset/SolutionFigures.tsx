@@ -17,7 +17,7 @@ interface SolutionFiguresProps {
 
 export function SolutionFigures({ solution }: SolutionFiguresProps): ReactElement {
   const { t } = useTranslation();
-  const { describeLength, formatLength } = useFormatters();
+  const { describeLength, formatLength, formatNumber } = useFormatters();
   const { vertex, misclosuresM } = solution;
   const accuracy = describeLength(vertex.measurement?.horizontalAccuracyM ?? null);
   const z = vertex.coordinate[2];
@@ -39,7 +39,11 @@ export function SolutionFigures({ solution }: SolutionFiguresProps): ReactElemen
             {t('offset.missingZ')}
           </AppText>
         ) : (
-          <Figure label={isEllipsoidal ? t('offset.ellipsoidalZ') : 'Z'} {...describeLength(z)} />
+          <Figure
+            label={isEllipsoidal ? t('offset.ellipsoidalZ') : 'Z'}
+            value={formatNumber(z, 2)}
+            unit="m"
+          />
         )}
       </Row>
     </>

@@ -18,6 +18,7 @@ function buildObservation(eastM: number, shot: Partial<Shot>, declinationDeg = 0
   });
   return {
     declinationDeg,
+    geoid: null,
     station: averagePositions([position], LAMBERT_93),
     shot: {
       horizontalDistanceM: 20,

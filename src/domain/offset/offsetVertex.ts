@@ -6,6 +6,7 @@ import uniq from 'lodash/uniq';
 import type { Vertex } from '@/domain/features/types';
 import { summarizeQuality } from '@/domain/features/vertices';
 import { solveGeodesicInverse } from '@/domain/geodesy/geodesic';
+import { computeUndulationM } from '@/domain/geodesy/heights';
 import { toRadians } from '@/domain/geometry/angles';
 import { createCoordinate } from '@/domain/geometry/coordinates';
 import type { Coordinate } from '@/domain/geometry/types';
@@ -47,10 +48,14 @@ function computeTargetHeight(observation: Observation, target: Coordinate): Targ
     getRangeErrorM(observation) * slope,
   );
   const stationAccuracyM = measurement?.verticalAccuracyM ?? null;
+  // An inclination refers to the geoid, which slopes against the ellipsoid.
+  const { geoid } = observation;
+  const undulationM = geoid?.id === heightReference ? computeUndulationM(geoid, target) : null;
+  const z = coordinate[2] + riseM;
   return {
     heightReference,
-    z: coordinate[2] + riseM,
-    ellipsoidalHeightM: ellipsoidalHeightM + riseM,
+    z,
+    ellipsoidalHeightM: undulationM === null ? ellipsoidalHeightM + riseM : z + undulationM,
     accuracyM: stationAccuracyM === null ? null : Math.hypot(stationAccuracyM, riseErrorM),
   };
 }

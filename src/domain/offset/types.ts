@@ -1,4 +1,5 @@
 import type { Vertex } from '@/domain/features/types';
+import type { GeoidGrid } from '@/domain/geodesy/types';
 
 export const OFFSET_METHODS = ['single', 'double'] as const;
 
@@ -30,6 +31,7 @@ export interface Observation {
   station: Vertex;
   shot: Shot;
   declinationDeg: number;
+  geoid: GeoidGrid | null;
 }
 
 export type OffsetProblem =

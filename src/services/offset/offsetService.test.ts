@@ -2,6 +2,8 @@ import { SIMULATED_RANGEFINDER_ENDPOINT } from '@dev/fakes/createSimulatedRangef
 import { startInstrumentSurvey } from '@tests/support/instrumentFixture';
 import { readDrafts } from '@tests/support/surveyFixture';
 
+import { updateProjectSettings } from '@/services/projects/updateProjectSettings';
+
 async function startOffsetLine() {
   const survey = await startInstrumentSurvey({
     ...SIMULATED_RANGEFINDER_ENDPOINT,
@@ -77,4 +79,19 @@ test('a setting that changes during the connection applies to the next shot', as
   rangefinder.sendShot(20, 90);
 
   expect(getObservations()).toMatchObject([{ shot: { isAzimuthTrue: true } }]);
+});
+
+test('recomputing an offset vertex with the geoid of its measurement keeps its Z', async () => {
+  const { context, project, projectId, device, rangefinder } = await startOffsetLine();
+  const raf20Project = { ...project, geoidId: 'RAF20' };
+  const readZ = async () => (await readDrafts(context, projectId))[0]?.vertices[0]?.coordinate[2];
+  await context.positioning.setProject(raf20Project);
+  await context.offset.setInstrumentHeight(device.id, 1.6);
+  rangefinder.sendShot(500, 90);
+  await context.offset.acceptOffset();
+  const measuredZ = await readZ();
+
+  await updateProjectSettings(context, projectId, raf20Project);
+
+  expect(await readZ()).toBeCloseTo(measuredZ ?? NaN, 4);
 });

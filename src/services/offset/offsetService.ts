@@ -56,6 +56,7 @@ export function createOffsetService(
       shot,
       station: averagePositions([position], session.project.crsCode),
       declinationDeg: computeDeclinationDeg(position.coordinate, position.sample.timeMs),
+      geoid: positioning.getGeoid(),
     });
     store.setState(offset);
     if (solveOffset(offset)?.problem) {
