@@ -27,7 +27,7 @@ function listOutlineFeatures(work: UnfinishedWork): OverlayFeature[] {
 /** Draws the paused and interrupted drafts, which belong to no layer's source until they are saved. */
 export function UnfinishedWorkOverlay({ projectId }: UnfinishedWorkOverlayProps): ReactNode {
   const features = useUnfinishedWork(projectId)
-    .filter((work) => work.stage !== 'attributes')
+    .filter((work) => work.stage !== 'attributes' && work.vertexCount > 0)
     .flatMap(listOutlineFeatures);
   if (features.length === 0) {
     return null;

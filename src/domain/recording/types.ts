@@ -8,7 +8,14 @@ export type InputMode = 'gnss' | 'digitize' | 'offset';
 
 /** What reopens the tool of a draft. A draft without it only waits for its form. */
 export type DraftToolState =
-  | { tool: 'record'; inputMode: InputMode; openEnd: LineEnd; initialVertexCount: number }
+  | {
+      tool: 'record';
+      inputMode: InputMode;
+      openEnd: LineEnd;
+      initialVertexCount: number;
+      /** The only stored vertex was undone. Its row remains for the values of its form. */
+      isEmpty?: true;
+    }
   | { tool: 'edit' };
 
 /** A draft or an unsaved attribute edit, which the map offers to resume or discard. */

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 
-import { countShapeVertices, type Shape } from '@/domain/features/shape';
+import { countShapeVertices, createShape, type Shape } from '@/domain/features/shape';
 import type { FeatureId } from '@/domain/features/types';
 import { recomputeVertexHeight } from '@/domain/geodesy/heights';
 import type { Layer } from '@/domain/layers/types';
@@ -47,6 +47,10 @@ export async function readProjectAndLayer(
   return { layer, project: await getProject(session, layer.projectId) };
 }
 
+export function isEmptyDraft(toolState: DraftToolState | null | undefined): boolean {
+  return toolState?.tool === 'record' && toolState.isEmpty === true;
+}
+
 /**
  * Loads an unfinished draft or a saved feature. A saved feature has at most one working copy, which
  * is loaded instead, so that one tool never overwrites the vertices of another.
@@ -63,7 +67,12 @@ export function loadDraft(
       sourceFeatureId: state ? state.sourceFeatureId : featureId,
       stored: state && { featureId, shape },
     };
-    return { target, shape, toolState: state?.toolState ?? null };
+    const toolState = state?.toolState ?? null;
+    return {
+      target,
+      toolState,
+      shape: isEmptyDraft(toolState) ? createShape(shape.geometryType) : shape,
+    };
   });
 }
 
@@ -75,14 +84,25 @@ async function hasFormValues(session: SqlSession, featureId: FeatureId): Promise
 }
 
 /** A row needs a vertex. One whose form is filled in stays, until the next vertex overwrites it. */
-async function deleteEmptyDraft(
+async function writeEmptyDraft(
   context: ServiceContext,
   stored: NonNullable<DraftTarget['stored']>,
+  toolState: DraftToolState | null,
 ): Promise<DraftTarget['stored']> {
-  if (await context.database.read((session) => hasFormValues(session, stored.featureId))) {
+  const { featureId, shape } = stored;
+  const hasForm = await context.database.read((session) => hasFormValues(session, featureId));
+  if (hasForm && toolState?.tool === 'record') {
+    await context.database.write((transaction) =>
+      updateDraft(
+        transaction,
+        featureId,
+        { shape, toolState: { ...toolState, isEmpty: true } },
+        shape,
+      ),
+    );
     return stored;
   }
-  await deleteFeature(context, stored.featureId);
+  await deleteFeature(context, featureId);
   return null;
 }
 
@@ -112,7 +132,7 @@ export async function writeDraft(
   { shape: toolShape, toolState }: DraftContent,
 ): Promise<DraftTarget['stored']> {
   if (countShapeVertices(toolShape) === 0) {
-    return stored && deleteEmptyDraft(context, stored);
+    return stored && writeEmptyDraft(context, stored, toolState);
   }
   return context.database.write(async (transaction) => {
     const shape = await applyCurrentGeoid(context, transaction, project, toolShape);

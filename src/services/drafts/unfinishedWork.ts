@@ -11,6 +11,8 @@ import { listDrafts } from '@/storage/features/featureQueries';
 import { listFeaturesWithUnsavedForm } from '@/storage/forms/formDraftRepository';
 import { listLayers } from '@/storage/layers/layerRepository';
 
+import { isEmptyDraft } from './draftPersistence';
+
 function getStage(feature: Feature, state: DraftState | undefined): UnfinishedWork['stage'] {
   if (feature.status === 'saved') return 'attributes';
   if (!state) return 'form';
@@ -34,7 +36,9 @@ export function listUnfinishedWork(
       layerName: layerById[feature.layerId]?.name ?? '',
       geometry: feature.geometry,
       geometryType: getGeometryType(feature.geometry),
-      vertexCount: listVertexCoordinates(feature.geometry).length,
+      vertexCount: isEmptyDraft(stateById[feature.id]?.toolState)
+        ? 0
+        : listVertexCoordinates(feature.geometry).length,
       stage: getStage(feature, stateById[feature.id]),
     }));
   });

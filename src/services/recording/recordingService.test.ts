@@ -137,6 +137,20 @@ test('keeps the typed form when the only vertex is undone and measured again', a
   ]);
 });
 
+test('an undone only vertex does not return with its typed form after a kill', async () => {
+  const { context, recording, getSession } = await startRecording();
+  await recording.appendVertex(FIRST);
+  const featureId = getSession()?.stored?.featureId ?? NaN;
+  await context.database.write((transaction) => upsertFormDraft(transaction, { featureId }));
+  await recording.undoVertex();
+
+  const restarted = await context.reopen();
+  await restarted.recording.resumeDraft(featureId);
+  await restarted.recording.appendVertex(SECOND);
+
+  expect((await readFeature(restarted, featureId)).vertices).toEqual([SECOND]);
+});
+
 test('returns to a line after a point that interrupted it', async () => {
   const { recording, startDraft, readDraftVertices } = await startRecording();
   await recording.appendVertex(FIRST);
