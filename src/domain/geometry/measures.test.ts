@@ -33,6 +33,16 @@ test('a WGS84 project measures a length in metres', () => {
   ).toBeCloseTo(20, 4);
 });
 
+test('a WGS84 project measures a length across the antimeridian', () => {
+  const coordinates: Coordinate[] = [
+    [179.9995, -16.8],
+    [-179.9995, -16.7998],
+  ];
+
+  // From PROJ's geod.
+  expect(computeLengthM({ type: 'LineString', coordinates }, 'EPSG:4326')).toBeCloseTo(108.8718, 3);
+});
+
 test('a grid bearing is the true azimuth less the convergence', () => {
   expect(computeGridVector(STATION, TARGET, 'EPSG:2154').bearingDeg).toBeCloseTo(3.8829875, 5);
 });

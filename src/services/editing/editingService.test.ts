@@ -13,7 +13,10 @@ import { AppError } from '@/domain/errors/AppError';
 import { createShape, listShapeVertices } from '@/domain/features/shape';
 import type { Vertex } from '@/domain/features/types';
 import { deleteFeature } from '@/services/features/deleteFeature';
+import { loadFeatureForm, saveFeatureForm } from '@/services/forms/featureForm';
+import { capturePhotos } from '@/services/media/formMedia';
 import { convertToMeasuredGeometry } from '@/storage/drafts/draftRepository';
+import { listSavedMedia } from '@/storage/media/mediaRepository';
 
 function buildVertexWithReading(eastM: number): Vertex {
   const reading = { depthM: eastM, currentMA: null, frequencyHz: null, raw: null };
@@ -92,6 +95,19 @@ test('saves a split as two lines with the same attributes, even after a kill', a
     { ...line, id: featureId, vertices: VERTICES.slice(0, 2) },
     { ...line, vertices: VERTICES.slice(1) },
   ]);
+});
+
+test('a split leaves the photos with the first line', async () => {
+  const { context, editing, featureId } = await startLineEdit();
+  await capturePhotos(context, { featureId, fieldKey: 'photo' }, 'camera');
+  await saveFeatureForm(context, await loadFeatureForm(context, featureId), {});
+  await editing.applyAction({ type: 'select', vertexIndex: 1 });
+  await editing.applyAction({ type: 'split' });
+
+  await editing.saveEdit();
+
+  const media = await context.database.read((session) => listSavedMedia(session, [featureId]));
+  expect(media).toHaveLength(1);
 });
 
 test('keeps the stored metadata and readings aligned through a random sequence of edits', async () => {

@@ -1,5 +1,6 @@
 import { deleteFeature } from '@/services/features/deleteFeature';
 import type { NewFeature } from '@/storage/features/featureMutations';
+import { deleteTemplateRow } from '@/storage/templates/templateRepository';
 import { insertTestFeature, insertTestLayer } from '@tests/support/builders';
 import { createTestContext } from '@tests/support/createTestContext';
 import { buildField, insertLayerWithForm } from '@tests/support/formBuilders';
@@ -104,4 +105,16 @@ test('after a kill, the form has the raw typed text and the feature its saved va
   const restoredForm = await loadFeatureForm(await context.reopen(), form.feature.id);
 
   expect(restoredForm).toMatchObject({ restoredInputs: [null, '2,'], feature: { attributes } });
+});
+
+test('the values of a feature stay in its form after its template is deleted', async () => {
+  const { context, layer } = await createFixture();
+  const attributes = { reference: 'V-1', depth: 1 };
+  const featureId = await insertTestFeature(context, layer.id, { attributes });
+
+  await context.database.write((transaction) =>
+    deleteTemplateRow(transaction, layer.templateId ?? ''),
+  );
+
+  expect((await loadFeatureForm(context, featureId)).initialInputs).toEqual(['V-1', '1']);
 });
