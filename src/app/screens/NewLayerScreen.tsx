@@ -9,6 +9,7 @@ import { FieldFrame } from '@/components/shared/FieldFrame';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { TextField } from '@/components/shared/TextField';
+import { fitsLayer } from '@/domain/forms/templateEditing';
 import { GEOMETRY_TYPES, type GeometryType } from '@/domain/geometry/types';
 import { useAddCaptureLayer } from '@/hooks/layers/useLayerMutations';
 import { useFittingTemplates } from '@/hooks/templates/useTemplates';
@@ -25,14 +26,25 @@ export function NewLayerScreen({ route }: NewLayerScreenProps): ReactElement {
   const [geometryType, setGeometryType] = useState<GeometryType>('point');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const name = nameText.trim();
-  const templateId =
-    useFittingTemplates(geometryType).find(({ id }) => id === route.params.templateId)?.id ?? null;
+  const { projectId, templateId = null } = route.params;
+  const template = useFittingTemplates(geometryType).find(({ id }) => id === templateId);
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: name !== '' });
+
+  function selectTemplate(selectedId: string | null): void {
+    navigation.dispatch(CommonActions.setParams({ templateId: selectedId }));
+  }
+
+  function selectGeometryType(selectedType: GeometryType): void {
+    setGeometryType(selectedType);
+    if (template && !fitsLayer(template, { geometryType: selectedType })) {
+      selectTemplate(null);
+    }
+  }
 
   function handleCreate(): void {
     setWasSubmitted(true);
     if (name !== '') {
-      creation.run({ projectId: route.params.projectId, name, geometryType, templateId }, () => {
+      creation.run({ projectId, name, geometryType, templateId }, () => {
         allowLeaving();
         navigation.goBack();
       });
@@ -68,13 +80,13 @@ export function NewLayerScreen({ route }: NewLayerScreenProps): ReactElement {
               label: t(`layers.geometry.${value}`),
             }))}
             selectedValue={geometryType}
-            onSelect={setGeometryType}
+            onSelect={selectGeometryType}
           />
         </FieldFrame>
         <LayerTemplateField
           geometryType={geometryType}
           templateId={templateId}
-          onChange={(newId) => navigation.dispatch(CommonActions.setParams({ templateId: newId }))}
+          onChange={selectTemplate}
           onCreate={(starterId) =>
             navigation.navigate('TemplateEditor', { starterId, layer: { id: null, name } })
           }

@@ -47,6 +47,7 @@ export function SortableList<Item>({
         rowGap={1}
         customHandle
         dragActivationDelay={0}
+        dragActivationFailOffset={sizes.target}
         activeItemScale={1}
         overDrag="none"
         itemEntering={null}

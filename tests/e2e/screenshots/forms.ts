@@ -27,13 +27,16 @@ const openEditor = chainSteps(
   pressControls((t) => [t('templates.starters.water')]),
 );
 const openQuery = pressControls((t) => [SAMPLE_PROJECT.name, t('map.query')]);
+const waitForSheet: Step = ({ t, waitForText }) => waitForText(t('editing.action'));
 const openValve = chainSteps(
   openQuery,
   pressControls(() => ['V-102']),
+  waitForSheet,
 );
 const openPipe = chainSteps(
   openQuery,
   pressControls((t) => [t('query.layer'), 'Pipes', 'P-01']),
+  waitForSheet,
 );
 
 /** Binds the water starter to the valves, so that their form has most field types. */
@@ -103,6 +106,16 @@ defineScreenshots('forms', {
     openEditor,
     pressControls((t) => [t('templates.preview.title')]),
   ),
+  async 'form-new'({ t, openProject, press, fill, emitEpochs, waitForText, page }) {
+    await openProject();
+    await press(t('recording.start.point'));
+    await waitForText(t('recording.average.samples'));
+    await emitEpochs(10);
+    await press(t('recording.average.accept'));
+    await fill('Depth', '1.1');
+    await press(t('forms.media.camera'));
+    await page.getByLabel(t('forms.media.name.photo', { number: 1 })).waitFor();
+  },
   'form-errors': chainSteps(
     openFullForm,
     ({ fill }) => fill(/^(Depth|Profondeur)$/, '150'),
@@ -129,8 +142,7 @@ defineScreenshots('forms', {
   ),
   'sheet-point': openValve,
   // With the whole pipe in view, two valves are just west of the centre of the map.
-  chooser: chainSteps(openPipe, async ({ page, t, waitForText }) => {
-    await waitForText(t('features.sheet.length'));
+  chooser: chainSteps(openPipe, async ({ page }) => {
     const map = page.locator('canvas').first();
     const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
     await map.click({ position: { x: width / 2 - 10, y: height / 2 - 3 } });

@@ -20,7 +20,10 @@ async function choosePointSymbol(preview: PreviewDriver): Promise<void> {
 }
 
 defineScreenshots('map', {
-  project: ({ openProject }) => openProject(),
+  project: async ({ t, openProject, waitForText }) => {
+    await openProject();
+    await waitForText(t('layers.count.point', { count: 6 }));
+  },
   menu: async ({ t, openProject, press }) => {
     await openProject();
     await press(t('common.more'));

@@ -37,3 +37,17 @@ defineScreenshots('position', {
     await preview.press(preview.t('position.source.phone'));
   },
 });
+
+defineScreenshots(
+  'position',
+  {
+    async 'recording-denied'({ t, page, press, fill }) {
+      await page.evaluate(() => window.simulator.location.setAccess('denied'));
+      await press(t('common.create'));
+      await fill(t('common.name'), 'Quai Saint-Vincent');
+      await press(t('common.save'));
+      await press(t('recording.start.point'));
+    },
+  },
+  { scenario: 'empty' },
+);

@@ -5,10 +5,10 @@ import { defineScreenshots } from '../support/defineScreenshots';
 import { digitizeFeature, recordVertices, tapMap, type MapOffset } from '../support/recordingSteps';
 
 const LINE: SitePoint[] = [
-  [2, -2],
-  [2, -8],
-  [2.2, -15],
-  [9, -15],
+  [2, -18],
+  [2, -10],
+  [2.2, -2],
+  [13, -2],
 ];
 const CROSSED_OUTLINE: SitePoint[] = [
   [0, -6],
@@ -33,7 +33,7 @@ async function recordLine(preview: PreviewDriver): Promise<void> {
   await preview.openProject();
   await preview.press(preview.t('recording.start.line'));
   await recordVertices(preview, LINE);
-  await preview.emitEpochs(1, { coordinate: convertSitePointToWgs84([10, -9]) });
+  await preview.emitEpochs(1, { coordinate: convertSitePointToWgs84([26, -2]) });
 }
 
 async function chooseLineOption(preview: PreviewDriver, label?: string): Promise<void> {
