@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DefaultBackgroundSection } from '@/components/settings/DefaultBackgroundSection';
 import { LanguageSection } from '@/components/settings/LanguageSection';
 import { RecordingSection } from '@/components/settings/RecordingSection';
 import { TileCacheSection } from '@/components/settings/TileCacheSection';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         <RecordingSection />
         <UnitsSection />
         <LanguageSection />
+        <DefaultBackgroundSection />
         <TileCacheSection />
         <ListCard>
           <ListRow

@@ -35,7 +35,8 @@ export function AddBackgroundSheet({ projectId, onClose }: AddBackgroundSheetPro
           <PresetCard
             key={preset.id}
             presetId={preset.id}
-            isInProject={presetsInProject.includes(preset)}
+            isSelected={presetsInProject.includes(preset)}
+            selectedLabel={t('backgrounds.inProject')}
             onPress={() => adding.run(preset, onClose)}
           />
         ))}

@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Badge } from '@/components/shared/Badge';
 import { Touchable } from '@/components/shared/Touchable';
+import { PaletteContext } from '@/contexts/PaletteContext';
 import type { BackgroundPreset } from '@/domain/backgrounds/presets';
-import { colors } from '@/theme/colors';
+import { usePalette } from '@/hooks/usePalette';
+import { lightPalette } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { maxFontScales } from '@/theme/typography';
 
@@ -14,19 +16,33 @@ import { PresetIllustration } from './PresetIllustration';
 
 interface PresetCardProps {
   presetId: BackgroundPreset['id'];
-  isInProject: boolean;
+  isSelected: boolean;
+  selectedLabel: string;
   onPress: () => void;
 }
 
-export function PresetCard({ presetId, isInProject, onPress }: PresetCardProps): ReactElement {
+export function PresetCard({
+  presetId,
+  isSelected,
+  selectedLabel,
+  onPress,
+}: PresetCardProps): ReactElement {
   const { t } = useTranslation();
+  const palette = usePalette();
   const title = t(`backgrounds.presets.${presetId}.title`);
   return (
     <Touchable
       aria-label={title}
-      disabled={isInProject}
+      aria-selected={isSelected}
+      disabled={isSelected}
       onPress={() => onPress()}
-      style={styles.card}
+      style={[
+        styles.card,
+        {
+          backgroundColor: palette.card,
+          borderColor: isSelected ? palette.action : palette.border,
+        },
+      ]}
     >
       <PresetIllustration presetId={presetId} />
       <View style={styles.texts}>
@@ -37,9 +53,11 @@ export function PresetCard({ presetId, isInProject, onPress }: PresetCardProps):
           {t(`backgrounds.presets.${presetId}.description`)}
         </AppText>
       </View>
-      {isInProject && (
+      {isSelected && (
         <View style={styles.badge}>
-          <Badge intent="success" icon="check" label={t('backgrounds.inProject')} />
+          <PaletteContext value={lightPalette}>
+            <Badge isFloating intent="success" icon="check" label={selectedLabel} />
+          </PaletteContext>
         </View>
       )}
     </Touchable>
@@ -51,11 +69,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '45%',
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    borderWidth: 1.5,
     overflow: 'hidden',
   },
-  texts: { padding: 10, borderTopWidth: 1, borderTopColor: colors.border },
+  texts: { padding: 10 },
   badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

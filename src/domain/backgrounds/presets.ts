@@ -49,6 +49,14 @@ export const BACKGROUND_PRESETS: BackgroundPreset[] = [
   },
 ];
 
+export function getPreset(presetId: BackgroundPreset['id']): BackgroundPreset {
+  const preset = BACKGROUND_PRESETS.find(({ id }) => id === presetId);
+  if (!preset) {
+    throw new RangeError(`No background preset has presetId=${presetId}`);
+  }
+  return preset;
+}
+
 export function findPreset({ sourceType, wmsLayer }: Layer): BackgroundPreset | undefined {
   return BACKGROUND_PRESETS.find(
     (preset) => preset.sourceType === sourceType && preset.wmsLayer === wmsLayer,

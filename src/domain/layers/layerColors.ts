@@ -3,8 +3,8 @@ import minBy from 'lodash/minBy';
 /** Distinct from one another, and legible over both a street map and an aerial photograph. */
 export const LAYER_COLOR_BY_NAME = {
   teal: '#219DBB',
-  orange: '#F27A1A',
   purple: '#7B4FC9',
+  orange: '#F27A1A',
   green: '#2E9E5B',
   pink: '#D6336C',
   yellow: '#E0B100',

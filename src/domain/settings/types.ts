@@ -1,3 +1,4 @@
+import type { BackgroundPreset } from '@/domain/backgrounds/presets';
 import type { NtripAccount } from '@/domain/devices/ntrip';
 import { PHONE_SOURCE_ID } from '@/domain/position/types';
 import type { DialOrientation } from '@/domain/stakeOut/types';
@@ -14,6 +15,7 @@ export interface Preferences {
   angleUnit: AngleUnit;
   isSoundEnabled: boolean;
   defaultPrecisionThresholdM: number;
+  defaultBackgroundId: BackgroundPreset['id'];
   tileCacheLimitBytes: number;
   /** `null` follows the language of the device. */
   language: Language | null;
@@ -30,6 +32,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   angleUnit: 'degrees',
   isSoundEnabled: true,
   defaultPrecisionThresholdM: 10,
+  defaultBackgroundId: 'osm',
   tileCacheLimitBytes: 200e6,
   language: null,
   positionSourceId: PHONE_SOURCE_ID,

@@ -22,6 +22,11 @@ export const settingsTexts = {
     degrees: 'Degrees',
     grads: 'Grads',
   },
+  background: {
+    title: 'Background map',
+    hint: 'New projects start with it. Change a project’s backgrounds in Layers.',
+    selected: 'Default',
+  },
   language: { title: 'Language', device: 'Automatic' },
   about: {
     title: 'About Jalon',

@@ -23,6 +23,11 @@ export const settingsTexts: typeof englishTexts = {
     degrees: 'Degrés',
     grads: 'Grades',
   },
+  background: {
+    title: 'Fond de carte',
+    hint: 'Fond des nouveaux projets. Ceux d’un projet se changent dans Couches.',
+    selected: 'Par défaut',
+  },
   language: { title: 'Langue', device: 'Auto' },
   about: {
     title: 'À propos de Jalon',

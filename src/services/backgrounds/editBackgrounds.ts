@@ -1,10 +1,13 @@
-import type { BackgroundPreset } from '@/domain/backgrounds/presets';
+import type { TFunction } from 'i18next';
+
+import { type BackgroundPreset, getPreset } from '@/domain/backgrounds/presets';
 import type { WmsCapabilities, WmsLogin, WmsSource } from '@/domain/backgrounds/types';
 import { buildCapabilitiesUrl } from '@/domain/backgrounds/wmsRequests';
 import { LAYER_COLOR_BY_NAME } from '@/domain/layers/layerColors';
 import { readCapabilities } from '@/formats/wms/wmsDocuments';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { TaskControl } from '@/services/tasks/taskControl';
+import type { Transaction } from '@/storage/Database';
 import { insertLayer, updateLayer } from '@/storage/layers/layerRepository';
 
 import { fetchBytes } from './fetchBytes';
@@ -29,14 +32,24 @@ export interface WmsLayerInput {
   password: string;
 }
 
-export async function addPresetBackground(
+export async function insertPresetBackground(
+  transaction: Transaction,
+  t: TFunction,
+  projectId: string,
+  presetId: BackgroundPreset['id'],
+): Promise<void> {
+  const { sourceType, wmsLayer } = getPreset(presetId);
+  const name = t(`backgrounds.presets.${presetId}.title`);
+  await insertLayer(transaction, { ...BACKGROUND_DEFAULTS, projectId, name, sourceType, wmsLayer });
+}
+
+export function addPresetBackground(
   { database, i18n }: ServiceContext,
   projectId: string,
-  { id, sourceType, wmsLayer }: BackgroundPreset,
+  { id }: BackgroundPreset,
 ): Promise<void> {
-  const name = i18n.t(`backgrounds.presets.${id}.title`);
-  await database.write((transaction) =>
-    insertLayer(transaction, { ...BACKGROUND_DEFAULTS, projectId, name, sourceType, wmsLayer }),
+  return database.write((transaction) =>
+    insertPresetBackground(transaction, i18n.t, projectId, id),
   );
 }
 

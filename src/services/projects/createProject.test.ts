@@ -16,6 +16,16 @@ test('a new project has three capture layers over OpenStreetMap, with the points
   expect(project.activeLayerId).toBe(layers[3]?.id);
 });
 
+test('a new project starts with the background chosen in the settings', async () => {
+  const context = await createTestContext();
+  context.preferences.store.setState({ defaultBackgroundId: 'cadastre' });
+
+  const project = await createProject(context, buildProjectSettings());
+
+  const layers = await context.database.read((session) => listLayers(session, project.id));
+  expect(layers[0]).toMatchObject({ name: 'Cadastre', sourceType: 'cadastre' });
+});
+
 test('two new projects share one default template', async () => {
   const context = await createTestContext();
 

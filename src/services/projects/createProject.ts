@@ -6,6 +6,7 @@ import type { GeometryType } from '@/domain/geometry/types';
 import { LAYER_COLOR_BY_NAME } from '@/domain/layers/layerColors';
 import type { Layer } from '@/domain/layers/types';
 import type { Project, ProjectSettings } from '@/domain/projects/types';
+import { insertPresetBackground } from '@/services/backgrounds/editBackgrounds';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { Transaction } from '@/storage/Database';
 import { insertLayer } from '@/storage/layers/layerRepository';
@@ -41,11 +42,12 @@ async function findOrInsertDefaultTemplate(
   return insertTemplate(transaction, { name, geometryType: null, fields });
 }
 
-/** Creates a project that can record at once: three capture layers over OpenStreetMap. */
+/** Creates a project that can record at once: three capture layers over a background. */
 export function createProject(
-  { database, i18n }: ServiceContext,
+  { database, i18n, preferences }: ServiceContext,
   settings: ProjectSettings,
 ): Promise<Project> {
+  const { defaultBackgroundId } = preferences.store.getState();
   return database.write(async (transaction) => {
     const { id: projectId } = await insertProject(transaction, settings);
     const template = await findOrInsertDefaultTemplate(transaction, i18n.t);
@@ -60,13 +62,7 @@ export function createProject(
       });
 
     // Each layer goes on top of the previous one, so that a surface never hides a point.
-    await insertLayer(transaction, {
-      projectId,
-      name: 'OpenStreetMap',
-      kind: 'background',
-      sourceType: 'osm',
-      color: LAYER_COLOR_BY_NAME.teal,
-    });
+    await insertPresetBackground(transaction, i18n.t, projectId, defaultBackgroundId);
     await insertCaptureLayer('polygon', LAYER_COLOR_BY_NAME.green);
     await insertCaptureLayer('line', LAYER_COLOR_BY_NAME.blue);
     const pointLayer = await insertCaptureLayer('point', LAYER_COLOR_BY_NAME.teal);
