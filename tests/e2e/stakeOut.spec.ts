@@ -10,7 +10,8 @@ import { test } from './support/previewTest';
 import { createFirstProject } from './support/projectSteps';
 import { measureStake } from './support/stakeTargets';
 
-/** A row of pegs in Lambert 93, 3 m apart, that starts beside the simulated operator. */
+const LAMBERT_93 = getCrsTransform('EPSG:2154');
+/** A row of pegs, 3 m apart. */
 const TARGETS = times(20, (index) => ({
   name: `Repère ${index + 1}`,
   x: 652_470.25,
@@ -29,7 +30,7 @@ async function walkAndStake(
   { x, y }: (typeof TARGETS)[number],
 ): Promise<void> {
   await preview.waitForText(/Tolerance 0.10/);
-  const destination = getCrsTransform('EPSG:2154').toWgs84([x + 0.03, y + 0.04]);
+  const destination = LAMBERT_93.toWgs84([x + 0.03, y + 0.04]);
   await preview.emitEpochs(4, { hasNoise: false, destination });
   await preview.waitForText(/Within 0.10/);
   await measureStake(preview);
@@ -50,6 +51,9 @@ test('a surveyor stakes out a CSV list, sends the residuals and restores the pro
     await press('Stake out');
     await pickFiles('Import CSV', [{ name: 'pegs.csv', content: buildTargetFile() }]);
     await press('Import 20 targets');
+    await preview.emitEpochs(1, {
+      coordinate: LAMBERT_93.toWgs84([TARGETS[0].x, TARGETS[0].y - 3]),
+    });
   });
 
   await test.step('each stake leads to the nearest remaining target', async () => {

@@ -55,7 +55,7 @@ export function DeviceScreen({
             icon={DEVICE_ICONS[device.kind]}
             title={t(`devices.transports.${device.transport}`)}
             subtitle={device.transport === 'tcp' ? device.address : undefined}
-            trailing={<ConnectionBadge status={device.status} />}
+            badge={<ConnectionBadge status={device.status} />}
           />
         </ListCard>
         <ConnectionFailure error={device.status.error} />

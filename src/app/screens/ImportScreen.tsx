@@ -43,10 +43,5 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
       />
     );
   }
-  return (
-    <FileChooser
-      session={session}
-      onRasterPress={() => navigation.navigate('RasterImport', { projectId })}
-    />
-  );
+  return <FileChooser session={session} projectId={projectId} />;
 }

@@ -21,6 +21,6 @@ export function RecordedDepthBadge({ reading }: RecordedDepthBadgeProps): ReactE
   }, [reading]);
 
   return reading === expiredReading ? null : (
-    <Badge intent="success" icon="check" label={formatDepth(reading)} />
+    <Badge isFloating intent="success" icon="check" label={formatDepth(reading)} />
   );
 }

@@ -13,7 +13,7 @@ interface ChipButtonProps extends ComponentProps<typeof Badge> {
 export function ChipButton({ onPress, ...badgeProps }: ChipButtonProps): ReactElement {
   return (
     <Touchable aria-label={badgeProps.label} onPress={onPress} style={styles.target}>
-      <Badge {...badgeProps} />
+      <Badge {...badgeProps} isFloating />
     </Touchable>
   );
 }

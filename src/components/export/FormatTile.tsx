@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import { maxFontScales } from '@/theme/typography';
 
 interface FormatTileProps {
   icon: IconName;
@@ -47,6 +48,7 @@ export function FormatTile({
           color={isSelected ? colors.textOnBrand : colors.text}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={maxFontScales.singleLine}
         >
           {title}
         </AppText>

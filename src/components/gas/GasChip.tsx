@@ -36,7 +36,7 @@ export function GasChip({ tracker }: GasChipProps): ReactElement {
         label={label}
         onPress={() => navigation.navigate('Device', { deviceId: tracker.id })}
       />
-      {problem && <Badge intent="warning" label={t(`gas.live.${problem}`)} />}
+      {problem && <Badge isFloating intent="warning" label={t(`gas.live.${problem}`)} />}
     </>
   );
 }

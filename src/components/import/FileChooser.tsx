@@ -12,7 +12,6 @@ import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
 import { Section } from '@/components/shared/Section';
-import { READABLE_FORMAT_NAMES } from '@/formats/registry';
 import { getExtension } from '@/formats/shared/fileNames';
 import type { ImportSession } from '@/hooks/import/useImportSession';
 import { useDeleteStoredFile, useStoredFilesQuery } from '@/hooks/import/useStoredFiles';
@@ -22,19 +21,20 @@ import { describeError } from '@/i18n/describeError';
 import type { StoredFile } from '@/services/import/storedFiles';
 import { colors } from '@/theme/colors';
 
+import { FileKindSections } from './FileKindSections';
+
 interface FileChooserProps {
   session: ImportSession;
-  onRasterPress: () => void;
+  projectId: string;
 }
 
-export function FileChooser({ session, onRasterPress }: FileChooserProps): ReactElement {
+export function FileChooser({ session, projectId }: FileChooserProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes, formatRelativeTime } = useFormatters();
   const { requestConfirmation } = useNotifications();
   const storedFilesQuery = useStoredFilesQuery();
   const deletion = useDeleteStoredFile();
   const { staging } = session;
-  const instructions = t('import.files.instructions', { formats: READABLE_FORMAT_NAMES });
 
   async function handleDelete(file: StoredFile): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -78,24 +78,13 @@ export function FileChooser({ session, onRasterPress }: FileChooserProps): React
   return (
     <Screen title={t('import.title')} footer={footer}>
       <ScrollBody>
-        {staging.error ? (
+        {staging.error && (
           <Notice
             intent="danger"
             title={t('import.files.failed')}
             message={describeError(t, staging.error)}
           />
-        ) : (
-          <Notice intent="info" title={t('import.files.title')} message={instructions} />
         )}
-        <ListCard>
-          <ListRow
-            icon="image-outline"
-            title={t('rasters.title')}
-            subtitle={t('import.files.rasterHint')}
-            control="chevron"
-            onPress={onRasterPress}
-          />
-        </ListCard>
         <QueryBoundary query={storedFilesQuery}>
           {(storedFiles) =>
             storedFiles.length > 0 && (
@@ -105,6 +94,7 @@ export function FileChooser({ session, onRasterPress }: FileChooserProps): React
             )
           }
         </QueryBoundary>
+        <FileKindSections projectId={projectId} />
       </ScrollBody>
       <ProgressDialog title={t('import.files.opening')} task={staging} />
     </Screen>

@@ -60,7 +60,12 @@ export function ImportSummary({
           <Notice intent="danger" title={t('import.failed')} />
         )}
         {layers.length > 0 && (
-          <Section title={t('export.layers.title')} hint={t('import.result.readOnlyHint')}>
+          <Section
+            title={t('export.layers.title')}
+            hint={
+              layers.every(({ editable }) => editable) ? undefined : t('import.result.readOnlyHint')
+            }
+          >
             <ListCard>
               {layers.map((layer) => (
                 <ListRow

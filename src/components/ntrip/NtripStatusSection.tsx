@@ -32,10 +32,7 @@ export function NtripStatusSection({ account }: NtripStatusSectionProps): ReactE
             preferenceUpdate.run({ ntripAccount: { ...account, isEnabled: !isEnabled } })
           }
         />
-        <ListRow
-          title={t('devices.ntrip.status')}
-          trailing={<NtripBadge isEnabled={isEnabled} />}
-        />
+        <ListRow title={t('devices.ntrip.status')} badge={<NtripBadge isEnabled={isEnabled} />} />
       </ListCard>
       <ConnectionFailure error={error} />
       {isEnabled && state === 'disconnected' && error === null && (

@@ -47,7 +47,7 @@ export function AddTargetButtons({
   return (
     <>
       {hasDescriptions ? (
-        <Section title={t('stakeOut.list.empty.title')} hint={t('stakeOut.list.empty.message')}>
+        <Section title={t('stakeOut.add.title')} hint={t('stakeOut.addHints.feature')}>
           <ListCard>
             {sources.map(({ name, ...props }) => (
               <ListRow

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { NoResults } from '@/components/shared/NoResults';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/SearchField';
@@ -12,6 +13,7 @@ import { findNearestTarget } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { matchesSearchText } from '@/domain/text/searchText';
 import { useStartGuidance } from '@/hooks/stakeOut/useStakeGoal';
+import { useIsShortLayout } from '@/hooks/useIsShortLayout';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/metrics';
 
@@ -33,9 +35,11 @@ export function TargetListPage({ project, targets }: TargetListPageProps): React
   const { t } = useTranslation();
   const { positioning } = useServices();
   const startGuidance = useStartGuidance(project.id);
+  const isShortLayout = useIsShortLayout();
   const [openTarget, setOpenTarget] = useState<StakeTarget | null>(null);
   const [searchText, setSearchText] = useState('');
   const remainingTargets = targets.filter((target) => !target.staked);
+  const isSearching = searchText !== '';
   const hasTargets = targets.length > 0;
 
   function handleStart(): void {
@@ -75,15 +79,22 @@ export function TargetListPage({ project, targets }: TargetListPageProps): React
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
-            {hasTargets && <ProgressCard project={project} targets={targets} />}
-            <AddTargetButtons project={project} hasDescriptions={!hasTargets} />
-            {(targets.length > MAX_TARGET_COUNT_WITHOUT_SEARCH || searchText !== '') && (
+            {(isSearching || targets.length > MAX_TARGET_COUNT_WITHOUT_SEARCH) && (
               <SearchField
                 label={t('stakeOut.list.search')}
                 value={searchText}
                 onChangeText={setSearchText}
               />
             )}
+            {!hasTargets && !isShortLayout && (
+              <EmptyState
+                icon="flag-outline"
+                title={t('stakeOut.list.empty.title')}
+                message={t('stakeOut.list.empty.message')}
+              />
+            )}
+            {hasTargets && !isSearching && <ProgressCard project={project} targets={targets} />}
+            {!isSearching && <AddTargetButtons project={project} hasDescriptions={!hasTargets} />}
           </View>
         }
         renderItem={({ item }) => (

@@ -24,7 +24,7 @@ interface RunningTrackCardProps extends ProjectTracksProps {
 
 export function RunningTrackCard({ projectId, session }: RunningTrackCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatInputNumber, formatLength, formatNumber } = useFormatters();
+  const { formatAccuracy, formatInputNumber, formatNumber } = useFormatters();
   const { track } = session;
   const { length, duration, pointCount } = useTrackFigures(track);
   const name =
@@ -33,7 +33,7 @@ export function RunningTrackCard({ projectId, session }: RunningTrackCardProps):
   const interval =
     track.intervalM === null
       ? `${formatInputNumber(track.intervalSec)} s`
-      : formatLength(track.intervalM, 1);
+      : formatAccuracy(track.intervalM);
 
   return (
     <>
@@ -45,13 +45,13 @@ export function RunningTrackCard({ projectId, session }: RunningTrackCardProps):
         <Row>
           <Figure label={t('tracks.figures.length')} {...length} />
           <Figure label={t('tracks.figures.duration')} value={duration} />
-          <Figure label={t('tracks.figures.points')} value={formatNumber(pointCount)} />
+          <Figure isNarrow label={t('tracks.figures.points')} value={formatNumber(pointCount)} />
         </Row>
         <TrackPlan track={track} />
         <AppText variant="caption" isMuted>
           {t('tracks.settings.summary', {
             interval,
-            accuracy: formatLength(track.accuracyThresholdM),
+            accuracy: formatAccuracy(track.accuracyThresholdM),
           })}
         </AppText>
       </Card>

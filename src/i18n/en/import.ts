@@ -1,11 +1,17 @@
 export const importTexts = {
   title: 'Import',
   files: {
-    title: 'Add a file as a layer',
-    instructions: '{{formats}}, or a ZIP of them. For a shapefile, select all its parts together.',
+    hints: {
+      shp: 'Select all its parts together, or a ZIP',
+      dxf: 'Save a DWG as DXF first',
+      csv: 'With a header row, and X and Y or WKT',
+      geojson: 'Also KMZ, and the layers of a Jalon project',
+    },
+    otherFiles: 'Other files',
+    raster: 'Orthophoto or scanned plan',
+    gasLog: 'Gas tracker log',
     pickAnother: 'Choose another file',
     pick: 'Choose files',
-    rasterHint: 'Orthophoto or scanned plan: TIFF, JPEG 2000…',
     stored: 'In Jalon',
     storedHint: 'Files that you import or export stay here, ready for your other projects.',
     delete: 'Delete {{name}}',

@@ -29,6 +29,11 @@ export const reportTexts = {
     geoidHeights: '{{datum}}, from the {{geoidId}} geoid grid',
     ellipsoidalHeights: 'Ellipsoidal, without a geoid',
     threshold: 'Precision threshold',
+    depths: 'Depths',
+    detectedDepths_one: '{{count}} from a cable detector',
+    detectedDepths_other: '{{count, integer}} from a cable detector',
+    typedDepths_one: '{{count}} entered by hand',
+    typedDepths_other: '{{count, integer}} entered by hand',
     surveyDates: 'Surveyed on',
   },
   instruments: 'Instruments',
@@ -54,6 +59,8 @@ export const reportTexts = {
     title: 'Plan',
     legend: 'Legend',
     stakes: 'Staked targets',
+    base: 'Base plan',
+    scale: 'Scale 1:{{denominator, integer}} with the frame printed 180 mm wide.',
     gridCaption: 'Grid in metres, {{crsName}}. The arrow points to grid north.',
     geographicCaption: 'Local transverse Mercator projection. The arrow points to true north.',
   },
@@ -70,7 +77,7 @@ export const reportTexts = {
   notes: {
     title: 'Notes',
     accuracy:
-      'Accuracies are those that the instrument reported, at one standard deviation. A feature’s accuracy is the mean of its measured vertices. ≈ marks a value estimated from the fix type and the satellite geometry.',
+      'Accuracies are those that the instrument reported, at one standard deviation. A feature’s accuracy is the mean of its measured vertices. ≈ marks a value estimated from the fix type and the satellite geometry, or from the errors of a laser offset.',
     measures: 'Lengths and areas are horizontal, in the plane of the projection.',
     depth: 'Z is the ground level. The network Z is the ground level less the depth.',
     accuracyClass:

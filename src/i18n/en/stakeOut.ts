@@ -102,8 +102,8 @@ export const stakeOutTexts = {
     stakedAt: 'Staked on {{time}}',
     designCoordinates: 'Design coordinates',
     empty: {
-      title: 'Add your first targets',
-      message: 'To stake out a vertex or a line, tap its feature on the map.',
+      title: 'No target yet',
+      message: 'Jalon guides you to each target, and records where you set the stake.',
     },
     deleteOne: {
       action: 'Delete target',
@@ -116,11 +116,12 @@ export const stakeOutTexts = {
       message: 'Their measured positions and residuals are deleted too.',
     },
   },
-  add: { csv: 'Import CSV', coordinates: 'Coordinates', map: 'On the map' },
+  add: { title: 'Add targets', csv: 'Import CSV', coordinates: 'Coordinates', map: 'On the map' },
   addHints: {
     csv: 'A list with name, X, Y and optional Z',
     coordinates: 'Type the X and Y of one point',
     map: 'Tap where the target is',
+    feature: 'To stake out a vertex or a line, tap its feature on the map.',
   },
   pick: {
     title: 'New target',

@@ -3,12 +3,17 @@ import type { importTexts as englishTexts } from '@/i18n/en/import';
 export const importTexts: typeof englishTexts = {
   title: 'Importer',
   files: {
-    title: 'Ajouter un fichier comme couche',
-    instructions:
-      '{{formats}}, ou un ZIP qui en contient. Pour un shapefile, sélectionnez tous ses fichiers à la fois.',
+    hints: {
+      shp: 'Tous ses fichiers à la fois, ou un ZIP',
+      dxf: 'Enregistrez d’abord un DWG en DXF',
+      csv: 'Avec un en-tête, et X et Y ou du WKT',
+      geojson: 'Aussi KMZ, et les couches d’un projet Jalon',
+    },
+    otherFiles: 'Autres fichiers',
+    raster: 'Orthophoto ou plan scanné',
+    gasLog: 'Relevé d’un détecteur de gaz',
     pickAnother: 'Choisir un autre fichier',
     pick: 'Choisir des fichiers',
-    rasterHint: 'Orthophoto ou plan scanné : TIFF, JPEG 2000…',
     stored: 'Dans Jalon',
     storedHint: 'Les fichiers importés ou exportés restent ici, prêts pour vos autres projets.',
     delete: 'Supprimer {{name}}',

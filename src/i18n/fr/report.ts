@@ -31,6 +31,11 @@ export const reportTexts: typeof englishTexts = {
     geoidHeights: '{{datum}}, par la grille de géoïde {{geoidId}}',
     ellipsoidalHeights: 'Hauteurs ellipsoïdales, sans géoïde',
     threshold: 'Seuil de précision',
+    depths: 'Profondeurs',
+    detectedDepths_one: '{{count}} mesurée au détecteur',
+    detectedDepths_other: '{{count, integer}} mesurées au détecteur',
+    typedDepths_one: '{{count}} saisie à la main',
+    typedDepths_other: '{{count, integer}} saisies à la main',
     surveyDates: 'Date du levé',
   },
   instruments: 'Instruments',
@@ -56,6 +61,8 @@ export const reportTexts: typeof englishTexts = {
     title: 'Plan',
     legend: 'Légende',
     stakes: 'Points implantés',
+    base: 'Fond de plan',
+    scale: 'Échelle 1/{{denominator, integer}} pour un cadre imprimé de 180 mm de large.',
     gridCaption: 'Carroyage en mètres, {{crsName}}. La flèche indique le nord de la projection.',
     geographicCaption:
       'Projection de Mercator transverse locale. La flèche indique le nord géographique.',
@@ -73,7 +80,7 @@ export const reportTexts: typeof englishTexts = {
   notes: {
     title: 'Notes',
     accuracy:
-      'Les précisions sont celles annoncées par l’instrument, à un écart-type. Celle d’un objet est la moyenne de ses sommets mesurés. ≈ signale une valeur estimée d’après le type de solution et la géométrie des satellites.',
+      'Les précisions sont celles annoncées par l’instrument, à un écart-type. Celle d’un objet est la moyenne de ses sommets mesurés. ≈ signale une valeur estimée d’après le type de solution et la géométrie des satellites, ou d’après les erreurs d’un déport laser.',
     measures: 'Les longueurs et les surfaces sont horizontales, dans le plan de la projection.',
     depth: 'Z est l’altitude du sol. Le Z réseau est l’altitude du sol moins la profondeur.',
     accuracyClass:

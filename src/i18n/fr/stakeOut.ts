@@ -107,8 +107,8 @@ export const stakeOutTexts: typeof englishTexts = {
     stakedAt: 'Implantée le {{time}}',
     designCoordinates: 'Coordonnées théoriques',
     empty: {
-      title: 'Ajoutez vos premières cibles',
-      message: 'Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
+      title: 'Aucune cible',
+      message: 'Jalon vous guide vers chaque cible et mesure l’écart du piquet.',
     },
     deleteOne: {
       action: 'Supprimer la cible',
@@ -121,11 +121,17 @@ export const stakeOutTexts: typeof englishTexts = {
       message: 'Leurs positions mesurées et leurs écarts seront aussi supprimés.',
     },
   },
-  add: { csv: 'Fichier CSV', coordinates: 'Coordonnées', map: 'Sur la carte' },
+  add: {
+    title: 'Ajouter des cibles',
+    csv: 'Fichier CSV',
+    coordinates: 'Coordonnées',
+    map: 'Sur la carte',
+  },
   addHints: {
     csv: 'Une liste avec nom, X, Y et Z facultatif',
     coordinates: 'Saisissez X et Y pour un point',
     map: 'Touchez l’emplacement de la cible',
+    feature: 'Pour implanter un sommet ou une ligne, touchez son objet sur la carte.',
   },
   pick: {
     title: 'Nouvelle cible',

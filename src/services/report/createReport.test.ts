@@ -167,6 +167,37 @@ test('draws the scale bar at the scale of the plan', async () => {
   expect((Number(endX) - Number(startX)) * metresPerUnit).toBeCloseTo(100, 1);
 });
 
+test('draws the plan at the round scale that it states', async () => {
+  await insertLine([0, 100]);
+
+  const { html, text } = await printReport();
+
+  const [, startX, endX] = /<path d="M([\d.]+),[\d.]+ ([\d.]+),/.exec(html) ?? [];
+  expect(text).toContain('Scale 1:750');
+  // 100 m at 1:750 are 133.3 mm, or 378 pt.
+  expect(Number(endX) - Number(startX)).toBeCloseTo(378, 0);
+});
+
+test.each([
+  [true, 'draws'],
+  [false, 'leaves out'],
+])('an imported layer with visible=%s: the plan %s its outlines', async (visible) => {
+  await insertPoint();
+  const drawing = await insertTestLayer(context, layer.projectId, { kind: 'imported', visible });
+  const coordinates = [convertFromGridOffset(10, 0), convertFromGridOffset(10, 20)];
+  await insertTestFeature(context, drawing.id, { geometry: { type: 'LineString', coordinates } });
+
+  expect((await printReport()).html.includes('<path class="base"')).toBe(visible);
+});
+
+test('counts the depths from a detector apart from the typed ones', async () => {
+  const reading = { depthM: 1.2, currentMA: null, frequencyHz: null };
+  await insertPoint({ reading: { ...reading, raw: '$RDMRX' } });
+  await insertPoint({ reading: { ...reading, raw: null } });
+
+  expect((await printReport()).text).toContain('Depths 1 from a cable detector, 1 entered by hand');
+});
+
 test('draws a single point of a WGS84 project', async () => {
   await startProject({ crsCode: 'EPSG:4326' });
   await insertTestFeature(context, layer.id);

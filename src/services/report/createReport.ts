@@ -17,6 +17,7 @@ import { listStakeTargets } from '@/storage/stakeOut/stakeTargetRepository';
 
 import { buildReportHtml } from './html/buildReportHtml';
 import { A4_PAGE, REPORT_FONTS } from './html/styles';
+import { loadBaseGeometries } from './loadBaseGeometries';
 import { loadReportLayers } from './loadReportLayers';
 import { loadReportPhotos } from './loadReportPhotos';
 import type { Report, ReportFile, ReportRequest } from './types';
@@ -49,14 +50,16 @@ async function loadReport(
   if (layers.length === 0 && countStakedTargets(stakeTargets) === 0) {
     throw new AppError('report.errors.noContent', `layerIds=${layerIds.join()} have no features`);
   }
+  const project = await database.read((session) => getProject(session, projectId));
   const photoControl = createStageControl(control, 0.2, 1);
   const { lengthUnit, angleUnit } = preferences.store.getState();
   return {
     ...(await loadReportPhotos(context, includesPhotos ? layers : [], photoControl)),
-    project: await database.read((session) => getProject(session, projectId)),
+    project,
     issuedAt: new Date().toISOString(),
     layers,
     stakeTargets,
+    baseGeometries: await loadBaseGeometries(context, { project, layers, stakeTargets }),
     fonts: await loadFonts(context),
     includesVertices,
     repeatsTableHeaders: platform.printer.repeatsTableHeaders,

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { FeatureWithVertices } from '@/domain/features/types';
 import type { FieldDefinition } from '@/domain/forms/types';
+import type { Geometry } from '@/domain/geometry/types';
 import type { Layer } from '@/domain/layers/types';
 import type { JobDetails, Project } from '@/domain/projects/types';
 import type { StakeTarget } from '@/domain/stakeOut/types';
@@ -51,6 +52,8 @@ export interface Report {
   /** The top layer first. */
   layers: ReportLayer[];
   stakeTargets: StakeTarget[];
+  /** The reference outlines that the plan draws under the survey. */
+  baseGeometries: Geometry[];
   photos: ReportPhoto[];
   fonts: { name: string; base64: string }[];
   includesVertices: boolean;

@@ -44,11 +44,12 @@ export function requireFeature<Row>(row: Row | null | undefined, featureId: Feat
   return row;
 }
 
-/** Returns the saved features whose bounding box intersects `bounds`. */
+/** Returns the saved features whose bounding box intersects `bounds`. A negative `maxCount` is no limit. */
 export function listFeaturesInBounds(
   session: SqlSession,
   layerIds: string[],
   [west, south, east, north]: Bounds,
+  maxCount = -1,
 ): Promise<Feature[]> {
   return session.orm
     .select(featureColumns)
@@ -62,7 +63,8 @@ export function listFeaturesInBounds(
         lte(features.south, north),
         gte(features.north, south),
       ),
-    );
+    )
+    .limit(maxCount);
 }
 
 /** Returns the oldest draft first. */

@@ -44,7 +44,18 @@ async function saveAccount(preview: PreviewDriver, password: string): Promise<vo
   await emitEpochs(1);
 }
 
-defineScreenshots('devices', { empty: openDevices }, { scenario: 'empty' });
+defineScreenshots(
+  'devices',
+  {
+    empty: openDevices,
+    async 'antenna-height'(preview) {
+      await openAddDevice(preview, 'gnss');
+      await preview.press(SIMULATED_RECEIVER_ENDPOINT.name);
+      await preview.waitForText(preview.t('position.antenna.field'));
+    },
+  },
+  { scenario: 'empty' },
+);
 
 defineScreenshots('devices', {
   async list(preview) {
@@ -61,6 +72,10 @@ defineScreenshots('devices', {
   },
   kinds: openKindSheet,
   'add-receiver': (preview) => openAddDevice(preview, 'gnss'),
+  async 'add-rangefinder-bluetooth-off'(preview) {
+    await preview.page.evaluate(() => window.simulator.bluetooth.setState('off'));
+    await openAddDevice(preview, 'rangefinder');
+  },
   async 'add-detector-bluetooth-denied'(preview) {
     await preview.page.evaluate(() => window.simulator.bluetooth.setState('denied'));
     await openAddDevice(preview, 'detector');

@@ -2,6 +2,7 @@ import times from 'lodash/times';
 
 import type { PreviewDriver } from '../support/createPreviewDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createFirstProject } from '../support/projectSteps';
 
 const EXPORT_ACTION = /^Export(er)? \d/;
 const IMPORT_ACTION = /^Import(er)? \d/;
@@ -66,6 +67,18 @@ async function importParcels(preview: PreviewDriver) {
   await preview.press(IMPORT_ACTION);
   await preview.waitForText(preview.t('import.result.readOnly'));
 }
+
+defineScreenshots(
+  'export',
+  {
+    async empty(preview) {
+      await createFirstProject(preview, 'Plot 7', 'Lambert 93');
+      await preview.press(preview.t('map.export'));
+      await preview.waitForText(preview.t('export.empty.title'));
+    },
+  },
+  { scenario: 'empty' },
+);
 
 defineScreenshots('export', {
   form: openExport,

@@ -12,7 +12,7 @@ import {
   sendDepth,
   standAtSitePoint,
 } from '../support/instrumentSteps';
-import { tapMap, waitForVertexCount } from '../support/recordingSteps';
+import { waitForVertexCount } from '../support/recordingSteps';
 
 const CABLE_DEPTHS_M = [0.8, 0.86, 1.15, 1.04, 0.72];
 const GAS_VALUES_PPM = [2, 3, 8, 31, 140, 62, 27, 9, 2];
@@ -105,9 +105,15 @@ defineScreenshots('instruments', {
     const { t, press, page } = preview;
     await locateCable(preview);
     await press(t('recording.actions.finish'));
-    await press(t('common.save'));
-    await page.getByRole('button', { name: t('recording.start.line') }).waitFor();
-    await tapMap(preview, [0, 0]);
+    for (const name of [
+      t('common.save'),
+      t('layers.title'),
+      'Pipes',
+      t('layers.features'),
+      'P-05',
+    ]) {
+      await press(name);
+    }
     await page.getByText(t('detector.profile.maximum')).scrollIntoViewIfNeeded();
   },
   async 'gas-tracker'(preview) {
@@ -122,6 +128,7 @@ defineScreenshots('instruments', {
     for (const [index, valuePpm] of GAS_VALUES_PPM.slice(0, 6).entries()) {
       await standAtSitePoint(preview, [-6, 6 * index - 25]);
       await sendGasValue(preview, valuePpm);
+      await preview.waitForText(new RegExp(`${valuePpm}.ppm`));
     }
   },
   'gas-import-empty': openGasImport,

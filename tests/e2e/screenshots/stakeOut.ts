@@ -65,6 +65,15 @@ defineScreenshots('stakeOut', {
     await openGuidance(preview, 0.05);
     await measureStake(preview);
   },
+  async 'out-of-tolerance'(preview) {
+    await openGuidance(preview, 0.23);
+    await measureStake(preview);
+  },
+  async 'receiver-lost'(preview) {
+    await openGuidance(preview, 4);
+    await preview.page.evaluate(() => window.simulator.receiver.setPowered(false));
+    await preview.waitForText(preview.t('devices.banner.paused'));
+  },
   async list(preview) {
     await openGuidance(preview, 0.05);
     await measureStake(preview);

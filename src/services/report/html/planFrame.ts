@@ -13,13 +13,16 @@ export const PLAN_WIDTH_PT = 511;
 export const PLAN_HEIGHT_PT = 610;
 
 /** Keeps the features clear of the scale bar, the north arrow and the grid labels. */
-const PADDING_PT = 56;
+const PADDING_PT = 40;
 const GRID_LABEL_MARGIN_PT = 30;
 
-/** The scale of 1:100, for a single point. */
-const MIN_METRES_PER_POINT = (100 * 0.0254) / 72;
+const PAPER_METRES_PER_POINT = 0.0254 / 72;
+const MIN_SCALE_DENOMINATOR = 100;
+const SCALE_MANTISSAS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 7.5];
 
 interface PlanFrame {
+  /** 500 for a scale of 1:500. */
+  scaleDenominator: number;
   metresPerPoint: number;
   /** What the frame covers, in the working plane. */
   bounds: Bounds;
@@ -27,17 +30,28 @@ interface PlanFrame {
   toPage(planePoint: Coordinate): Coordinate;
 }
 
+function roundUpScale(denominator: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(denominator));
+  return (
+    magnitude * (SCALE_MANTISSAS.find((mantissa) => mantissa * magnitude >= denominator) ?? 10)
+  );
+}
+
 export function createPlanFrame([minX, minY, maxX, maxY]: Bounds): PlanFrame {
-  const metresPerPoint = Math.max(
+  const minMetresPerPoint = Math.max(
     (maxX - minX) / (PLAN_WIDTH_PT - 2 * PADDING_PT),
     (maxY - minY) / (PLAN_HEIGHT_PT - 2 * PADDING_PT),
-    MIN_METRES_PER_POINT,
   );
+  const scaleDenominator = roundUpScale(
+    Math.max(minMetresPerPoint / PAPER_METRES_PER_POINT, MIN_SCALE_DENOMINATOR),
+  );
+  const metresPerPoint = scaleDenominator * PAPER_METRES_PER_POINT;
   const widthM = PLAN_WIDTH_PT * metresPerPoint;
   const heightM = PLAN_HEIGHT_PT * metresPerPoint;
   const left = (minX + maxX - widthM) / 2;
   const top = (minY + maxY + heightM) / 2;
   return {
+    scaleDenominator,
     metresPerPoint,
     bounds: [left, top - heightM, left + widthM, top],
     toPage: (planePoint) => [
@@ -56,13 +70,13 @@ export function renderGrid(frame: PlanFrame, { formatNumber }: Formatters): Mark
 
   const verticals = listMultiples(left, right).map((easting) => {
     const [x] = frame.toPage([easting, top]);
-    return markup`<path d="M${x} 14V${PLAN_HEIGHT_PT}" stroke="${colors.border}"/>
-<text x="${x}" y="10">${formatNumber(easting)}</text>`;
+    return markup`<path d="M${x} 14V${PLAN_HEIGHT_PT}" stroke="${colors.borderStrong}" stroke-dasharray="0.5 2.5"/>
+<text class="halo" x="${x}" y="10">${formatNumber(easting)}</text>`;
   });
   const horizontals = listMultiples(bottom, top).map((northing) => {
     const [, y] = frame.toPage([left, northing]);
-    return markup`<path d="M14 ${y}H${PLAN_WIDTH_PT}" stroke="${colors.border}"/>
-<text transform="translate(10 ${y}) rotate(-90)">${formatNumber(northing)}</text>`;
+    return markup`<path d="M14 ${y}H${PLAN_WIDTH_PT}" stroke="${colors.borderStrong}" stroke-dasharray="0.5 2.5"/>
+<text class="halo" transform="translate(10 ${y}) rotate(-90)">${formatNumber(northing)}</text>`;
   });
   return markup`<g stroke-width="0.5" fill="${colors.textMuted}" text-anchor="middle">${verticals}${horizontals}</g>`;
 }
@@ -74,13 +88,13 @@ export function renderScaleBar(frame: PlanFrame, formatters: Formatters): Markup
   return markup`<g transform="translate(28 ${PLAN_HEIGHT_PT - 20})" text-anchor="middle">
 <rect id="scale-bar" width="${widthPt}" height="4" fill="${colors.surfaceRaised}" stroke="${colors.brand}" stroke-width="0.7"/>
 <rect width="${widthPt / 2}" height="4" fill="${colors.brand}"/>
-<text class="label" y="-4">0</text>
-<text class="label" x="${widthPt}" y="-4">${formatters.formatNumber(length)} ${formatters.lengthSymbol}</text></g>`;
+<text class="label halo" y="-4">0</text>
+<text class="label halo" x="${widthPt}" y="-4">${formatters.formatNumber(length)} ${formatters.lengthSymbol}</text></g>`;
 }
 
 export function renderNorthArrow(): Markup {
   return markup`<g transform="translate(${PLAN_WIDTH_PT - 26} 32)">
 <path d="M0 0L7 24L0 19L-7 24Z" fill="${colors.surfaceRaised}" stroke="${colors.brand}" stroke-width="0.8"/>
 <path d="M0 0V19L-7 24Z" fill="${colors.brand}"/>
-<text class="label" y="-4" text-anchor="middle" style="font-size: 10px">N</text></g>`;
+<text class="label halo" y="-4" text-anchor="middle" style="font-size: 10px">N</text></g>`;
 }

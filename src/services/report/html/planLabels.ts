@@ -26,8 +26,8 @@ const MAX_LABEL_COUNT = 400;
 const MAX_TEXT_LENGTH = 24;
 const CHARACTER_WIDTH_PT = 4.2;
 const TEXT_HEIGHT_PT = 7;
-const OFFSET_PT = 5.5;
-const SYMBOL_RADIUS_PT = 3;
+const OFFSET_PT = 7;
+const SYMBOL_RADIUS_PT = 5;
 const CELL_SIZE_PT = 2;
 
 function listSegments(geometry: Geometry): Segment[] {

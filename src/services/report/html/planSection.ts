@@ -22,7 +22,14 @@ import {
   renderScaleBar,
 } from './planFrame';
 import { renderLabels } from './planLabels';
-import { renderGeometry, renderLayerSymbol, renderStake, renderSwatch } from './planSymbols';
+import {
+  renderBaseGeometry,
+  renderBaseSymbol,
+  renderGeometry,
+  renderLayerSymbol,
+  renderStake,
+  renderSwatch,
+} from './planSymbols';
 
 interface PlanShape {
   geometry: Geometry;
@@ -66,7 +73,7 @@ function listShapes({ t }: Report, { layer, fields, features }: ReportLayer): Pl
 }
 
 function renderDrawing(report: Report, layers: PlanLayer[], stakes: PlanStake[]): Markup {
-  const { project, formatters } = report;
+  const { project, t, formatters } = report;
   const items = [...stakes, ...layers.flatMap((layer) => layer.features)];
   const firstVertex = items.slice(0, 1).flatMap(({ geometry }) => listPaths(geometry).flat())[0];
   const plane = getWorkingPlane(project.crsCode, firstVertex ?? [0, 0]);
@@ -89,12 +96,20 @@ function renderDrawing(report: Report, layers: PlanLayer[], stakes: PlanStake[])
     text: item.title,
     geometry: toPageGeometry(item.geometry),
   }));
+  const crs = getCrs(project.crsCode);
+  const caption = crs.isGeographic
+    ? t('report.plan.geographicCaption')
+    : t('report.plan.gridCaption', { crsName: crs.name });
+  const scale = t('report.plan.scale', { denominator: frame.scaleDenominator });
+
   return markup`<svg class="plan" viewBox="0 0 ${PLAN_WIDTH_PT} ${PLAN_HEIGHT_PT}">
-${!getCrs(project.crsCode).isGeographic && renderGrid(frame, formatters)}
+${report.baseGeometries.map((geometry) => renderBaseGeometry(toPageGeometry(geometry)))}
+${!crs.isGeographic && renderGrid(frame, formatters)}
 ${layerDrawings.reverse()}
 ${stakes.map(({ geometry }) => renderStake(frame.toPage(plane.fromWgs84(geometry.coordinates))))}
 ${renderLabels(labels)}${renderScaleBar(frame, formatters)}${renderNorthArrow()}
-<rect x="0.5" y="0.5" width="${PLAN_WIDTH_PT - 1}" height="${PLAN_HEIGHT_PT - 1}" fill="none" stroke="${colors.borderStrong}" stroke-width="0.7"/></svg>`;
+<rect x="0.5" y="0.5" width="${PLAN_WIDTH_PT - 1}" height="${PLAN_HEIGHT_PT - 1}" fill="none" stroke="${colors.borderStrong}" stroke-width="0.7"/></svg>
+<p class="note">${scale} ${caption}</p>`;
 }
 
 function renderLegendEntries({ layer, shapes }: PlanLayer): Markup[] {
@@ -115,14 +130,12 @@ export function renderPlanSection(report: Report): Markup {
       title: target.name,
       geometry: { type: 'Point', coordinates: getTargetCoordinate(target, project.crsCode) },
     }));
-  const crs = getCrs(project.crsCode);
-  const caption = crs.isGeographic
-    ? t('report.plan.geographicCaption')
-    : t('report.plan.gridCaption', { crsName: crs.name });
+  const baseEntry = markup`<div>${renderBaseSymbol()}${t('report.plan.base')}</div>`;
   const stakeEntry = markup`<div>${renderSwatch(renderStake([0, 0]))}${t('report.plan.stakes')}</div>`;
 
   return markup`<section class="page"><h2>${t('report.plan.title')}</h2>
-${renderDrawing(report, layers, stakes)}<p class="note">${caption}</p>
+${renderDrawing(report, layers, stakes)}
 <h3>${t('report.plan.legend')}</h3>
-<div class="legend">${layers.map(renderLegendEntries)}${stakes.length > 0 && stakeEntry}</div></section>`;
+<div class="legend">${layers.map(renderLegendEntries)}${stakes.length > 0 && stakeEntry}
+${report.baseGeometries.length > 0 && baseEntry}</div></section>`;
 }

@@ -38,13 +38,23 @@ function renderPoint([x, y]: Coordinate, { pointSymbol }: Symbology, color: stri
   return markup`<g transform="translate(${x} ${y}) scale(${SYMBOL_SCALE})">${renderPointSymbol(pointSymbol, color)}</g>`;
 }
 
+function formatPathData(geometry: Geometry): string {
+  return listPaths(geometry)
+    .map((path) => `M${path.join(' ')}`)
+    .join('');
+}
+
+export function renderBaseGeometry(geometry: Geometry): Markup {
+  return markup`<path class="base" d="${formatPathData(geometry)}"/>`;
+}
+
 export function renderGeometry(geometry: Geometry, symbology: Symbology, color: string): Content {
   const geometryType = getGeometryType(geometry);
   const paths = listPaths(geometry);
   if (geometryType === 'point') {
     return paths.flat().map((point) => renderPoint(point, symbology, color));
   }
-  const pathData = paths.map((path) => `M${path.join(' ')}`).join('');
+  const pathData = formatPathData(geometry);
   const widthPt = symbology.lineWidthPt * SYMBOL_SCALE;
   const dashes =
     symbology.lineDash === 'solid'
@@ -66,4 +76,8 @@ export function renderSwatch(symbol: Content): Markup {
 export function renderLayerSymbol(layer: Layer, color: string): Markup {
   const geometry = LEGEND_GEOMETRIES[layer.geometryType ?? 'line'];
   return renderSwatch(renderGeometry(geometry, getSymbology(layer), color));
+}
+
+export function renderBaseSymbol(): Markup {
+  return renderSwatch(renderBaseGeometry(LEGEND_GEOMETRIES.line));
 }

@@ -86,6 +86,7 @@ ${intentRules}
 
 .plan { display: block; width: 100%; font-size: 6.5px; }
 .plan path, .symbol path { stroke-linecap: round; stroke-linejoin: round; fill-rule: evenodd; }
+.base { fill: none; stroke: ${colors.borderStrong}; stroke-width: 0.6; }
 .plan .label { font: 7px ${mediumFont}; fill: ${colors.text}; }
 .plan .halo { stroke: ${colors.surfaceRaised}; stroke-width: 2; stroke-linejoin: round; paint-order: stroke; }
 .legend { display: flex; flex-wrap: wrap; gap: 4pt 16pt; }

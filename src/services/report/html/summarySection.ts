@@ -1,7 +1,9 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import meanBy from 'lodash/meanBy';
 import min from 'lodash/min';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
@@ -66,6 +68,19 @@ function renderFigures(report: Report, measurements: VertexMeasurement[]): Marku
   ]);
 }
 
+function describeDepthSources({ layers, t }: Report): string {
+  const readings = layers
+    .flatMap(({ features }) => features)
+    .flatMap(({ vertices }) => vertices)
+    .flatMap(({ reading }) => (reading?.depthM ? reading : []));
+  const [typedReadings, detectedReadings] = partition(readings, ({ raw }) => raw === null);
+  return compact([
+    detectedReadings.length > 0 &&
+      t('report.references.detectedDepths', { count: detectedReadings.length }),
+    typedReadings.length > 0 && t('report.references.typedDepths', { count: typedReadings.length }),
+  ]).join(', ');
+}
+
 function renderReferences(report: Report, measurements: VertexMeasurement[]): Markup {
   const { project, t, formatters } = report;
   const { name, epsgCode } = getCrs(project.crsCode);
@@ -78,6 +93,7 @@ function renderReferences(report: Report, measurements: VertexMeasurement[]): Ma
     [t('report.references.crs'), epsgCode === null ? name : `${name} (EPSG:${epsgCode})`],
     [t('report.references.heights'), heights],
     [t('report.references.threshold'), formatters.formatAccuracy(project.precisionThresholdM)],
+    [t('report.references.depths'), describeDepthSources(report)],
     [t('report.references.surveyDates'), describeRange(times, formatters.formatDate)],
   ]);
 }
