@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipButton } from '@/components/devices/ChipButton';
+import { ChipButton } from '@/components/map/ChipButton';
 import type { Project } from '@/domain/projects/types';
 import { useDetectorState } from '@/hooks/detector/useDetector';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipButton } from '@/components/devices/ChipButton';
 import { DEVICE_ICONS } from '@/components/devices/deviceIcons';
+import { ChipButton } from '@/components/map/ChipButton';
 import { Badge } from '@/components/shared/Badge';
 import type { Device } from '@/domain/devices/types';
 import { isGasAlarm } from '@/domain/gas/gasReadings';

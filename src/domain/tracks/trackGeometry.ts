@@ -57,3 +57,11 @@ export function buildTrackLine(vertices: TrackVertex[]): Geometry | null {
   );
   return coordinates.length > 0 ? { type: 'MultiLineString', coordinates } : null;
 }
+
+/** Keeps one vertex in `step`, and both ends of each segment. */
+export function downsampleVertices(vertices: TrackVertex[], step: number): TrackVertex[] {
+  return vertices.filter(
+    ({ startsSegment }, index) =>
+      index % step === 0 || startsSegment || (vertices[index + 1]?.startsSegment ?? true),
+  );
+}
