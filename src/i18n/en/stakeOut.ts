@@ -4,7 +4,7 @@ export const stakeOutTexts = {
   names: {
     target: 'Target {{number}}',
     vertex: '{{title}} vertex {{number}}',
-    station: '{{title}} at {{chainage}} m',
+    station: '{{title}} at {{chainage}}',
     file: '{{projectName}} stake-out',
   },
   actions: {

@@ -6,7 +6,7 @@ export const stakeOutTexts: typeof englishTexts = {
   names: {
     target: 'Cible {{number}}',
     vertex: '{{title}} sommet {{number}}',
-    station: '{{title}} à {{chainage}} m',
+    station: '{{title}} à {{chainage}}',
     file: '{{projectName}} implantation',
   },
   actions: {

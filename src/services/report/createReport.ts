@@ -6,10 +6,9 @@ import { toWriteError } from '@/domain/errors/writeError';
 import { EMPTY_JOB_DETAILS } from '@/domain/projects/types';
 import { countStakedTargets } from '@/domain/stakeOut/targets';
 import { toSafeBaseName } from '@/formats/shared/fileNames';
-import { getLanguage } from '@/i18n/createI18n';
-import { createFormatters } from '@/i18n/formatters';
 import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { createUserFormatters } from '@/services/settings/createUserFormatters';
 import { createStageControl, reportProgress, type TaskControl } from '@/services/tasks/taskControl';
 import { createTemporaryPath } from '@/storage/paths';
 import { getProject, updateProject } from '@/storage/projects/projectRepository';
@@ -42,7 +41,7 @@ async function loadReport(
   { projectId, layerIds, includesVertices, includesStakeOut, includesPhotos }: ReportRequest,
   control: TaskControl,
 ): Promise<Report & { missingPhotoCount: number }> {
-  const { database, platform, preferences, i18n } = context;
+  const { database, platform, i18n } = context;
   const layers = await loadReportLayers(context, layerIds, createStageControl(control, 0, 0.2));
   const stakeTargets = includesStakeOut
     ? await database.read((session) => listStakeTargets(session, projectId))
@@ -52,7 +51,6 @@ async function loadReport(
   }
   const project = await database.read((session) => getProject(session, projectId));
   const photoControl = createStageControl(control, 0.2, 1);
-  const { lengthUnit, angleUnit } = preferences.store.getState();
   return {
     ...(await loadReportPhotos(context, includesPhotos ? layers : [], photoControl)),
     project,
@@ -64,7 +62,7 @@ async function loadReport(
     includesVertices,
     repeatsTableHeaders: platform.printer.repeatsTableHeaders,
     t: i18n.t,
-    formatters: createFormatters({ language: getLanguage(i18n), lengthUnit, angleUnit }),
+    formatters: createUserFormatters(context),
   };
 }
 

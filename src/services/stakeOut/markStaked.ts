@@ -9,6 +9,7 @@ import { defineTarget, findNearestTarget } from '@/domain/stakeOut/targets';
 import type { StakeTarget, TargetDefinition } from '@/domain/stakeOut/types';
 import { playConfirmation } from '@/services/feedback/playOutcome';
 import type { ServiceContext } from '@/services/ServiceContext';
+import { createUserFormatters } from '@/services/settings/createUserFormatters';
 import type { Transaction } from '@/storage/Database';
 import { updateProject } from '@/storage/projects/projectRepository';
 import {
@@ -30,11 +31,12 @@ export interface StakeResult {
   nextGoal: StakeGoal | null;
 }
 
-function getTargetName({ i18n }: ServiceContext, goal: StakeGoal, { station }: Guidance): string {
+function getTargetName(context: ServiceContext, goal: StakeGoal, { station }: Guidance): string {
+  const { i18n } = context;
   if (station) {
     return i18n.t('stakeOut.names.station', {
       title: goal.title,
-      chainage: station.chainageM.toFixed(2),
+      chainage: createUserFormatters(context).formatLength(station.chainageM),
     });
   }
   return goal.count > 1

@@ -109,7 +109,16 @@ test('a stake on a line is named by its chainage, and its residual is the offset
 
   const { target } = await stakeSelection(selectPipe('line'));
 
-  expect(target).toMatchObject({ name: 'P-01 at 5.04 m', residualM: expect.closeTo(0.03, 4) });
+  expect(target).toMatchObject({ name: 'P-01 at 5.04\u00a0m', residualM: expect.closeTo(0.03, 4) });
+});
+
+test('the name of a stake on a line follows the language and the length unit', async () => {
+  const { context, stakeSelection } = await createFixture();
+  await context.preferences.updatePreferences({ language: 'fr', lengthUnit: 'feet' });
+
+  const { target } = await stakeSelection(selectPipe('line'));
+
+  expect(target.name).toBe('P-01 à 16,54\u00a0ft');
 });
 
 test('the export gives the differences as measured minus design', async () => {
