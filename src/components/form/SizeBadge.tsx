@@ -19,7 +19,9 @@ export function SizeBadge({ geometry, crsCode }: SizeBadgeProps): ReactElement |
       return null;
     case 'line':
       return <Badge label={formatLength(computeLengthM(geometry, crsCode))} />;
-    case 'polygon':
-      return <Badge label={formatArea(computeAreaM2(geometry, crsCode))} />;
+    case 'polygon': {
+      const areaM2 = computeAreaM2(geometry, crsCode);
+      return areaM2 === null ? null : <Badge label={formatArea(areaM2)} />;
+    }
   }
 }

@@ -25,9 +25,10 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
     const geometry = convertToGeometry(shape);
     return {
       lengthM: computeLengthM(geometry, crsCode),
-      areaM2: shape.geometryType === 'polygon' ? computeAreaM2(geometry, crsCode) : null,
+      areaM2: computeAreaM2(geometry, crsCode),
     };
   }, [shape, crsCode]);
+  const isPolygon = shape.geometryType === 'polygon';
 
   return (
     <>
@@ -40,16 +41,13 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
           label={t('recording.figures.vertices')}
           value={formatNumber(countShapeVertices(shape))}
         />
-        {areaM2 === null ? (
+        {!isPolygon ? (
           <Figure label={t('recording.figures.length')} {...describeLength(lengthM)} />
         ) : (
-          <Figure
-            label={t('recording.figures.area')}
-            {...describeArea(selfIntersection ? null : areaM2)}
-          />
+          <Figure label={t('recording.figures.area')} {...describeArea(areaM2)} />
         )}
         {children}
-        {!children && areaM2 !== null && (
+        {!children && isPolygon && (
           <Figure label={t('recording.figures.perimeter')} {...describeLength(lengthM)} />
         )}
       </Row>

@@ -1,7 +1,7 @@
 import { getCrsTransform } from '@/domain/geodesy/transform';
 
 import { closeRing } from './coordinates';
-import { computeAreaM2, computeGridVector, computeLengthM } from './measures';
+import { computeAreaM2, computeGridVector, computeLengthM, computeTotalAreaM2 } from './measures';
 import type { Coordinate } from './types';
 
 // GeographicLib puts these two positions 20 m apart, on a true azimuth of 0°.
@@ -25,6 +25,20 @@ test('the area of a surface excludes its holes', () => {
   const coordinates = [buildLambertSquare(10), buildLambertSquare(2)];
 
   expect(computeAreaM2({ type: 'Polygon', coordinates }, 'EPSG:2154')).toBeCloseTo(400 - 16, 4);
+});
+
+test('a surface that crosses itself leaves the total area unknown', () => {
+  const crossedRing = closeRing([
+    [3, 46],
+    [3.002, 46.001],
+    [3.001, 46],
+    [3, 46.001],
+  ]);
+  const features = [buildLambertSquare(10), crossedRing].map((ring) => ({
+    geometry: { type: 'Polygon' as const, coordinates: [ring] },
+  }));
+
+  expect(computeTotalAreaM2(features, 'EPSG:2154')).toBeNull();
 });
 
 test('a WGS84 project measures a length in metres', () => {

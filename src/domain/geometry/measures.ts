@@ -1,10 +1,12 @@
 // Every function takes WGS84 coordinates, and measures horizontally in the working plane of `crsCode`.
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 
 import { getWorkingPlane } from '@/domain/geodesy/workingPlane';
 
 import { normalizeAzimuthDeg, toDegrees } from './angles';
 import { getGeometryType, listPaths, mapVertices } from './coordinates';
+import { findSelfIntersection } from './selfIntersection';
 import { computeSignedArea } from './signedArea';
 import type { Coordinate, Geometry } from './types';
 
@@ -39,12 +41,27 @@ export function computeLengthM(geometry: Geometry, crsCode: string): number {
   return sumBy(listPaths(projectToWorkingPlane(geometry, crsCode)), computePathLength);
 }
 
-/** Returns the area of every part, less its holes. Points and lines give 0. */
-export function computeAreaM2(geometry: Geometry, crsCode: string): number {
+/**
+ * Returns the area of every part, less its holes. Points and lines give 0. An outline that crosses
+ * itself gives `null`, because its loops would cancel each other.
+ */
+export function computeAreaM2(geometry: Geometry, crsCode: string): number | null {
+  if (findSelfIntersection(geometry)) {
+    return null;
+  }
   return sumBy(
     listPolygons(projectToWorkingPlane(geometry, crsCode)),
     ([outerRing = [], ...holes]) => computeRingAreaM2(outerRing) - sumBy(holes, computeRingAreaM2),
   );
+}
+
+/** Returns `null` when the area of one of `features` is unknown. */
+export function computeTotalAreaM2(
+  features: { geometry: Geometry }[],
+  crsCode: string,
+): number | null {
+  const areasM2 = features.map(({ geometry }) => computeAreaM2(geometry, crsCode));
+  return areasM2.includes(null) ? null : sum(areasM2);
 }
 
 export interface GridVector {

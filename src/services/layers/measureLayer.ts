@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
+import { computeLengthM, computeTotalAreaM2 } from '@/domain/geometry/measures';
 import type { Layer } from '@/domain/layers/types';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { listFeaturePage } from '@/storage/features/featurePages';
@@ -12,7 +12,7 @@ const MAX_MEASURED_FEATURE_COUNT = 500;
 
 export interface LayerTotals {
   lengthM?: number;
-  areaM2?: number;
+  areaM2?: number | null;
 }
 
 /** Returns the total length of a line layer or the total area of a surface layer, in the project CRS. */
@@ -32,6 +32,6 @@ export function measureLayer({ database }: ServiceContext, layer: Layer): Promis
     });
     return layer.geometryType === 'line'
       ? { lengthM: sumBy(features, ({ geometry }) => computeLengthM(geometry, crsCode)) }
-      : { areaM2: sumBy(features, ({ geometry }) => computeAreaM2(geometry, crsCode)) };
+      : { areaM2: computeTotalAreaM2(features, crsCode) };
   });
 }

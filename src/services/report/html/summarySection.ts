@@ -11,7 +11,7 @@ import type { VertexMeasurement } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getGeometryType } from '@/domain/geometry/coordinates';
-import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
+import { computeLengthM, computeTotalAreaM2 } from '@/domain/geometry/measures';
 import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import type { Report, ReportLayer } from '@/services/report/types';
 
@@ -164,8 +164,8 @@ function renderLayerTotals(report: Report): Markup {
       title: t('features.sheet.area'),
       style: 'number',
       getCell({ features }) {
-        const areaM2 = sumBy(features, ({ geometry }) => computeAreaM2(geometry, project.crsCode));
-        return areaM2 > 0 ? formatters.formatArea(areaM2) : null;
+        const areaM2 = computeTotalAreaM2(features, project.crsCode);
+        return areaM2 === 0 ? null : formatters.formatArea(areaM2);
       },
     },
   ];
