@@ -1,11 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { convertFromGridOffset } from '@tests/support/lambertGrid';
 import { openSurvey } from '@tests/support/openSurvey';
 import { pressButton, type TestApp, typeText } from '@tests/support/renderApp';
 
-import { insertStakeTargets } from '@/storage/stakeOut/stakeTargetRepository';
+import { insertStakeTargets, listStakeTargets } from '@/storage/stakeOut/stakeTargetRepository';
 
 /** Opens the guidance to a typed target 4 m east and 3 m north of the origin of Lambert 93. */
 async function openGuidance(): Promise<TestApp> {
@@ -88,4 +88,25 @@ test('the search in a long target list ignores accents', async () => {
 
   expect(await screen.findByText('Repère')).toBeOnTheScreen();
   expect(screen.queryByText('Peg 0')).toBeNull();
+});
+
+test('a target list in another CRS is converted once the user picks the suggestion', async () => {
+  const { app, projectId } = await openSurvey();
+  // The origin of CC47, at 3° E and 47° N.
+  app.platform.fileDialogs.setNextPickedFiles([
+    { name: 'pegs.csv', content: 'name,x,y\nA,1700000,6200000' },
+  ]);
+  await pressButton('Stake out');
+  await pressButton('Import CSV');
+
+  fireEvent.press(await screen.findByText('CC47'));
+  await pressButton('Import 1 target');
+
+  const targets = await app.services.database.read((session) =>
+    listStakeTargets(session, projectId),
+  );
+  // From `cs2cs EPSG:3947 EPSG:2154`.
+  expect(targets).toMatchObject([
+    { x: expect.closeTo(700_000, 3), y: expect.closeTo(6655530.8603, 3) },
+  ]);
 });

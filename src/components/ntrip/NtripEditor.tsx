@@ -7,7 +7,11 @@ import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
-import { useDeleteNtripAccount, useSaveNtripAccount } from '@/hooks/devices/useNtrip';
+import {
+  useCorrectionState,
+  useDeleteNtripAccount,
+  useSaveNtripAccount,
+} from '@/hooks/devices/useNtrip';
 import { useNtripForm } from '@/hooks/devices/useNtripForm';
 import { usePreference } from '@/hooks/settings/usePreferences';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -27,6 +31,7 @@ export function NtripEditor({ storedPassword }: NtripEditorProps): ReactElement 
   const { requestConfirmation } = useNotifications();
   const account = usePreference('ntripAccount');
   const form = useNtripForm(account, storedPassword);
+  const isConnected = useCorrectionState(({ status }) => status.state === 'connected');
   const saving = useSaveNtripAccount();
   const deletion = useDeleteNtripAccount();
   const { allowLeaving } = useLeaveGuard({ hasUnsavedChanges: form.isDirty });
@@ -62,7 +67,7 @@ export function NtripEditor({ storedPassword }: NtripEditorProps): ReactElement 
     <Screen
       title={t('devices.ntrip.title')}
       footer={
-        account && !form.isDirty ? (
+        isConnected && !form.isDirty ? (
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         ) : (
           <Button label={t('devices.ntrip.save')} isBusy={saving.isPending} onPress={handleSave} />

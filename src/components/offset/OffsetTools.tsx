@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +18,7 @@ interface OffsetToolsProps {
 
 export function OffsetTools({ onAverage }: OffsetToolsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const services = useServices();
   const { offset } = useOffset();
   const rangefinder = useConnectedRangefinder();
@@ -48,12 +50,18 @@ export function OffsetTools({ onAverage }: OffsetToolsProps): ReactElement {
         isDisabled={!hasShot}
         onPress={onAverage}
       />
-      {rangefinder && (
+      {rangefinder ? (
         <ToolButton
           icon="arrow-expand-vertical"
           label={t('offset.height')}
           accessibilityLabel={t('offset.fields.instrumentHeightM')}
           onPress={() => setIsEditingHeight(true)}
+        />
+      ) : (
+        <ToolButton
+          icon="bluetooth"
+          label={t('common.tabs.devices')}
+          onPress={() => navigation.navigate('Devices')}
         />
       )}
       {rangefinder && isEditingHeight && (

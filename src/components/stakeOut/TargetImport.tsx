@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CrsPicker } from '@/components/crs/CrsPicker';
 import { NoticeList } from '@/components/files/NoticeList';
 import { ColumnMappingSection } from '@/components/import/ColumnMappingSection';
+import { CrsSuggestions } from '@/components/import/CrsSuggestions';
 import { Button } from '@/components/shared/Button';
 import { FullScreenLayer } from '@/components/shared/FullScreenLayer';
 import { Notice } from '@/components/shared/Notice';
@@ -25,7 +27,14 @@ export function TargetImport({ project, file, onClose }: TargetImportProps): Rea
   const { t } = useTranslation();
   const { showToast } = useNotifications();
   const [mapping, setMapping] = useState(file.layout.mapping);
-  const { targets, failures, hasSwappedAxes } = useParsedTargets(file, mapping, project.crsCode);
+  const [chosenCrsCode, setChosenCrsCode] = useState<string | null>(null);
+  const { targets, failures, hasSwappedAxes, fileCrsCode, suggestedCrsCodes } = useParsedTargets(
+    file,
+    mapping,
+    project.crsCode,
+    chosenCrsCode,
+  );
+  const crsChoice = { crsCode: fileCrsCode, suggestedCrsCodes, onChange: setChosenCrsCode };
   const importing = useImportTargets(project.id);
   const count = targets.length;
 
@@ -53,7 +62,7 @@ export function TargetImport({ project, file, onClose }: TargetImportProps): Rea
         <Notice
           intent={count > 0 ? 'info' : 'warning'}
           title={count > 0 ? t('stakeOut.import.found', { count }) : t('stakeOut.import.noneFound')}
-          message={t('stakeOut.import.crs', { crsName: getCrs(project.crsCode).shortName })}
+          message={t('stakeOut.import.crs', { crsName: getCrs(fileCrsCode).shortName })}
         />
         {hasSwappedAxes && mapping.x !== undefined && (
           <Notice intent="warning" message={t('stakeOut.import.swapped')}>
@@ -65,6 +74,8 @@ export function TargetImport({ project, file, onClose }: TargetImportProps): Rea
             />
           </Notice>
         )}
+        <CrsPicker label={t('import.crs.label')} purpose="import" {...crsChoice} />
+        {count === 0 && <CrsSuggestions {...crsChoice} />}
         {failures.length > 0 && (
           <Section title={t('stakeOut.import.failures')}>
             <NoticeList notices={failures} />

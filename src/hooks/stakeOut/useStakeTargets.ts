@@ -66,8 +66,12 @@ export function useParsedTargets(
   file: CsvFile,
   mapping: CsvColumnMapping,
   crsCode: string,
+  chosenCrsCode: string | null,
 ): ParsedTargets {
-  return useMemo(() => parseTargets(file, mapping, crsCode), [file, mapping, crsCode]);
+  return useMemo(
+    () => parseTargets(file, mapping, crsCode, chosenCrsCode),
+    [file, mapping, crsCode, chosenCrsCode],
+  );
 }
 
 /** Returns a numbered name that no target has. */

@@ -1,5 +1,6 @@
 import { isInAreaOfUse } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
+import { suggestCrsForBounds } from '@/domain/geodesy/crsSuggestions';
 import { getCrsTransform } from '@/domain/geodesy/transform';
 import type { Coordinate } from '@/domain/geometry/types';
 import type { TargetDefinition } from '@/domain/stakeOut/types';
@@ -21,6 +22,10 @@ export interface ParsedTargets {
   failures: Notice[];
   /** True when rows that are outside the area of the CRS would be inside with X and Y swapped. */
   hasSwappedAxes: boolean;
+  /** The CRS in which the rows were read. */
+  fileCrsCode: string;
+  /** The systems that would put the first row inside the area of the project's CRS. */
+  suggestedCrsCodes: string[];
 }
 
 /** Returns `null` when the user cancels the picker. */
@@ -31,16 +36,28 @@ export function pickTargetFile(context: ServiceContext): Promise<CsvFile | null>
   });
 }
 
-/** Coordinates are in `crsCode`, unless their columns say that they are longitudes and latitudes. */
+function suggestFileCrs([x, y]: Coordinate, crsCode: string): string[] {
+  return suggestCrsForBounds([x, y, x, y], { projectCrsCode: crsCode }).filter((fileCrsCode) =>
+    isInAreaOfUse(crsCode, getCrsTransform(fileCrsCode).toWgs84([x, y])),
+  );
+}
+
+/**
+ * Returns targets in `crsCode`. Without `chosenCrsCode`, the file is in that CRS too, unless its
+ * columns say that they are longitudes and latitudes.
+ */
 export function parseTargets(
   { table, rows }: CsvFile,
   mapping: CsvColumnMapping,
   crsCode: string,
+  chosenCrsCode: string | null = null,
 ): ParsedTargets {
-  const fileCrsCode = findCsvCrs(table, mapping) === WGS84_CRS_CODE ? WGS84_CRS_CODE : crsCode;
+  const isGeographic = findCsvCrs(table, mapping) === WGS84_CRS_CODE;
+  const fileCrsCode = chosenCrsCode ?? (isGeographic ? WGS84_CRS_CODE : crsCode);
   const { toWgs84 } = getCrsTransform(fileCrsCode);
   const failures = createNoticeLog();
   let hasSwappedAxes = false;
+  let suggestedCrsCodes: string[] | undefined;
 
   function readCoordinate(row: CsvRow): Coordinate | null {
     const { lineNumber } = row;
@@ -52,6 +69,7 @@ export function parseTargets(
       failures.addNotice('notAPoint', { lineNumber });
       return null;
     }
+    suggestedCrsCodes ??= suggestFileCrs(geometry.coordinates, crsCode);
     const [x, y] = geometry.coordinates;
     const wgs84Coordinate = toWgs84(geometry.coordinates);
     if (!isInAreaOfUse(crsCode, wgs84Coordinate)) {
@@ -78,5 +96,11 @@ export function parseTargets(
       heightReference: null,
     };
   });
-  return { targets, failures: failures.listNotices(), hasSwappedAxes };
+  return {
+    targets,
+    failures: failures.listNotices(),
+    hasSwappedAxes,
+    fileCrsCode,
+    suggestedCrsCodes: suggestedCrsCodes ?? [],
+  };
 }
