@@ -50,7 +50,7 @@ test('noise yields no shot, locator reading or gas value', () => {
   fc.assert(
     fc.property(noiseArbitrary, (noise) => {
       const gasValues = decodeMessages(createLineReader, [noise]).flatMap((line) =>
-        gasFields.flatMap((field) => readGasValue(line, field) ?? []),
+        gasFields.flatMap((field) => readGasValue(line, field, 'ppm') ?? []),
       );
       expect(decodeMessages(createTruPulseDecoder, [noise])).toEqual([]);
       expect(decodeMessages(createLocatorDecoder, [noise])).toEqual([]);

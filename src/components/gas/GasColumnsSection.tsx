@@ -9,7 +9,8 @@ import { Section } from '@/components/shared/Section';
 import { isTimeWithoutDate } from '@/domain/gas/parseLogTime';
 import type { CsvLayout } from '@/formats/csv/types';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { GasColumnRole, GasMapping } from '@/services/gas/gasFile';
+import type { GasColumnRole } from '@/services/gas/gasColumns';
+import type { GasMapping } from '@/services/gas/gasFile';
 
 interface GasColumnsSectionProps {
   layout: CsvLayout;

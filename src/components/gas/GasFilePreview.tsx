@@ -11,7 +11,7 @@ import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
-import { createGasScale, isGasAlarm } from '@/domain/gas/gasReadings';
+import { isGasAlarm } from '@/domain/gas/gasReadings';
 import { getCrs } from '@/domain/geodesy/crs';
 import { computePointBounds } from '@/domain/geometry/coordinates';
 import type { Project } from '@/domain/projects/types';
@@ -35,7 +35,7 @@ export function GasFilePreview({ project, file }: GasFilePreviewProps): ReactEle
   const returnToMap = useReturnToMap(project.id);
   const importing = useImportGasReadings();
   const { mapping, updateMapping, trackDates, parseQuery } = useGasFilePreview(project, file);
-  const [scale, setScale] = useState(createGasScale('ppm'));
+  const { scale } = mapping;
   const [hasCoordinates, setHasCoordinates] = useState(isCompleteMapping(file.layout.mapping));
   const readings = parseQuery.data?.readings ?? [];
   const count = readings.length;
@@ -89,7 +89,10 @@ export function GasFilePreview({ project, file }: GasFilePreviewProps): ReactEle
               trackDates={trackDates}
               onChange={updateMapping}
             />
-            <GasScaleSection scale={scale} onChange={setScale} />
+            <GasScaleSection
+              scale={scale}
+              onChange={(newScale) => updateMapping({ scale: newScale })}
+            />
             <ListCard>
               <ListRow
                 icon="crosshairs-gps"

@@ -39,7 +39,7 @@ export function isGasAlarm(value: number, scale: GasScale): boolean {
 }
 
 export function createGasFeature(
-  { coordinate, value, timeMs }: GasReading,
+  { coordinate, value, timeMs, timeText }: GasReading,
   scale: GasScale,
 ): { geometry: Geometry; attributes: Attributes; color: string } {
   const gasClass = GAS_CLASSES.findLast(
@@ -52,7 +52,7 @@ export function createGasFeature(
       value,
       unit: scale.unit,
       alarm: isGasAlarm(value, scale),
-      time: timeMs === null ? null : new Date(timeMs).toISOString(),
+      time: timeMs === null ? timeText || null : new Date(timeMs).toISOString(),
     },
   };
 }

@@ -15,6 +15,10 @@ test.each([
   expect(parseLogTime(text, UTC_CLOCK)).toBe(Date.UTC(2027, 0, 5, 9, 30, 2));
 });
 
+test('reads the French form of a time', () => {
+  expect(parseLogTime('9h30', UTC_CLOCK)).toBe(Date.UTC(2027, 0, 5, 9, 30));
+});
+
 test('reads a time without a zone in the time zone of the phone', () => {
   expect(parseLogTime('09:30', { ...UTC_CLOCK, isUtc: false })).toBe(
     new Date(2027, 0, 5, 9, 30).getTime(),

@@ -32,12 +32,22 @@ function toIsoHours(hours: string, meridiem: string | undefined): string {
   return String(meridiem ? (Number(hours) % 12) + afternoonOffset : hours).padStart(2, '0');
 }
 
+/** Also accepts the French `9h30`, and a zone written as UTC or GMT. */
+function matchDateTime(text: string): RegExpExecArray | null {
+  return DATE_TIME_PATTERN.exec(
+    text
+      .toUpperCase()
+      .replace('H', ':')
+      .replace(/(UTC|GMT)$/, 'Z'),
+  );
+}
+
 /** Returns milliseconds since 1970, or `null` when `text` is not a time. */
 export function parseLogTime(text: string, clock: LogClock, isMonthFirst = false): number | null {
   if (UNIX_SECONDS_PATTERN.test(text)) return Math.round(Number(text) * 1000);
   if (UNIX_MILLISECONDS_PATTERN.test(text)) return Number(text);
 
-  const match = DATE_TIME_PATTERN.exec(text.toUpperCase().replace(/(UTC|GMT)$/, 'Z')) ?? [];
+  const match = matchDateTime(text) ?? [];
   const defaultZone = clock.isUtc ? 'Z' : '';
   const [, dateText = clock.date, hours, minutesAndSeconds, meridiem, zone = defaultZone] = match;
   if (!dateText || !hours) {
@@ -50,6 +60,6 @@ export function parseLogTime(text: string, clock: LogClock, isMonthFirst = false
 }
 
 export function isTimeWithoutDate(text: string): boolean {
-  const match = DATE_TIME_PATTERN.exec(text);
+  const match = matchDateTime(text);
   return match !== null && match[1] === undefined;
 }

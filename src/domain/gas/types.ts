@@ -21,4 +21,6 @@ export interface GasReading {
   coordinate: Coordinate;
   value: number;
   timeMs: number | null;
+  /** The time as a log wrote it, which is stored when `timeMs` is `null`. */
+  timeText?: string;
 }

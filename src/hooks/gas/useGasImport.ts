@@ -3,16 +3,16 @@ import uniq from 'lodash/uniq';
 import { useState } from 'react';
 
 import { toDateText } from '@/domain/forms/dates';
+import { createGasScale } from '@/domain/gas/gasReadings';
 import type { GasReading } from '@/domain/gas/types';
 import type { Project } from '@/domain/projects/types';
 import { useTracksQuery } from '@/hooks/tracks/useTracks';
 import { type LongTask, useLongTask } from '@/hooks/useLongTask';
 import { type ServiceMutation, useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { detectGasColumns, findRowUnit, hasUtcHeader } from '@/services/gas/gasColumns';
 import {
-  detectGasColumns,
   type GasMapping,
-  hasUtcHeader,
   type ParsedGasFile,
   parseGasFile,
   pickGasFile,
@@ -38,10 +38,12 @@ export function useGasFilePreview(project: Project, file: CsvFile): GasFilePrevi
   const [changes, setChanges] = useState<Partial<GasMapping>>({});
   const { columnNames } = file.layout;
   const columns = changes.columns ?? detectGasColumns(columnNames);
+  const statedUnit = file.rows[0] && findRowUnit(columnNames, columns, file.rows[0]);
   const mapping: GasMapping = {
     columns,
     position: file.layout.mapping,
     clock: { isUtc: hasUtcHeader(columnNames, columns), date: trackDates[0] ?? null },
+    scale: createGasScale(statedUnit ?? 'ppm'),
     ...changes,
   };
   const parseQuery = useServiceQuery({

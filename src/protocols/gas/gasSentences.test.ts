@@ -5,7 +5,7 @@ import { formatSentence } from '@/protocols/nmea/sentences';
 import { createLineReader, listNumericFields, readGasValue } from './gasSentences';
 
 function readValues(exampleLine: string, line = exampleLine) {
-  return listNumericFields(exampleLine).map(({ field }) => readGasValue(line, field));
+  return listNumericFields(exampleLine).map(({ field }) => readGasValue(line, field, 'ppm'));
 }
 
 test.each([
@@ -15,6 +15,13 @@ test.each([
   ['12.5', [12.5]],
 ])('finds the numbers of %s', (line, expectedValues) => {
   expect(readValues(line)).toEqual(expectedValues);
+});
+
+test.each([
+  ['CH4=12 ppm;OK', 'CH4=2.5 % vol;OK', 25_000],
+  ['GAS,12,ppm', 'GAS,10,%LEL', 5000],
+])('keeps the unit of %s after a switch to %s', (exampleLine, line, expectedPpm) => {
+  expect(readValues(exampleLine, line)).toEqual([expectedPpm]);
 });
 
 test('skips a sentence of another type', () => {

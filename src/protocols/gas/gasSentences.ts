@@ -1,4 +1,5 @@
-import type { GasField } from '@/domain/gas/types';
+import { convertGasValue, findGasUnit } from '@/domain/gas/gasUnits';
+import type { GasField, GasUnit } from '@/domain/gas/types';
 import { formatSentence } from '@/protocols/nmea/sentences';
 
 /** STX, ETX, LF and CR. */
@@ -7,7 +8,7 @@ const MAX_LINE_LENGTH = 1024;
 const PRINTABLE_PATTERN = /^[\t -~]+$/;
 const CHECKSUM_PATTERN = /\*[\dA-F]{2}$/i;
 /** A number, with an optional label before it and an optional unit after it: `CH4=12.5 ppm`. */
-const VALUE_PATTERN = /^(?:[A-Z][^=:]*[=:]\s*)?([+-]?\d+(?:[.,]\d+)?)\s*(?:[A-Z%][A-Z%. ]*)?$/i;
+const VALUE_PATTERN = /^(?:[A-Z][^=:]*[=:]\s*)?([+-]?\d+(?:[.,]\d+)?)\s*([A-Z%][A-Z%. ]*)?$/i;
 
 function hasWrongChecksum(line: string): boolean {
   const statedChecksum = CHECKSUM_PATTERN.exec(line)?.[0].toUpperCase();
@@ -51,9 +52,20 @@ function parseValue(field = ''): number | null {
   return digits === undefined ? null : Number(digits.replace(',', '.'));
 }
 
+function getUnitText(field = ''): string {
+  return VALUE_PATTERN.exec(field)?.[2] ?? '';
+}
+
+/** The unit follows the number, or is a field of its own after it. */
+function findStatedUnit(fields: string[], index: number): GasUnit | null {
+  const nextField = fields[index + 1] ?? '';
+  return findGasUnit(getUnitText(fields[index]) || (/\d/.test(nextField) ? '' : nextField));
+}
+
 /** Distinguishes the sentence types of one instrument, and a complete line from a truncated one. */
 function computeSignature(line: string, fields: string[]): string {
-  const header = (fields[0] ?? '').replace(/[^A-Z$]/gi, '');
+  const [firstField = ''] = fields;
+  const header = firstField.replace(getUnitText(firstField), '').replace(/[^A-Z$]/gi, '');
   return [header, fields.length, CHECKSUM_PATTERN.test(line)].join();
 }
 
@@ -65,8 +77,16 @@ export function listNumericFields(line: string): { field: GasField; text: string
   );
 }
 
-/** Returns `null` for a sentence of another type. */
-export function readGasValue(line: string, { signature, index }: GasField): number | null {
+/**
+ * Returns the value in `unit`, since a tracker may switch range as the concentration rises, or
+ * `null` for a sentence of another type.
+ */
+export function readGasValue(
+  line: string,
+  { signature, index }: GasField,
+  unit: GasUnit,
+): number | null {
   const fields = splitFields(line);
-  return computeSignature(line, fields) === signature ? parseValue(fields[index]) : null;
+  const value = computeSignature(line, fields) === signature ? parseValue(fields[index]) : null;
+  return value === null ? null : convertGasValue(value, findStatedUnit(fields, index), unit);
 }

@@ -3,7 +3,7 @@ import { startInstrumentSurvey } from '@tests/support/instrumentFixture';
 import { expectGridOffset } from '@tests/support/lambertGrid';
 import { readSavedFeatures } from '@tests/support/surveyFixture';
 
-import { createGasScale } from '@/domain/gas/gasReadings';
+import { createGasFeature, createGasScale } from '@/domain/gas/gasReadings';
 import { DEFAULT_TRACK_SETTINGS } from '@/domain/tracks/types';
 import { listNumericFields } from '@/protocols/gas/gasSentences';
 import type { Services } from '@/services/Services';
@@ -11,7 +11,8 @@ import { listLayers } from '@/storage/layers/layerRepository';
 import { appendTrackPoints, insertTrack } from '@/storage/tracks/trackRepository';
 import { colors } from '@/theme/colors';
 
-import { detectGasColumns, hasUtcHeader, parseGasFile, pickGasFile } from './gasFile';
+import { detectGasColumns, hasUtcHeader } from './gasColumns';
+import { parseGasFile, pickGasFile } from './gasFile';
 import { importGasReadings } from './gasLayers';
 
 async function startGasSurvey() {
@@ -40,6 +41,7 @@ async function startGasSurvey() {
       columns: detectGasColumns(file.layout.columnNames),
       position: file.layout.mapping,
       clock: { isUtc: true, date: '2027-01-05' },
+      scale: createGasScale('ppm'),
     });
   }
 
@@ -121,6 +123,38 @@ describe('a CSV log', () => {
     const [feature] = await readGasFeatures();
     expect(feature?.attributes.value).toBe(12.5);
     expectGridOffset(feature?.vertices[0]?.coordinate, 0, 0);
+  });
+
+  test.each([
+    ['its header', 'X;Y;CH4 (% LIE)\n700000;6600000;10\n', 5000],
+    ['a column of units', 'X;Y;Valeur;Unité\n700000;6600000;2,5;% vol\n', 25_000],
+  ])('converts a value from the unit in %s', async (_name, content, expectedPpm) => {
+    const { parseCsv } = await startGasSurvey();
+
+    expect((await parseCsv(content)).readings).toMatchObject([{ value: expectedPpm }]);
+  });
+
+  test.each([
+    ['Date UTC;Heure UTC', '04/01/2027;09:30:04'],
+    ['GPS Date;GPS Time', '2027-01-04;09:30:04'],
+    ['Date;Timestamp', '04/01/2027;2027-01-04T09:30:04Z'],
+    ['Date;Heure', '04/01/2027 00:00;09:30:04'],
+  ])('reads the time in the columns %s of the row %s', async (header, cells) => {
+    const { parseCsv } = await startGasSurvey();
+
+    const { readings } = await parseCsv(`${header};X;Y;ppm\n${cells};700000;6600000;1\n`);
+
+    expect(readings).toMatchObject([{ timeMs: Date.UTC(2027, 0, 4, 9, 30, 4) }]);
+  });
+
+  test('keeps an unreadable time as text in a row that has coordinates', async () => {
+    const { parseCsv } = await startGasSurvey();
+
+    const { readings } = await parseCsv('Time;X;Y;ppm\n5 Jan 09:30;700000;6600000;1\n');
+
+    expect(createGasFeature(readings[0], createGasScale('ppm')).attributes.time).toBe(
+      '5 Jan 09:30',
+    );
   });
 
   test('places a row that has only a time between two track points', async () => {

@@ -1,8 +1,14 @@
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 
-import { isMonthFirstTime, type LogClock, parseLogTime } from '@/domain/gas/parseLogTime';
-import type { GasReading } from '@/domain/gas/types';
+import { convertGasValue } from '@/domain/gas/gasUnits';
+import {
+  isMonthFirstTime,
+  isTimeWithoutDate,
+  type LogClock,
+  parseLogTime,
+} from '@/domain/gas/parseLogTime';
+import type { GasReading, GasScale } from '@/domain/gas/types';
 import { isInAreaOfUse } from '@/domain/geodesy/crs';
 import { WGS84_CRS_CODE } from '@/domain/geodesy/crsCatalogue';
 import { getCrsTransform } from '@/domain/geodesy/transform';
@@ -20,20 +26,16 @@ import { reportProgress } from '@/services/tasks/taskControl';
 import { visitTrackPoints } from '@/services/tracks/readTrack';
 import { listTracks } from '@/storage/tracks/trackRepository';
 
+import { findRowUnit, type GasColumns } from './gasColumns';
+
 const ROWS_PER_BATCH = 200;
 
-const HEADER_PATTERNS = {
-  value: /ppm|\blel\b|\blie\b|ch4|m[eé]thane|concentration|value|valeur/i,
-  time: /time|heure|horodat|utc/i,
-  date: /^(date|jour|day)/i,
-};
-
-export type GasColumnRole = keyof typeof HEADER_PATTERNS;
-
 export interface GasMapping {
-  columns: Partial<Record<GasColumnRole, number>>;
+  columns: GasColumns;
   position: CsvColumnMapping;
   clock: LogClock;
+  /** The values are converted to its unit. */
+  scale: GasScale;
 }
 
 export interface ParsedGasFile {
@@ -56,22 +58,11 @@ export function pickGasFile(context: ServiceContext): Promise<CsvFile | null> {
   return pickCsvFile(context, { maxRowCount: 100_000, errorCode: 'gas.errors.tooManyRows' });
 }
 
-export function detectGasColumns(columnNames: string[]): GasMapping['columns'] {
-  function findColumn(role: GasColumnRole): number | undefined {
-    const index = columnNames.findIndex((name) => HEADER_PATTERNS[role].test(name));
-    return index < 0 ? undefined : index;
-  }
-  const date = findColumn('date');
-  const time = findColumn('time') ?? date;
-  return { value: findColumn('value'), time, date: date === time ? undefined : date };
-}
-
-export function hasUtcHeader(columnNames: string[], { time }: GasMapping['columns']): boolean {
-  return time !== undefined && /(utc|gmt)(?!\s*[+-])/i.test(columnNames[time] ?? '');
-}
-
-function getTimeText(row: CsvRow, { date, time }: GasMapping['columns']): string {
-  return `${getCellText(row, date)} ${getCellText(row, time)}`.trim();
+function getTimeText(row: CsvRow, { date, time }: GasColumns): string {
+  const timeText = getCellText(row, time);
+  // A spreadsheet may write a date with a time of midnight.
+  const dateText = getCellText(row, date).replace(/[T ]00:00.*/, '');
+  return isTimeWithoutDate(timeText) ? `${dateText} ${timeText}`.trim() : timeText;
 }
 
 async function readTrackPoints(context: ServiceContext, projectId: string): Promise<TimedPoint[]> {
@@ -103,20 +94,22 @@ function readStatedPosition(context: RowContext, row: CsvRow): Coordinate | null
 
 function readRow(context: RowContext, row: CsvRow): GasReading | null {
   const { table } = context.file;
-  const { columns, position, clock } = context.mapping;
+  const { columns, position, clock, scale } = context.mapping;
   if (row.cells.slice(table.columnNames.length).some(isFilledCell)) {
     return skipRow(context, row, 'extraCells');
   }
   const valueText = getCellText(row, columns.value);
-  const value = table.parseNumber(valueText);
-  if (value === null) return skipRow(context, row, 'invalidValue', valueText);
+  const statedValue = table.parseNumber(valueText);
+  if (statedValue === null) return skipRow(context, row, 'invalidValue', valueText);
+  const statedUnit = findRowUnit(table.columnNames, columns, row);
+  const value = convertGasValue(statedValue, statedUnit, scale.unit);
 
   const timeText = getTimeText(row, columns);
   const timeMs = parseLogTime(timeText, clock, context.isMonthFirst);
   const { x, y, wkt, latitudeLongitude } = position;
   if ([x, y, wkt, latitudeLongitude].some((index) => getCellText(row, index) !== '')) {
     const coordinate = readStatedPosition(context, row);
-    return coordinate && { coordinate, value, timeMs };
+    return coordinate && { coordinate, value, timeMs, timeText };
   }
   if (timeMs === null) return skipRow(context, row, 'invalidTime', timeText);
 

@@ -81,7 +81,7 @@ export function createGasService(
 
   function handleSentence(lastSentence: string, device: Device): void {
     const { gasField, gasScale } = device.settings;
-    const value = gasField && readGasValue(lastSentence, gasField);
+    const value = gasField && readGasValue(lastSentence, gasField, gasScale.unit);
     if (value === null) {
       updateTracker(device.id, { lastSentence });
       return;
