@@ -91,6 +91,17 @@ test('readings add vertices to the line in progress', async () => {
   expect(await readDraftDepths()).toEqual([0.8, 1.1]);
 });
 
+test('a reading completes the automatic vertex of the same epoch', async () => {
+  const { context, emitPosition, startLine, sendReading, readDraftDepths } = await startLocating();
+  await startLine();
+  context.recording.optionStore.setState({ automaticInterval: { type: 'time', seconds: 1 } });
+  emitPosition(5);
+
+  await sendReading(0.8);
+
+  expect(await readDraftDepths()).toEqual([0.8]);
+});
+
 test('a reading without an accepted position is refused and records nothing', async () => {
   const { keepReading, readPoints, playedTones } = await startLocating();
 

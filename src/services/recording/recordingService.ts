@@ -3,10 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { averagePositions } from '@/domain/averaging/averagePositions';
 import { AppError, hasErrorCode } from '@/domain/errors/AppError';
 import type { DetectorReading, FeatureId, Vertex } from '@/domain/features/types';
+import { isSameLocation } from '@/domain/geometry/coordinates';
 import type { GroundPosition } from '@/domain/position/types';
 import { type AutomaticInterval, isAutomaticVertexDue } from '@/domain/recording/automaticVertices';
 import {
   countMissingVertices,
+  type Draft,
   type DraftAction,
   getLastVertex,
   isRepeatedVertex,
@@ -72,6 +74,24 @@ export interface RecordingService {
 
 function applyAction(recording: Recording, action: DraftAction): Recording {
   return { ...recording, draft: reduceDraft(recording.draft, action) };
+}
+
+/** A reading of the same epoch as the last vertex, such as an automatic one, completes that vertex. */
+function createVertexAction(draft: Draft, vertex: Vertex): DraftAction {
+  const { coordinate, reading } = vertex;
+  const lastVertex = getLastVertex(draft);
+  if (
+    reading &&
+    lastVertex?.reading === null &&
+    isSameLocation(lastVertex.coordinate, coordinate)
+  ) {
+    return { type: 'setLastReading', reading };
+  }
+  if (isRepeatedVertex(draft, coordinate)) {
+    const message = `coordinate=${String(coordinate)} repeats an adjacent vertex`;
+    throw new AppError('recording.errors.repeatedVertex', message);
+  }
+  return { type: 'append', vertex };
 }
 
 function isPoint(session: RecordingSession | null): boolean {
@@ -156,11 +176,7 @@ export function createRecordingService(
     tapGuard.recordTap(vertex.coordinate);
     let isAppended = false;
     await commitVertices((recording) => {
-      if (isRepeatedVertex(recording.draft, vertex.coordinate)) {
-        const message = `coordinate=${String(vertex.coordinate)} repeats an adjacent vertex`;
-        throw new AppError('recording.errors.repeatedVertex', message);
-      }
-      const nextRecording = applyAction(recording, { type: 'append', vertex });
+      const nextRecording = applyAction(recording, createVertexAction(recording.draft, vertex));
       isAppended = nextRecording.draft !== recording.draft;
       return nextRecording;
     });
