@@ -5,7 +5,7 @@ import { GEOMETRY_TYPES } from '@/domain/geometry/types';
 
 import { FIELD_TYPES, type FieldDefinition, type TemplateContent } from './types';
 
-const fieldDefinitionSchema = z.object({
+export const fieldDefinitionSchema = z.object({
   key: z.string().min(1),
   label: z.string().min(1),
   type: z.enum(FIELD_TYPES),

@@ -6,11 +6,12 @@ import type { ByteSource } from '@/platform/files';
 import { createFeatureSplitter } from './featureSplitter';
 
 const TOO_DEEP_ARRAY = '['.repeat(MAX_NESTING_DEPTH + 1);
+const STRING_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"/g;
 /** A string, or a member's value that is an integer of 16 digits or more. */
 const LONG_INTEGER_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"|:\s*(-?\d{16,})(?=\s*[,}])/g;
 
 function parseJson(text: string, path: string): unknown {
-  if (text.includes(TOO_DEEP_ARRAY)) {
+  if (text.includes(TOO_DEEP_ARRAY) && text.replace(STRING_PATTERN, '').includes(TOO_DEEP_ARRAY)) {
     throw createNestingError(path);
   }
   try {

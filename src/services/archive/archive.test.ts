@@ -1,12 +1,20 @@
-import { insertTestProject } from '@tests/support/builders';
+import {
+  buildVertex,
+  insertTestFeature,
+  insertTestLayer,
+  insertTestProject,
+} from '@tests/support/builders';
 import { insertCompleteProject } from '@tests/support/completeProject';
 import { createTestContext } from '@tests/support/createTestContext';
 import { dumpStorage } from '@tests/support/dumpStorage';
+import { formatFeatureCollection, importTestFile } from '@tests/support/formatFiles';
 import { pickTestFiles } from '@tests/support/pickTestFiles';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { writeText } from '@/formats/shared/bytes';
+import { checkProject } from '@/services/check/checkProject';
+import { convertToEditable } from '@/services/import/convertToEditable';
 import { deleteProject } from '@/services/projects/deleteProject';
 import { getProject } from '@/storage/projects/projectRepository';
 
@@ -101,6 +109,40 @@ test('keeps its own geoid grid on a device that has another of the same name', a
 
   const { geoidId } = await otherDevice.database.read((session) => getProject(session, projectId));
   expect(strFromU8(await files.readBytes(`geoids/${geoidId}`))).toBe('grid');
+});
+
+test('its heights still refer to its geoid when the grid is renamed', async () => {
+  const context = await createTestContext();
+  const { files } = context.platform;
+  await files.writeFile('geoids/alps.gtx', (sink) => writeText(sink, 'grid'));
+  const project = await insertTestProject(context, { geoidId: 'alps.gtx' });
+  await insertTestFeature(context, (await insertTestLayer(context, project.id)).id, {
+    geometry: { type: 'Point', coordinates: [3, 46.5, 100] },
+    vertices: [buildVertex([3, 46.5, 100], { heightReference: 'alps.gtx' })],
+  });
+  const bytes = await exportProject(context, project.id);
+  await files.writeFile('geoids/alps.gtx', (sink) => writeText(sink, 'other grid'));
+
+  const { groups } = await checkProject(context, await openBytes(context, bytes));
+
+  expect(groups.flatMap((group) => group.findings)).toEqual([]);
+});
+
+test.each([
+  ['a column without a name', { '': 1 }],
+  ['a text of many brackets', { comment: '['.repeat(100) }],
+])('opens its own archive of a converted layer that has %s', async (_name, properties) => {
+  const context = await createTestContext();
+  const project = await insertTestProject(context);
+  const geometry = { type: 'Point', coordinates: [3, 46.5] };
+  const { layerIds } = await importTestFile(context, project.id, {
+    'trees.geojson': formatFeatureCollection([{ geometry, properties }]),
+  });
+  await convertToEditable(context, layerIds[0]);
+
+  const projectId = await openBytes(context, await exportProject(context, project.id));
+
+  expect((await checkProject(context, projectId)).featureCount).toBe(1);
 });
 
 test('sharing an archive records the backup time and not an edit', async () => {

@@ -3,7 +3,7 @@ import { createSelectSchema } from 'drizzle-zod';
 import mapValues from 'lodash/mapValues';
 import { z } from 'zod';
 
-import { templateContentSchema } from '@/domain/forms/templateSchema';
+import { fieldDefinitionSchema, templateContentSchema } from '@/domain/forms/templateSchema';
 import { getCrs } from '@/domain/geodesy/crs';
 import { listPaths } from '@/domain/geometry/coordinates';
 import type { Geometry } from '@/domain/geometry/types';
@@ -27,12 +27,19 @@ const layerSchema = createSelectSchema(layers)
   .extend({ baseName: baseNameSchema })
   .refine((layer) => layer.sourceType !== 'raster' || isFileName(layer.sourceUri));
 
+/** A form that was derived from an imported file keeps its names, which may be empty. */
+const templateSchema = templateContentSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  fields: z.array(fieldDefinitionSchema.extend({ key: z.string(), label: z.string() })),
+});
+
 export const manifestSchema = z.object({
   createdAt: timeSchema,
   featureCount: z.int(),
   project: projectSchema,
   layers: z.array(layerSchema),
-  templates: z.array(templateContentSchema.extend({ id: z.string() })),
+  templates: z.array(templateSchema),
 });
 
 export type Manifest = z.output<typeof manifestSchema>;

@@ -14,6 +14,7 @@ import { createTemporaryPath } from '@/storage/paths';
 import { manifestSchema } from './archiveSchemas';
 import { insertSnapshot } from './insertSnapshot';
 import { readArchiveSnapshot } from './readArchiveSnapshot';
+import { replaceGeoidId } from './replaceGeoidId';
 
 /**
  * Adds the geoid grid that the user had imported, and returns its id on this device. The id changes
@@ -47,7 +48,6 @@ async function restoreArchive(
   const project = {
     ...manifest.project,
     name: await findUnusedProjectName(context, manifest.project.name),
-    geoidId: await installGeoid(files, directory, manifest.project.geoidId),
     lastBackupAt: manifest.createdAt,
   };
   const snapshot = await readArchiveSnapshot(files, {
@@ -55,7 +55,8 @@ async function restoreArchive(
     directory,
     manifest: { ...manifest, project },
   });
-  const getNewId = await insertSnapshot(context, snapshot, {
+  const geoidId = await installGeoid(files, directory, project.geoidId);
+  const getNewId = await insertSnapshot(context, replaceGeoidId(snapshot, geoidId), {
     control: createStageControl(control, 0.4, 1),
     transferFile: files.moveFile,
   });
