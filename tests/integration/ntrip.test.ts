@@ -176,6 +176,18 @@ test.each([
   expect(getForwardedBytes()).toHaveLength(0);
 });
 
+test('a caster keeps its own password while the account of another is being saved', async () => {
+  const { context } = await startCorrections(buildVersion1Reply(ALL_BYTE_VALUES));
+  const { ntrip, preferences } = context;
+  jest.spyOn(preferences, 'updatePreferences').mockReturnValue(new Promise(() => {}));
+  const otherAccount = { ...preferences.store.getState().ntripAccount, host: 'localhost' };
+
+  void ntrip.saveAccount(otherAccount, 'other password');
+  await yieldToEventLoop();
+
+  expect(await ntrip.readPassword()).toBe(LOGIN.password);
+});
+
 test('the password is not in the database', async () => {
   const { context } = await startCorrections(buildVersion1Reply(ALL_BYTE_VALUES));
 

@@ -9,8 +9,6 @@ import type { ServiceContext } from '@/services/ServiceContext';
 
 import { type CorrectionState, type RelayRoute, startCorrectionRelay } from './correctionRelay';
 
-const PASSWORD_KEY = 'ntrip.password';
-
 const IDLE_STATE: CorrectionState = {
   status: DISCONNECTED_STATUS,
   receivedByteCount: 0,
@@ -27,6 +25,11 @@ export interface NtripService {
   dispose(): void;
 }
 
+/** Each caster has its own key, so that it never receives the password of another. */
+function getSecretKey({ host, port }: NtripAccount): string {
+  return `ntrip.${host}.${port}`;
+}
+
 export function createNtripService(
   { platform, preferences }: ServiceContext,
   devices: DeviceService,
@@ -36,8 +39,22 @@ export function createNtripService(
   let activeRoute: RelayRoute | null = null;
   let stopRelay: Unsubscribe | null = null;
 
+  function findSecretKey(): string | null {
+    const { ntripAccount } = preferences.store.getState();
+    return ntripAccount && getSecretKey(ntripAccount);
+  }
+
   async function readPassword(): Promise<string> {
-    return (await platform.secrets.getSecret(PASSWORD_KEY)) ?? '';
+    const secretKey = findSecretKey();
+    return (secretKey && (await platform.secrets.getSecret(secretKey))) ?? '';
+  }
+
+  async function replaceAccount(ntripAccount: NtripAccount | null): Promise<void> {
+    const previousKey = findSecretKey();
+    await preferences.updatePreferences({ ntripAccount });
+    if (previousKey !== null && previousKey !== findSecretKey()) {
+      await platform.secrets.deleteSecret(previousKey);
+    }
   }
 
   function findRoute(): RelayRoute | null {
@@ -73,20 +90,10 @@ export function createNtripService(
     store,
     readPassword,
     async saveAccount(ntripAccount, password) {
-      const previousPassword = await readPassword();
-      await platform.secrets.setSecret(PASSWORD_KEY, password);
-      try {
-        await preferences.updatePreferences({ ntripAccount });
-      } catch (error) {
-        // The previous caster must never receive the password of the new one.
-        await platform.secrets.setSecret(PASSWORD_KEY, previousPassword);
-        throw error;
-      }
+      await platform.secrets.setSecret(getSecretKey(ntripAccount), password);
+      await replaceAccount(ntripAccount);
     },
-    async deleteAccount() {
-      await preferences.updatePreferences({ ntripAccount: null });
-      await platform.secrets.deleteSecret(PASSWORD_KEY);
-    },
+    deleteAccount: () => replaceAccount(null),
     dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       stopRelay?.();
