@@ -66,6 +66,15 @@ function parseFrame(frame: DataView): DetectorReading | null {
   };
 }
 
+/** Returns the depth that the locator sent, from the `raw` text of a reading. */
+export function readRawDepthM(raw: string): number | null {
+  if (raw.startsWith('$')) {
+    return parseSentence(raw.slice(1, raw.indexOf('*')))?.depthM ?? null;
+  }
+  const bytes = Uint8Array.from(raw.match(/../g) ?? [], (digits) => parseInt(digits, 16));
+  return parseFrame(new DataView(bytes.buffer))?.depthM ?? null;
+}
+
 /** Decodes both `$RDMRX` sentences and PPP frames, so that the protocol needs no setting. */
 export function createLocatorDecoder(
   onReading: (reading: DetectorReading) => void,

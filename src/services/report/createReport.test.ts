@@ -1,3 +1,4 @@
+import { encodeLocatorFrame, formatLocatorSentence } from '@dev/fakes/createSimulatedLocator';
 import {
   buildMeasurement,
   buildVertex,
@@ -5,14 +6,17 @@ import {
   insertTestLayer,
   insertTestProject,
 } from '@tests/support/builders';
+import { decodeMessages } from '@tests/support/byteStreams';
 import { createTestContext } from '@tests/support/createTestContext';
 import { convertFromGridOffset } from '@tests/support/lambertGrid';
 import range from 'lodash/range';
 
 import { DEFAULT_CLASS_SETTINGS } from '@/domain/accuracyClass/classify';
+import { applyTypedDepth } from '@/domain/detector/depths';
 import type { FeatureId, Vertex } from '@/domain/features/types';
 import type { Layer } from '@/domain/layers/types';
 import type { ProjectSettings } from '@/domain/projects/types';
+import { createLocatorDecoder } from '@/protocols/radiodetection/locatorDecoder';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { insertMedia } from '@/storage/media/mediaRepository';
 import { getLayerFilePath } from '@/storage/paths';
@@ -190,13 +194,22 @@ test.each([
   expect((await printReport()).html.includes('<path class="base"')).toBe(visible);
 });
 
-test('counts the depths from a detector apart from the typed ones', async () => {
-  const reading = { depthM: 1.2, currentMA: null, frequencyHz: null };
-  await insertPoint({ reading: { ...reading, raw: '$RDMRX' } });
-  await insertPoint({ reading: { ...reading, raw: null } });
+test.each([
+  ['ASCII', formatLocatorSentence(1.2)],
+  ['PPP', encodeLocatorFrame(1.2)],
+])(
+  'counts a depth received in %s apart from those typed alone or over it',
+  async (_protocol, message) => {
+    const [reading] = decodeMessages(createLocatorDecoder, [message]);
+    await insertPoint({ reading });
+    await insertPoint({ reading: applyTypedDepth(reading, 0.9) });
+    await insertPoint({ reading: applyTypedDepth(null, 0.9) });
 
-  expect((await printReport()).text).toContain('Depths 1 from a cable detector, 1 entered by hand');
-});
+    expect((await printReport()).text).toContain(
+      'Depths 1 from a cable detector, 2 entered by hand',
+    );
+  },
+);
 
 test('draws a single point of a WGS84 project', async () => {
   await startProject({ crsCode: 'EPSG:4326' });

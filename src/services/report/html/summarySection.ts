@@ -13,6 +13,7 @@ import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { computeLengthM, computeTotalAreaM2 } from '@/domain/geometry/measures';
 import { getEstimatePrefix } from '@/i18n/describeMeasurement';
+import { readRawDepthM } from '@/protocols/radiodetection/locatorDecoder';
 import type { Report, ReportLayer } from '@/services/report/types';
 
 import { METRE_DECIMAL_COUNT } from './cells';
@@ -73,7 +74,11 @@ function describeDepthSources({ layers, t }: Report): string {
     .flatMap(({ features }) => features)
     .flatMap(({ vertices }) => vertices)
     .flatMap(({ reading }) => (reading?.depthM ? reading : []));
-  const [typedReadings, detectedReadings] = partition(readings, ({ raw }) => raw === null);
+  // A depth that was typed over a reading keeps the raw text of that reading.
+  const [detectedReadings, typedReadings] = partition(
+    readings,
+    ({ raw, depthM }) => raw !== null && readRawDepthM(raw) === depthM,
+  );
   return compact([
     detectedReadings.length > 0 &&
       t('report.references.detectedDepths', { count: detectedReadings.length }),
