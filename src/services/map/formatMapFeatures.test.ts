@@ -35,3 +35,16 @@ test('a save sends the map only the saved line, as one section for each class', 
     { properties: { id, color: accuracyClassColors.C } },
   ]);
 });
+
+test('a value of a former multiple choice keeps its label and its colour', async () => {
+  const context = await createTestContext();
+  const { id: layerId } = await insertTestLayer(context, (await insertTestProject(context)).id);
+  await insertTestFeature(context, layerId, { attributes: { defect: ['Lean'] } });
+  const sourceKey = { layerId, labelFieldKey: 'defect', colorFieldKey: 'defect' };
+
+  const { inlineText } = await loadLayerSources(context, sourceKey, null);
+
+  expect(JSON.parse(inlineText).features).toMatchObject([
+    { properties: { label: 'Lean', option: 'Lean' } },
+  ]);
+});

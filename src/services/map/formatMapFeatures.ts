@@ -3,6 +3,7 @@ import type { AccuracyClassSettings } from '@/domain/accuracyClass/types';
 import type { Feature } from '@/domain/features/types';
 import type { Geometry } from '@/domain/geometry/types';
 import type { SymbologyFieldKeys } from '@/domain/symbology/types';
+import { formatAttributeText } from '@/formats/shared/attributeValues';
 import type { SqlSession } from '@/storage/Database';
 import { attachVertices } from '@/storage/features/vertexRepository';
 import { accuracyClassColors } from '@/theme/accuracyClassColors';
@@ -13,11 +14,11 @@ export interface LayerSourceKey extends SymbologyFieldKeys {
   classSettings?: AccuracyClassSettings | null;
 }
 
-/** Returns `undefined`, which JSON omits, for a missing value or a list. */
+/** Returns `undefined`, which JSON omits, for a missing value. */
 function getSingleValue({ attributes }: Feature, fieldKey: string | null): unknown {
   const value = fieldKey === null ? null : attributes[fieldKey];
   if (typeof value === 'boolean') return Number(value);
-  return typeof value === 'object' ? undefined : value;
+  return Array.isArray(value) ? formatAttributeText(value) : (value ?? undefined);
 }
 
 /**

@@ -5,7 +5,7 @@ import type { QueryCondition } from '@/domain/query/types';
 import { features } from '@/storage/schema/features';
 import { media } from '@/storage/schema/media';
 
-import { matchText } from './textMatching';
+import { matchText, type TextMatchMode } from './textMatching';
 
 const COMPARISON_SIGNS = {
   equals: '=',
@@ -33,18 +33,29 @@ function readNumber(attribute: SQL): SQL {
     WHEN CAST(${text} AS REAL) = ${text} THEN CAST(${text} AS REAL) END`;
 }
 
+function readAttribute(path: string): SQL {
+  return sql`json_extract(${features.attributes}, ${path})`;
+}
+
+/** Matches a single value or any item of a list, which a former multiple choice field still holds. */
+function matchAnyValue(path: string, mode: TextMatchMode, text: string): SQL {
+  return sql`EXISTS (SELECT 1 FROM json_each(${features.attributes}, ${path})
+    WHERE ${matchText(sql`value`, mode, text)})`;
+}
+
 function compareValue(
-  attribute: SQL,
+  path: string,
   op: keyof typeof COMPARISON_SIGNS,
   value: QueryCondition['value'],
 ): SQL {
+  const attribute = readAttribute(path);
   const sign = sql.raw(COMPARISON_SIGNS[op]);
   if (typeof value !== 'string') {
     return sql`${readNumber(attribute)} ${sign} ${Number(value)}`;
   }
   return isDateText(value)
     ? sql`(substr(${attribute}, 1, 10) ${sign} ${value} AND ${attribute} GLOB ${DATE_PATTERN})`
-    : matchText(attribute, 'equals', value);
+    : matchAnyValue(path, 'equals', value);
 }
 
 /** Unlike NOT, it matches a feature that lacks the attribute. */
@@ -55,16 +66,14 @@ function negateCondition(condition: SQL): SQL {
 export function buildConditionSql(condition: QueryCondition): SQL {
   const { field, op, value } = condition;
   const path = toJsonPath(field);
-  const attribute = sql`json_extract(${features.attributes}, ${path})`;
   switch (op) {
     case 'contains':
     case 'startsWith':
-      return matchText(attribute, op, String(value));
+      return matchAnyValue(path, op, String(value));
     case 'includes':
-      return sql`EXISTS (SELECT 1 FROM json_each(${features.attributes}, ${path})
-        WHERE ${matchText(sql`value`, 'equals', String(value))})`;
+      return matchAnyValue(path, 'equals', String(value));
     case 'isNotEmpty':
-      return sql`(${attribute} NOT IN ('', '[]') OR ${features.id} IN (SELECT ${media.featureId}
+      return sql`(${readAttribute(path)} NOT IN ('', '[]') OR ${features.id} IN (SELECT ${media.featureId}
         FROM ${media} WHERE ${media.fieldKey} = ${field} AND ${media.state} != 'added'))`;
     case 'notEquals':
       return negateCondition(buildConditionSql({ ...condition, op: 'equals' }));
@@ -73,6 +82,6 @@ export function buildConditionSql(condition: QueryCondition): SQL {
     case 'isEmpty':
       return negateCondition(buildConditionSql({ ...condition, op: 'isNotEmpty' }));
     default:
-      return compareValue(attribute, op, value);
+      return compareValue(path, op, value);
   }
 }

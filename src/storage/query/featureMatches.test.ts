@@ -28,6 +28,13 @@ test.each<[string, QueryOperator, QueryCondition['value'], AttributeValue[], num
   ['equals expands a ligature', 'equals', 'noeud', ['Nœud', 'Noeud', 'Nud'], [1, 2]],
   ['equals ignores the case of Cyrillic', 'equals', 'люк', ['Люк'], [1]],
   ['equals ignores the form of an apostrophe', 'equals', 'l’eau', ["l'eau", 'l’eau'], [1, 2]],
+  [
+    'equals finds an option of a former multiple choice',
+    'equals',
+    'Lean',
+    [['Lean'], 'Lean', ['Clean']],
+    [1, 2],
+  ],
   ['contains has no wildcards', 'contains', '[*?%_]', ['a[*?%_]b', 'a*b', 'abcd'], [1]],
   ['startsWith matches only the start', 'startsWith', 'v-1', ['V-101', 'AV-101'], [1]],
   ['greaterThan compares numbers numerically', 'greaterThan', 9, [10, 9, 1], [1]],

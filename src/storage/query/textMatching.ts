@@ -19,17 +19,15 @@ const VARIANTS_BY_LETTERS = groupBy([...LATIN_LETTERS, ...APOSTROPHES], normaliz
 /** Such as `œ`, which a class cannot match against two letters. */
 const LIGATURES = LATIN_LETTERS.filter((letter) => normalizeSearchText(letter).length > 1);
 
+export type TextMatchMode = 'equals' | 'startsWith' | 'contains';
+
 function toCharacterPattern(character: string): string {
   const variants = VARIANTS_BY_LETTERS[character] ?? uniq([character, character.toUpperCase()]);
   return variants.length > 1 || '*?['.includes(character) ? `[${variants.join('')}]` : character;
 }
 
 /** Compares `subject` with `text`, ignoring case and accents. No character of `text` is a wildcard. */
-export function matchText(
-  subject: SQL,
-  mode: 'equals' | 'startsWith' | 'contains',
-  text: string,
-): SQL {
+export function matchText(subject: SQL, mode: TextMatchMode, text: string): SQL {
   const normalizedText = normalizeSearchText(text);
   const prefix = mode === 'contains' ? '*' : '';
   const suffix = mode === 'equals' ? '' : '*';

@@ -8,6 +8,7 @@ import { computeBounds, listPaths, mapVertices, mergeBounds } from '@/domain/geo
 import type { Geometry } from '@/domain/geometry/types';
 import { getTargetCoordinate } from '@/domain/stakeOut/targets';
 import { createLegend, getSymbology, OTHER_VALUES_COLOR } from '@/domain/symbology/symbology';
+import { formatAttributeText } from '@/formats/shared/attributeValues';
 import type { Report, ReportLayer } from '@/services/report/types';
 import { accuracyClassColors } from '@/theme/accuracyClassColors';
 import { colors } from '@/theme/colors';
@@ -66,7 +67,7 @@ function listShapes({ t }: Report, { layer, fields, features }: ReportLayer): Pl
     if (colorFieldKey === null || legend.length === 0) {
       return { geometry, color: color ?? layer.color, category: null };
     }
-    const value = getAttribute(attributes, colorFieldKey);
+    const value = formatAttributeText(getAttribute(attributes, colorFieldKey));
     const entry = legend.find(({ option }) => option === value) ?? otherEntry;
     return { geometry, color: entry.color, category: entry.option };
   });
