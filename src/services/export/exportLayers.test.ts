@@ -10,6 +10,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { createField } from '@/domain/forms/fields';
 import type { Coordinate } from '@/domain/geometry/types';
+import { convertToEditable } from '@/services/import/convertToEditable';
 import type { FeatureScope } from '@/storage/features/featureStatistics';
 import { insertMedia } from '@/storage/media/mediaRepository';
 import { getLayerFilePath } from '@/storage/paths';
@@ -162,6 +163,19 @@ test.each([
   const { layers } = await readWithReader(unzipSync((await runExport({ formatId: 'shp' })).bytes));
 
   expect(layers[0].columns).toContainEqual({ name: 'size', type: expectedType });
+});
+
+test('reuses the quality columns of a layer that was imported from an export', async () => {
+  await insertTestFeature(context, layerId, { createdAt: '2027-01-05T09:30:00.000Z' });
+  const [{ properties }] = await exportFeatures();
+  const { layerIds } = await importTestFile(context, projectId, {
+    'valves.geojson': (await runExport()).bytes,
+  });
+  await convertToEditable(context, layerIds[0]);
+
+  const [feature] = await exportFeatures({}, [{ layerId: layerIds[0] }]);
+
+  expect(feature.properties).toEqual({ ...properties, jalon_id: 2 });
 });
 
 test('keeps an empty imported column when the vertex table is on', async () => {

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import differenceBy from 'lodash/differenceBy';
 import memoize from 'lodash/memoize';
 
 import { getDepthM, hasDepth, toNetworkGeometry } from '@/domain/detector/networkLevel';
@@ -34,6 +35,7 @@ import {
   type ComputedColumn,
   defineColumn,
   QUALITY_COLUMNS,
+  REIMPORTED_QUALITY_COLUMNS,
   VERTEX_COLUMNS,
   type VertexRow,
   Z_LEVEL_COLUMN,
@@ -103,6 +105,20 @@ function deriveColumns(
   return [...typeByName].map(([name, type]) => ({ name, type }));
 }
 
+/** Columns of one name become one, of a type that holds the values of both. */
+function mergeColumns(columns: AttributeColumn[]): AttributeColumn[] {
+  const typeByName = new Map<string, AttributeColumn['type']>();
+  for (const { name, type } of columns) {
+    typeByName.set(name, mergeColumnTypes(typeByName.get(name), type));
+  }
+  return [...typeByName].map(([name, type]) => ({ name, type }));
+}
+
+/** True for the columns of a layer that was imported from one of Jalon's exports. */
+function hasQualityColumns(columns: AttributeColumn[]): boolean {
+  return differenceBy(QUALITY_COLUMNS, columns, 'name').length === 0;
+}
+
 /** Returns the columns and batches of a layer that carries survey quality. */
 function addComputedColumns(
   context: ServiceContext,
@@ -113,7 +129,11 @@ function addComputedColumns(
   const allocateName = createNameAllocator();
   attributeColumns.forEach((column) => allocateName(column.name));
   const isIdNameFree = allocateName(ID_COLUMN_NAME) === ID_COLUMN_NAME;
-  const idColumnName = isIdNameFree ? ID_COLUMN_NAME : allocateName(FALLBACK_ID_COLUMN_NAME);
+  const isReimported = hasQualityColumns(attributeColumns);
+  const fallbackIdName = isReimported
+    ? FALLBACK_ID_COLUMN_NAME
+    : allocateName(FALLBACK_ID_COLUMN_NAME);
+  const idColumnName = isIdNameFree ? ID_COLUMN_NAME : fallbackIdName;
   const renameColumn = (column: FeatureColumn): FeatureColumn => ({
     ...column,
     name: allocateName(column.name),
@@ -123,7 +143,8 @@ function addComputedColumns(
   const computedColumns: FeatureColumn[] = [
     ...mediaColumns.map(renameColumn),
     defineColumn(idColumnName, 'integer', (feature) => feature.id),
-    ...[...QUALITY_COLUMNS, ...classColumns, ...levelColumns].map(renameColumn),
+    ...(isReimported ? REIMPORTED_QUALITY_COLUMNS : QUALITY_COLUMNS.map(renameColumn)),
+    ...[...classColumns, ...levelColumns].map(renameColumn),
   ];
   // A writer may visit a feature twice.
   const reportMissingDepth = memoize((_featureId: FeatureId) =>
@@ -145,7 +166,7 @@ function addComputedColumns(
 
   return {
     idColumnName,
-    columns: [...attributeColumns, ...computedColumns.map(({ name, type }) => ({ name, type }))],
+    columns: mergeColumns([...attributeColumns, ...computedColumns]),
     visitBatches: (visitBatch) =>
       visitFeaturePagesWithVertices(context, scope, (page) => visitBatch(page.map(toFileFeature))),
   };

@@ -39,7 +39,7 @@ export function describeHeightReferences(
   return labels.join('; ') || null;
 }
 
-export const QUALITY_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
+const MEASUREMENT_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
   defineColumn('accuracy_m', 'real', (feature) => feature.meanAccuracyM),
   defineColumn('acc_estim', 'boolean', (feature) =>
     feature.meanAccuracyM === null
@@ -48,7 +48,23 @@ export const QUALITY_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
   ),
   defineColumn('fix_type', 'text', (feature) => feature.fixType),
   defineColumn('height_ref', 'text', (feature) => describeHeightReferences(feature.vertices)),
+];
+
+export const QUALITY_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
+  ...MEASUREMENT_COLUMNS,
   defineColumn('time_utc', 'text', (feature) => feature.createdAt),
+];
+
+/** A feature from an earlier export keeps its time, and its quality until it is measured again. */
+export const REIMPORTED_QUALITY_COLUMNS: ComputedColumn<FeatureWithVertices>[] = [
+  ...MEASUREMENT_COLUMNS.map(({ name, type, getValue }) =>
+    defineColumn<FeatureWithVertices>(
+      name,
+      type,
+      (feature) => getValue(feature) ?? feature.attributes[name],
+    ),
+  ),
+  defineColumn('time_utc', 'text', (feature) => feature.attributes.time_utc ?? feature.createdAt),
 ];
 
 export const Z_LEVEL_COLUMN = defineColumn<FeatureWithVertices>('z_level', 'text', (feature) =>
