@@ -73,7 +73,10 @@ function formatPlacemark(
   let data = '';
   let photosHtml = '';
   for (const column of layer.columns) {
-    const text = escapeXml(formatAttributeText(feature.attributes[column.name]));
+    const value = feature.attributes[column.name];
+    // GDAL reads `true` in a typed field as 0.
+    const isTypedBoolean = !isKmz && column.type === 'boolean' && typeof value === 'boolean';
+    const text = escapeXml(formatAttributeText(isTypedBoolean ? Number(value) : value));
     if (text !== '') data += formatValue(column.name, text, isKmz);
     if (PHOTO_PATH_PATTERN.test(text)) photosHtml += `<img src="${text}" width="400"/>`;
   }

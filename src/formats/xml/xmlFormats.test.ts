@@ -1,5 +1,5 @@
 import { readWithReader, writeWithWriter } from '@tests/support/formatFiles';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 
 import { gpxWriter } from '@/formats/gpx/gpxWriter';
 import { kmlWriter } from '@/formats/kml/kmlWriter';
@@ -98,6 +98,18 @@ test('KML keeps the words of unescaped HTML in a description', async () => {
   expect(await readPlacemarkAttributes('<description>Do <b>not</b> dig</description>')).toEqual({
     description: 'Do not dig',
   });
+});
+
+test('KML writes a yes as 1, which GDAL reads', async () => {
+  const feature = { ...POINT, attributes: { alarm: true } };
+
+  const { contents } = await writeWithWriter(
+    kmlWriter,
+    [feature],
+    [{ name: 'alarm', type: 'boolean' }],
+  );
+
+  expect(strFromU8(Object.values(contents)[0])).toContain('<SimpleData name="alarm">1<');
 });
 
 test('KML keeps the time of a placemark', async () => {
