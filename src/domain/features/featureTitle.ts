@@ -19,6 +19,9 @@ const TITLE_ATTRIBUTE_NAMES = [
   'code',
 ];
 
+/** The text columns that an export adds. A converted export has a field for each. */
+const QUALITY_ATTRIBUTE_NAMES = ['fix_type', 'height_ref', 'time_utc', 'acc_class', 'z_level'];
+
 function toTitle(value: AttributeValue | undefined): string {
   const isPrintable = typeof value === 'string' || typeof value === 'number';
   return isPrintable ? String(value).replace(/\s+/g, ' ').trim() : '';
@@ -28,7 +31,10 @@ function toTitle(value: AttributeValue | undefined): string {
 export function listTitleKeys(attributeNames: string[], fields: FieldDefinition[]): string[] {
   const normalizedNames = attributeNames.map(normalizeSearchText);
   const descriptiveFields = fields.filter(
-    (field) => ['text', 'choice', 'barcode'].includes(field.type) && !field.isMultiline,
+    (field) =>
+      ['text', 'choice', 'barcode'].includes(field.type) &&
+      !field.isMultiline &&
+      !QUALITY_ATTRIBUTE_NAMES.includes(field.key),
   );
   return [
     ...fields.filter((field) => field.isAutoNumbered).map((field) => field.key),

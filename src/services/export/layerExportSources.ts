@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk';
-import differenceBy from 'lodash/differenceBy';
 import memoize from 'lodash/memoize';
 
 import { getDepthM, hasDepth, toNetworkGeometry } from '@/domain/detector/networkLevel';
@@ -114,9 +113,11 @@ function mergeColumns(columns: AttributeColumn[]): AttributeColumn[] {
   return [...typeByName].map(([name, type]) => ({ name, type }));
 }
 
-/** True for the columns of a layer that was imported from one of Jalon's exports. */
-function hasQualityColumns(columns: AttributeColumn[]): boolean {
-  return differenceBy(QUALITY_COLUMNS, columns, 'name').length === 0;
+/** Tests the two columns that are never empty, because some formats omit an empty one. */
+function isJalonExport(columns: AttributeColumn[]): boolean {
+  return [ID_COLUMN_NAME, 'time_utc'].every((name) =>
+    columns.some((column) => column.name === name),
+  );
 }
 
 /** Returns the columns and batches of a layer that carries survey quality. */
@@ -129,7 +130,7 @@ function addComputedColumns(
   const allocateName = createNameAllocator();
   attributeColumns.forEach((column) => allocateName(column.name));
   const isIdNameFree = allocateName(ID_COLUMN_NAME) === ID_COLUMN_NAME;
-  const isReimported = hasQualityColumns(attributeColumns);
+  const isReimported = isJalonExport(attributeColumns);
   const fallbackIdName = isReimported
     ? FALLBACK_ID_COLUMN_NAME
     : allocateName(FALLBACK_ID_COLUMN_NAME);
