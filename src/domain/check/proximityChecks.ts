@@ -1,5 +1,7 @@
 // These checks compare the features of one layer with each other, as its pages are read.
-import { getGeometryType, listPaths, listVertexCoordinates } from '@/domain/geometry/coordinates';
+import { convertToShape } from '@/domain/features/shape';
+import type { FeatureWithVertices, Vertex } from '@/domain/features/types';
+import { getGeometryType, listVertexCoordinates } from '@/domain/geometry/coordinates';
 import { estimateDistanceM } from '@/domain/geometry/groundDistance';
 import type { Coordinate, Geometry } from '@/domain/geometry/types';
 
@@ -13,7 +15,7 @@ interface FeaturePoint {
 }
 
 interface LineEndpoint extends FeaturePoint {
-  /** False once another end joins it, or once its gap has been reported from the other side. */
+  /** False when it was snapped, another end joins it, or its gap was reported from the other side. */
   isDangling: boolean;
   /** False when the whole line lies near this end: its two ends are then close without a gap. */
   canFormLoop: boolean;
@@ -21,7 +23,7 @@ interface LineEndpoint extends FeaturePoint {
 
 interface LineEndCheck {
   lineEnds: LineEndpoint[];
-  addLineEnds(reference: FeatureReference, geometry: Geometry): void;
+  addLineEnds(reference: FeatureReference, feature: FeatureWithVertices): void;
   /** Call it once for each of `lineEnds`, after the last `addLineEnds`. */
   findGap(lineEnd: LineEndpoint): Finding | null;
 }
@@ -56,27 +58,30 @@ export function createLineEndCheck(): LineEndCheck {
   const index = createPointIndex<LineEndpoint>(MAX_GAP_M);
   const lineEnds: LineEndpoint[] = [];
 
-  function addLineEnd(reference: FeatureReference, path: Coordinate[], endIndex: 0 | -1): void {
-    const coordinate = path.at(endIndex);
-    if (!coordinate) return;
+  function addLineEnd(reference: FeatureReference, path: Vertex[], endIndex: 0 | -1): void {
+    const endVertex = path.at(endIndex);
+    if (!endVertex) return;
+    const { coordinate, origin } = endVertex;
     const nearest = index.findNearest(coordinate);
     if (nearest && nearest.distanceM <= JOIN_DISTANCE_M) {
       nearest.item.isDangling = false;
       return;
     }
-    const canFormLoop = path.some((vertex) => estimateDistanceM(coordinate, vertex) > MAX_GAP_M);
-    const lineEnd = { coordinate, reference, isDangling: true, canFormLoop };
+    const canFormLoop = path.some(
+      (vertex) => estimateDistanceM(coordinate, vertex.coordinate) > MAX_GAP_M,
+    );
+    const lineEnd = { coordinate, reference, isDangling: origin !== 'snapped', canFormLoop };
     index.insertItem(lineEnd);
     lineEnds.push(lineEnd);
   }
 
   return {
     lineEnds,
-    addLineEnds(reference, geometry) {
+    addLineEnds(reference, { geometry, vertices }) {
       if (getGeometryType(geometry) !== 'line') return;
-      for (const path of listPaths(geometry)) {
-        addLineEnd(reference, path, 0);
-        addLineEnd(reference, path, -1);
+      for (const path of convertToShape(geometry, vertices).paths) {
+        addLineEnd(reference, path.vertices, 0);
+        addLineEnd(reference, path.vertices, -1);
       }
     },
     findGap(lineEnd) {

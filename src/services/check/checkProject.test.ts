@@ -162,6 +162,14 @@ test('reports only the dangling end beside a junction', async () => {
   expect(await listFindings()).toMatchObject([{ kind: 'lineEndGap', featureId }]);
 });
 
+test('finds no gap between two branches that are snapped to one main line', async () => {
+  await insertShape('line', {}, [0, 0], [10, 0], [10.3, 0], [20, 0]);
+  await insertShape('line', {}, [10, 8], [10, 0, { origin: 'snapped' }]);
+  await insertShape('line', {}, [10.3, -8], [10.3, 0, { origin: 'snapped' }]);
+
+  expect(await listFindings()).toEqual([]);
+});
+
 test('finds the gap of a loop that is nearly closed', async () => {
   await insertShape('line', {}, [0, 0], [4, 0], [4, 4], [0, 0.1]);
 

@@ -101,7 +101,7 @@ async function checkSavedFeatures(
       for (const finding of findings.concat(findDuplicatePoints(reference, feature.geometry))) {
         onFinding(reference, finding);
       }
-      lineEndCheck.addLineEnds(reference, feature.geometry);
+      lineEndCheck.addLineEnds(reference, feature);
       await reportProgress(control, ++checkedCount / featureCount);
     }
   });
