@@ -16,7 +16,7 @@ import { writeText } from '@/formats/shared/bytes';
 import { checkProject } from '@/services/check/checkProject';
 import { convertToEditable } from '@/services/import/convertToEditable';
 import { deleteProject } from '@/services/projects/deleteProject';
-import { getProject } from '@/storage/projects/projectRepository';
+import { getProject, listProjectSummaries } from '@/storage/projects/projectRepository';
 
 import { deliverArchive } from './deliverArchive';
 import { openArchive } from './openArchive';
@@ -156,6 +156,18 @@ test('sharing an archive records the backup time and not an edit', async () => {
     ...project,
     lastBackupAt: archive.createdAt,
   });
+});
+
+test('a later draft counts as an edit, which outdates the backup', async () => {
+  const context = await createTestContext();
+  const layer = await insertTestLayer(context, (await insertTestProject(context)).id);
+  const createdAt = '2100-01-01T00:00:00.000Z';
+
+  await insertTestFeature(context, layer.id, { status: 'draft', createdAt });
+
+  expect(await context.database.read(listProjectSummaries)).toMatchObject([
+    { updatedAt: createdAt },
+  ]);
 });
 
 test('refuses a ZIP file that has no manifest', async () => {

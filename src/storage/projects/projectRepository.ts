@@ -1,4 +1,15 @@
-import { and, count, desc, eq, getTableColumns, sql, sum } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  max,
+  type SQL,
+  sql,
+  type SQLWrapper,
+  sum,
+} from 'drizzle-orm';
 import omit from 'lodash/omit';
 import { v4 as createUuid } from 'uuid';
 
@@ -47,21 +58,24 @@ export function listProjectSummaries(session: SqlSession): Promise<ProjectSummar
     .from(layers)
     .innerJoin(layerRevisions, eq(layerRevisions.layerId, layers.id))
     .where(isInProject);
-  const draftCountQuery = session.orm
-    .select({ draftCount: count() })
-    .from(layers)
-    .innerJoin(features, and(eq(features.layerId, layers.id), eq(features.status, 'draft')))
-    .where(isInProject);
+  const aggregateDrafts = (value: SQL): SQLWrapper =>
+    session.orm
+      .select({ value })
+      .from(layers)
+      .innerJoin(features, and(eq(features.layerId, layers.id), eq(features.status, 'draft')))
+      .where(isInProject);
 
   return session.orm
     .select({
       ...projectColumns,
       featureCount: sql<number>`coalesce(${featureCountQuery}, 0)`,
-      draftCount: sql<number>`${draftCountQuery}`,
+      draftCount: sql<number>`${aggregateDrafts(count())}`,
+      // A draft does not touch its project, yet a backup that lacks it is outdated.
+      updatedAt: sql<string>`max(${projects.updatedAt}, coalesce(${aggregateDrafts(max(features.updatedAt))}, ''))`,
     })
     .from(projects)
     .where(eq(projects.isPublished, true))
-    .orderBy(desc(projects.updatedAt));
+    .orderBy(({ updatedAt }) => desc(updatedAt));
 }
 
 /** Applies `changes` and sets `updatedAt`, unless `changes` holds one. */
