@@ -4,7 +4,7 @@ import type { Unsubscribe } from '@/platform/device';
 import type { BrowserPlatform } from './createBrowserPlatform';
 
 const STEP_LENGTH_M = 6;
-const TURN_DEG = 35;
+const TURN_DEG = 50;
 
 /**
  * Moves the operator around a circle, one step after each confirmed measurement, so that a line or

@@ -13,7 +13,7 @@ import { convertSitePointToWgs84 } from './sampleSite';
 const ZOOM_LEVELS = [
   { zoom: 16, sizePx: 512, radiusM: 200 },
   { zoom: 17, sizePx: 1024, radiusM: 150 },
-  { zoom: 18, sizePx: 1024, radiusM: 90 },
+  { zoom: 18, sizePx: 1024, radiusM: 130 },
 ];
 
 function computeSiteBounds(radiusM: number): Bounds {
@@ -30,7 +30,7 @@ async function encodeTile(address: TileAddress, sizePx: number): Promise<Uint8Ar
     throw new Error(`No 2D context for a canvas with sizePx=${sizePx}`);
   }
   drawSiteTile(context, address);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 });
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.88 });
   return new Uint8Array(await blob.arrayBuffer());
 }
 

@@ -1,3 +1,15 @@
+/* Shown while the scenario is being installed. */
+#root:empty::before {
+  content: 'Starting Jalon…';
+  display: grid;
+  flex: 1;
+  place-items: center;
+  background: #023047;
+  color: white;
+  font:
+    18px system-ui,
+    sans-serif;
+}
 .preview {
   position: fixed;
   inset: 0;

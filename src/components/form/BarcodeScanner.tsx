@@ -35,6 +35,7 @@ export function BarcodeScanner({ title, onScan, onClose }: BarcodeScannerProps):
 
   return (
     <FullScreenLayer
+      isFullWidth
       title={title}
       subtitle={t('forms.scanner.hint')}
       onClose={onClose}

@@ -43,6 +43,7 @@ export function MediaGallery({ media, onRemove, children }: MediaGalleryProps): 
       {children}
       {openMedia && (
         <FullScreenLayer
+          isFullWidth
           title={t(`forms.media.name.${openMedia.kind}`, { number: openIndex + 1 })}
           subtitle={formatDateTime(openMedia.takenAt)}
           onClose={handleClose}

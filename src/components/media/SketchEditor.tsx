@@ -79,6 +79,7 @@ export function SketchEditor({
 
   return (
     <FullScreenLayer
+      isFullWidth
       title={field.label}
       background="light"
       onClose={() => confirmDiscard(hasChanges, onClose)}

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/shared/Badge';
 import { Figure } from '@/components/shared/Figure';
-import { Notice } from '@/components/shared/Notice';
 import { Row } from '@/components/shared/Row';
 import { convertToGeometry, countShapeVertices, type Shape } from '@/domain/features/shape';
 import { computeAreaM2, computeLengthM } from '@/domain/geometry/measures';
@@ -16,7 +17,7 @@ interface ShapeFiguresProps {
   children?: ReactNode;
 }
 
-/** The vertex count and the size of a line or surface, under the self-intersection warning. */
+/** The vertex count and the size of a line or surface. A self-intersection replaces the size. */
 export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { describeArea, describeLength, formatNumber } = useFormatters();
@@ -30,27 +31,45 @@ export function ShapeFigures({ shape, crsCode, children }: ShapeFiguresProps): R
   }, [shape, crsCode]);
   const isPolygon = shape.geometryType === 'polygon';
 
-  return (
-    <>
-      {selfIntersection && (
-        <Notice intent="warning" title={t('recording.selfIntersection.title')} />
-      )}
-      <Row>
-        <Figure
-          isNarrow
-          label={t('recording.figures.vertices')}
-          value={formatNumber(countShapeVertices(shape))}
-        />
-        {!isPolygon ? (
-          <Figure label={t('recording.figures.length')} {...describeLength(lengthM)} />
-        ) : (
-          <Figure label={t('recording.figures.area')} {...describeArea(areaM2)} />
-        )}
-        {children}
-        {!children && isPolygon && (
-          <Figure label={t('recording.figures.perimeter')} {...describeLength(lengthM)} />
-        )}
+  const vertexFigure = (
+    <Figure
+      isNarrow
+      label={t('recording.figures.vertices')}
+      value={formatNumber(countShapeVertices(shape))}
+    />
+  );
+
+  if (selfIntersection) {
+    return (
+      <Row isSingleLine style={styles.warningRow}>
+        {vertexFigure}
+        <View role="alert" style={styles.warning}>
+          <Badge
+            intent="danger"
+            icon="alert-outline"
+            label={t('recording.selfIntersection.title')}
+          />
+        </View>
       </Row>
-    </>
+    );
+  }
+  return (
+    <Row>
+      {vertexFigure}
+      {isPolygon ? (
+        <Figure label={t('recording.figures.area')} {...describeArea(areaM2)} />
+      ) : (
+        <Figure label={t('recording.figures.length')} {...describeLength(lengthM)} />
+      )}
+      {children}
+      {!children && isPolygon && (
+        <Figure label={t('recording.figures.perimeter')} {...describeLength(lengthM)} />
+      )}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  warningRow: { alignItems: 'center' },
+  warning: { flex: 2, alignItems: 'flex-start' },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { usePalette } from '@/hooks/usePalette';
 import type { Intent } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -29,14 +30,16 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { background, foreground } = usePalette().intents[intent];
+  // A picture would push the next step out of view.
+  const isCompact = useIsLandscapePhone();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
     >
-      {illustration}
-      {icon && (
+      {!isCompact && illustration}
+      {!isCompact && icon && (
         <View style={[styles.iconDisc, { backgroundColor: background }]}>
           <Icon name={icon} size={40} color={foreground} />
         </View>
@@ -45,11 +48,13 @@ export function EmptyState({
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText isMuted style={styles.text}>
+        <AppText isMuted style={[styles.text, isCompact && styles.wideText]}>
           {message}
         </AppText>
       )}
-      {children ? <View style={styles.actions}>{children}</View> : null}
+      {children ? (
+        <View style={isCompact ? styles.actionRow : styles.actions}>{children}</View>
+      ) : null}
     </ScrollView>
   );
 }
@@ -64,5 +69,13 @@ const styles = StyleSheet.create({
   },
   iconDisc: { padding: 20, marginBottom: spacing.sm, borderRadius: radii.pill },
   text: { maxWidth: 340, textAlign: 'center' },
+  wideText: { maxWidth: '100%' },
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
   actions: { width: '100%', maxWidth: 340, gap: spacing.md, marginTop: spacing.lg },
 });

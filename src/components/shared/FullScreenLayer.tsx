@@ -14,6 +14,7 @@ interface FullScreenLayerProps {
   background?: 'light' | 'brand';
   headerActions?: ReactNode;
   footer?: ReactNode;
+  isFullWidth?: boolean;
   onClose: () => void;
   children: ReactNode;
 }

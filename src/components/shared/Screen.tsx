@@ -17,6 +17,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** An accent `Button` at the bottom right. Give the `ScrollBody` `hasFloatingAction`. */
   floatingAction?: ReactNode;
+  /** Lifts the readable width, for a picture or a camera view. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function Screen({
   background = 'light',
   footer,
   floatingAction,
+  isFullWidth = false,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -41,7 +44,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         <SafeArea edges={isHomeTab || isKeyboardVisible ? [] : ['bottom']} style={styles.fill}>
           <SafeArea edges={['left', 'right']} style={styles.fill}>
-            <View style={styles.column}>
+            <View style={isFullWidth ? styles.fill : styles.column}>
               {children}
               {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
             </View>

@@ -13,10 +13,10 @@ import { SafeArea } from './SafeArea';
 
 const DURATION_MS_BY_INTENT = { success: 2500, info: 4000, danger: 7000 };
 
-/** Clears the map's project strip and toolbar. */
-const TOP_OFFSET_PT = 88;
+/** Covers the map's toolbar whole, instead of cutting through its icons. */
+const MIN_HEIGHT_PT = 72;
 
-/** Shows the latest toast near the top, clear of the keyboard and the main action. It takes no touch. */
+/** Shows the latest toast at the top, clear of the keyboard and the main action. It takes no touch. */
 export function ToastHost(): ReactElement | null {
   const store = useNotificationStore();
   const toast = useStore(store, (state) => state.toast);
@@ -40,8 +40,8 @@ export function ToastHost(): ReactElement | null {
   return (
     <SafeArea edges={['top']} style={styles.frame}>
       <View role="alert" style={[styles.toast, { backgroundColor: background }]}>
-        <Icon name={INTENT_ICONS[toast.intent]} size={22} color={foreground} />
-        <AppText variant="label" color={colors.text} style={styles.message}>
+        <Icon name={INTENT_ICONS[toast.intent]} size={26} color={foreground} />
+        <AppText variant="bodyStrong" color={colors.text} style={styles.message}>
           {toast.message}
         </AppText>
       </View>
@@ -52,20 +52,22 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    top: TOP_OFFSET_PT,
-    left: spacing.md,
-    right: spacing.md,
+    top: spacing.xs,
+    left: spacing.sm,
+    right: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
+    width: '100%',
     maxWidth: 480,
+    minHeight: MIN_HEIGHT_PT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
   message: { flexShrink: 1 },

@@ -89,7 +89,7 @@ export const recordingTexts: typeof englishTexts = {
   },
   digitize: {
     title: 'Dessiner',
-    hint: 'Touchez la carte ou visez au réticule',
+    hint: 'Touchez la carte ou visez',
   },
   measure: { title: 'Mesurer' },
   selfIntersection: {
