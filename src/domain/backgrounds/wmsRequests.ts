@@ -16,7 +16,7 @@ const WMS_PARAMETER_PATTERN =
   /^(service|request|version|layers?|styles?|[cs]rs|bbox|width|height|format|transparent|exceptions|query_layers|info_format|[ijxy])$/i;
 
 const CREDENTIAL_PARAMETER_PATTERN =
-  /^(user(name)?|login|pass|pwd|mdp|[\w-]*(password|passwd|key|token|secret))=/i;
+  /^(user(name)?|login|pass|pwd|mdp|auth(orization)?|sig(nature)?|jwt|[\w-]*(password|passwd|key|token|secret))=/i;
 
 function toAbsoluteUrl(pastedText: string): string {
   const text = pastedText.trim().replaceAll('&amp;', '&');

@@ -158,7 +158,7 @@ test('keeps the password out of the database', async () => {
 });
 
 test('keeps the login and the API key out of a project archive', async () => {
-  const serviceUrl = 'https://wms.test/ows?map=water&apikey=k3y';
+  const serviceUrl = 'https://wms.test/ows?map=water&apikey=k3y&auth=k3y&sig=k3y';
   const { context, layer } = await addWmsLayer({}, { serviceUrl, username: 'agent' });
 
   const { path } = await writeArchive(context, {
