@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FeatureFormEditor } from '@/components/form/FeatureFormEditor';
+import { FeatureFormEditor } from '@/components/forms/FeatureFormEditor';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import type { FeatureId } from '@/domain/features/types';
 import { useFeatureFormQuery } from '@/hooks/forms/useFeatureForm';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FeatureRows } from '@/components/feature/FeatureRows';
+import { FeatureRows } from '@/components/features/FeatureRows';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { Divider } from '@/components/shared/Divider';
 import { EmptyState } from '@/components/shared/EmptyState';

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navi
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LayerDetails } from '@/components/layer/LayerDetails';
+import { LayerDetails } from '@/components/layers/LayerDetails';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
 import { useLayersQuery } from '@/hooks/layers/useLayersQuery';
 

@@ -2,8 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddLayerSheet } from '@/components/layer/AddLayerSheet';
-import { LayerSections } from '@/components/layer/LayerSections';
+import { AddLayerSheet } from '@/components/layers/AddLayerSheet';
+import { LayerSections } from '@/components/layers/LayerSections';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';

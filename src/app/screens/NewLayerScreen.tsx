@@ -2,7 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LayerTemplateField } from '@/components/layer/LayerTemplateField';
+import { LayerTemplateField } from '@/components/layers/LayerTemplateField';
 import { Button } from '@/components/shared/Button';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ProjectEditor } from '@/components/project/ProjectEditor';
-import { StoredProjectEditor } from '@/components/project/StoredProjectEditor';
+import { ProjectEditor } from '@/components/projects/ProjectEditor';
+import { StoredProjectEditor } from '@/components/projects/StoredProjectEditor';
 
 type ProjectEditorScreenProps = StaticScreenProps<{ projectId?: string }>;
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/shared/QueryBoundary';
-import { TemplateEditor } from '@/components/template/TemplateEditor';
+import { TemplateEditor } from '@/components/templates/TemplateEditor';
 import { createStarterFields, type StarterTemplateId } from '@/domain/forms/starterTemplates';
 import { useTemplateLibraryQuery } from '@/hooks/templates/useTemplates';
 import { useFormatters } from '@/hooks/useFormatters';

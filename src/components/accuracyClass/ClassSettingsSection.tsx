@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { LayerProps } from '@/components/layer/types';
+import type { LayerProps } from '@/components/layers/types';
 import { ChoiceChips } from '@/components/shared/ChoiceChips';
 import { FieldFrame } from '@/components/shared/FieldFrame';
 import { ListCard } from '@/components/shared/ListCard';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FeaturePartProps } from '@/components/feature/types';
+import type { FeaturePartProps } from '@/components/features/types';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { PickerSheet } from '@/components/shared/PickerSheet';

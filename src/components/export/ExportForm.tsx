@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupSheet } from '@/components/project/BackupSheet';
+import { BackupSheet } from '@/components/projects/BackupSheet';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';

@@ -2,7 +2,7 @@ import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LayerSymbol } from '@/components/layer/LayerSymbol';
+import { LayerSymbol } from '@/components/layers/LayerSymbol';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Section } from '@/components/shared/Section';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupSheet } from '@/components/project/BackupSheet';
+import { BackupSheet } from '@/components/projects/BackupSheet';
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { QueryBoundary } from '@/components/shared/QueryBoundary';

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LayerFeatureCount } from '@/components/layer/LayerFeatureCount';
-import { LayerSymbol } from '@/components/layer/LayerSymbol';
+import { LayerFeatureCount } from '@/components/layers/LayerFeatureCount';
+import { LayerSymbol } from '@/components/layers/LayerSymbol';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';

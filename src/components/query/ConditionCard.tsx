@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ValueInput } from '@/components/form/ValueInput';
+import { ValueInput } from '@/components/forms/ValueInput';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { PickerField } from '@/components/shared/PickerField';
-import { FIELD_TYPE_ICONS } from '@/components/template/fieldTypeIcons';
+import { FIELD_TYPE_ICONS } from '@/components/templates/fieldTypeIcons';
 import { createComparisonField } from '@/domain/forms/comparisonField';
 import { getFieldId } from '@/domain/forms/formFields';
 import type { FieldDefinition } from '@/domain/forms/types';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { FeatureRows } from '@/components/feature/FeatureRows';
+import { FeatureRows } from '@/components/features/FeatureRows';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';

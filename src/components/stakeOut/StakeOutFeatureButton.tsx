@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FeaturePartProps } from '@/components/feature/types';
+import type { FeaturePartProps } from '@/components/features/types';
 import { ToolButton } from '@/components/shared/ToolButton';
 import { findNearestMarker, listVertexMarkers } from '@/domain/stakeOut/markers';
 import { useMap } from '@/hooks/map/useMap';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VisibilityButton } from '@/components/layer/VisibilityButton';
+import { VisibilityButton } from '@/components/layers/VisibilityButton';
 import { Icon } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
 import { TRACK_COLOR } from '@/domain/tracks/types';

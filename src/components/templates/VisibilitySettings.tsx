@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ValueInput } from '@/components/form/ValueInput';
+import { ValueInput } from '@/components/forms/ValueInput';
 import { PickerField } from '@/components/shared/PickerField';
 import { createComparisonField } from '@/domain/forms/comparisonField';
 import type { FieldDefinition } from '@/domain/forms/types';

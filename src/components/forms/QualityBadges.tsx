@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FixBadge } from '@/components/feature/FixBadge';
+import { FixBadge } from '@/components/features/FixBadge';
 import { Badge } from '@/components/shared/Badge';
 import { Row } from '@/components/shared/Row';
 import type { FeatureWithVertices } from '@/domain/features/types';

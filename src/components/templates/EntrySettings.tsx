@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ValueInput } from '@/components/form/ValueInput';
+import { ValueInput } from '@/components/forms/ValueInput';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { createField, isMediaField } from '@/domain/forms/fields';

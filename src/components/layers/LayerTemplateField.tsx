@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
 import { Row } from '@/components/shared/Row';
-import { StarterSheet } from '@/components/template/StarterSheet';
+import { StarterSheet } from '@/components/templates/StarterSheet';
 import type { StarterTemplateId } from '@/domain/forms/starterTemplates';
 import type { Layer } from '@/domain/layers/types';
 import { useFittingTemplates } from '@/hooks/templates/useTemplates';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttributeFields } from '@/components/form/AttributeFields';
+import { AttributeFields } from '@/components/forms/AttributeFields';
 import { Button } from '@/components/shared/Button';
 import { FullScreenLayer } from '@/components/shared/FullScreenLayer';
 import { isMediaField } from '@/domain/forms/fields';
