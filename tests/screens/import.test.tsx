@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LAMBERT_93_ORIGIN } from '@tests/support/builders';
+import { pressLast } from '@tests/support/formScreens';
 import { openSurvey } from '@tests/support/openSurvey';
 import { pressButton } from '@tests/support/renderApp';
 import { readSavedFeatures } from '@tests/support/surveyFixture';
@@ -20,7 +21,7 @@ async function pickFile(name: string, content: string) {
 
 async function chooseColumn(label: string, columnName: string) {
   await pressButton(label);
-  fireEvent.press(await screen.findByRole('radio', { name: columnName }));
+  await pressLast('radio', columnName);
 }
 
 test('a CSV with unknown headers imports once its columns and CRS are chosen', async () => {

@@ -6,6 +6,7 @@ import { openSurvey, recordVertex } from '@tests/support/openSurvey';
 import { flushPendingWork, pressButton, typeText } from '@tests/support/renderApp';
 import { readDrafts } from '@tests/support/surveyFixture';
 
+import { applyTypedDepth } from '@/domain/detector/depths';
 import { createGasScale } from '@/domain/gas/gasReadings';
 import { importGasReadings } from '@/services/gas/gasLayers';
 
@@ -40,6 +41,22 @@ test('a typed depth goes to the last vertex', async () => {
 
   expect(await readDrafts(app.services, projectId)).toMatchObject([
     { vertices: [{ reading: { depthM: 0.8, raw: null } }] },
+  ]);
+});
+
+test('typing 0 clears the depth of the last vertex', async () => {
+  const { app, projectId } = await openSurvey();
+  await pressButton('Record line');
+  await recordVertex(app, 0, 0);
+  await act(() => app.services.recording.setLastReading(applyTypedDepth(null, 0.8)));
+
+  await pressButton('More recording options');
+  fireEvent.press(await screen.findByText('Depth at the last vertex'));
+  await typeText('Network depth', '0');
+  await pressButton('Save');
+
+  expect(await readDrafts(app.services, projectId)).toMatchObject([
+    { vertices: [{ reading: { depthM: null } }] },
   ]);
 });
 

@@ -17,7 +17,7 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** An accent `Button` at the bottom right. Give the `ScrollBody` `hasFloatingAction`. */
   floatingAction?: ReactNode;
-  /** Lifts the readable width, for a picture or a camera view. */
+  /** Removes the width limit, for a picture or a camera view. */
   isFullWidth?: boolean;
   children: ReactNode;
 }

@@ -16,7 +16,7 @@ import { listLayers } from '@/storage/layers/layerRepository';
 
 import type { Report } from './types';
 
-/** Beyond either limit, the outlines would blacken the plan. */
+/** Beyond either limit, the outlines would make the plan unreadable. */
 const MAX_FEATURE_COUNT = 10_000;
 const MAX_VERTEX_COUNT = 100_000;
 /** Half the diagonal of the plan at its largest scale. */

@@ -33,7 +33,7 @@ function readNumber(attribute: SQL): SQL {
     WHEN CAST(${text} AS REAL) = ${text} THEN CAST(${text} AS REAL) END`;
 }
 
-function readAttribute(path: string): SQL {
+export function readAttribute(path: string): SQL {
   return sql`json_extract(${features.attributes}, ${path})`;
 }
 

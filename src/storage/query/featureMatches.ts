@@ -9,7 +9,7 @@ import type { SqlSession } from '@/storage/Database';
 import { isSavedInLayer } from '@/storage/features/featureQueries';
 import { features } from '@/storage/schema/features';
 
-import { buildConditionSql, toJsonPath } from './conditionSql';
+import { buildConditionSql, readAttribute, toJsonPath } from './conditionSql';
 import { matchText } from './textMatching';
 
 export interface FeatureMatches {
@@ -125,7 +125,7 @@ export async function listAttributeValues(
   layerId: string,
   attributeName: string,
 ): Promise<AttributeValue[]> {
-  const value = sql`json_extract(${features.attributes}, ${toJsonPath(attributeName)})`;
+  const value = readAttribute(toJsonPath(attributeName));
   const [row] = await session.orm
     .select({ valuesJson: sql<string>`json_group_array(${value})` })
     .from(features)
