@@ -3,7 +3,7 @@ import type { AttributeValue } from '@/domain/features/types';
 import { getCrs } from '@/domain/geodesy/crs';
 import type { Project } from '@/domain/projects/types';
 import type { Guidance } from '@/domain/stakeOut/guidance';
-import { computeResidual } from '@/domain/stakeOut/targets';
+import { computeResidual, getTargetStatus } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import { BYTE_ORDER_MARK, formatCsvRow } from '@/formats/csv/csvText';
 import { csvWriter } from '@/formats/csv/csvWriter';
@@ -42,7 +42,7 @@ const RESIDUAL_COLUMNS: ComputedColumn<ResidualRow>[] = [
   defineColumn('residual_m', 'real', (row) => row.residualM),
   defineColumn('tolerance_m', 'real', (row) => row.toleranceM),
   defineColumn('in_tolerance', 'boolean', (row) =>
-    row.residualM === null ? null : row.residualM <= row.toleranceM,
+    row.residualM === null ? null : getTargetStatus(row, row.toleranceM) === 'within',
   ),
   defineColumn('accuracy_m', 'real', (row) => row.measurement?.horizontalAccuracyM),
   defineColumn('acc_estim', 'boolean', (row) => row.measurement?.isAccuracyEstimated),

@@ -1,5 +1,5 @@
 import type { Guidance } from '@/domain/stakeOut/guidance';
-import { computeResidual } from '@/domain/stakeOut/targets';
+import { computeResidual, getTargetStatus } from '@/domain/stakeOut/targets';
 import type { StakeTarget } from '@/domain/stakeOut/types';
 import type { Report } from '@/services/report/types';
 
@@ -49,7 +49,8 @@ export function renderStakeOutSection(report: Report): Markup | null {
   const rows = stakeTargets.flatMap((target) => {
     const residual = computeResidual(target, project);
     if (!residual) return [];
-    return { ...target, residual, isInTolerance: residual.distanceM <= project.stakeToleranceM };
+    const isInTolerance = getTargetStatus(target, project.stakeToleranceM) === 'within';
+    return { ...target, residual, isInTolerance };
   });
   if (rows.length === 0) return null;
 
