@@ -4,7 +4,7 @@ require('react-native-gesture-handler/jestSetup');
 const { TextDecoder } = require('node:util');
 const { runInThisContext } = require('node:vm');
 
-const { NativeModules } = require('react-native');
+const { NativeModules, ScrollView } = require('react-native');
 
 // Wherever `Buffer` exists, @exodus/bytes expects Node's TextDecoder, which the preset replaces.
 global.TextDecoder = TextDecoder;
@@ -21,6 +21,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// Reanimated observes a scroll view by its native tag, which the preset's ScrollView mock lacks.
+const SCROLL_VIEW_TAG = 1;
+ScrollView.prototype.getScrollableNode = () => SCROLL_VIEW_TAG;
 
 const createAsyncMock = (result) => jest.fn(async () => result);
 
