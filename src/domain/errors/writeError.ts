@@ -15,12 +15,16 @@ export function matchesRootCause(error: unknown, pattern: RegExp): boolean {
     : pattern.test(error.message);
 }
 
+export function isStorageFullError(error: unknown): boolean {
+  return matchesRootCause(error, STORAGE_FULL_PATTERN);
+}
+
 /** Converts the failure of a database or file write to an error that the user can act on. */
 export function toWriteError(error: unknown): AppError {
   if (error instanceof AppError) {
     return error;
   }
-  const code = matchesRootCause(error, STORAGE_FULL_PATTERN)
+  const code = isStorageFullError(error)
     ? 'common.errors.storageFull'
     : 'common.errors.writeFailed';
   return new AppError(code, `Write failed: ${String(error)}`, {}, error);
