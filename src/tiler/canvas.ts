@@ -16,16 +16,9 @@ export function releaseCanvas({ canvas }: CanvasRenderingContext2D): void {
   canvas.height = 0;
 }
 
-/** Frees an array at once. Web views older than Chrome 114 and iOS 17.4 lack `transfer`. */
-export function releaseBuffer({ buffer }: ArrayBufferView<ArrayBuffer>): void {
-  buffer.transfer?.(0);
-}
-
-/** Releases `pixels`. */
 export function createCanvasFromPixels(pixels: ImageData): CanvasRenderingContext2D {
   const context = createCanvas(pixels.width, pixels.height);
   context.putImageData(pixels, 0, 0);
-  releaseBuffer(pixels.data);
   return context;
 }
 

@@ -10,11 +10,11 @@ import { type Jp2Box, listJp2Boxes, openRequiredBox } from '@/formats/raster/jp2
 import type { ByteSource } from '@/platform/files';
 
 import { type BlockSource, computeReducedSize, listBlocks } from './blockSource';
-import { createCanvasFromPixels, releaseBuffer } from './canvas';
+import { createCanvasFromPixels } from './canvas';
 import { createDecoderPool } from './decoderPool';
 import { type ColorModel, convertToRgba, findValueRange, type SampleLayout } from './sampleColors';
 
-type Samples = ArrayLike<number> & ArrayBufferView<ArrayBuffer>;
+type Samples = ArrayLike<number>;
 
 const SYCC_COLOR_SPACE = 18;
 const WORKER_COUNT = 2;
@@ -104,9 +104,7 @@ export async function openJpeg2000Source(
     ...grid,
     isLineArt: layout.colorModel === 'palette',
     async decodeBlock(block) {
-      const samples = await readSamples(block);
-      const pixels = convertToRgba(samples, layout, valueRange);
-      releaseBuffer(samples);
+      const pixels = convertToRgba(await readSamples(block), layout, valueRange);
       return createCanvasFromPixels(
         new ImageData(pixels, computeReducedSize(block, reductionLevel).widthPx),
       );

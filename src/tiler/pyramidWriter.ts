@@ -1,7 +1,7 @@
 import { countChildTiles, TILE_SIZE_PX, type TilePyramid } from '@/domain/rasters/tileGrid';
 import type { TileAddress } from '@/domain/rasters/types';
 
-import { createCanvas, readPixels, releaseBuffer, releaseCanvas } from './canvas';
+import { createCanvas, readPixels, releaseCanvas } from './canvas';
 import { encodeTile } from './encodeTile';
 import type { HostFunctions } from './protocol';
 
@@ -24,12 +24,6 @@ interface PyramidWriter {
 
 export function measureCoverage(context: CanvasRenderingContext2D): Coverage {
   const { data } = readPixels(context);
-  const coverage = classifyAlpha(data);
-  releaseBuffer(data);
-  return coverage;
-}
-
-function classifyAlpha(data: Uint8ClampedArray): Coverage {
   const coverage = data[3] === 0 ? 'empty' : 'opaque';
   const expectedAlpha = coverage === 'empty' ? 0 : 255;
   for (let index = 3; index < data.length; index += 4) {
