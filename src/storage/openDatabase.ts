@@ -5,9 +5,11 @@ import { createDatabase, type Database, runInTransaction } from './Database';
 import bundledMigrationScripts from './migrations/scripts.json';
 
 // In WAL mode, only synchronous=FULL keeps a commit through a power loss. The page size applies to a
-// new file, and makes bulk inserts and scans a third faster than the default.
+// new file, and makes bulk inserts and scans a third faster than the default. The cache, in
+// kilobytes, holds one commit of an import.
 const CONNECTION_PRAGMAS = `
   PRAGMA page_size = 16384;
+  PRAGMA cache_size = -4000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA busy_timeout = 5000;

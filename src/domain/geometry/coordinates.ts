@@ -57,7 +57,9 @@ export function listVertexCoordinates(geometry: Geometry): Coordinate[] {
 }
 
 export function closeRing(openRing: Coordinate[]): Coordinate[] {
-  return openRing.concat(openRing.slice(0, 1));
+  const ring = openRing.slice();
+  if (openRing[0]) ring.push(openRing[0]);
+  return ring;
 }
 
 /** Returns `geometry` with each vertex replaced by the result of `transform`. Rings stay closed. */

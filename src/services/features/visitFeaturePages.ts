@@ -7,7 +7,8 @@ import { listFeaturesById } from '@/storage/features/featureQueries';
 import type { FeatureScope } from '@/storage/features/featureStatistics';
 import { attachVertices } from '@/storage/features/vertexRepository';
 
-const PAGE_SIZE = 500;
+/** With more, the vertices of a page outlive the young generation of the garbage collector. */
+const PAGE_SIZE = 200;
 
 async function visitLayerPages(
   { database }: ServiceContext,

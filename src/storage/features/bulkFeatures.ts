@@ -1,5 +1,6 @@
 import { and, inArray, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk';
+import concat from 'lodash/concat';
 
 import type { Feature } from '@/domain/features/types';
 import { computeBounds } from '@/domain/geometry/coordinates';
@@ -60,7 +61,7 @@ export async function insertImportedRows(
       `INSERT INTO features (layer_id, status, created_at, updated_at,
          west, south, east, north, color, attributes, geometry)
        SELECT ?, 'saved', ?, ?, * FROM (${valuesQuery.sql})`,
-      [layerId, now, now, ...valuesQuery.parameters],
+      concat<SqlValue>([layerId, now, now], valuesQuery.parameters),
     );
   }
   await addToFeatureCount(transaction, layerId, rows.length);
