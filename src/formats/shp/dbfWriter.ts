@@ -53,7 +53,9 @@ function formatCell(value: AttributeValue | undefined, field: DbfField): string 
     return value ? 'T' : 'F';
   }
   const text = formatAttributeText(value);
-  if (field.type === 'text') return text.replaceAll(CELL_TERMINATOR, ' ');
+  if (field.type === 'text') {
+    return text.includes(CELL_TERMINATOR) ? text.replaceAll(CELL_TERMINATOR, ' ') : text;
+  }
   if (field.type === 'date') return text.replaceAll('-', '');
   const pointIndex = text.indexOf('.');
   if (pointIndex >= 0 && text.length - pointIndex - 1 > field.decimalCount) {

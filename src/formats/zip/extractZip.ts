@@ -1,4 +1,4 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 import noop from 'lodash/noop';
 import sumBy from 'lodash/sumBy';
 
@@ -6,6 +6,7 @@ import { assertFreeSpace, createDamagedFileError } from '@/formats/errors';
 import { createDataView } from '@/formats/shared/bytes';
 import type { ByteSource, FileStore } from '@/platform/files';
 
+import { updateCrc32 } from './crc32';
 import { listZipEntries, type ZipEntry } from './zipDirectory';
 
 const LOCAL_HEADER_SIGNATURE = 0x0403_4b50;
@@ -63,25 +64,24 @@ async function visitEntryChunks(
   const dataOffset = await readDataOffset(source, path, entry);
   const chunkBytes = entry.isDeflated ? DEFLATED_CHUNK_BYTES : STORED_CHUNK_BYTES;
   const inflateChunk = entry.isDeflated ? createInflater(path) : null;
-  // A pass-through entry is fflate's public incremental CRC-32.
-  const checksum = new ZipPassThrough(entry.name);
-  checksum.ondata = noop;
+  let sizeBytes = 0;
+  let crc = 0;
 
   for (let byteOffset = 0; byteOffset < entry.compressedBytes; byteOffset += chunkBytes) {
     const remainingBytes = entry.compressedBytes - byteOffset;
     const byteCount = Math.min(chunkBytes, remainingBytes);
     const bytes = await source.readBytes(dataOffset + byteOffset, byteCount);
     for (const chunk of inflateChunk?.(bytes, byteCount === remainingBytes) ?? [bytes]) {
-      if (checksum.size + chunk.length > entry.sizeBytes) {
+      sizeBytes += chunk.length;
+      if (sizeBytes > entry.sizeBytes) {
         throw createDamagedFileError(path, `${entry.name} exceeds sizeBytes=${entry.sizeBytes}`);
       }
-      checksum.push(chunk);
+      crc = updateCrc32(crc, chunk);
       await visitChunk(chunk);
     }
   }
-  checksum.push(new Uint8Array(0), true);
-  if (checksum.size !== entry.sizeBytes || checksum.crc !== entry.crc) {
-    throw createDamagedFileError(path, `${entry.name} has crc=${checksum.crc}, not ${entry.crc}`);
+  if (sizeBytes !== entry.sizeBytes || crc !== entry.crc) {
+    throw createDamagedFileError(path, `${entry.name} has crc=${crc}, not ${entry.crc}`);
   }
 }
 

@@ -1,9 +1,11 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import { AppError } from '@/domain/errors/AppError';
 import { copyBytes } from '@/formats/shared/bytes';
 import { getExtension } from '@/formats/shared/fileNames';
 import type { ByteSink, ByteSource } from '@/platform/files';
+
+import { updateCrc32 } from './crc32';
 
 // The limits of ZIP without its 64-bit extension.
 const MAX_ARCHIVE_BYTES = 0xffff_fffe;
@@ -40,6 +42,25 @@ export function assertZipLimits(entryCount: number, sizeBytes: number): void {
   }
 }
 
+interface EntryStream extends ZipInputFile {
+  push(bytes: Uint8Array, isFinal?: boolean): void;
+}
+
+/** Replaces fflate's `ZipPassThrough`, for the faster checksum. */
+function createStoredEntry(filename: string): EntryStream {
+  return {
+    filename,
+    compression: 0,
+    size: 0,
+    crc: 0,
+    push(bytes, isFinal = false) {
+      this.size += bytes.length;
+      this.crc = updateCrc32(this.crc, bytes);
+      this.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, isFinal);
+    },
+  };
+}
+
 /** Streams a ZIP archive to `sink`, holding one chunk in memory at a time. */
 export async function writeZip(
   sink: ByteSink,
@@ -62,7 +83,7 @@ export async function writeZip(
   }
 
   async function writeEntry(
-    entry: ZipPassThrough | ZipDeflate,
+    entry: EntryStream,
     write: (entrySink: ByteSink) => Promise<void>,
   ): Promise<void> {
     entryCount += 1;
@@ -80,11 +101,11 @@ export async function writeZip(
   }
 
   await addEntries({
-    addEntry: (name, write) => writeEntry(new ZipPassThrough(name), write),
+    addEntry: (name, write) => writeEntry(createStoredEntry(name), write),
     addFile(name, source, onChunk) {
       const isStored =
         source.sizeBytes > MAX_DEFLATED_BYTES || COMPRESSED_EXTENSIONS.includes(getExtension(name));
-      const entry = isStored ? new ZipPassThrough(name) : new ZipDeflate(name);
+      const entry = isStored ? createStoredEntry(name) : new ZipDeflate(name);
       return writeEntry(entry, (entrySink) => copyBytes(source, entrySink, onChunk));
     },
   });
