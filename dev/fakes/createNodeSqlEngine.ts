@@ -17,8 +17,7 @@ export function createNodeSqlEngine(rootDirectory: string): SqlEngine {
       const absolutePath = join(rootDirectory, path);
       mkdirSync(dirname(absolutePath), { recursive: true });
       const database = new BetterSqlite3(absolutePath);
-      // These are the defaults of SQLite on the phone, which better-sqlite3 changes.
-      database.pragma('cache_size = -2000');
+      // better-sqlite3 enables foreign keys by default. The phone's SQLite does not.
       database.pragma('foreign_keys = OFF');
       const statements = new QuickLRU<string, Statement>({ maxSize: MAX_CACHED_STATEMENTS });
       return {
