@@ -28,6 +28,9 @@ export function RecoveryScreen({ platform, error, onRetry }: RecoveryScreenProps
       message={describeError(t, error)}
     >
       <Notice intent="warning" message={t('storage.recovery.keepApp')} />
+      {sharing.status === 'failed' && (
+        <Notice intent="danger" message={t('storage.recovery.shareFailed')} />
+      )}
       <Button variant="accent" icon="refresh" label={t('common.retry')} onPress={onRetry} />
       <Button
         variant="outline"
@@ -36,9 +39,6 @@ export function RecoveryScreen({ platform, error, onRetry }: RecoveryScreenProps
         isBusy={sharing.status === 'pending'}
         onPress={sharing.shareDatabase}
       />
-      {sharing.status === 'failed' && (
-        <Notice intent="danger" message={t('storage.recovery.shareFailed')} />
-      )}
     </FailurePage>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/shared/ListCard';
@@ -8,10 +8,16 @@ import { ListRow } from '@/components/shared/ListRow';
 interface DeliveryLinksProps {
   projectId: string;
   onNavigate?: () => void;
+  /** Further rows. */
+  children?: ReactNode;
 }
 
 /** Opens the project check and the survey report. */
-export function DeliveryLinks({ projectId, onNavigate }: DeliveryLinksProps): ReactElement {
+export function DeliveryLinks({
+  projectId,
+  onNavigate,
+  children,
+}: DeliveryLinksProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -34,6 +40,7 @@ export function DeliveryLinks({ projectId, onNavigate }: DeliveryLinksProps): Re
         control="chevron"
         onPress={() => openScreen('Report')}
       />
+      {children}
     </ListCard>
   );
 }

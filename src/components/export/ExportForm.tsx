@@ -8,9 +8,11 @@ import { Notice } from '@/components/shared/Notice';
 import { ProgressDialog } from '@/components/shared/ProgressDialog';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollBody } from '@/components/shared/ScrollBody';
+import { ExportResidualsButton } from '@/components/stakeOut/ExportResidualsButton';
 import type { Project } from '@/domain/projects/types';
 import { useExportLayers, useExportSettings } from '@/hooks/export/useExport';
 import { useShareFile } from '@/hooks/export/useFileDelivery';
+import { useStakeTargetsQuery } from '@/hooks/stakeOut/useStakeTargets';
 import { describeError } from '@/i18n/describeError';
 import type { ExportCandidate } from '@/services/export/listExportCandidates';
 import type { ExportResult } from '@/services/export/types';
@@ -38,6 +40,7 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
   const [layerIds, setLayerIds] = useState(() => listDefaultLayerIds(candidates));
   const [result, setResult] = useState<ExportResult | null>(null);
   const [isBackupOpen, setIsBackupOpen] = useState(false);
+  const hasResiduals = useStakeTargetsQuery(project.id).data?.some(({ staked }) => staked);
   const exporting = useExportLayers();
   const sharing = useShareFile();
   const selectedCandidates = candidates.filter(({ layer }) => layerIds.includes(layer.id));
@@ -79,7 +82,9 @@ export function ExportForm({ project, candidates }: ExportFormProps): ReactEleme
   return (
     <Screen title={t('export.title')} subtitle={project.name} footer={footer}>
       <ScrollBody>
-        <DeliveryLinks projectId={project.id} />
+        <DeliveryLinks projectId={project.id}>
+          {hasResiduals && <ExportResidualsButton projectId={project.id} appearance="row" />}
+        </DeliveryLinks>
         <FormatSection
           projectCrsCode={project.crsCode}
           onArchivePress={hasSelection ? undefined : () => setIsBackupOpen(true)}

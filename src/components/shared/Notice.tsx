@@ -50,7 +50,7 @@ export function Notice({ intent, title, message, icon, children }: NoticeProps):
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
+  notice: { width: '100%', gap: spacing.sm, padding: spacing.md, borderRadius: radii.control },
   content: { flexDirection: 'row', gap: 10 },
   texts: { flex: 1, gap: 2 },
 });

@@ -33,5 +33,5 @@ export function ProgressBar({ fraction, label, color }: ProgressBarProps): React
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 8, borderRadius: radii.pill, overflow: 'hidden' },
+  bar: { width: '100%', height: 8, borderRadius: radii.pill, overflow: 'hidden' },
 });

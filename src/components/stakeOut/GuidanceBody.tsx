@@ -22,7 +22,7 @@ interface GuidanceBodyProps extends GoalProps {
   actions: ReactNode;
 }
 
-/** Renders for each displayed position. */
+/** Renders for each displayed position. Without one, the warning takes the place of the dial. */
 export function GuidanceBody({ project, goal, actions }: GuidanceBodyProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useStakeFormatters(project);
@@ -32,9 +32,9 @@ export function GuidanceBody({ project, goal, actions }: GuidanceBodyProps): Rea
   const isWithinTolerance = guidance?.zone === 'withinTolerance';
   const distance = formatDistance(guidance?.distanceM ?? null);
   const direction = (
-    <View style={isLandscape ? styles.sideDirection : styles.direction}>
+    <View style={isLandscape ? styles.sideDirection : guidance && styles.direction}>
       <GoalCard project={project} goal={goal} />
-      <GuidanceDial project={project} guidance={guidance} />
+      {guidance && <GuidanceDial project={project} guidance={guidance} />}
     </View>
   );
 
@@ -46,20 +46,22 @@ export function GuidanceBody({ project, goal, actions }: GuidanceBodyProps): Rea
           {!isLandscape && direction}
           <View style={[styles.readouts, isLandscape && styles.sideReadouts]}>
             <View style={styles.distanceBlock}>
-              <AppText
-                aria-label={t('stakeOut.figures.distance', { distance })}
-                variant="hero"
-                color={isWithinTolerance ? colors.success : colors.text}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1}
-              >
-                {distance}
-              </AppText>
+              {guidance && (
+                <AppText
+                  aria-label={t('stakeOut.figures.distance', { distance })}
+                  variant="hero"
+                  color={isWithinTolerance ? colors.success : colors.text}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={1}
+                >
+                  {distance}
+                </AppText>
+              )}
               <ToleranceBadge project={project} isWithinTolerance={isWithinTolerance} />
             </View>
             <GuidanceWarnings project={project} guidance={guidance} />
-            <GuidanceFigures project={project} goal={goal} guidance={guidance} />
+            {guidance && <GuidanceFigures project={project} goal={goal} guidance={guidance} />}
           </View>
         </ScrollBody>
         <Divider />

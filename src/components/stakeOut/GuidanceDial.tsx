@@ -30,13 +30,10 @@ const ORIENTATION_ICONS: Record<DialOrientation, IconName> = {
 
 interface GuidanceDialProps {
   project: Project;
-  guidance: LiveGuidance | null;
+  guidance: LiveGuidance;
 }
 
-function getDiscColors(zone: ApproachZone | undefined): { fill: string; stroke: string } {
-  if (!zone) {
-    return { fill: colors.surfaceMuted, stroke: colors.borderStrong };
-  }
+function getDiscColors(zone: ApproachZone): { fill: string; stroke: string } {
   return zone === 'withinTolerance'
     ? { fill: lightPalette.intents.success.background, stroke: colors.success }
     : { fill: lightPalette.intents.info.background, stroke: colors.action };
@@ -47,9 +44,9 @@ export function GuidanceDial({ project, guidance }: GuidanceDialProps): ReactEle
   const { t } = useTranslation();
   const orientation = usePreference('dialOrientation');
   const [isChoosing, setIsChoosing] = useState(false);
-  const { headingDeg, problem } = useDialHeading(guidance?.position ?? null, project.crsCode);
-  const discColors = getDiscColors(guidance?.zone);
-  const arrowColor = guidance?.zone === 'withinTolerance' ? colors.success : colors.brand;
+  const { headingDeg, problem } = useDialHeading(guidance.position, project.crsCode);
+  const discColors = getDiscColors(guidance.zone);
+  const arrowColor = guidance.zone === 'withinTolerance' ? colors.success : colors.brand;
   const arrow = (
     <Path
       d={ARROW_PATH}
@@ -65,14 +62,14 @@ export function GuidanceDial({ project, guidance }: GuidanceDialProps): ReactEle
       <View
         accessible
         role="img"
-        aria-label={t(`stakeOut.dial.${guidance?.zone ?? 'noPosition'}`)}
+        aria-label={t(`stakeOut.dial.${guidance.zone}`)}
         style={styles.dial}
       >
         <Svg viewBox="-136 -136 272 272" width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <G transform={`rotate(${-headingDeg})`}>
             <DialFace />
             <Circle r={DISC_RADIUS} strokeWidth={2} {...discColors} />
-            {guidance?.zone === 'near' && (
+            {guidance.zone === 'near' && (
               <Bullseye
                 radius={DISC_RADIUS}
                 guidance={guidance}
@@ -81,7 +78,7 @@ export function GuidanceDial({ project, guidance }: GuidanceDialProps): ReactEle
                 {arrow}
               </Bullseye>
             )}
-            {guidance && guidance.zone !== 'near' && (
+            {guidance.zone !== 'near' && (
               <G transform={`rotate(${guidance.bearingDeg})`}>{arrow}</G>
             )}
           </G>

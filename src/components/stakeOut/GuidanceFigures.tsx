@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { GoalProps } from './types';
 
 interface GuidanceFiguresProps extends GoalProps {
-  guidance: Guidance | null;
+  guidance: Guidance;
 }
 
 /** Deltas for a point, or chainage and offset for a line; then cut or fill, and the bearing. */
@@ -19,7 +19,7 @@ export function GuidanceFigures({ project, goal, guidance }: GuidanceFiguresProp
   const { t } = useTranslation();
   const { describeLength, formatAngle } = useFormatters();
   const { describeDelta, describeDistance } = useStakeFormatters(project);
-  const station = guidance?.station;
+  const station = guidance.station;
   const side = station && (station.offsetM < 0 ? 'offsetLeft' : 'offsetRight');
 
   return (
@@ -42,16 +42,16 @@ export function GuidanceFigures({ project, goal, guidance }: GuidanceFiguresProp
           <Figure
             isCentered
             label={t('stakeOut.figures.north')}
-            {...describeDelta(guidance?.northM ?? null)}
+            {...describeDelta(guidance.northM)}
           />
           <Figure
             isCentered
             label={t('stakeOut.figures.east')}
-            {...describeDelta(guidance?.eastM ?? null)}
+            {...describeDelta(guidance.eastM)}
           />
         </>
       )}
-      {guidance?.height.status === 'known' && (
+      {guidance.height.status === 'known' && (
         <Figure
           isCentered
           label={t(guidance.height.cutM < 0 ? 'stakeOut.figures.fill' : 'stakeOut.figures.cut')}
@@ -62,7 +62,7 @@ export function GuidanceFigures({ project, goal, guidance }: GuidanceFiguresProp
         <Figure
           isCentered
           label={t('stakeOut.figures.bearing')}
-          value={formatAngle(guidance?.bearingDeg ?? null)}
+          value={formatAngle(guidance.bearingDeg)}
         />
       </View>
     </Row>

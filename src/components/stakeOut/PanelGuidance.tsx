@@ -29,12 +29,12 @@ export function PanelGuidance({ project, goal }: GoalProps): ReactElement {
           label={formatDistance(guidance?.distanceM ?? null)}
         />
       </GoalCard>
-      {isWideLayout && !isShortLayout && (
+      {guidance && isWideLayout && !isShortLayout && (
         <View style={styles.dial}>
           <GuidanceDial project={project} guidance={guidance} />
         </View>
       )}
-      <GuidanceFigures project={project} goal={goal} guidance={guidance} />
+      {guidance && <GuidanceFigures project={project} goal={goal} guidance={guidance} />}
       <GuidanceWarnings project={project} guidance={guidance} />
     </>
   );

@@ -51,7 +51,7 @@ export function TargetImport({ project, file, onClose }: TargetImportProps): Rea
       onClose={onClose}
       footer={
         <Button
-          label={t('stakeOut.import.action', { count })}
+          label={count > 0 ? t('stakeOut.import.action', { count }) : t('import.title')}
           isDisabled={count === 0}
           isBusy={importing.isPending}
           onPress={() => importing.run(targets, handleImported)}

@@ -30,7 +30,7 @@ export function TargetListActions({ projectId }: TargetListActionsProps): ReactE
 
   return (
     <>
-      <ExportResidualsButton projectId={projectId} isIconOnly />
+      <ExportResidualsButton projectId={projectId} appearance="icon" />
       <IconButton
         icon="trash-can-outline"
         label={t('stakeOut.list.deleteAll.action')}

@@ -56,12 +56,12 @@ function useWalkingAzimuthDeg(): number | null {
   return direction?.azimuthDeg ?? null;
 }
 
-export function useDialHeading(position: GroundPosition | null, crsCode: string): DialHeading {
+export function useDialHeading(position: GroundPosition, crsCode: string): DialHeading {
   const orientation = usePreference('dialOrientation');
   const compassHeading = useCompassHeading(orientation === 'compass');
   const walkingAzimuthDeg = useWalkingAzimuthDeg();
 
-  if (!position || orientation === 'north') {
+  if (orientation === 'north') {
     return { headingDeg: 0, problem: null };
   }
   const { coordinate, sample } = position;

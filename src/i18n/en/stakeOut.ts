@@ -31,7 +31,6 @@ export const stakeOutTexts = {
     far: 'Arrow to the target',
     near: 'Bullseye around the target',
     withinTolerance: 'Green arrow, within tolerance',
-    noPosition: 'No direction without a position',
   },
   orientation: {
     title: 'Arrow orientation',

@@ -36,7 +36,6 @@ export const stakeOutTexts: typeof englishTexts = {
     far: 'Flèche vers la cible',
     near: 'Mire autour de la cible',
     withinTolerance: 'Flèche verte, dans la tolérance',
-    noPosition: 'Pas de direction sans position',
   },
   orientation: {
     title: 'Orientation de la flèche',

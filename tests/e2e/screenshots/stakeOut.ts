@@ -40,6 +40,13 @@ async function openPipeVertices(preview: PreviewDriver): Promise<void> {
 defineScreenshots('stakeOut', {
   empty: openTargetList,
   import: previewTargetFile,
+  async 'import-other-crs'(preview) {
+    await openTargetList(preview);
+    await preview.pickFiles(preview.t('stakeOut.add.csv'), [
+      { name: 'bornes.csv', content: 'Nom;X;Y\nBorne 11;1652470;8184270' },
+    ]);
+    await preview.waitForText('CC49');
+  },
   async coordinates(preview) {
     await openTargetList(preview);
     await preview.press(preview.t('stakeOut.add.coordinates'));
@@ -79,6 +86,14 @@ defineScreenshots('stakeOut', {
     await measureStake(preview);
     await preview.press(preview.t('common.close'));
     await preview.press(preview.t('stakeOut.actions.showList'));
+  },
+  async export(preview) {
+    await openGuidance(preview, 0.05);
+    await measureStake(preview);
+    await preview.press(preview.t('common.close'));
+    await preview.press(preview.t('stakeOut.actions.showMap'));
+    await preview.press(preview.t('map.export'));
+    await preview.waitForText(preview.t('stakeOut.export.action'));
   },
   async map(preview) {
     await openGuidance(preview, 12);
