@@ -67,7 +67,7 @@ export const reportTexts = {
   stakeOut: {
     title: 'Stake-out residuals',
     summary:
-      'Staked: {{stakedCount, integer}} of {{targetCount, integer}}. Within the tolerance of {{tolerance}}: {{withinCount, integer}}. Coordinates are the design’s, and Δ is measured − design.',
+      'Staked: {{stakedCount, integer}} of {{targetCount, integer}}. Within the horizontal tolerance of {{tolerance}}: {{withinCount, integer}}. Coordinates are the design’s, and Δ is measured − design.',
     target: 'Target',
     residual: 'Residual',
     tolerance: 'Tolerance',

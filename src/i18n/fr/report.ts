@@ -70,7 +70,7 @@ export const reportTexts: typeof englishTexts = {
   stakeOut: {
     title: 'Écarts d’implantation',
     summary:
-      'Points implantés\u00a0: {{stakedCount, integer}} sur {{targetCount, integer}}. Dans la tolérance de {{tolerance}}\u00a0: {{withinCount, integer}}. Coordonnées théoriques\u00a0; Δ = mesuré − théorique.',
+      'Points implantés\u00a0: {{stakedCount, integer}} sur {{targetCount, integer}}. Dans la tolérance planimétrique de {{tolerance}}\u00a0: {{withinCount, integer}}. Coordonnées théoriques\u00a0; Δ = mesuré − théorique.',
     target: 'Point',
     residual: 'Écart',
     tolerance: 'Tolérance',

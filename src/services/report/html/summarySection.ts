@@ -12,6 +12,7 @@ import { getCrs } from '@/domain/geodesy/crs';
 import { getVerticalDatumLabel } from '@/domain/geodesy/geoidCatalogue';
 import { getGeometryType } from '@/domain/geometry/coordinates';
 import { computeLengthM, computeTotalAreaM2 } from '@/domain/geometry/measures';
+import { countStakedTargets } from '@/domain/stakeOut/targets';
 import { getEstimatePrefix } from '@/i18n/describeMeasurement';
 import { readRawDepthM } from '@/protocols/radiodetection/locatorDecoder';
 import type { Report, ReportLayer } from '@/services/report/types';
@@ -59,10 +60,12 @@ function renderHeader({ project, issuedAt, t, formatters }: Report): Markup {
 }
 
 function renderFigures(report: Report, measurements: VertexMeasurement[]): Markup {
-  const { layers, t, formatters } = report;
+  const { layers, stakeTargets, t, formatters } = report;
   const featureCount = sumBy(layers, ({ features }) => features.length);
   return renderEntries('figures', [
-    [t('report.column.features'), formatters.formatNumber(featureCount)],
+    featureCount > 0
+      ? [t('report.column.features'), formatters.formatNumber(featureCount)]
+      : [t('report.plan.stakes'), formatters.formatNumber(countStakedTargets(stakeTargets))],
     [t('report.column.measurements'), formatters.formatNumber(measurements.length)],
     [t('features.sheet.meanAccuracy'), describeMeanAccuracy(report, measurements)],
     [t('position.fixType.rtkFixed'), describeFixedShare(measurements)],
