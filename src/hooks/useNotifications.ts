@@ -14,6 +14,8 @@ interface Notifications {
   showToast: (message: string, intent?: Toast['intent']) => void;
   showError: (error: unknown) => void;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  /** Closes the open question, which resolves to false. */
+  cancelConfirmation: () => void;
 }
 
 export function useNotificationStore(): NotificationStore {
@@ -41,6 +43,10 @@ export function useNotifications(): Notifications {
         return new Promise((resolve) =>
           store.setState({ confirmation: { ...confirmation, resolve } }),
         );
+      },
+      cancelConfirmation() {
+        store.getState().confirmation?.resolve(false);
+        store.setState({ confirmation: null });
       },
     }),
     [store, t],

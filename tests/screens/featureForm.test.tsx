@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -68,6 +68,16 @@ test('a kill loses no typed value', async () => {
   await pressButton('Resume');
 
   expect(await screen.findByDisplayValue('Under asphalt')).toBeOnTheScreen();
+});
+
+test('the offer to discard a point is withdrawn once its save completes', async () => {
+  await openNewPointForm([commentField]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  await screen.findByRole('button', { name: 'Record point' });
+  expect(screen.queryByText('Discard this point?')).toBeNull();
 });
 
 test('leaving a new point says that its measurement goes too, and then deletes it', async () => {
