@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Confirmation } from '@/contexts/NotificationContext';
@@ -9,16 +10,31 @@ export function useDiscardQuestion(): (
   texts?: Partial<Pick<Confirmation, 'title' | 'message' | 'cancelLabel'>>,
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const { requestConfirmation } = useNotifications();
+  const { requestConfirmation, cancelConfirmation } = useNotifications();
+  const isAskingRef = useRef(false);
 
-  return ({ title, message, cancelLabel } = {}) =>
-    requestConfirmation({
+  // A pending save can close the editor under the question, which would then discard saved data.
+  useEffect(
+    () => () => {
+      if (isAskingRef.current) {
+        cancelConfirmation();
+      }
+    },
+    [cancelConfirmation],
+  );
+
+  return async ({ title, message, cancelLabel } = {}) => {
+    isAskingRef.current = true;
+    const isConfirmed = await requestConfirmation({
       title: title ?? t('common.discardChanges.title'),
       message: message ?? t('common.discardChanges.message'),
       confirmLabel: t('common.discard'),
       cancelLabel: cancelLabel ?? t('common.discardChanges.keepEditing'),
       isDestructive: true,
     });
+    isAskingRef.current = false;
+    return isConfirmed;
+  };
 }
 
 /** Returns a function that closes an editor inside a screen, and asks first when it has changes. */

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useDiscardQuestion } from './useDiscardConfirmation';
 import { useNotifications } from './useNotifications';
@@ -20,24 +20,11 @@ interface LeaveGuardOptions {
 export function useLeaveGuard(options: LeaveGuardOptions): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const askToDiscard = useDiscardQuestion();
-  const { showError, cancelConfirmation } = useNotifications();
+  const { showError } = useNotifications();
   const isLeavingAllowedRef = useRef(false);
-  const isAskingRef = useRef(false);
-
-  // A pending save can close the screen under the question, which would then discard saved data.
-  useEffect(
-    () => () => {
-      if (isAskingRef.current) {
-        cancelConfirmation();
-      }
-    },
-    [cancelConfirmation],
-  );
 
   async function confirmDiscard(): Promise<boolean> {
-    isAskingRef.current = true;
     const isConfirmed = await askToDiscard(options);
-    isAskingRef.current = false;
     if (isConfirmed) {
       await options.onDiscard?.();
     }

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { expectGridOffset } from '@tests/support/lambertGrid';
 import { openSurvey, recordVertex } from '@tests/support/openSurvey';
-import { openProject, pressButton, typeText } from '@tests/support/renderApp';
+import { flushPendingWork, openProject, pressButton, typeText } from '@tests/support/renderApp';
 import { readDrafts } from '@tests/support/surveyFixture';
 
 test('offers to resume a line after a kill', async () => {
@@ -45,6 +45,19 @@ test('asks before it finishes a surface that crosses itself', async () => {
   await pressButton('Finish');
 
   expect(await screen.findByRole('button', { name: 'Correct it' })).toBeOnTheScreen();
+});
+
+test('the offer to discard a line is withdrawn once Finish completes', async () => {
+  const { app } = await openSurvey();
+  await pressButton('Record line');
+  await recordVertex(app, 0, 0);
+  await recordVertex(app, 12, 0);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await flushPendingWork();
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
 });
 
 test('digitizes a point from typed coordinates while location is denied', async () => {
