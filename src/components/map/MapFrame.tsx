@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   toolbar: { borderBottomWidth: 1, borderColor: colors.border },
   controls: { flex: 1, pointerEvents: 'box-none' },
   underPanelCorners: { bottom: -radii.sheet },
-  bottomPanel: { maxHeight: '62%' },
+  bottomPanel: { maxHeight: '64%' },
   sidePanel: {
     width: sizes.sidePanelWidth,
     boxSizing: 'content-box',

@@ -1,5 +1,6 @@
 import type { PreviewDriver } from '../support/createPreviewDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { openLoadedProject } from '../support/projectSteps';
 
 async function openLayers({ t, openProject, press }: PreviewDriver): Promise<void> {
   await openProject();
@@ -20,10 +21,7 @@ async function choosePointSymbol(preview: PreviewDriver): Promise<void> {
 }
 
 defineScreenshots('map', {
-  project: async ({ t, openProject, waitForText }) => {
-    await openProject();
-    await waitForText(t('layers.count.point', { count: 6 }));
-  },
+  project: openLoadedProject,
   menu: async ({ t, openProject, press }) => {
     await openProject();
     await press(t('common.more'));

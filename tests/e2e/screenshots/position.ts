@@ -1,5 +1,6 @@
 import type { PreviewDriver } from '../support/createPreviewDriver';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { openLoadedProject } from '../support/projectSteps';
 
 async function openDetails({ page }: PreviewDriver): Promise<void> {
   await page.getByTestId('position-status-bar').getByRole('button').click();
@@ -11,22 +12,26 @@ defineScreenshots('position', {
     await preview.emitEpochs(1);
     await openDetails(preview);
   },
-  async rejected({ openProject, emitEpochs }) {
-    await openProject();
+  async rejected(preview) {
+    const { emitEpochs } = preview;
+    await openLoadedProject(preview);
     await emitEpochs(1, { fixType: 'autonomous', horizontalAccuracyM: 9.04 });
   },
-  async 'no-fix'({ t, openProject, emitEpochs, waitForText }) {
-    await openProject();
+  async 'no-fix'(preview) {
+    const { t, emitEpochs, waitForText } = preview;
+    await openLoadedProject(preview);
     await emitEpochs(1);
     await emitEpochs(1, { fixType: 'none' });
     await waitForText(t('position.problems.noFix.hint'));
   },
-  async 'outside-area'({ openProject, emitEpochs }) {
-    await openProject();
+  async 'outside-area'(preview) {
+    const { emitEpochs } = preview;
+    await openLoadedProject(preview);
     await emitEpochs(1, { coordinate: [13.4, 52.52], fixType: 'rtkFloat' });
   },
-  async 'receiver-lost'({ page, openProject, emitEpochs }) {
-    await openProject();
+  async 'receiver-lost'(preview) {
+    const { page, emitEpochs } = preview;
+    await openLoadedProject(preview);
     await emitEpochs(1);
     await page.evaluate(() => window.simulator.receiver.setPowered(false));
   },

@@ -13,3 +13,13 @@ export async function createFirstProject(
   await page.getByRole('radio', { name: crsName }).first().click();
   await press(t('common.save'));
 }
+
+/** Opens the sample project, and waits until its features have been read. */
+export async function openLoadedProject({
+  t,
+  openProject,
+  waitForText,
+}: PreviewDriver): Promise<void> {
+  await openProject();
+  await waitForText(t('layers.count.point', { count: 6 }));
+}
