@@ -1,6 +1,0 @@
-declare module '*.css';
-
-interface Window {
-  /** The preview's stand-ins, for Playwright and the browser console. */
-  simulator: import('./createBrowserPlatform').BrowserPlatform;
-}
