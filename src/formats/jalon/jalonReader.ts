@@ -25,7 +25,9 @@ export const jalonReader: FormatReader = {
       for (const [layerIndex, { name, color, baseName }] of layers.entries()) {
         const layer: SourceLayer = { name, color, declaredCrs: WGS84_CRS_CODE };
         // A background layer has no entry.
-        const [entryName] = await extractZip(files, path, outputDirectory, {
+        const {
+          extractedNames: [entryName],
+        } = await extractZip(files, path, outputDirectory, {
           isEntryIncluded: (candidateName) =>
             candidateName === getFeaturesEntryName(baseName, 'saved'),
           onProgress: () => request.onBatch(layer, [], layerIndex / layers.length),

@@ -34,11 +34,11 @@ export async function readManifest<Manifest>(
   schema: z.ZodType<Manifest>,
 ): Promise<Manifest> {
   const fileName = getFileName(archivePath);
-  const entryNames = await extractZip(files, archivePath, outputDirectory, {
+  const { extractedNames } = await extractZip(files, archivePath, outputDirectory, {
     isEntryIncluded: (name) => name === MANIFEST_ENTRY_NAME,
   });
   const text =
-    entryNames.length === 0
+    extractedNames.length === 0
       ? 'null'
       : ensureString(await files.readBytes(`${outputDirectory}/${MANIFEST_ENTRY_NAME}`));
   const manifest: unknown = parseArchiveContent(archivePath, () => JSON.parse(text));

@@ -19,7 +19,6 @@ import {
   type XmlElement,
 } from '@/formats/xml/readXmlRecords';
 import { extractZip } from '@/formats/zip/extractZip';
-import { listZipEntries } from '@/formats/zip/zipDirectory';
 
 const UNSUPPORTED_NAMES = [
   'GroundOverlay',
@@ -153,8 +152,8 @@ function readDocument(request: ReadRequest, defaultLayerName: string): Promise<v
   });
 }
 
-async function reportSkippedPhotos({ files, path, warnings }: ReadRequest): Promise<void> {
-  for (const { name } of await files.readFile(path, (source) => listZipEntries(source, path))) {
+function reportSkippedPhotos({ warnings }: ReadRequest, entryNames: string[]): void {
+  for (const name of entryNames) {
     if (/\.jpe?g$/i.test(name)) warnings.addNotice('photoSkipped', { text: name });
   }
 }
@@ -178,14 +177,14 @@ export const kmzReader: FormatReader = {
     const { files, path } = request;
     const outputDirectory = uniqueId(`${path}.unpacked-`);
     try {
-      const names = await extractZip(files, path, outputDirectory, {
+      const { extractedNames, entryNames } = await extractZip(files, path, outputDirectory, {
         isEntryIncluded: (name) => getExtension(name) === 'kml' && !name.startsWith('__MACOSX/'),
         validateEntry: (entry) => assertFileSize(path, entry.sizeBytes, MAX_TEXT_FILE_BYTES),
         onProgress: () => request.onBatch({ name: '', declaredCrs: null }, [], 0),
       });
-      if (names.length === 0) throw createDamagedFileError(path, 'no .kml entry');
-      await reportSkippedPhotos(request);
-      for (const name of names) {
+      if (extractedNames.length === 0) throw createDamagedFileError(path, 'no .kml entry');
+      reportSkippedPhotos(request, entryNames);
+      for (const name of extractedNames) {
         await readDocument({ ...request, path: `${outputDirectory}/${name}` }, getBaseName(path));
       }
       return {};

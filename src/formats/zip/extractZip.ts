@@ -25,6 +25,13 @@ interface ExtractOptions {
   onProgress?: (fraction: number) => Promise<void>;
 }
 
+interface ExtractResult {
+  /** The files that were written, relative to the output directory. */
+  extractedNames: string[];
+  /** Every file of the archive, included or not. */
+  entryNames: string[];
+}
+
 async function readDataOffset(source: ByteSource, path: string, entry: ZipEntry): Promise<number> {
   const header = createDataView(await source.readBytes(entry.headerOffset, LOCAL_HEADER_BYTES));
   const isComplete = header.byteLength === LOCAL_HEADER_BYTES;
@@ -85,16 +92,13 @@ async function visitEntryChunks(
   }
 }
 
-/**
- * Unpacks the archive at `path`, and returns the names of the files that it wrote, relative to
- * `outputDirectory`. The caller deletes that directory, also after a failure.
- */
+/** Unpacks the archive at `path`. The caller deletes `outputDirectory`, also after a failure. */
 export function extractZip(
   files: FileStore,
   path: string,
   outputDirectory: string,
   { isEntryIncluded = () => true, validateEntry = noop, onProgress }: ExtractOptions = {},
-): Promise<string[]> {
+): Promise<ExtractResult> {
   return files.readFile(path, async (source) => {
     const allEntries = await listZipEntries(source, path);
     const entries = allEntries.filter((entry) => isEntryIncluded(entry.name));
@@ -112,6 +116,9 @@ export function extractZip(
         }),
       );
     }
-    return entries.map((entry) => entry.name);
+    return {
+      extractedNames: entries.map((entry) => entry.name),
+      entryNames: allEntries.map((entry) => entry.name),
+    };
   });
 }

@@ -17,8 +17,10 @@ async function extractArchive(archive: Uint8Array, freeBytes = Infinity) {
     getFreeBytes: async () => freeBytes,
   };
   await storeFiles(files, { 'archive.zip': archive });
-  const names = await extractZip(files, 'archive.zip', 'output');
-  return Promise.all(names.map(async (name) => strFromU8(await files.readBytes(`output/${name}`))));
+  const { extractedNames } = await extractZip(files, 'archive.zip', 'output');
+  return Promise.all(
+    extractedNames.map(async (name) => strFromU8(await files.readBytes(`output/${name}`))),
+  );
 }
 
 test('writes streamed and copied entries that another reader opens', async () => {
@@ -114,5 +116,7 @@ test('reads the accents of a name that Windows wrote in the DOS code page', asyn
     'archive.zip': Buffer.from(archiveText.replaceAll('R~s', 'R\x82s'), 'latin1'),
   });
 
-  expect(await extractZip(files, 'archive.zip', 'output')).toEqual(['Réseau.csv']);
+  const { extractedNames } = await extractZip(files, 'archive.zip', 'output');
+
+  expect(extractedNames).toEqual(['Réseau.csv']);
 });

@@ -8,7 +8,6 @@ import { createUnsupportedFileError, findReader } from '@/formats/registry';
 import { getBaseName, getExtension, getFileName } from '@/formats/shared/fileNames';
 import { SIDECAR_EXTENSIONS } from '@/formats/shp/shpReader';
 import { extractZip } from '@/formats/zip/extractZip';
-import { listZipEntries } from '@/formats/zip/zipDirectory';
 import type { FileStore, PickedFile } from '@/platform/files';
 import { deleteUnusedFiles } from '@/services/cleanup/deleteUnusedFiles';
 import { getFileSizeBytes } from '@/services/files/getFileSizeBytes';
@@ -69,7 +68,7 @@ async function unpackArchive(
   control: TaskControl,
 ): Promise<string[]> {
   const outputDirectory = `${path}.content`;
-  const names = await extractZip(files, path, outputDirectory, {
+  const { extractedNames, entryNames } = await extractZip(files, path, outputDirectory, {
     // macOS adds a `._name` file of metadata for each file that it compresses.
     isEntryIncluded: (name) =>
       !getFileName(name).startsWith('._') &&
@@ -77,7 +76,7 @@ async function unpackArchive(
     validateEntry: assertSizeLimit,
     onProgress: (fraction) => reportProgress(control, fraction),
   });
-  const readableNames = names.filter((name) => findReader(name));
+  const readableNames = extractedNames.filter((name) => findReader(name));
   if (readableNames.length === 0) {
     const values = { fileName: getFileName(path) };
     throw new AppError('import.errors.emptyArchive', `No supported entry in path=${path}`, values);
@@ -86,8 +85,6 @@ async function unpackArchive(
     (name) => !GENERIC_EXTENSIONS.includes(getExtension(name)),
   );
   const dataNames = specificNames.length > 0 ? specificNames : readableNames;
-  const entries = await files.readFile(path, (source) => listZipEntries(source, path));
-  const entryNames = entries.map((entry) => entry.name);
   for (const name of listSkippedNames(entryNames, dataNames)) {
     warnings.addNotice('fileSkipped', { text: name });
   }
